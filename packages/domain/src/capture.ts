@@ -1,0 +1,50 @@
+import * as z from 'zod';
+import { idText } from './fields.ts';
+
+/** POST /media (multipart `file`) and GET /media/:fileKey/info. GET /media/:fileKey/pages/:page draws any page as a JPEG. */
+export const mediaSchema = z.object({ fileKey: z.string(), mediaType: z.string(), size: z.number() });
+export type Media = z.infer<typeof mediaSchema>;
+
+/** POST /invoices/extract and POST /receipts/extract. An unreadable file is a 422 that says why. */
+export const extractBody = z.object({ fileKey: idText });
+
+const evidence = z.record(
+  z.string(),
+  z.object({
+    sure: z.boolean(),
+    /** From 1. */
+    page: z.number().optional(),
+    /** In fractions of the page. */
+    box: z.object({ x: z.number(), y: z.number(), width: z.number(), height: z.number() }).optional(),
+  }),
+);
+export type Evidence = z.infer<typeof evidence>;
+
+export const invoiceReadingSchema = z
+  .object({
+    kind: z.enum(['invoice', 'credit_note']),
+    vendorName: z.string(),
+    vendorId: z.string(),
+    number: z.string(),
+    issueDate: z.string(),
+    dueDate: z.string(),
+    currency: z.string(),
+    tax: z.number(),
+    total: z.number(),
+    poNumber: z.string(),
+    poId: z.string(),
+    iban: z.string(),
+    pageCount: z.number(),
+    lines: z.array(
+      z.object({ desc: z.string(), qty: z.number(), unitPrice: z.number(), poLineId: z.string().optional() }),
+    ),
+  })
+  .partial()
+  .extend({ evidence });
+export type InvoiceReading = z.infer<typeof invoiceReadingSchema>;
+
+export const receiptReadingSchema = z
+  .object({ merchant: z.string(), date: z.string(), amount: z.number(), currency: z.string() })
+  .partial()
+  .extend({ evidence });
+export type ReceiptReading = z.infer<typeof receiptReadingSchema>;

@@ -1,0 +1,30 @@
+/** A calendar date, YYYY-MM-DD. Such strings sort in date order. */
+export type Day = string;
+
+export const DAY_MS = 86_400_000;
+
+export const addDays = (day: Day, days: number): Day =>
+  new Date(Date.parse(day) + days * DAY_MS).toISOString().slice(0, 10);
+
+export const daysBetween = (from: Day, to: Day) => (Date.parse(to) - Date.parse(from)) / DAY_MS;
+
+const calendars = new Map<string, Intl.DateTimeFormat>();
+
+/** The date on the wall in `timeZone` at `instant`. Throws on an unknown zone. */
+export function dayIn(timeZone: string, instant: Date): Day {
+  const calendar =
+    calendars.get(timeZone) ??
+    new Intl.DateTimeFormat('en-US', { timeZone, year: 'numeric', month: '2-digit', day: '2-digit' });
+  calendars.set(timeZone, calendar);
+  const [month, day, year] = calendar.format(instant).split('/');
+  return `${year}-${month}-${day}`;
+}
+
+export function isTimeZone(timeZone: string) {
+  try {
+    new Intl.DateTimeFormat('en-US', { timeZone });
+    return true;
+  } catch {
+    return false;
+  }
+}

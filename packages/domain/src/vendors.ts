@@ -1,0 +1,66 @@
+import * as z from 'zod';
+import {
+  countryCode,
+  currencyCode,
+  emailText,
+  nameText,
+  pageQuery,
+  percentFigure,
+  reasonText,
+  shortText,
+} from './fields.ts';
+
+const days = z.int('Enter a number of days.').min(0).max(365, 'Use at most 365 days.');
+
+export const termsSchema = z.object({
+  netDays: days,
+  discountPercent: percentFigure.optional(),
+  discountDays: days.optional(),
+});
+export type Terms = z.infer<typeof termsSchema>;
+export const DEFAULT_TERMS: Terms = { netDays: 30 };
+
+/** POST /vendors */
+export const vendorBody = z.object({
+  name: nameText,
+  email: emailText.nullish(),
+  currency: currencyCode,
+  bankCode: shortText.nullish(),
+  accountNumber: shortText.nullish(),
+  town: shortText.nullish(),
+  country: countryCode.nullish(),
+  terms: termsSchema.nullish(),
+});
+export type VendorBody = z.infer<typeof vendorBody>;
+/** PATCH /vendors/:id */
+export const vendorPatch = vendorBody.extend({ active: z.boolean() }).partial();
+/** POST /vendors/:id/bank-change/confirm */
+export const bankConfirmBody = z.object({ note: reasonText });
+/** GET /vendors, by name */
+export const vendorQuery = pageQuery.extend({ q: shortText.optional() });
+
+export const vendorSchema = z.object({
+  id: z.string(),
+  companyId: z.string(),
+  name: z.string(),
+  email: z.string().nullable(),
+  currency: z.string(),
+  bankCode: z.string().nullable(),
+  /** Masked. */
+  accountNumber: z.string().nullable(),
+  /** New details that wait for a second person. */
+  bankChange: z
+    .object({
+      bankCode: z.string().nullable(),
+      accountNumber: z.string(),
+      requestedBy: z.string(),
+      requestedAt: z.string(),
+      canConfirm: z.boolean(),
+    })
+    .nullable(),
+  town: z.string().nullable(),
+  country: z.string().nullable(),
+  terms: termsSchema,
+  active: z.boolean(),
+});
+export type Vendor = z.infer<typeof vendorSchema>;
