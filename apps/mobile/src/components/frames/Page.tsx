@@ -1,0 +1,121 @@
+import ArrowLeft from 'lucide-react-native/icons/arrow-left';
+import X from 'lucide-react-native/icons/x';
+import type { ReactNode } from 'react';
+import { KeyboardAvoidingView, RefreshControl, ScrollView, StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { goBack } from '@/navigation';
+import { column, size, space, usePalette } from '@/theme';
+import { Copy } from '../basics/Copy';
+import { RoundButton } from '../basics/RoundButton';
+import { usePull } from './usePull';
+
+export interface PageProps {
+  /** Without a title there is no top bar. */
+  title?: string;
+  /** `tab` is a tab's own page: title at left, no back button. */
+  nav?: 'back' | 'close' | 'tab';
+  onBack?: () => void;
+  /** RoundButtons at the right of the top bar. */
+  actions?: ReactNode;
+  /** Stays under the top bar: search, chips. */
+  header?: ReactNode;
+  footer?: ReactNode;
+  fab?: ReactNode;
+  /** Pass false round a PagedList, which scrolls and pads itself. */
+  scroll?: boolean;
+  onRefresh?: () => unknown;
+  children: ReactNode;
+}
+
+export function Page({
+  title,
+  nav = 'back',
+  onBack = goBack,
+  actions,
+  header,
+  footer,
+  fab,
+  scroll = true,
+  onRefresh,
+  children,
+}: PageProps) {
+  const palette = usePalette();
+  const insets = useSafeAreaInsets();
+  const pull = usePull(onRefresh);
+  const isTab = nav === 'tab';
+  return (
+    <View
+      style={[
+        styles.fill,
+        {
+          backgroundColor: palette.page,
+          paddingTop: insets.top,
+          paddingBottom: isTab ? 0 : insets.bottom,
+          paddingLeft: insets.left,
+          paddingRight: insets.right,
+        },
+      ]}
+    >
+      <KeyboardAvoidingView behavior="padding" style={styles.fill}>
+        {title !== undefined && (
+          <View style={[column, styles.bar]}>
+            {!isTab && (
+              <RoundButton
+                icon={nav === 'close' ? X : ArrowLeft}
+                label={nav === 'close' ? 'Close' : 'Back'}
+                onPress={onBack}
+              />
+            )}
+            <Copy
+              role="heading"
+              variant={isTab ? 'display' : 'title'}
+              center={!isTab}
+              numberOfLines={2}
+              maxFontSizeMultiplier={1.3}
+              style={styles.fill}
+            >
+              {title}
+            </Copy>
+            <View style={styles.actions}>{actions}</View>
+          </View>
+        )}
+        {!!header && <View style={[column, styles.header]}>{header}</View>}
+        <View style={styles.fill}>
+          {scroll ? (
+            <ScrollView
+              keyboardShouldPersistTaps="handled"
+              refreshControl={onRefresh && <RefreshControl {...pull} tintColor={palette.accent} />}
+              contentContainerStyle={[column, styles.content, !!fab && styles.clearOfFab]}
+            >
+              {children}
+            </ScrollView>
+          ) : (
+            <View style={[column, styles.fill]}>{children}</View>
+          )}
+          {!!fab && <View style={column}>{fab}</View>}
+        </View>
+        {!!footer && (
+          <View style={{ borderTopWidth: 1, borderTopColor: palette.hairline }}>
+            <View style={[column, styles.footer]}>{footer}</View>
+          </View>
+        )}
+      </KeyboardAvoidingView>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  fill: { flex: 1 },
+  bar: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.sm,
+    minHeight: size.topBar,
+    paddingHorizontal: space.lg,
+  },
+  actions: { flexDirection: 'row', justifyContent: 'flex-end', gap: space.sm, minWidth: size.target },
+  header: { gap: space.sm, paddingHorizontal: space.lg, paddingBottom: space.sm },
+  content: { flexGrow: 1, gap: space.lg, padding: space.lg, paddingTop: space.sm, paddingBottom: space.xxxl },
+  clearOfFab: { paddingBottom: size.fab + space.huge },
+  footer: { gap: space.sm, paddingHorizontal: space.lg, paddingVertical: space.md },
+});

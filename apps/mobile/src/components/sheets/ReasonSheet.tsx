@@ -1,0 +1,58 @@
+import { useState } from 'react';
+import { Button } from '../basics/Button';
+import { Copy } from '../basics/Copy';
+import { Input } from '../fields/Input';
+import { Sheet } from './Sheet';
+
+interface Props {
+  visible: boolean;
+  title: string;
+  message?: string;
+  label?: string;
+  confirmLabel: string;
+  optional?: boolean;
+  danger?: boolean;
+  loading?: boolean;
+  error?: string;
+  onConfirm: (reason: string) => void;
+  onClose: () => void;
+}
+
+/** Asks for a reason. The text stays until the caller closes the sheet, so a failed save loses nothing. */
+export function ReasonSheet({ visible, title, onClose, ...form }: Props) {
+  return (
+    <Sheet visible={visible} title={title} onClose={onClose}>
+      <ReasonForm {...form} />
+    </Sheet>
+  );
+}
+
+function ReasonForm({
+  message,
+  label = 'Reason',
+  confirmLabel,
+  optional,
+  danger,
+  loading,
+  error,
+  onConfirm,
+}: Omit<Props, 'visible' | 'title' | 'onClose'>) {
+  const [text, setText] = useState('');
+  const [tried, setTried] = useState(false);
+  const missing = !optional && text.trim() === '';
+  const confirm = () => (missing ? setTried(true) : onConfirm(text.trim()));
+  return (
+    <>
+      {!!message && <Copy muted>{message}</Copy>}
+      <Input
+        label={label}
+        multiline
+        autoFocus
+        value={text}
+        onChangeText={setText}
+        error={tried && missing ? 'Give a reason.' : error}
+      />
+      <Button label={confirmLabel} variant={danger ? 'danger' : 'filled'} loading={loading} onPress={confirm} />
+    </>
+  );
+}

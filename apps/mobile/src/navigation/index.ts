@@ -1,0 +1,21 @@
+import { router, type Href } from 'expo-router';
+
+const recordPaths: Record<string, string | undefined> = {
+  invoice: '/invoice',
+  po: '/order',
+  order: '/order',
+  purchase_order: '/order',
+  expense: '/expense',
+  receipt: '/receipt',
+};
+
+export function openRecord(refType: string, id: string): void {
+  const path = recordPaths[refType];
+  if (path) router.push(`${path}/${id}` as Href);
+}
+
+/** A page opened by link or reload has no history, so it falls back to Home. */
+export function goBack(): void {
+  if (router.canGoBack()) router.back();
+  else router.replace('/');
+}
