@@ -1,0 +1,35 @@
+import { createApi, type BaseQueryFn } from '@reduxjs/toolkit/query/react';
+import { toFailure, type ApiFailure } from './failure';
+import { request, type ApiRequest } from './request';
+
+const baseQuery: BaseQueryFn<ApiRequest | string, unknown, ApiFailure> = async (call, { signal }) => {
+  try {
+    return { data: await request(typeof call === 'string' ? { url: call } : call, { signal }) };
+  } catch (error) {
+    return { error: toFailure(error) };
+  }
+};
+
+/** Each file in endpoints/ adds its feature's routes to this. */
+export const api = createApi({
+  baseQuery,
+  tagTypes: [
+    'Invoice',
+    'Order',
+    'Vendor',
+    'Expense',
+    'Receipt',
+    'Waiting',
+    'Dashboard',
+    'Alert',
+    'Me',
+    'User',
+    'Company',
+    'Activity',
+  ],
+  // Colleagues change the same records, so a screen shows what it has and asks again.
+  refetchOnMountOrArgChange: true,
+  refetchOnFocus: true,
+  refetchOnReconnect: true,
+  endpoints: () => ({}),
+});

@@ -1,0 +1,40 @@
+import type { Company, Invitation, ServerInfo, User, changePasswordBody, profileBody } from '@payables/domain';
+import type * as z from 'zod';
+import { api } from '../api';
+import { toFailure } from '../failure';
+import { request } from '../request';
+
+export type Account = { user: User; company: Company | null };
+
+export async function fetchAccount(): Promise<Account> {
+  const user = await request<User>({ url: '/me' });
+  return { user, company: user.companyId ? await request<Company>({ url: `/companies/${user.companyId}` }) : null };
+}
+
+export const accountApi = api.injectEndpoints({
+  endpoints: (build) => ({
+    account: build.query<Account, void>({
+      queryFn: () =>
+        fetchAccount().then(
+          (data) => ({ data }),
+          (error: unknown) => ({ error: toFailure(error) }),
+        ),
+      providesTags: ['Me', 'Company'],
+    }),
+    // The argument only keeps each server's answer apart in the cache.
+    serverInfo: build.query<ServerInfo, string>({ query: () => '/server' }),
+    invitation: build.query<Invitation, string>({
+      query: (token) => ({ url: '/auth/invite', method: 'POST', body: { token } }),
+    }),
+    updateProfile: build.mutation<User, z.infer<typeof profileBody>>({
+      query: (body) => ({ url: '/me', method: 'PATCH', body }),
+      invalidatesTags: ['Me', 'User'],
+    }),
+    changePassword: build.mutation<User, z.infer<typeof changePasswordBody>>({
+      query: (body) => ({ url: '/me/password', method: 'PUT', body }),
+    }),
+  }),
+});
+
+export const { useServerInfoQuery, useInvitationQuery, useUpdateProfileMutation, useChangePasswordMutation } =
+  accountApi;

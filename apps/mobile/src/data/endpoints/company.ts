@@ -1,0 +1,70 @@
+import type {
+  Activity,
+  Company,
+  OneTimeLink,
+  User,
+  companyBody,
+  companyPatch,
+  inviteBody,
+  userPatch,
+} from '@payables/domain';
+import type * as z from 'zod';
+import { api } from '../api';
+import { toFailure } from '../failure';
+import { paged, type Cursor, type ListPage } from '../paged';
+import { request } from '../request';
+
+async function fetchEveryMember(cursor?: string): Promise<User[]> {
+  const { items, nextCursor } = await request<ListPage<User>>({ url: '/users', params: { limit: 200, cursor } });
+  return nextCursor ? [...items, ...(await fetchEveryMember(nextCursor))] : items;
+}
+
+// Limits, roles and the tolerance decide who holds an item and whether it matches.
+const ROUTED = ['Invoice', 'Order', 'Expense', 'Waiting', 'Dashboard', 'Activity'] as const;
+
+const companyApi = api.injectEndpoints({
+  endpoints: (build) => ({
+    createCompany: build.mutation<Company, z.infer<typeof companyBody>>({
+      query: (body) => ({ url: '/companies', method: 'POST', body }),
+      invalidatesTags: ['Me'],
+    }),
+    updateCompany: build.mutation<Company, { id: string } & z.infer<typeof companyPatch>>({
+      query: ({ id, ...body }) => ({ url: `/companies/${id}`, method: 'PATCH', body }),
+      invalidatesTags: ['Company', ...ROUTED],
+    }),
+    members: build.query<User[], void>({
+      queryFn: () =>
+        fetchEveryMember().then(
+          (data) => ({ data }),
+          (error: unknown) => ({ error: toFailure(error) }),
+        ),
+      providesTags: ['User'],
+    }),
+    inviteMember: build.mutation<OneTimeLink, { companyId: string } & z.infer<typeof inviteBody>>({
+      query: ({ companyId, ...body }) => ({ url: `/companies/${companyId}/invites`, method: 'POST', body }),
+      invalidatesTags: ['Activity'],
+    }),
+    updateMember: build.mutation<User, { id: string } & z.infer<typeof userPatch>>({
+      query: ({ id, ...body }) => ({ url: `/users/${id}`, method: 'PATCH', body }),
+      invalidatesTags: ['User', 'Me', ...ROUTED],
+    }),
+    createResetLink: build.mutation<OneTimeLink, string>({
+      query: (id) => ({ url: `/users/${id}/reset-link`, method: 'POST' }),
+      invalidatesTags: ['Activity'],
+    }),
+    auditLog: build.infiniteQuery<ListPage<Activity>, { q?: string }, Cursor>({
+      ...paged('/audit-log'),
+      providesTags: ['Activity'],
+    }),
+  }),
+});
+
+export const {
+  useCreateCompanyMutation,
+  useUpdateCompanyMutation,
+  useMembersQuery,
+  useInviteMemberMutation,
+  useUpdateMemberMutation,
+  useCreateResetLinkMutation,
+  useAuditLogInfiniteQuery,
+} = companyApi;

@@ -1,0 +1,11 @@
+export { api } from './api';
+export { useOnline } from './connection';
+export { DataProvider } from './DataProvider';
+export { hasReason, toFailure, type ApiFailure, type FailureReason } from './failure';
+export { uploadFile, useMediaSource, type MediaSource } from './media';
+export { itemsOf, paged, type Cursor, type ListPage } from './paged';
+export { request, type ApiRequest } from './request';
+export { apiUrl, serverAddress, tidyServerAddress } from './serverAddress';
+export { resetPassword, signIn, signOut, signUp, switchServer } from './session';
+export { showFailure } from './showFailure';
+export { useMe, useSessionState, type Me, type SessionState } from './useSession';

@@ -1,0 +1,21 @@
+import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
+import { accountApi, type Account } from './endpoints/account';
+
+type SessionSlice = { restored: boolean; account: Account | null };
+
+const initialState: SessionSlice = { restored: false, account: null };
+
+export const sessionSlice = createSlice({
+  name: 'session',
+  initialState,
+  reducers: {
+    sessionOpened: (_, { payload }: PayloadAction<Account>) => ({ restored: true, account: payload }),
+    sessionClosed: () => ({ restored: true, account: null }),
+  },
+  extraReducers: (builder) =>
+    builder.addMatcher(accountApi.endpoints.account.matchFulfilled, (state, { payload }) => {
+      if (state.account?.user.id === payload.user.id) state.account = payload;
+    }),
+});
+
+export const { sessionOpened, sessionClosed } = sessionSlice.actions;
