@@ -1,0 +1,22 @@
+#!/usr/bin/env bash
+# Runs a command with TEST_DATABASE_URL set to a throwaway PostgreSQL: scripts/with-postgres.sh npx vitest run
+set -euo pipefail
+
+bin=$(printf '%s\n' /usr/lib/postgresql/*/bin | sort -V | tail -n 1)
+[ -d "$bin" ] || bin=$(pg_config --bindir)
+folder=$(mktemp -d)
+port=$(node -e "const s = net.createServer().listen(0, '127.0.0.1', () => { console.log(String(s.address().port)); s.close(); })")
+
+# PostgreSQL refuses to run as root.
+as_owner=()
+if [ "$(id -u)" = 0 ]; then
+  chown postgres "$folder"
+  as_owner=(runuser -u postgres --)
+fi
+pg() { (cd "$folder" && "${as_owner[@]}" "$bin/$1" -D "$folder/data" "${@:2}" >/dev/null); }
+
+trap 'pg pg_ctl stop -m immediate || true; rm -rf "$folder"' EXIT
+pg initdb --username postgres --auth trust --encoding UTF8 --no-sync
+pg pg_ctl start --wait -l "$folder/log" -o "-h 127.0.0.1 -p $port -k $folder -c fsync=off"
+
+TEST_DATABASE_URL="postgres://postgres@127.0.0.1:$port/postgres" "$@"
