@@ -1,0 +1,117 @@
+import {
+  addDays,
+  daysBetween,
+  findDates,
+  fold,
+  hasUsAddress,
+  orderOfCountry,
+  provenOrder,
+  type DateOrder,
+  type FoundDate,
+} from '../values/index.ts';
+import { findLabelled, type ValueReader } from './labelled.ts';
+import { cellAbove, cellBefore, placeOf, type Place, type Sheet } from './layout.ts';
+import type { Finding, InvoiceContext } from './types.ts';
+import { DATE_LABELS, PAYMENT_DAYS } from './vocabulary.ts';
+
+interface PlacedDate {
+  value: FoundDate;
+  place: Place;
+  trusted: boolean;
+}
+
+const ORDERS: DateOrder[] = ['dayFirst', 'monthFirst'];
+const USUAL_TERMS = [7, 10, 14, 15, 21, 30, 45, 60, 90];
+
+const readDate: ValueReader<FoundDate> = (text) => {
+  const [date] = findDates(text);
+  const lead = fold(text.slice(0, date?.start));
+  const leadsStraightIn = /^[^a-z\d]*(?:[a-z]{2,3}|[a-z]+day)?[^a-z\d]*$/.test(lead) && !DATE_LABELS.due.test(lead);
+  return date && leadsStraightIn ? { value: date, start: date.start, end: date.end } : undefined;
+};
+
+const samePlace = (a: Place, b?: Place) => a.page === b?.page && a.box.x === b.box.x && a.box.y === b.box.y;
+
+function firstOf(found: { value: FoundDate; place: Place }[]): PlacedDate | undefined {
+  const [first] = found;
+  return first && { ...first, trusted: found.every(({ value }) => value.dayFirst === first.value.dayFirst) };
+}
+
+/** The first date that nothing marks as the date of an order, a delivery or a period. */
+function findUnlabelled(sheet: Sheet, due?: PlacedDate): PlacedDate | undefined {
+  const all = sheet.cells.flatMap((cell) => {
+    const neighbours = [cell, cellBefore(sheet, cell) ?? cellAbove(sheet, cell)].map((near) => near?.folded).join(' ');
+    const isOther = DATE_LABELS.other.test(neighbours);
+    return findDates(cell.text).map((value) => ({ value, place: placeOf(cell, value.start, value.end), isOther }));
+  });
+  const free = all.filter(({ place }) => !samePlace(place, due?.place));
+  const best = free.find(({ isOther }) => !isOther) ?? free[0];
+  return best && { ...best, trusted: false };
+}
+
+function paymentDays(sheet: Sheet): number | undefined {
+  const days = PAYMENT_DAYS.exec(fold(sheet.text))?.slice(1).find(Boolean);
+  return days ? Number(days) : undefined;
+}
+
+function settleOrder(
+  sheet: Sheet,
+  context: InvoiceContext,
+  issue?: FoundDate,
+  due?: FoundDate,
+): { order: DateOrder; sure: boolean } {
+  const proven =
+    provenOrder([issue ?? [], due ?? []].flat()) ?? provenOrder(sheet.cells.flatMap((cell) => findDates(cell.text)));
+  if (proven) return { order: proven, sure: true };
+
+  const only = (fits: (order: DateOrder) => boolean) =>
+    ORDERS.filter(fits).length === 1 ? ORDERS.find(fits) : undefined;
+  const term = (order: DateOrder) => (issue && due ? daysBetween(issue[order], due[order]) : NaN);
+  const byTerms = only((order) => term(order) === paymentDays(sheet));
+  if (byTerms) return { order: byTerms, sure: true };
+
+  const isContinental = sheet.decimalMark === ',' || /[€£]|rechnung|factu|fattura/i.test(sheet.text);
+  const byPlace = isContinental
+    ? 'dayFirst'
+    : hasUsAddress(sheet.text)
+      ? 'monthFirst'
+      : /\b(?:VAT|GST)/.test(sheet.text)
+        ? 'dayFirst'
+        : undefined;
+  const likely =
+    only((order) => term(order) >= 0) ??
+    only((order) => USUAL_TERMS.includes(term(order))) ??
+    only((order) => !issue || issue[order] <= context.today);
+  return { order: likely ?? byPlace ?? orderOfCountry(context.country), sure: false };
+}
+
+export function readDates(
+  sheet: Sheet,
+  context: InvoiceContext,
+): { issueDate?: Finding<string>; dueDate?: Finding<string> } {
+  const due = firstOf(findLabelled(sheet, DATE_LABELS.due, readDate));
+  const labelled = (label: RegExp) =>
+    findLabelled(sheet, label, readDate).filter(({ place }) => !samePlace(place, due?.place));
+  const bare = labelled(DATE_LABELS.bare);
+  const issue =
+    firstOf(labelled(DATE_LABELS.issue)) ??
+    firstOf(bare.filter(({ position }) => position !== 'below')) ??
+    findUnlabelled(sheet, due);
+
+  const { order, sure } = settleOrder(sheet, context, issue?.value, due?.value);
+  const inSequence =
+    !issue ||
+    !due ||
+    (issue.value[order] <= due.value[order] && daysBetween(issue.value[order], due.value[order]) < 200);
+  const finding = (date?: PlacedDate): Finding<string> | undefined =>
+    date && {
+      value: date.value[order],
+      place: date.place,
+      sure: date.trusted && inSequence && (sure || date.value.dayFirst === date.value.monthFirst),
+    };
+
+  const issueDate = finding(issue);
+  const days = paymentDays(sheet);
+  const byTerms = issueDate && days ? { value: addDays(issueDate.value, days), sure: false } : undefined;
+  return { issueDate, dueDate: finding(due) ?? byTerms };
+}

@@ -1,0 +1,82 @@
+import type { Page } from '../page.ts';
+import { detectCurrency } from '../values/index.ts';
+import { findTableHead } from './columns.ts';
+import { readDates } from './dates.ts';
+import { findFigures, isMoney, type Figure } from './figures.ts';
+import { findItems } from './items.ts';
+import { enclose, layOut, type Sheet } from './layout.ts';
+import { readIban, readNumber, readPoNumber } from './references.ts';
+import { settleTotals, type Totals } from './totals.ts';
+import type { FieldEvidence, Finding, InvoiceContext, InvoiceFields, InvoiceReading } from './types.ts';
+import { readVendor } from './vendor.ts';
+import { CREDIT_TITLE } from './vocabulary.ts';
+
+export type { FieldEvidence, InvoiceContext, InvoiceLine, InvoiceReading } from './types.ts';
+
+type Findings = { [Field in keyof InvoiceFields]?: Finding<InvoiceFields[Field]> };
+
+/** Many credit notes print every figure with a minus, but are recorded with positive ones. */
+function isPrintedNegative(figures: Figure[]): boolean {
+  const totals = figures.filter(
+    (figure) => isMoney(figure) && figure.value !== 0 && (figure.role === 'gross' || figure.role === 'total'),
+  );
+  return totals.length > 0 && totals.filter(({ value }) => value < 0).length * 2 >= totals.length;
+}
+
+function readTotals(sheet: Sheet, figures: Figure[][]): Totals {
+  const items = findItems(sheet, figures, findTableHead(sheet, figures));
+  const itemRows = new Set(items.filter(({ proven }) => proven).map(({ row }) => row.index));
+  return settleTotals(figures.filter((_, row) => !itemRows.has(row)).flat(), items);
+}
+
+function evidenceOf(sheet: Sheet, { sure, place }: Omit<Finding<unknown>, 'value'>): FieldEvidence {
+  const page = place && sheet.pages[place.page];
+  if (!place || !page) return { sure };
+  const { x, y, width, height } = place.box;
+  return {
+    sure,
+    page: place.page + 1,
+    box: { x: x / page.width, y: y / page.height, width: width / page.width, height: height / page.height },
+  };
+}
+
+function linesEvidence(sheet: Sheet, { items, balanced }: Totals): FieldEvidence {
+  const page = items[0]?.row.page;
+  const boxes = items.filter(({ row }) => row.page === page).map(({ row }) => row.box);
+  return evidenceOf(sheet, { sure: balanced, place: page === undefined ? undefined : { page, box: enclose(boxes) } });
+}
+
+/** Reads an invoice or credit note from the words on its pages. A field that was not found is left out. */
+export function readInvoice(pages: Page[], context: InvoiceContext): InvoiceReading {
+  const sheet = layOut(pages);
+  const printed = findFigures(sheet);
+  const negative = isPrintedNegative(printed.flat());
+  const totals = readTotals(
+    sheet,
+    negative ? printed.map((row) => row.map((figure) => ({ ...figure, value: Math.abs(figure.value) }))) : printed,
+  );
+  const currency = detectCurrency(sheet.text, context.country);
+  const findings: Findings = {
+    vendorName: readVendor(sheet, context),
+    number: readNumber(sheet),
+    ...readDates(sheet, context),
+    currency: currency && { value: currency.code, sure: currency.sure, place: totals.total?.place },
+    tax: totals.tax,
+    total: totals.total,
+    poNumber: readPoNumber(sheet),
+    iban: readIban(sheet),
+  };
+
+  const found = Object.entries(findings).filter(([, finding]) => finding);
+  const isCredit =
+    negative || sheet.cells.some((cell) => cell.page === 0 && cell.words.length <= 6 && CREDIT_TITLE.test(cell.folded));
+  return {
+    kind: isCredit ? 'credit_note' : 'invoice',
+    ...Object.fromEntries(found.map(([field, { value }]) => [field, value])),
+    lines: [...totals.items.map(({ desc, qty, unitPrice }) => ({ desc, qty, unitPrice })), ...totals.adjustments],
+    evidence: {
+      ...Object.fromEntries(found.map(([field, finding]) => [field, evidenceOf(sheet, finding)])),
+      lines: linesEvidence(sheet, totals),
+    },
+  };
+}

@@ -1,0 +1,125 @@
+import { roundCents } from '../values/index.ts';
+import { columnAt, type TableHead } from './columns.ts';
+import { isMoney, sameMoney, type Figure } from './figures.ts';
+import { cellAbove, cellBelow, centre, overlap, type Cell, type Row, type Sheet } from './layout.ts';
+import type { InvoiceLine } from './types.ts';
+
+/** A row that may be a line of the invoice. */
+export interface Item extends InvoiceLine {
+  amount: number;
+  row: Row;
+  /** Its printed quantity, price and amount agree. */
+  proven: boolean;
+  /** Where its description starts. */
+  indent: number;
+}
+
+type Pricing = Pick<Item, 'qty' | 'unitPrice' | 'amount' | 'proven'> & { used: Figure[] };
+
+const perUnit = (amount: number, qty: number) => Math.round((amount / qty) * 1e4) / 1e4;
+
+/** The quantity, price and amount of a row that multiply out, with or without a discount. */
+function findProduct(figures: Figure[], head?: TableHead): Pricing | undefined {
+  const numbers = figures.filter(({ percent }) => !percent).slice(-8);
+  const columns = new Map(numbers.map((figure) => [figure, columnAt(head, figure.box)]));
+  let best: (Pricing & { score: number }) | undefined;
+  for (const [at, amount] of numbers.entries()) {
+    if (!amount.standsAlone && !isMoney(amount)) continue;
+    const earlier = numbers.slice(0, at);
+    for (const [qty, price] of earlier.flatMap((a) => earlier.filter((b) => b !== a).map((b) => [a, b] as const))) {
+      if (qty.hasCurrency || qty.value === 0 || !(price.standsAlone || isMoney(price))) continue;
+      const [full, printed] = [Math.abs(qty.value * price.value), Math.abs(amount.value)];
+      const exact = sameMoney(full, printed, 0.0101);
+      const cuts = figures
+        .filter((cut) => ![qty, price, amount].includes(cut) && cut.box.x > price.box.x)
+        .map(({ value }) => Math.abs(value));
+      if (
+        !exact &&
+        !cuts.some((cut) => sameMoney(full * (1 - cut / 100), printed, 0.0101) || sameMoney(full - cut, printed))
+      )
+        continue;
+      const score =
+        3 * Number(columns.get(qty) === 'qty') +
+        2 * Number(columns.get(price) === 'price') +
+        Number(columns.get(amount) === 'amount') +
+        2 * Number(exact) +
+        2 * Number(printed > 0) +
+        Number(qty.standsAlone) +
+        Number(isMoney(price)) +
+        0.5 * Number(qty.box.x < price.box.x) +
+        0.01 * numbers.indexOf(qty);
+      if (best && best.score >= score) continue;
+      const count = Math.abs(qty.value);
+      const unitPrice = exact ? Math.abs(price.value) * (amount.value < 0 ? -1 : 1) : perUnit(amount.value, count);
+      best = { qty: count, unitPrice, amount: amount.value, proven: true, used: [qty, price, amount], score };
+    }
+  }
+  return best;
+}
+
+/** For a row that prints, or whose scan kept, only two of the three numbers, or only an amount. */
+function inferPricing(sheet: Sheet, row: Row, figures: Figure[], head?: TableHead): Pricing | undefined {
+  const numbers = figures.filter(
+    (figure) =>
+      !figure.percent && (figure.standsAlone || (isMoney(figure) && figure.end >= figure.cell.text.length - 1)),
+  );
+  const under = (role: string) => numbers.filter(({ box }) => columnAt(head, box) === role);
+  const last = under('amount')[0] ?? numbers.findLast(isMoney) ?? under('price').at(-1);
+  if (!last || centre(last.box) < 0.45 * (sheet.pages[row.page]?.width ?? 0)) return undefined;
+
+  const amount = last.value;
+  const qty = under('qty').find((figure) => figure !== last && figure.value !== 0);
+  const others = numbers.filter((figure) => figure !== qty && figure.box.x < last.box.x && figure.value !== 0);
+  const price = others.find((figure) => under('price').includes(figure)) ?? others.find(isMoney);
+  const count = price ? Math.abs(Math.round(amount / price.value)) : 0;
+  if (price && count > 0 && sameMoney(Math.abs(count * price.value), Math.abs(amount))) {
+    return {
+      qty: count,
+      unitPrice: perUnit(amount, count),
+      amount,
+      proven: true,
+      used: [price, last, ...(qty ? [qty] : [])],
+    };
+  }
+  if (!qty) return { qty: 1, unitPrice: amount, amount, proven: false, used: [last] };
+  const units = Math.abs(qty.value);
+  const isPriceOnly =
+    !price && columnAt(head, last.box) === 'price' && head?.columns.some(({ role }) => role === 'amount');
+  const whole = isPriceOnly ? roundCents(units * amount) : amount;
+  return { qty: units, unitPrice: perUnit(whole, units), amount: whole, proven: false, used: [qty, last] };
+}
+
+function describe(sheet: Sheet, row: Row, used: Figure[], head?: TableHead): { desc: string; indent: number } {
+  const textOf = (cell: Cell) =>
+    used
+      .filter((figure) => figure.cell === cell)
+      .sort((a, b) => b.start - a.start)
+      .reduce((text, { start, end }) => text.slice(0, start) + text.slice(end), cell.text)
+      .trim();
+  const letters = (cell: Cell) => textOf(cell).match(/\p{L}/gu)?.length ?? 0;
+  const [cell] = row.cells.filter((each) => letters(each) > 1).sort((a, b) => letters(b) - letters(a));
+  if (cell) return { desc: textOf(cell), indent: cell.box.x };
+
+  // The numbers of a tall row may be centred between the lines of its description.
+  const column = head?.columns.findLast(({ role }) => role === 'desc')?.box;
+  const [first] = row.cells;
+  const box = first && column && { ...first.box, x: column.x, width: column.width };
+  const near = first && box && (cellAbove(sheet, first, 1.5, box) ?? cellBelow(sheet, first, 1.5, box));
+  return near && overlap(near.box, box) > 0 ? { desc: near.text, indent: near.box.x } : { desc: '', indent: row.box.x };
+}
+
+/** Every row under the table's heading that is priced and is no sum. */
+export function findItems(sheet: Sheet, figures: Figure[][], head?: TableHead): Item[] {
+  return sheet.rows.slice(head ? head.row.index + 1 : 0).flatMap((row) => {
+    const numbers = figures[row.index] ?? [];
+    const pricing = findProduct(numbers, head) ?? inferPricing(sheet, row, numbers, head);
+    if (!pricing) return [];
+    const { used, ...priced } = pricing;
+    const { desc, indent } = describe(sheet, row, used, head);
+    const role = numbers.findLast((figure) => figure.role && !figure.headed)?.role;
+    const isCharge = role === 'freight' || role === 'discount';
+    const isSum = role && !(priced.proven && (used.length === 3 || isCharge) && (priced.amount !== 0 || isCharge));
+    if ((isSum && (isCharge || desc.split(' ').length < 5)) || (!desc && !priced.proven)) return [];
+    return [{ ...priced, desc, indent, row }];
+  });
+}

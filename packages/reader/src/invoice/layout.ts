@@ -1,0 +1,154 @@
+import type { Box, Page, Word } from '../page.ts';
+import { detectDecimalMark, fold, type DecimalMark } from '../values/index.ts';
+
+export interface Place {
+  /** Index into the document's pages. */
+  page: number;
+  box: Box;
+}
+
+/** Words that stand close together on one line: a label, a table cell or a sentence. */
+export interface Cell extends Place {
+  text: string;
+  folded: string;
+  words: Word[];
+  /** Index into the sheet's rows. */
+  row: number;
+}
+
+export interface Row extends Place {
+  index: number;
+  cells: Cell[];
+  text: string;
+}
+
+/** A whole document as rows of cells, in reading order. */
+export interface Sheet {
+  pages: Page[];
+  rows: Row[];
+  cells: Cell[];
+  text: string;
+  decimalMark: DecimalMark;
+  scanned: boolean;
+}
+
+export const right = (box: Box): number => box.x + box.width;
+export const bottom = (box: Box): number => box.y + box.height;
+export const middle = (box: Box): number => box.y + box.height / 2;
+export const centre = (box: Box): number => box.x + box.width / 2;
+/** Shared width; negative for a gap. */
+export const overlap = (a: Box, b: Box): number => Math.min(right(a), right(b)) - Math.max(a.x, b.x);
+
+export function enclose(boxes: Box[]): Box {
+  const x = Math.min(...boxes.map((box) => box.x));
+  const y = Math.min(...boxes.map((box) => box.y));
+  return { x, y, width: Math.max(...boxes.map(right)) - x, height: Math.max(...boxes.map(bottom)) - y };
+}
+
+const drift = (a: Box, b: Box) => Math.abs(middle(a) - middle(b)) / Math.max(a.height, b.height);
+
+function groupPhrases(page: Page): Word[][] {
+  const widestSpace = page.source === 'text' ? 0.7 : 0.6;
+  const phrases: Word[][] = [];
+  const words = page.words.map((word) => ({
+    ...word,
+    text: word.text
+      .normalize('NFKC')
+      .replace(/\p{Cf}/gu, '')
+      .trim(),
+  }));
+  for (const word of words.filter(({ text }) => text).sort((a, b) => a.box.x - b.box.x)) {
+    const phrase = phrases.find((candidate) => {
+      const last = candidate.at(-1)?.box;
+      if (!last || drift(last, word.box) > 0.4) return false;
+      const height = Math.max(last.height, word.box.height);
+      const gap = word.box.x - right(last);
+      return gap < widestSpace * height && gap > -height;
+    });
+    if (phrase) phrase.push(word);
+    else phrases.push([word]);
+  }
+  return phrases;
+}
+
+/** Each cell joins the row whose nearest cell is most level with it, which follows the slight bend of a photo. */
+function groupRows(cells: Cell[]): Cell[][] {
+  const rows: Cell[][] = [];
+  for (const cell of cells.toSorted((a, b) => a.box.x - b.box.x)) {
+    let best: { row: Cell[]; offset: number } | undefined;
+    for (const row of rows) {
+      const last = row.at(-1)?.box;
+      if (!last || overlap(last, cell.box) > cell.box.height) continue;
+      const offset = Math.abs(middle(last) - middle(cell.box));
+      const allowed = 0.3 * (last.height + cell.box.height);
+      if (offset < Math.min(allowed, best?.offset ?? Infinity)) best = { row, offset };
+    }
+    if (best) best.row.push(cell);
+    else rows.push([cell]);
+  }
+  const level = (row: Cell[]) => row.reduce((sum, cell) => sum + middle(cell.box), 0) / row.length;
+  return rows.sort((a, b) => level(a) - level(b));
+}
+
+export function layOut(pages: Page[]): Sheet {
+  const grouped = pages.flatMap((page, index) => {
+    const cells = groupPhrases(page).map((words): Cell => {
+      const text = words.map((word) => word.text).join(' ');
+      return { text, folded: fold(text), words, box: enclose(words.map((word) => word.box)), page: index, row: 0 };
+    });
+    return groupRows(cells);
+  });
+  const rows = grouped.map((cells, index): Row => ({
+    index,
+    cells: cells.map((cell) => ({ ...cell, row: index })),
+    text: cells.map((cell) => cell.text).join('  '),
+    page: cells[0]?.page ?? 0,
+    box: enclose(cells.map((cell) => cell.box)),
+  }));
+  const text = rows.map((row) => row.text).join('\n');
+  const scanned = pages.some((page) => page.source === 'ocr');
+  return { pages, rows, cells: rows.flatMap((row) => row.cells), text, decimalMark: detectDecimalMark(text), scanned };
+}
+
+/** Where the words that hold a stretch of a cell's text stand. */
+export function placeOf(cell: Cell, start: number, end: number): Place {
+  let at = 0;
+  const words = cell.words.filter(({ text }) => {
+    const from = at;
+    at += text.length + 1;
+    return from < end && from + text.length > start;
+  });
+  return { page: cell.page, box: words.length ? enclose(words.map((word) => word.box)) : cell.box };
+}
+
+export function cellAfter(sheet: Sheet, cell: Cell): Cell | undefined {
+  const cells = sheet.rows[cell.row]?.cells ?? [];
+  return cells[cells.indexOf(cell) + 1];
+}
+
+export function cellBefore(sheet: Sheet, cell: Cell): Cell | undefined {
+  const cells = sheet.rows[cell.row]?.cells ?? [];
+  return cells[cells.indexOf(cell) - 1];
+}
+
+function nearestInColumn(sheet: Sheet, cell: Cell, step: 1 | -1, reach: number, box: Box): Cell | undefined {
+  for (let distance = 1; distance <= 5; distance++) {
+    const row = sheet.rows[cell.row + step * distance];
+    if (row?.page !== cell.page) return undefined;
+    const [found] = row.cells
+      .filter((other) => overlap(other.box, box) > 0)
+      .sort((a, b) => overlap(b.box, box) - overlap(a.box, box));
+    if (found)
+      return Math.abs(middle(found.box) - middle(box)) <= reach * Math.max(box.height, found.box.height)
+        ? found
+        : undefined;
+  }
+  return undefined;
+}
+
+/** The next cell down within `reach` line heights. `box` narrows the search to a part of the cell. */
+export const cellBelow = (sheet: Sheet, cell: Cell, reach = 3, box = cell.box): Cell | undefined =>
+  nearestInColumn(sheet, cell, 1, reach, box);
+
+export const cellAbove = (sheet: Sheet, cell: Cell, reach = 3, box = cell.box): Cell | undefined =>
+  nearestInColumn(sheet, cell, -1, reach, box);

@@ -1,0 +1,164 @@
+// What invoices call things in English, German, French, Spanish, Dutch and Italian, as patterns over folded text.
+
+/** Joins phrases into one pattern. A space in a phrase also matches nothing or punctuation, since OCR loses and invents both. */
+function anyOf(...phrases: string[]): string {
+  return `(?:${phrases.join('|').replaceAll(' ', "[\\s.'-]*")})`;
+}
+const wording = (...phrases: string[]) => new RegExp(`(?<![a-z])${anyOf(...phrases)}(?![a-z])`);
+const fragment = (...phrases: string[]) => new RegExp(anyOf(...phrases));
+const opening = (...phrases: string[]) => new RegExp(`^[^a-z]*${anyOf(...phrases)}(?![a-z])`);
+
+const NO = '(?:number|nummer|numero|num|nbr|no|nr|nro|n°|n|id|#)';
+const CREDIT =
+  'credit (?:note|memo|invoice)|gutschrifts?|rechnungskorrektur|stornorechnung|(?:facture d )?avoir|note de credit|nota (?:de|di) (?:credito|abono)|factura rectificativa|credit (?:nota|factuur)';
+const INVOICE = `(?:${CREDIT}|[il1]nvoice|rechnungs?|facture|factura|factuur|fattura)`;
+const OF = '(?:(?:de la|de|di|del|della|du|d|of) )?';
+const ORDER =
+  '(?:bon de commande|commande|pedido|orden de compra|ordine(?: d acquisto)?|bestell(?:ung)?|auftrags?|bestelling|order)';
+
+export const CREDIT_TITLE = new RegExp(`^${anyOf(CREDIT)}(?![a-z]{3})`);
+export const TITLE = wording(INVOICE);
+
+export const NUMBER_LABELS = {
+  named: wording(
+    `(?:${INVOICE}|inv|bill|document|beleg) ${NO}`,
+    `${NO} ${OF}(?:${INVOICE}|documento?)`,
+    `${INVOICE} ref(?:erence)?`,
+  ),
+  titled: new RegExp(`^${anyOf(`(?:(?:tax|vat|sales|commercial) )?${INVOICE}`)}`),
+  bare: new RegExp(`^${anyOf(NO, 'ref(?:erence|erencia|erentie|erenz)?')}(?![a-z])`),
+};
+
+export const ORDER_LABELS = {
+  buyers: wording(
+    `(?:p [o0]|purchase order|inkooporder|orden de compra|bon de commande|ordine d acquisto)(?: (?:${NO}|ref(?:erence)?))?`,
+    `(?:your|customer|buyer s?|ihre|votre|su|uw|vostro|vs) (?:${NO} ${OF})?${ORDER}(?: (?:${NO}|ref(?:erence)?))?`,
+    `bestell (?:ung )?${NO}`,
+  ),
+  anyones: wording(
+    `${ORDER} (?:${NO}|ref(?:erence)?)`,
+    `(?:${NO}|ref) ${OF}${ORDER}`,
+    '(?:your|customer|client|votre|su|uw|ihre|vostro) (?:ref|reference|referencia|referentie|referenz|riferimento)',
+    'ref(?:erence)? client',
+    'commande|pedido|ordine|bestellung',
+  ),
+};
+
+export const DATE_LABELS = {
+  issue: wording(
+    `(?:${INVOICE}|inv|issue|bill|billing|document|beleg|ausstellungs) (?:date|datum)`,
+    `(?:date|fecha|data|datum) ${OF}(?:${INVOICE}|issued?|facturation|facturacion|emission|emision|emissione|expedicion|documento)`,
+    'issued(?: on)?|tax point',
+  ),
+  bare: opening('dated?|datum|fecha|data|created(?: on)?'),
+  due: wording(
+    '(?:payment )?due(?: (?:date|on|by))?|date due|pay(?:able|ment)? (?:by|before)',
+    'falligkeit(?:sdatum)?|fallig(?: am| bis)?|zahlbar bis(?: zum)?|zahlungsziel|zahlungstermin',
+    '(?:date )?(?:d )?echeance|date limite(?: de (?:paiement|reglement))?|(?:payer|regler|payable) avant le',
+    '(?:fecha )?(?:de )?vencimiento|vence|fecha (?:limite )?de pago',
+    'verval (?:datum|dag)|(?:uiterste )?betaaldatum|te betalen voor|(?:data )?(?:di )?scadenza',
+  ),
+  other: fragment(
+    'order|ship|deliver|period|service|liefer|leistung|bestel|livraison|commande|entrega|pedido|lever|consegna|ordine|paid|start|print',
+  ),
+};
+
+export const PAYMENT_DAYS = fragment(
+  'net (\\d{1,3})(?![\\d.,])',
+  '(?:within|due in|terms:?|innerhalb(?: von)?|binnen|sous|entro|plazo de|a) (\\d{1,3}) (?:days|tage|jours|dias|dagen|giorni)',
+);
+
+const TAX =
+  '(?:tax(?:es)?|vat|[ghpq]st|[cis]gst|mwst|ust|mehrwertsteuer|umsatzsteuer|steuer(?:betrag)?|t v a|i v a|impuestos?|btw|(?:omzet)?belasting|impost[ae])';
+const TOTAL =
+  '(?:tota+le?|gesamt(?:betrag|summe|preis)?|summe|rechnungs(?:betrag|summe)|endbetrag|factuurbedrag|totaalbedrag|invoice (?:amount|value))';
+
+/** What a figure outside the item table is. The first match counts. */
+export const FIGURE_LABELS = [
+  [
+    'other',
+    fragment(
+      'previous|prior bal|forward|carried|ubertrag|anterior|precedente?|vorige?|weight|gewicht|poids|total (?:qty|quantity|items|hours)',
+      `${TAX} (?:${NO}|idnr|reg[a-z]*|code)(?![a-z])`,
+    ),
+  ],
+  [
+    'gross',
+    wording(
+      `(?:incl[a-z]*|inkl[a-z]*|inc|with|con) (?:\\d+ % )?${TAX}`,
+      `(?:${TOTAL}|montant) t t c`,
+      `grand ${TOTAL}`,
+      `(?:${TOTAL} )?brutto(?:betrag)?`,
+      'gross(?: (?:total|amount))?',
+      `${TAX} inclu(?:ido|sa)`,
+    ),
+  ],
+  [
+    'net',
+    wording(
+      'sub s?tota+le?|sous total|zwischensumme|(?:total )?(?:base )?imponib(?:i)?le|untaxed|taxable',
+      `(?:excl[a-z]*|ex|before|ohne|sin|hors|zonder) ${TAX}`,
+      `(?:${TOTAL} |montant )?(?:h t|nett?o(?:betrag|summe)?|net(?! (?:a|to) pay|\\s*\\d))`,
+    ),
+  ],
+  ['tax', wording(`(?:sales |${TOTAL} |montant )?${TAX}(?: (?:amount|total|bedrag|betrag))?`)],
+  [
+    'paid',
+    wording(
+      'paid|deposit|prepay[a-z]*|payments?(?! due)|bezahlt|anzahlung|acomptes?|paye|pagado|anticipo|betaald|acconto|pagato',
+    ),
+  ],
+  [
+    'due',
+    wording(
+      '(?:amount|balance|total|payment) (?:due|payable|to pay)|balance|zahlbetrag|zu zahlen(?:der)?|(?:net )?a payer|a pagar|te betalen|da pagare|saldo|solde',
+    ),
+  ],
+  [
+    'freight',
+    wording(
+      'shipping|freight|delivery|postage|carriage|handling|s ?& ?h|versand(?:kosten)?|fracht(?:kosten)?|porto?|livraison|envio|portes|transporte?|verzend(?:ing|kosten)|spedizione|trasporto',
+    ),
+  ],
+  ['discount', wording('discounts?|rabatt|nachlass|remise|descuento|korting|sconto')],
+  ['total', wording(TOTAL)],
+] as const;
+
+export const COLUMN_HEADS = [
+  ['price', fragment('price|rate|unit cost|preis|prix|precio|prijs|prezzo|tarie?f|unitari|^p u(?![a-z])')],
+  ['qty', fragment('qty|quant|hours|hrs|units|menge|anzahl|qte|qta|cant|aantal|hoeveelheid|unidades')],
+  ['amount', fragment('amount|tota+l|worth|value|betrag|gesamt|summe|montant|import[eo]|bedrag')],
+  [
+    'desc',
+    fragment(
+      'descri|item|product|produ[ik]t|service|details|beschr|bezeichnung|artikel|leistung|designation|libelle|arti[c]|concepto|omschr',
+    ),
+  ],
+] as const;
+
+export const SELLER_LABEL = opening(
+  '(?:(?:invoice|bill|billed|sold) )?from|sold by|seller|vendor|supplier|exporter|shipper|issued by|service provider',
+  'verkaufer|lieferant|rechnungssteller|vendeur|fournisseur|emetteur|proveedor|vendedor|emisor|leverancier|verkoper|fornitore|cedente|mittente',
+);
+export const PAYEE_LABEL = wording(
+  'payable to|remit to|pay to|account (?:name|holder)|beneficiary|kontoinhaber|a l ordre de|t n v|ten name van',
+);
+export const BUYER_LABEL = opening(
+  '(?:(?:bill|billed|invoice|invoiced|ship|shipped|sold|deliver|issued) )?t[o0](?: address)?|(?:customer|client|buyer)(?: (?:name|details))?|consignee|importer|recipient|attn|attention',
+  '(?:billing|shipping|delivery|service|invoice) address|kunde|(?:rechnungs)?empfanger|(?:rechnungs|liefer)(?:adresse|anschrift)|(?:rechnung )?an',
+  '(?:facturer?|factura|facturar|enviar|expedier|livrer|fatturare) a|adresse de (?:facturation|livraison)|destinataire|cliente|destinatario',
+  'klant|(?:factuur |verzenden )?(?:aan|naar)|(?:factuur|aflever)adres|spett(?:abile| le)?|cessionario',
+);
+export const LEGAL_FORM = new RegExp(
+  `(?:(?<![a-z])${anyOf('co|ag|kg|ug|ohg|e k|s a|s a s|s l|s l u|s p a|b v|n v|v o f|l p|snc|company|group')}|${anyOf('inc|llc|llp|ltd|limited|corp|corporation|plc|gmbh|sarl|eurl|s r l')})\\.?$`,
+);
+export const NOT_A_NAME = wording(
+  `${INVOICE}|${TOTAL}|date|datum|fecha|page|seite|pagina|logo|original|copy|draft|paid|thank[a-z]*|terms|payment|description|amount|quantity|balance|due|summary|notes?`,
+  'tel|phone|fax|e mail|iban|bic|swift|address|number|united states|united kingdom|usa|deutschland|france|espana|nederland|italia',
+);
+export const STREET = fragment(
+  '^\\d{1,5}[a-z]?,? [a-z]{3}|^\\d+ \\d+(?:th|st|nd|rd)',
+  '(?<![a-z])(?:street|st|road|rd|avenue|ave|lane|drive|blvd|suite|rue|calle|via|piazza|p o box)(?![a-z])',
+  '(?:str|strase|strasse|weg|allee|platz|straat|laan|plein|gracht) \\d',
+  '^[a-z]+,?\\s\\d{1,4}[a-z]?$',
+);

@@ -1,0 +1,4 @@
+export * from './amounts.ts';
+export * from './currency.ts';
+export * from './dates.ts';
+export * from './text.ts';
