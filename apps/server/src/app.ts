@@ -1,0 +1,41 @@
+// Joins the features into one server.
+import { accountRoutes } from '#features/accounts';
+import { activityRoutes } from '#features/activity';
+import { approvalRoutes, chaseApprovals } from '#features/approvals';
+import { captureRoutes } from '#features/capture';
+import { companyRoutes } from '#features/companies';
+import { dashboardRoutes } from '#features/dashboard';
+import { expenseApproval, expenseRoutes } from '#features/expenses';
+import { goodsReceiptRoutes } from '#features/goods-receipts';
+import { invoiceApproval, invoiceRoutes } from '#features/invoices';
+import { mediaRoutes } from '#features/media';
+import { notificationRoutes } from '#features/notifications';
+import { orderApproval, orderRoutes } from '#features/purchase-orders';
+import { receiptRoutes } from '#features/receipts';
+import { vendorRoutes } from '#features/vendors';
+import { createServer } from '#platform/http/server';
+import type { Services } from '#platform/services';
+import type { Sweep } from '#platform/sweeps';
+
+const itemTypes = { invoice: invoiceApproval, purchase_order: orderApproval, expense: expenseApproval };
+
+const routes = [
+  accountRoutes,
+  companyRoutes,
+  vendorRoutes,
+  orderRoutes,
+  goodsReceiptRoutes,
+  mediaRoutes,
+  captureRoutes,
+  invoiceRoutes,
+  receiptRoutes,
+  expenseRoutes,
+  approvalRoutes(itemTypes),
+  activityRoutes(itemTypes),
+  notificationRoutes,
+  dashboardRoutes,
+].flat();
+
+export const sweeps: Sweep[] = [chaseApprovals];
+
+export const createApp = (services: Services, webFolder?: string) => createServer(services, routes, webFolder);

@@ -1,0 +1,46 @@
+import { fileURLToPath } from 'node:url';
+import { firstAccountLink } from '#features/accounts';
+import { openServices } from '#platform/services';
+import { type Mode, readSettings } from '#platform/settings';
+import { startSweeps } from '#platform/sweeps';
+import { createApp, sweeps } from './app.ts';
+
+const USAGE = `Usage: payables start | demo
+
+  start   serve real data
+  demo    serve a sample company
+
+Settings: PORT, HOST, DATA_DIR, DATABASE_URL, PUBLIC_URL, OPEN_SIGN_UP, LOG_LEVEL`;
+
+async function serve(mode: Mode) {
+  const settings = readSettings(mode, process.env);
+  const services = await openServices(settings);
+  const app = await createApp(services, fileURLToPath(new URL('web', import.meta.url)));
+  await app.listen({ port: settings.port, host: settings.host });
+  const stopSweeps = startSweeps(services, sweeps, (error) =>
+    app.log.error({ stack: (error as Error).stack }, 'sweep failed'),
+  );
+
+  for (const signal of ['SIGINT', 'SIGTERM']) {
+    process.once(signal, async () => {
+      await Promise.all([app.close(), stopSweeps()]);
+      await services.close();
+    });
+  }
+
+  console.log(`\nPayables is ready at ${settings.publicUrl}, with its data in ${settings.dataDir}`);
+  const link = settings.isDemo ? null : await firstAccountLink(services);
+  if (link) console.log(`Create the first account here (the link works once):\n${link}`);
+  if (settings.isDemo) console.log('Open it and tap a role to sign in.');
+}
+
+const [, , task] = process.argv;
+if (task === 'start' || task === 'demo') {
+  await serve(task === 'demo' ? 'demo' : 'real').catch((error: Error) => {
+    console.error(error.message);
+    process.exit(1);
+  });
+} else {
+  console.log(USAGE);
+  process.exitCode = task === '--help' ? 0 : 1;
+}

@@ -1,0 +1,45 @@
+import type { CompanyRow, OneTimeLinkRow, RefreshTokenRow, SessionRow, SignInFailureRow, UserRow } from './accounts.ts';
+import type { ApprovalRow, AssignmentRow, CreditRow, InvoiceRow } from './invoices.ts';
+import type { ExpenseRow, GoodsReceiptRow, OrderRow, ReceiptRow, VendorRow } from './ordering.ts';
+import type { AuditRow, IdempotencyRow, InstallationRow, MediaRow, NotificationRow } from './records.ts';
+
+export type * from './accounts.ts';
+export type * from './invoices.ts';
+export type * from './ordering.ts';
+export type * from './records.ts';
+
+/** Tables keyed by user, with no company column. */
+interface UserTables {
+  sessions: SessionRow;
+  refreshTokens: RefreshTokenRow;
+  idempotencyKeys: IdempotencyRow;
+}
+export const USER_TABLES: string[] = ['sessions', 'refreshTokens', 'idempotencyKeys'] satisfies (keyof UserTables)[];
+
+/** What a feature sees. `companyId` is left out of the rows, because the scope reads and writes it. */
+export interface CompanyTables extends UserTables {
+  companies: CompanyRow;
+  users: UserRow;
+  oneTimeLinks: Omit<OneTimeLinkRow, 'companyId'>;
+  auditLog: AuditRow;
+  notifications: NotificationRow;
+  media: MediaRow;
+  vendors: VendorRow;
+  purchaseOrders: OrderRow;
+  goodsReceipts: GoodsReceiptRow;
+  receipts: ReceiptRow;
+  expenses: ExpenseRow;
+  invoices: InvoiceRow;
+  credits: CreditRow;
+  approvals: ApprovalRow;
+  assignments: AssignmentRow;
+}
+
+/** What can be reached before the company is known. */
+export interface AllTables extends UserTables {
+  installation: InstallationRow;
+  companies: CompanyRow;
+  users: UserRow;
+  oneTimeLinks: OneTimeLinkRow;
+  signInFailures: SignInFailureRow;
+}

@@ -1,0 +1,78 @@
+import type {
+  BilledLine,
+  InvoiceKind,
+  InvoiceStatus,
+  ItemKind,
+  MatchResult,
+  MatchStatus,
+  Money,
+  Override,
+  TrailEntry,
+  Warning,
+} from '@payables/domain';
+import type { Flag, Json } from '../json.ts';
+import type { ItemRow } from './ordering.ts';
+
+export interface InvoiceRow extends ItemRow<InvoiceStatus> {
+  kind: InvoiceKind;
+  vendorId: string | null;
+  number: string | null;
+  searchNumber: string;
+  /** The number as duplicates are compared. Set only while the invoice is live, and unique then. */
+  liveNumber: string | null;
+  /** Sorts live invoices by when they were submitted. Stays set once the invoice has been submitted. */
+  submission: string | null;
+  issueDate: string | null;
+  dueDate: string | null;
+  lines: Json<BilledLine[]>;
+  tax: Money;
+  poId: string | null;
+  imageId: string | null;
+  imageHash: string | null;
+  extraImageIds: Json<string[]>;
+  /** `secrets.sign` of the account printed on the invoice. */
+  printedAccount: string | null;
+  match: Json<MatchResult>;
+  matchStatus: MatchStatus;
+  /** Money at stake in base currency, negated so that the largest and oldest sort first together. */
+  stakeOrder: number;
+  override: Json<Override>;
+  warnings: Json<Warning[]>;
+  balance: Money;
+  baseBalance: Money;
+  /** A live invoice, not a credit note, with a balance. */
+  owed: Flag;
+}
+
+export interface CreditRow {
+  id: string;
+  invoiceId: string;
+  creditNoteId: string;
+  amount: Money;
+  at: string;
+}
+
+export interface ApprovalRow {
+  id: string;
+  kind: ItemKind;
+  authors: Json<string[]>;
+  trail: Json<TrailEntry[]>;
+  approvedBy: Json<string[]>;
+  assignedTo: Json<string[]>;
+  baseAmount: Money;
+  title: string;
+  /** Null unless the item waits for a decision. */
+  submittedAt: string | null;
+  heldSince: string | null;
+  escalations: number;
+  /** When the next reminder or escalation falls due. */
+  chaseAt: string | null;
+}
+
+/** `assignedTo` by person, for "Waiting on me". */
+export interface AssignmentRow {
+  userId: string;
+  itemId: string;
+  since: string;
+  baseAmount: Money;
+}

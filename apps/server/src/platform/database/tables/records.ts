@@ -1,0 +1,48 @@
+import type { Activity } from '@payables/domain';
+import type { Flag, Json } from '../json.ts';
+
+export interface InstallationRow {
+  id: number;
+  mode: 'real' | 'demo';
+  keyCheck: string;
+}
+
+export interface IdempotencyRow {
+  userId: string;
+  key: string;
+  fingerprint: string;
+  sealedAnswer: string;
+}
+
+export interface AuditRow {
+  id: string;
+  at: string;
+  userId: string | null;
+  userName: string;
+  refType: string;
+  refId: string;
+  action: string;
+  summary: string;
+  changes: Json<Activity['changes']>;
+  searchText: string;
+}
+
+export interface NotificationRow {
+  id: string;
+  userId: string;
+  kind: string;
+  refType: string;
+  refId: string;
+  title: string;
+  body: string;
+  read: Flag;
+  at: string;
+}
+
+export interface MediaRow {
+  id: string;
+  sha256: string;
+  mediaType: string;
+  size: number;
+  uploadedBy: string;
+}

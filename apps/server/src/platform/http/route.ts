@@ -1,0 +1,174 @@
+// The kinds of route. Each declares who may call it and its schemas, which also make the OpenAPI document.
+import { errorSchema, idText, type Permission } from '@payables/domain';
+import type { FastifyInstance, FastifyReply, FastifyRequest } from 'fastify';
+import * as z from 'zod';
+import type { Database } from '../database/open.ts';
+import { broken, notFound } from '../errors.ts';
+import { type Member, openScope, type Scope } from '../scope.ts';
+import type { Services } from '../services.ts';
+import { type Attempt, once, type Tx, write } from '../write.ts';
+import { authenticate, authorize, type Caller } from './authenticate.ts';
+
+export type Route = (app: FastifyInstance, services: Services) => void;
+
+type ParamNames<Path> = Path extends `${string}:${infer Name}/${infer Rest}`
+  ? Name | ParamNames<Rest>
+  : Path extends `${string}:${infer Name}`
+    ? Name
+    : never;
+
+interface Shape<Path extends string, Query, Body, Answer> {
+  method?: 'GET' | 'POST' | 'PUT' | 'PATCH' | 'DELETE';
+  path: Path;
+  summary: string;
+  query?: z.ZodType<Query>;
+  body?: z.ZodType<Body>;
+  response?: z.ZodType<Answer>;
+  /** Answers 201. */
+  creates?: boolean;
+}
+
+interface Input<Path, Query, Body> {
+  params: Record<ParamNames<Path>, string>;
+  query: Query;
+  body: Body;
+  request: FastifyRequest;
+}
+
+type Answering<Answer> = Promise<NoInfer<Answer>>;
+
+function define<Path extends string, Query, Body, Answer, Who>(
+  shape: Shape<Path, Query, Body, Answer>,
+  admit: ((services: Services, request: FastifyRequest) => Promise<Who>) | null,
+  answer: (services: Services, who: Who, input: Input<Path, Query, Body>, reply: FastifyReply) => Promise<unknown>,
+): Route {
+  const { method = 'POST', path, summary, query, body, response, creates } = shape;
+  const status = creates ? 201 : 200;
+  const schema = {
+    summary,
+    tags: path.split('/').slice(1, 2),
+    ...(admit && { security: [{ bearer: [] }] }),
+    ...(query && { querystring: query }),
+    ...(body && { body }),
+    response: { ...(response && { [status]: response }), '4xx': errorSchema },
+  };
+  const admitted = new WeakMap<FastifyRequest, Who>();
+  return (app, services) =>
+    app.route({
+      method,
+      url: path,
+      schema,
+      // Before the body is read, so that a stranger costs nothing and learns nothing.
+      async onRequest(request) {
+        if (admit) admitted.set(request, await admit(services, request));
+        if (!Object.values(request.params as object).every((param) => idText.safeParse(param).success))
+          throw notFound('record');
+      },
+      handler(request, reply) {
+        const input = { params: request.params, query: request.query, body: request.body, request } as Input<
+          Path,
+          Query,
+          Body
+        >;
+        return answer(services, admitted.get(request) as Who, input, reply.code(status));
+      },
+    });
+}
+
+const memberWith = (permission: Permission) => async (services: Services, request: FastifyRequest) =>
+  authorize(await authenticate(services, request), permission);
+
+async function readScope(services: Services, user: Member): Promise<Scope> {
+  const company = await services.db
+    .selectFrom('companies')
+    .selectAll()
+    .where('id', '=', user.companyId)
+    .executeTakeFirstOrThrow();
+  return openScope(services, services.db, company, user);
+}
+
+function attemptOf({ secrets }: Services, userId: string, request: FastifyRequest, content: unknown): Attempt | null {
+  const key = request.headers['idempotency-key'];
+  if (request.method !== 'POST' || typeof key !== 'string' || !key) return null;
+  if (key.length > 200) throw broken('invalid', 'An Idempotency-Key has at most 200 characters.');
+  return { userId, key, fingerprint: secrets.sign(JSON.stringify([request.url, content ?? {}])) };
+}
+
+/** Reads one company's data and changes nothing. GET unless it says otherwise. */
+export const query = <Path extends string, Query, Body, Answer>(
+  route: Shape<Path, Query, Body, Answer> & {
+    access: Permission;
+    run(scope: Scope, input: Input<Path, Query, Body>): Answering<Answer>;
+  },
+) =>
+  define({ method: 'GET', ...route }, memberWith(route.access), async (services, user, input) =>
+    route.run(await readScope(services, user), input),
+  );
+
+/** Answers with a file, in a way that no browser will run as a page. */
+export const download = <Path extends string, Query>(
+  route: Shape<Path, Query, unknown, unknown> & {
+    access: Permission;
+    run(scope: Scope, input: Input<Path, Query, unknown>): Promise<{ bytes: Uint8Array; mediaType: string }>;
+  },
+) =>
+  define({ method: 'GET', ...route }, memberWith(route.access), async (services, user, input, reply) => {
+    const { bytes, mediaType } = await route.run(await readScope(services, user), input);
+    return reply
+      .type(mediaType)
+      .headers({ 'content-disposition': 'attachment', 'content-security-policy': "sandbox; default-src 'none'" })
+      .send(bytes);
+  });
+
+/**
+ * Changes one company's data, through the write path. POST unless it says otherwise. Slow work, such as storing a
+ * file, goes in `prepare`, which runs before the company is locked; what it returns counts as part of the request.
+ */
+export const command = <Path extends string, Query, Body, Answer, Prepared = undefined>(
+  route: Shape<Path, Query, Body, Answer> & {
+    access: Permission;
+    prepare?(scope: Scope, input: Input<Path, Query, Body>): Promise<Prepared>;
+    run(tx: Tx, input: Input<Path, Query, Body>, prepared: Prepared): Answering<Answer>;
+  },
+) =>
+  define(route, memberWith(route.access), async (services, user, input) => {
+    const prepared = (route.prepare && (await route.prepare(await readScope(services, user), input))) as Prepared;
+    const attempt = attemptOf(services, user.id, input.request, prepared ?? input.body);
+    return write(services, user, attempt, (tx) => route.run(tx, input, prepared));
+  });
+
+/** For anyone who is signed in, with a company or not. `transact` locks the caller's row and honours an Idempotency-Key. */
+export const personal = <Path extends string, Query, Body, Answer>(
+  route: Shape<Path, Query, Body, Answer> & {
+    run(
+      context: {
+        services: Services;
+        caller: Caller;
+        transact<Result>(work: (trx: Database) => Promise<Result>): Promise<Result>;
+      },
+      input: Input<Path, Query, Body>,
+    ): Answering<Answer>;
+  },
+) =>
+  define(route, authenticate, (services, caller, input) => {
+    const transact = <Result>(work: (trx: Database) => Promise<Result>) =>
+      services.db.transaction().execute(async (trx) => {
+        await trx
+          .updateTable('users')
+          .set((row) => ({ name: row.ref('name') }))
+          .where('id', '=', caller.id)
+          .execute();
+        return once(services, trx, attemptOf(services, caller.id, input.request, input.body), () => work(trx));
+      });
+    return route.run({ services, caller, transact }, input);
+  });
+
+/** For callers who are not signed in. */
+export const open = <Path extends string, Query, Body, Answer>(
+  route: Shape<Path, Query, Body, Answer> & {
+    run(services: Services, input: Input<Path, Query, Body>): Answering<Answer>;
+  },
+) => define(route, null, (services, _nobody, input) => route.run(services, input));
+
+/** The answer of a route that has nothing to say. */
+export const nothing = z.object({});

@@ -1,0 +1,13 @@
+import type { Notification } from '@payables/domain';
+import { newId } from './ids.ts';
+import type { CompanyTx } from './write.ts';
+
+export type Alert = Pick<Notification, 'kind' | 'refType' | 'refId' | 'title' | 'body'>;
+
+/** Alerts each of these people once, except the one who is acting. */
+export async function notify({ db, user, now }: CompanyTx, userIds: readonly string[], alert: Alert) {
+  const rows = [...new Set(userIds)]
+    .filter((userId) => userId !== user?.id)
+    .map((userId) => ({ ...alert, id: newId(), userId, read: 0 as const, at: now }));
+  if (rows.length > 0) await db.insertInto('notifications').values(rows).execute();
+}

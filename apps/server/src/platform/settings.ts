@@ -1,0 +1,35 @@
+import { resolve } from 'node:path';
+import * as z from 'zod';
+
+export type Mode = 'real' | 'demo';
+
+const environment = z.object({
+  PORT: z.coerce.number('must be a number').int().min(0).max(65_535).default(4000),
+  HOST: z.string().default('127.0.0.1'),
+  DATA_DIR: z.string().optional(),
+  DATABASE_URL: z.url({ protocol: /^postgres(ql)?$/, error: 'must start with postgres://' }).optional(),
+  PUBLIC_URL: z.url({ protocol: /^https?$/, error: 'must start with http:// or https://' }).optional(),
+  OPEN_SIGN_UP: z.stringbool('must be true or false').default(false),
+  LOG_LEVEL: z.enum(['silent', 'error', 'warn', 'info']).default('warn'),
+});
+
+export type Settings = ReturnType<typeof readSettings>;
+
+export function readSettings(mode: Mode, variables: NodeJS.ProcessEnv) {
+  const parsed = environment.safeParse(Object.fromEntries(Object.entries(variables).filter(([, value]) => value)));
+  if (!parsed.success) {
+    throw new Error(parsed.error.issues.map(({ path, message }) => `Setting ${path.join()}: ${message}`).join('\n'));
+  }
+  const { PORT, HOST, DATA_DIR, DATABASE_URL, PUBLIC_URL, OPEN_SIGN_UP, LOG_LEVEL } = parsed.data;
+  const isDemo = mode === 'demo';
+  return {
+    isDemo,
+    port: PORT,
+    host: HOST,
+    dataDir: resolve(DATA_DIR ?? (isDemo ? 'demo-data' : 'data')),
+    databaseUrl: DATABASE_URL,
+    publicUrl: (PUBLIC_URL ?? `http://${HOST === '0.0.0.0' ? '127.0.0.1' : HOST}:${PORT}`).replace(/\/+$/, ''),
+    signUpOpen: isDemo || OPEN_SIGN_UP,
+    logLevel: LOG_LEVEL,
+  };
+}

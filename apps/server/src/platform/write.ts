@@ -1,0 +1,77 @@
+// The one path that every change takes.
+import type { Database } from './database/open.ts';
+import { broken } from './errors.ts';
+import { type CompanyScope, type Member, openScope, type Scope } from './scope.ts';
+import type { Services } from './services.ts';
+
+/** A scope inside a write: its company is locked, and all that it stores commits together or not at all. */
+export type CompanyTx = CompanyScope & { readonly locked: true };
+export type Tx = Scope & CompanyTx;
+
+/** Locks the company's row in the transaction `trx`, which makes the company's writes serial on either engine. */
+export async function lockCompany<User extends Member | null>(
+  services: Services,
+  trx: Database,
+  companyId: string,
+  user: User,
+) {
+  const company = await trx
+    .updateTable('companies')
+    .set((row) => ({ name: row.ref('name') }))
+    .where('id', '=', companyId)
+    .returningAll()
+    .executeTakeFirstOrThrow();
+  return { ...openScope(services, trx, company, user), locked: true as const };
+}
+
+/** A write that no request asked for, such as a sweep. */
+export const writeUnattended = <Result>(
+  services: Services,
+  companyId: string,
+  work: (tx: CompanyTx) => Promise<Result>,
+) => services.db.transaction().execute(async (trx) => work(await lockCompany(services, trx, companyId, null)));
+
+/** A request that carried an Idempotency-Key. `fingerprint` stands for its path and body. */
+export interface Attempt {
+  userId: string;
+  key: string;
+  fingerprint: string;
+}
+
+/** Gives the answer that this attempt got before, or runs `work` and stores its answer. Call it under a lock. */
+export async function once<Result>(
+  { secrets }: Services,
+  trx: Database,
+  attempt: Attempt | null,
+  work: () => Promise<Result>,
+) {
+  if (!attempt) return work();
+  const earlier = await trx
+    .selectFrom('idempotencyKeys')
+    .select(['fingerprint', 'sealedAnswer'])
+    .where('userId', '=', attempt.userId)
+    .where('key', '=', attempt.key)
+    .executeTakeFirst();
+  if (earlier) {
+    if (earlier.fingerprint === attempt.fingerprint) return JSON.parse(secrets.unseal(earlier.sealedAnswer)) as Result;
+    throw broken('idempotency_mismatch', 'This Idempotency-Key was already used for a different request.');
+  }
+  const answer = await work();
+  // Sealed, because an answer can hold an invite link.
+  await trx
+    .insertInto('idempotencyKeys')
+    .values({ ...attempt, sealedAnswer: secrets.seal(JSON.stringify(answer)) })
+    .execute();
+  return answer;
+}
+
+export const write = <Result>(
+  services: Services,
+  user: Member,
+  attempt: Attempt | null,
+  work: (tx: Tx) => Promise<Result>,
+) =>
+  services.db.transaction().execute(async (trx) => {
+    const tx = await lockCompany(services, trx, user.companyId, user);
+    return once(services, trx, attempt, () => work(tx));
+  });
