@@ -1,0 +1,36 @@
+import type { Sheet } from '../invoice/layout.ts';
+import type { Finding } from '../invoice/types.ts';
+import { daysBetween, findDates, fold, hasUsAddress, orderOfCountry, provenOrder } from '../values/index.ts';
+import type { ReceiptContext } from './index.ts';
+
+const OTHER_OCCASION = /expir|valid|until|before|return|since|gultig|jusqu|hasta/;
+const OLDEST_DAYS = 25 * 365;
+
+/** The day of the sale: the date that stands by a time or a label, or is printed most often. */
+export function readDate(sheet: Sheet, { country, today }: ReceiptContext): Finding<string> | undefined {
+  const printed = sheet.rows.flatMap((row) => findDates(row.text).map((date) => ({ date, row })));
+  const proven = provenOrder(printed.map(({ date }) => date));
+  const local = hasUsAddress(sheet.text)
+    ? 'monthFirst'
+    : sheet.decimalMark === ',' || /£|\bVAT\b/.test(sheet.text)
+      ? 'dayFirst'
+      : undefined;
+  const home = orderOfCountry(country);
+  const isPast = (day: string) => daysBetween(day, today) >= -1 && daysBetween(day, today) < OLDEST_DAYS;
+
+  const candidates = printed.flatMap(({ date, row }) => {
+    const value = [date[proven ?? local ?? home], date.dayFirst, date.monthFirst].find(isPast);
+    if (!value) return [];
+    const text = fold(row.text);
+    const weight =
+      1 + Number(/\d:\d\d/.test(text)) + Number(/dat[eau]|fecha/.test(text)) - 3 * Number(OTHER_OCCASION.test(text));
+    const settled = date.dayFirst === date.monthFirst || proven !== undefined || local === home;
+    return [{ value, weight, settled, place: row }];
+  });
+  const support = (value: string) =>
+    candidates.reduce((sum, other) => sum + (other.value === value ? other.weight : 0), 0);
+  const [best] = candidates.toSorted((a, b) => support(b.value) - support(a.value));
+  if (!best) return undefined;
+  const unopposed = candidates.every(({ value, weight }) => value === best.value || weight < 0);
+  return { value: best.value, sure: best.settled && unopposed && support(best.value) > 1, place: best.place };
+}
