@@ -5,7 +5,7 @@ export { hasReason, toFailure, type ApiFailure, type FailureReason } from './fai
 export { uploadFile, useMediaSource, type MediaSource } from './media';
 export { itemsOf, paged, type Cursor, type ListPage } from './paged';
 export { request, type ApiRequest } from './request';
-export { apiUrl, serverAddress, tidyServerAddress } from './serverAddress';
+export { apiUrl, serverAddress, serverAnswers, tidyServerAddress } from './serverAddress';
 export { resetPassword, signIn, signOut, signUp, switchServer } from './session';
 export { showFailure } from './showFailure';
 export { useMe, useSessionState, type Me, type SessionState } from './useSession';

@@ -1,5 +1,7 @@
+import { serverInfoSchema } from '@payables/domain';
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { homeServer } from '@/platform/homeServer';
+import { transport } from './transport';
 
 const KEY = 'payables.server';
 let chosen: string | null = null;
@@ -22,3 +24,9 @@ export function tidyServerAddress(typed: string): string {
   const address = typed.trim().replace(/(\/api)?\/*$/, '');
   return /^https?:\/\//i.test(address) ? address : `https://${address}`;
 }
+
+export const serverAnswers = (address: string): Promise<boolean> =>
+  transport.get<unknown>(`${address}/api/server`, { timeout: 8000 }).then(
+    ({ data }) => serverInfoSchema.safeParse(data).success,
+    () => false,
+  );

@@ -1,0 +1,4 @@
+export { WelcomePage } from './components/WelcomePage';
+export { ResetPasswordScreen } from './screens/ResetPasswordScreen';
+export { SignInScreen } from './screens/SignInScreen';
+export { SignUpScreen } from './screens/SignUpScreen';

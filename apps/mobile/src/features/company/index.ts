@@ -1,0 +1,1 @@
+export { CompanySetupScreen } from './screens/CompanySetupScreen';

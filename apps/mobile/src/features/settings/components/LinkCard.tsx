@@ -1,0 +1,36 @@
+import type { OneTimeLink } from '@payables/domain';
+import CopyIcon from 'lucide-react-native/icons/copy';
+import Share2 from 'lucide-react-native/icons/share-2';
+import { Button, Card, Copy, Input, toast } from '@/components';
+import { formatDateTime } from '@/format';
+import { copyText } from '@/platform/clipboard';
+import { canShareText, shareText } from '@/platform/shareText';
+
+interface Props {
+  label: string;
+  recipient: string;
+  link: OneTimeLink;
+}
+
+/** A one-time link, to be passed on by hand. */
+export function LinkCard({ label, recipient, link }: Props) {
+  const copy = async () => {
+    if (await copyText(link.url)) toast.success('Link copied');
+    else toast.error('The link could not be copied. Select it and copy it by hand.');
+  };
+  const share = () => shareText(link.url).catch(() => toast.error('Sharing did not open. Copy the link instead.'));
+  return (
+    <Card variant="form">
+      <Copy>Send this link to {recipient}, and to nobody else.</Copy>
+      <Input
+        label={label}
+        value={link.url}
+        readOnly
+        selectTextOnFocus
+        hint={`It works once, until ${formatDateTime(link.expiresAt)}.`}
+      />
+      {canShareText() && <Button label="Share link" icon={Share2} onPress={share} />}
+      <Button label="Copy link" icon={CopyIcon} variant={canShareText() ? 'outlined' : 'filled'} onPress={copy} />
+    </Card>
+  );
+}

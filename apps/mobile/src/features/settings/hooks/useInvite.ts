@@ -1,0 +1,40 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import { can, inviteBody } from '@payables/domain';
+import { useForm, useWatch } from 'react-hook-form';
+import { showFailure, useMe } from '@/data';
+import { useInviteMemberMutation } from '@/data/endpoints/company';
+import { ROLE_CHOICES } from '../people';
+import { useLimitField } from './useLimitField';
+
+export function useInvite() {
+  const { user, company } = useMe();
+  const [inviteMember, invite] = useInviteMemberMutation();
+  const { control, handleSubmit, setError, reset } = useForm({
+    resolver: zodResolver(inviteBody),
+    defaultValues: { email: '', role: 'clerk' as const },
+  });
+  const role = useWatch({ control, name: 'role' });
+  const limitField = useLimitField(role);
+
+  return {
+    control,
+    roles: ROLE_CHOICES.filter(({ value }) => can(user.role, 'administer') || !can(value, 'review')),
+    roleHint: ROLE_CHOICES.find(({ value }) => value === role)?.note,
+    limitField,
+    link: invite.data,
+    recipient: invite.originalArgs?.email ?? '',
+    saving: invite.isLoading,
+    save: handleSubmit(async ({ approvalLimit, ...values }) => {
+      const { error } = await inviteMember({
+        ...values,
+        companyId: company.id,
+        approvalLimit: limitField ? approvalLimit : undefined,
+      });
+      if (error) showFailure(error, setError);
+    }),
+    startOver: () => {
+      invite.reset();
+      reset();
+    },
+  };
+}

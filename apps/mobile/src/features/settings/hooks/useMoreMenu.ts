@@ -1,0 +1,96 @@
+import { can, limitOf } from '@payables/domain';
+import type { Href } from 'expo-router';
+import Bell from 'lucide-react-native/icons/bell';
+import Inbox from 'lucide-react-native/icons/inbox';
+import Plane from 'lucide-react-native/icons/plane';
+import Route from 'lucide-react-native/icons/route';
+import ScrollText from 'lucide-react-native/icons/scroll-text';
+import Store from 'lucide-react-native/icons/store';
+import UserRound from 'lucide-react-native/icons/user-round';
+import Users from 'lucide-react-native/icons/users';
+import Wallet from 'lucide-react-native/icons/wallet';
+import type { IconType } from '@/components';
+import { signOut, useMe } from '@/data';
+import { formatDay } from '@/format';
+import { describePerson, isAway } from '../people';
+
+type Entry = { title: string; note: string; icon: IconType; href: Href; shown: boolean };
+
+export function useMoreMenu() {
+  const { user, company } = useMe();
+  const approves = limitOf(user, company.approvalLimits) > 0;
+  const administers = can(user.role, 'administer');
+  const awayNote = user.awayUntil && isAway(user, company.today) && `Away through ${formatDay(user.awayUntil)}`;
+
+  const groups: { title: string; entries: Entry[] }[] = [
+    {
+      title: 'Work',
+      entries: [
+        {
+          title: 'Waiting on me',
+          note: 'Invoices, POs and expenses to decide',
+          icon: Inbox,
+          href: '/waiting',
+          shown: can(user.role, 'review'),
+        },
+        {
+          title: 'Vendors',
+          note: 'Contacts, terms and bank details',
+          icon: Store,
+          href: '/vendors',
+          shown: can(user.role, 'books'),
+        },
+        { title: 'Expenses', note: 'Claims made from receipts', icon: Wallet, href: '/expenses', shown: true },
+        { title: 'Alerts', note: 'What happened, and what needs you', icon: Bell, href: '/alerts', shown: true },
+      ],
+    },
+    {
+      title: company.name,
+      entries: [
+        {
+          title: 'People',
+          note: 'Invites, roles and personal limits',
+          icon: Users,
+          href: '/settings/people',
+          shown: can(user.role, 'treasury'),
+        },
+        {
+          title: 'Approval rules',
+          note: 'Limits, price tolerance and second approver',
+          icon: Route,
+          href: '/settings/approval-rules',
+          shown: administers,
+        },
+        {
+          title: 'Audit log',
+          note: 'Who changed what, and when',
+          icon: ScrollText,
+          href: '/settings/audit-log',
+          shown: administers,
+        },
+      ],
+    },
+    {
+      title: 'Account',
+      entries: [
+        { title: 'Profile and password', note: user.email, icon: UserRound, href: '/settings/profile', shown: true },
+        {
+          title: 'Stand-in',
+          note: awayNote || 'Who approves while you are away',
+          icon: Plane,
+          href: '/settings/stand-in',
+          shown: approves,
+        },
+      ],
+    },
+  ];
+
+  return {
+    name: user.name,
+    standing: describePerson(user, company),
+    groups: groups
+      .map(({ title, entries }) => ({ title, entries: entries.filter(({ shown }) => shown) }))
+      .filter(({ entries }) => entries.length > 0),
+    signOut,
+  };
+}

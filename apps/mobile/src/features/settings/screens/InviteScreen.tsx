@@ -1,0 +1,38 @@
+import { Button, Card, NumberField, Page, PickField, TextField } from '@/components';
+import { forRole } from '../components/forRole';
+import { LinkCard } from '../components/LinkCard';
+import { useInvite } from '../hooks/useInvite';
+
+function InvitePage() {
+  const { control, roles, roleHint, limitField, link, recipient, saving, save, startOver } = useInvite();
+  if (link) {
+    return (
+      <Page title="Invite ready">
+        <LinkCard label="Invite link" recipient={recipient} link={link} />
+        <Button label="Invite someone else" variant="text" onPress={startOver} />
+      </Page>
+    );
+  }
+  return (
+    <Page
+      title="Invite someone"
+      footer={<Button label="Create invite link" size="footer" loading={saving} onPress={save} />}
+    >
+      <Card variant="form">
+        <TextField
+          control={control}
+          name="email"
+          label="Email"
+          keyboardType="email-address"
+          autoCapitalize="none"
+          autoCorrect={false}
+          autoComplete="off"
+        />
+        <PickField control={control} name="role" label="Role" hint={roleHint} options={roles} />
+        {limitField && <NumberField control={control} name="approvalLimit" {...limitField} />}
+      </Card>
+    </Page>
+  );
+}
+
+export const InviteScreen = forRole('treasury', InvitePage);
