@@ -27,7 +27,7 @@ export { SwitchField } from './fields/SwitchField';
 export { TextField } from './fields/TextField';
 export { Empty, type EmptyProps } from './frames/Empty';
 export { Loaded, LoadFailure, Spinner, type QueryState } from './frames/Loaded';
-export { Page } from './frames/Page';
+export { Page, type PageProps } from './frames/Page';
 export { PagedList, type PagedQuery } from './frames/PagedList';
 export { toast, ToastHost } from './frames/toast';
 export { ConfirmSheet } from './sheets/ConfirmSheet';

@@ -2,14 +2,14 @@ import { router, type Href } from 'expo-router';
 
 const recordPaths: Record<string, string | undefined> = {
   invoice: '/invoice',
-  po: '/order',
-  order: '/order',
+
   purchase_order: '/order',
   expense: '/expense',
   receipt: '/receipt',
 };
 
 export function openRecord(refType: string, id: string): void {
+  if (refType === 'vendor') return router.push({ pathname: '/vendor/edit', params: { id } });
   const path = recordPaths[refType];
   if (path) router.push(`${path}/${id}` as Href);
 }

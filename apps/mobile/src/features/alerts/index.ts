@@ -1,0 +1,3 @@
+export { AlertsBell } from './components/AlertsBell';
+export { useAlertPolling } from './hooks/useAlertPolling';
+export { AlertsScreen } from './screens/AlertsScreen';

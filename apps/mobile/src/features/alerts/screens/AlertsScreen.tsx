@@ -1,0 +1,27 @@
+import type { Notification } from '@payables/domain';
+import Bell from 'lucide-react-native/icons/bell';
+import CheckCheck from 'lucide-react-native/icons/check-check';
+import { Page, PagedList, RoundButton } from '@/components';
+import { AlertCard } from '../components/AlertCard';
+import { useAlerts } from '../hooks/useAlerts';
+
+export function AlertsScreen() {
+  const { query, hasUnread, markAllRead, open } = useAlerts();
+  return (
+    <Page
+      title="Alerts"
+      scroll={false}
+      actions={hasUnread && <RoundButton icon={CheckCheck} label="Mark all read" onPress={markAllRead} />}
+    >
+      <PagedList<Notification>
+        query={query}
+        renderItem={(alert) => <AlertCard alert={alert} onPress={() => open(alert)} />}
+        empty={{
+          icon: Bell,
+          title: 'No alerts yet',
+          message: 'Requests for your approval and decisions on your items appear here.',
+        }}
+      />
+    </Page>
+  );
+}

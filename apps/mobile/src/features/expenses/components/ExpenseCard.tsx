@@ -1,0 +1,22 @@
+import type { Expense } from '@payables/domain';
+import Wallet from 'lucide-react-native/icons/wallet';
+import { RecordCard } from '@/components';
+import { formatAmount, formatDate } from '@/format';
+import { openRecord } from '@/navigation';
+import { PAID_BY, STATUS_PILLS } from '../wording';
+
+export function ExpenseCard({ expense }: { expense: Expense }) {
+  const status = STATUS_PILLS[expense.status];
+  return (
+    <RecordCard
+      icon={Wallet}
+      tone={status.tone}
+      pills={[status]}
+      title={expense.category}
+      note={`${expense.userName} · ${PAID_BY[expense.paidBy]}`}
+      amount={formatAmount(expense.amount, expense.currency)}
+      date={formatDate(expense.date)}
+      onPress={() => openRecord('expense', expense.id)}
+    />
+  );
+}

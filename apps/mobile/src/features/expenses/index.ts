@@ -1,0 +1,2 @@
+export { ExpenseCard } from './components/ExpenseCard';
+export { ExpensesScreen } from './screens/ExpensesScreen';

@@ -1,0 +1,43 @@
+import { Stack } from 'expo-router';
+import * as SplashScreen from 'expo-splash-screen';
+import { useEffect } from 'react';
+import { ToastHost } from '@/components';
+import { DataProvider, useSessionState } from '@/data';
+import { Themed } from '../components/Themed';
+import { useFontsReady } from '../hooks/useFontsReady';
+import { ROUTES } from '../routes';
+
+void SplashScreen.preventAutoHideAsync();
+
+export function RootLayout() {
+  return (
+    <DataProvider>
+      <Themed>
+        <GuardedStack />
+        <ToastHost />
+      </Themed>
+    </DataProvider>
+  );
+}
+
+function GuardedStack() {
+  const session = useSessionState();
+  const ready = useFontsReady() && session !== 'loading';
+  useEffect(() => {
+    if (ready) SplashScreen.hide();
+  }, [ready]);
+
+  if (!ready) return null;
+  // A refused route falls back to the first one of the group that is open.
+  return (
+    <Stack screenOptions={{ headerShown: false }}>
+      {Object.entries(ROUTES).map(([state, names]) => (
+        <Stack.Protected key={state} guard={session === state}>
+          {names.map((name) => (
+            <Stack.Screen key={name} name={name} />
+          ))}
+        </Stack.Protected>
+      ))}
+    </Stack>
+  );
+}
