@@ -35,6 +35,10 @@ export const ACTIONS = [
 ] as const;
 export type Action = (typeof ACTIONS)[number];
 
+/** Shown to the approver; never blocks. `invoiceId` names a look-alike. */
+export const warningSchema = z.object({ code: z.string(), message: z.string(), invoiceId: z.string().optional() });
+export type Warning = z.infer<typeof warningSchema>;
+
 export const approvableSchema = z.object({
   id: z.string(),
   version: z.number(),
@@ -46,6 +50,7 @@ export const approvableSchema = z.object({
   holders: z.array(personSchema),
   heldSince: z.string().nullable(),
   routingNote: z.string().nullable(),
+  warnings: z.array(warningSchema),
   actions: z.array(z.enum(ACTIONS)),
 });
 export type Approvable = z.infer<typeof approvableSchema>;

@@ -10,6 +10,7 @@ export * from './invoice-rules.ts';
 export * from './invoices.ts';
 export * from './match.ts';
 export * from './money.ts';
+export * from './order-rules.ts';
 export * from './orders.ts';
 export * from './roles.ts';
 export * from './routing.ts';

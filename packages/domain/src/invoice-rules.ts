@@ -1,7 +1,7 @@
 import Big from 'big.js';
+import type { Warning } from './approvals.ts';
 import { addDays, type Day } from './dates.ts';
 import { foldText, type Reason } from './fields.ts';
-import type { Warning } from './invoices.ts';
 import { isTaxHigh, type MatchedInvoice } from './match.ts';
 import { linesTotal, type Money, spellMoney, subtractMoney, sumMoney } from './money.ts';
 

@@ -1,5 +1,5 @@
 import * as z from 'zod';
-import { approvableSchema } from './approvals.ts';
+import { approvableSchema, warningSchema } from './approvals.ts';
 import {
   amountFigure,
   commaList,
@@ -112,9 +112,6 @@ export const lineMatchSchema = z.object({
 });
 export type LineMatch = z.infer<typeof lineMatchSchema>;
 
-export const warningSchema = z.object({ code: z.string(), message: z.string(), invoiceId: z.string().optional() });
-export type Warning = z.infer<typeof warningSchema>;
-
 export const invoiceLineSchema = z.object({
   id: z.string(),
   desc: z.string(),
@@ -154,7 +151,6 @@ export const invoiceSchema = approvableSchema.extend({
   needsOverride: z.boolean(),
   /** Approved, but an exception has appeared since. */
   onHold: z.boolean(),
-  warnings: z.array(warningSchema),
   balance: z.number(),
   baseBalance: z.number(),
   available: z.number(),

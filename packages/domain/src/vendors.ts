@@ -34,8 +34,8 @@ export const vendorBody = z.object({
 export type VendorBody = z.infer<typeof vendorBody>;
 /** PATCH /vendors/:id */
 export const vendorPatch = vendorBody.extend({ active: z.boolean() }).partial();
-/** POST /vendors/:id/bank-change/confirm */
-export const bankConfirmBody = z.object({ note: reasonText });
+/** POST /vendors/:id/bank-change/{confirm,decline}. With `requestedAt`, a change other than the one seen gets 409. */
+export const bankConfirmBody = z.object({ note: reasonText, requestedAt: shortText.optional() });
 /** GET /vendors, by name */
 export const vendorQuery = pageQuery.extend({ q: shortText.optional() });
 

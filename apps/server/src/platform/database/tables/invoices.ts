@@ -37,7 +37,6 @@ export interface InvoiceRow extends ItemRow<InvoiceStatus> {
   /** Money at stake in base currency, negated so that the largest and oldest sort first together. */
   stakeOrder: number;
   override: Json<Override>;
-  warnings: Json<Warning[]>;
   balance: Money;
   baseBalance: Money;
   /** A live invoice, not a credit note, with a balance. */
@@ -61,6 +60,12 @@ export interface ApprovalRow {
   assignedTo: Json<string[]>;
   baseAmount: Money;
   title: string;
+  /** As they stood at submit. */
+  warnings: Json<Warning[]>;
+  /** Set once an item in a foreign currency is approved, to compare later rates with. */
+  approvedRate: number | null;
+  approvedCurrency: string | null;
+  approvedAt: string | null;
   /** Null unless the item waits for a decision. */
   submittedAt: string | null;
   heldSince: string | null;

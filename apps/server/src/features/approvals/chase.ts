@@ -1,0 +1,34 @@
+import { DAY_MS, ESCALATE_AFTER_DAYS, REMIND_AFTER_DAYS } from '@payables/domain';
+import { fromJson } from '#platform/database/json';
+import { notify } from '#platform/notify';
+import type { CompanyTx } from '#platform/write';
+import { aboutItem, approversOf, handTo, holdersFor, reroutePending } from './assign.ts';
+
+export const daysAfter = (instant: string, days: number) => new Date(Date.parse(instant) + days * DAY_MS).toISOString();
+
+/** Ends absences that are over, reminds holders every two days, and adds the next higher limit every four. */
+export async function chaseApprovals(tx: CompanyTx) {
+  const back = await tx.db
+    .updateTable('users')
+    .set({ standInId: null, awayUntil: null })
+    .where('awayUntil', '<', tx.today)
+    .returning('id')
+    .execute();
+  if (back.length > 0) await reroutePending(tx);
+
+  for (const approval of await tx.db.selectFrom('approvals').selectAll().where('chaseAt', '<=', tx.now).execute()) {
+    const submittedAt = approval.submittedAt ?? tx.now;
+    const days = Math.floor((Date.parse(tx.now) - Date.parse(submittedAt)) / DAY_MS);
+    const chased = {
+      ...approval,
+      escalations: Math.floor(days / ESCALATE_AFTER_DAYS),
+      chaseAt: daysAfter(submittedAt, days - (days % REMIND_AFTER_DAYS) + REMIND_AFTER_DAYS),
+    };
+    await notify(tx, fromJson(approval.assignedTo), {
+      ...aboutItem(approval),
+      kind: 'approval.reminder',
+      title: `Waiting for ${days} days`,
+    });
+    await handTo(tx, chased, holdersFor(tx, await approversOf(tx), chased));
+  }
+}

@@ -1,0 +1,90 @@
+import {
+  addDays,
+  type Dashboard,
+  dueWindows,
+  type Horizon,
+  HORIZONS,
+  type InvoiceStatus,
+  type Money,
+  sumMoney,
+  toAmount,
+} from '@payables/domain';
+import { waitingTotals } from '#features/approvals';
+import { filterInvoices, type InvoiceFilter, sumInvoices } from '#features/invoices';
+import type { Scope } from '#platform/scope';
+
+const listPath = (filter: InvoiceFilter) =>
+  `/invoices?${new URLSearchParams(Object.entries(filter).map(([name, value]): [string, string] => [name, String(value)]))}`;
+
+export async function readDashboard(scope: Scope, horizon: Horizon): Promise<Dashboard> {
+  const { today, company } = scope;
+  const shown = (money: Money) => toAmount(money, company.baseCurrency);
+  const tile = async (filter: InvoiceFilter) => {
+    const { count, amount } = await sumInvoices(scope, filter);
+    return { count, amount: shown(amount), list: listPath(filter) };
+  };
+
+  const days = await filterInvoices(scope, {
+    owed: 'true',
+    dueFrom: today,
+    dueTo: addDays(today, Math.max(...HORIZONS)),
+  })
+    .select(({ fn }) => [
+      'dueDate',
+      'status',
+      fn.countAll<number>().as('count'),
+      fn.sum<Money>('baseBalance').as('amount'),
+    ])
+    .groupBy(['dueDate', 'status'])
+    .execute();
+  function due(dueFrom: string, dueTo: string, status?: InvoiceStatus) {
+    const within = days.filter(({ dueDate }) => dueDate && dueDate >= dueFrom && dueDate <= dueTo);
+    const chosen = status ? within.filter((day) => day.status === status) : within;
+    return {
+      count: chosen.reduce((sum, { count }) => sum + count, 0),
+      amount: shown(sumMoney(chosen.map(({ amount }) => amount))),
+      list: listPath({ owed: 'true', dueFrom, dueTo, ...(status && { status: [status] }) }),
+    };
+  }
+  const dueByStatus = (from: string, to: string) => ({
+    awaiting: due(from, to, 'pending_approval'),
+    approved: due(from, to, 'approved'),
+    scheduled: due(from, to, 'scheduled'),
+  });
+
+  const waiting = await waitingTotals(scope);
+  return {
+    currency: company.baseCurrency,
+    today,
+    due: due(today, addDays(today, horizon)),
+    dueByStatus: dueByStatus(today, addDays(today, horizon)),
+    horizons: HORIZONS.map((length) => ({ days: length, ...due(today, addDays(today, length)) })),
+    buckets: dueWindows(today, horizon).map(({ from, to }) => {
+      const { awaiting, approved, scheduled } = dueByStatus(from, to);
+      return {
+        from,
+        to,
+        ...due(from, to),
+        awaiting: awaiting.amount,
+        approved: approved.amount,
+        scheduled: scheduled.amount,
+      };
+    }),
+    overdue: await tile({ owed: 'true', dueTo: addDays(today, -1) }),
+    scheduled: await tile({ owed: 'true', status: ['scheduled'] }),
+    exceptions: await tile({ matchStatus: 'exception', status: ['pending_approval', 'approved', 'scheduled'] }),
+    waitingOnMe: { count: waiting.count, amount: shown(waiting.amount), list: '/approvals' },
+    started: await firstSteps(scope),
+  };
+}
+
+async function firstSteps(scope: Scope) {
+  const hasAny = async (table: 'vendors' | 'purchaseOrders' | 'invoices') =>
+    (await scope.db.selectFrom(table).select('id').limit(1).execute()).length > 0;
+  return {
+    team: (await scope.people()).size > 1,
+    vendors: await hasAny('vendors'),
+    orders: await hasAny('purchaseOrders'),
+    invoices: await hasAny('invoices'),
+  };
+}

@@ -1,0 +1,2 @@
+export { expenseApproval } from './queries.ts';
+export { expenseRoutes } from './routes.ts';

@@ -1,0 +1,64 @@
+import { can, type Expense, expenseSchema, type PageQuery, toAmount } from '@payables/domain';
+import { type ItemType, withApprovals } from '#features/approvals';
+import { receiptsLinkedTo } from '#features/receipts';
+import { readPage } from '#platform/database/listing';
+import type { ExpenseRow } from '#platform/database/tables/index';
+import { notFound } from '#platform/errors';
+import type { Scope } from '#platform/scope';
+
+function visibleExpenses({ db, user }: Scope) {
+  const all = db.selectFrom('expenses').selectAll();
+  if (!can(user.role, 'review')) return all.where('createdBy', '=', user.id);
+  return all.where((row) => row('createdBy', '=', user.id).or('status', '<>', 'draft'));
+}
+
+export async function loadExpense(scope: Scope, id: string) {
+  const row = await visibleExpenses(scope).where('id', '=', id).executeTakeFirst();
+  if (!row) throw notFound('expense');
+  return row;
+}
+
+const ownerName = async (scope: Scope, row: ExpenseRow) => (await scope.people()).get(row.createdBy)?.name ?? '';
+
+async function presentExpenses(scope: Scope, rows: ExpenseRow[]): Promise<Expense[]> {
+  const receipts = await receiptsLinkedTo(
+    scope,
+    rows.map(({ id }) => id),
+  );
+  return Promise.all(
+    (await withApprovals(scope, expenseApproval, rows)).map(async ({ row, shared }) => {
+      const attached = receipts.filter(({ linkedId }) => linkedId === row.id);
+      return {
+        ...row,
+        ...shared,
+        userId: row.createdBy,
+        userName: await ownerName(scope, row),
+        amount: toAmount(row.total, row.currency),
+        receiptIds: attached.map(({ id }) => id),
+        fileKeys: attached.map(({ fileKey }) => fileKey),
+      };
+    }),
+  );
+}
+
+export const readExpense = async (scope: Scope, id: string) =>
+  (await presentExpenses(scope, [await loadExpense(scope, id)]))[0] as Expense;
+
+export async function listExpenses(scope: Scope, page: PageQuery) {
+  const { items, nextCursor } = await readPage(visibleExpenses(scope), page, ['id'], 'desc');
+  return { items: await presentExpenses(scope, items), nextCursor };
+}
+
+export const expenseApproval: ItemType<ExpenseRow> = {
+  kind: 'expense',
+  table: 'expenses',
+  noun: 'expense',
+  access: 'member',
+  schema: expenseSchema,
+  pendingStatus: 'pending',
+  rejectedStatus: 'rejected',
+  load: loadExpense,
+  read: readExpense,
+  describe: async (scope, row) => ({ title: await ownerName(scope, row), subtitle: row.category }),
+  mayEdit: ({ user }, row) => row.createdBy === user.id,
+};

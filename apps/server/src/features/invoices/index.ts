@@ -1,0 +1,3 @@
+export { invoiceApproval } from './approval.ts';
+export { filterInvoices, type InvoiceFilter, sumInvoices } from './queries.ts';
+export { invoiceRoutes } from './routes.ts';

@@ -1,0 +1,117 @@
+import {
+  type Action,
+  can,
+  exceptionsOf,
+  type Invoice,
+  isLive,
+  type MatchResult,
+  moneyAtStake,
+  toAmount,
+} from '@payables/domain';
+import { isHeld, type ItemType, withApprovals } from '#features/approvals';
+import { fromJson } from '#platform/database/json';
+import type { InvoiceRow } from '#platform/database/tables/index';
+import type { Scope } from '#platform/scope';
+
+export const awaitsGoods = (match: MatchResult) => exceptionsOf(match).some(({ code }) => code === 'quantity');
+export const hasCredits = (row: InvoiceRow) => row.status !== 'void' && row.balance !== row.total;
+export const isApproved = ({ status }: InvoiceRow) => isLive(status) && status !== 'pending_approval';
+
+function ownActions({ user }: Scope, row: InvoiceRow, match: MatchResult) {
+  const offered: Partial<Record<Action, boolean>> = {
+    delete: row.status === 'draft' && !row.submission,
+    void:
+      row.status !== 'void' &&
+      row.submission !== null &&
+      !hasCredits(row) &&
+      (!isApproved(row) || can(user.role, 'treasury')),
+    apply_credit: row.kind === 'invoice' && row.status === 'approved',
+    request_receipt: row.status !== 'void' && awaitsGoods(match),
+  };
+  return (Object.keys(offered) as Action[]).filter((action) => offered[action]);
+}
+
+async function labelsOf({ db }: Scope, table: 'vendors' | 'purchaseOrders', ids: (string | null)[]) {
+  const wanted = [...new Set(ids)].filter((id) => id !== null);
+  if (wanted.length === 0) return new Map<string | null, string>();
+  const rows =
+    table === 'vendors'
+      ? await db.selectFrom(table).select(['id', 'name as label']).where('id', 'in', wanted).execute()
+      : await db.selectFrom(table).select(['id', 'number as label']).where('id', 'in', wanted).execute();
+  return new Map<string | null, string>(rows.map(({ id, label }) => [id, label]));
+}
+
+async function creditsOf({ db }: Scope, row: InvoiceRow) {
+  if (!hasCredits(row)) return [];
+  const [own, other] =
+    row.kind === 'invoice' ? (['invoiceId', 'creditNoteId'] as const) : (['creditNoteId', 'invoiceId'] as const);
+  const credits = await db
+    .selectFrom('credits')
+    .innerJoin('invoices', 'invoices.id', `credits.${other}`)
+    .select(['invoices.id as invoiceId', 'number', 'amount', 'at'])
+    .where(`credits.${own}`, '=', row.id)
+    .orderBy('credits.id')
+    .execute();
+  return credits.map((credit) => ({
+    ...credit,
+    number: credit.number ?? '',
+    amount: toAmount(credit.amount, row.currency),
+  }));
+}
+
+export async function presentInvoices(
+  scope: Scope,
+  type: ItemType<InvoiceRow>,
+  rows: InvoiceRow[],
+): Promise<Invoice[]> {
+  const vendorNames = await labelsOf(
+    scope,
+    'vendors',
+    rows.map(({ vendorId }) => vendorId),
+  );
+  const orderNumbers = await labelsOf(
+    scope,
+    'purchaseOrders',
+    rows.map(({ poId }) => poId),
+  );
+  return Promise.all(
+    (await withApprovals(scope, type, rows)).map(async ({ row, shared }) => {
+      const { kind, vendorId, number, issueDate, dueDate, currency, fxRate, poId, imageId, status, matchStatus } = row;
+      const match = fromJson(row.match);
+      const balance = toAmount(row.balance, currency);
+      return {
+        kind,
+        vendorId,
+        number,
+        issueDate,
+        dueDate,
+        currency,
+        fxRate,
+        poId,
+        imageId,
+        status,
+        matchStatus,
+        vendorName: vendorNames.get(vendorId) ?? null,
+        poNumber: orderNumbers.get(poId) ?? null,
+        extraImageIds: fromJson(row.extraImageIds),
+        lines: fromJson(row.lines).map((line, index) => ({
+          ...line,
+          match: match.lines[index] ?? { reasons: [], po: null },
+        })),
+        tax: toAmount(row.tax, currency),
+        total: toAmount(row.total, currency),
+        exceptions: exceptionsOf(match).map(({ message }) => message),
+        invoiceExceptions: match.invoiceExceptions,
+        atStake: toAmount(moneyAtStake(match, currency), currency),
+        needsOverride: type.exceptions?.areOpen(row) === true,
+        onHold: isHeld(type, row),
+        balance,
+        baseBalance: toAmount(row.baseBalance, scope.company.baseCurrency),
+        available: balance,
+        credits: await creditsOf(scope, row),
+        ...shared,
+        actions: [...shared.actions, ...ownActions(scope, row, match)],
+      };
+    }),
+  );
+}

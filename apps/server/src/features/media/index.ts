@@ -1,0 +1,2 @@
+export { mediaRoutes } from './routes.ts';
+export { readUpload, requireUploads } from './uploads.ts';
