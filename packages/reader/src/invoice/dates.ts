@@ -49,9 +49,12 @@ function findUnlabelled(sheet: Sheet, due?: PlacedDate): PlacedDate | undefined 
   return best && { ...best, trusted: false };
 }
 
+/** The days allowed for payment. Days that earn an early-payment discount are not the term. */
 function paymentDays(sheet: Sheet): number | undefined {
-  const days = PAYMENT_DAYS.exec(fold(sheet.text))?.slice(1).find(Boolean);
-  return days ? Number(days) : undefined;
+  const text = fold(sheet.text);
+  const match = PAYMENT_DAYS.exec(text);
+  if (!match || /^\w*\W*\d+ ?%/.test(text.slice(match.index + match[0].length))) return undefined;
+  return Number(match.slice(1).find(Boolean));
 }
 
 function settleOrder(

@@ -21,7 +21,11 @@ export const isMoney = (figure: Amount): boolean => !figure.percent && (figure.d
 export const sameMoney = (a: number, b: number, slack = 0.005): boolean => Math.abs(a - b) < slack;
 export const sum = (values: number[]): number => values.reduce((total, value) => total + value, 0);
 
-export function roleOf(label: string): Role | undefined {
+/** Every choice from a list, the whole list first. */
+export const subsets = <T>(list: T[]): T[][] =>
+  list.reduce<T[][]>((all, each) => [...all.map((some) => [...some, each]), ...all], [[]]);
+
+function roleOf(label: string): Role | undefined {
   const isSentence = (label.match(/[a-z]{2,}/g)?.length ?? 0) > 6;
   return isSentence ? undefined : FIGURE_LABELS.find(([, pattern]) => pattern.test(label))?.[0];
 }

@@ -18,9 +18,9 @@ type Findings = { [Field in keyof InvoiceFields]?: Finding<InvoiceFields[Field]>
 /** Many credit notes print every figure with a minus, but are recorded with positive ones. */
 function isPrintedNegative(figures: Figure[]): boolean {
   const totals = figures.filter(
-    (figure) => isMoney(figure) && figure.value !== 0 && (figure.role === 'gross' || figure.role === 'total'),
+    (figure) => isMoney(figure) && figure.value !== 0 && ['gross', 'total', 'due', 'net'].includes(figure.role ?? ''),
   );
-  return totals.length > 0 && totals.filter(({ value }) => value < 0).length * 2 >= totals.length;
+  return totals.length > 0 && totals.filter(({ value }) => value < 0).length * 2 > totals.length;
 }
 
 function readTotals(sheet: Sheet, figures: Figure[][]): Totals {

@@ -10,6 +10,8 @@ export interface Item extends InvoiceLine {
   row: Row;
   /** Its printed quantity, price and amount agree. */
   proven: boolean;
+  /** Its text also reads as a label among the sums, as "Tax advice" does. */
+  doubtful: boolean;
   /** Where its description starts. */
   indent: number;
 }
@@ -117,9 +119,12 @@ export function findItems(sheet: Sheet, figures: Figure[][], head?: TableHead): 
     const { used, ...priced } = pricing;
     const { desc, indent } = describe(sheet, row, used, head);
     const role = numbers.findLast((figure) => figure.role && !figure.headed)?.role;
+    const multiplies = priced.proven && used.length === 3 && priced.amount !== 0;
+    const isSum = role === 'net' || role === 'total' || role === 'gross' || role === 'due';
     const isCharge = role === 'freight' || role === 'discount';
-    const isSum = role && !(priced.proven && (used.length === 3 || isCharge) && (priced.amount !== 0 || isCharge));
-    if ((isSum && (isCharge || desc.split(' ').length < 5)) || (!desc && !priced.proven)) return [];
-    return [{ ...priced, desc, indent, row }];
+    if (isSum && !multiplies && desc.split(' ').length < 5) return [];
+    const isPriced = multiplies || (priced.proven && priced.amount !== 0 && (isCharge || priced.qty === 1));
+    const doubtful = role ? !isPriced : (!desc && !multiplies) || (!priced.proven && priced.amount === 0);
+    return [{ ...priced, proven: priced.proven && !doubtful, desc, indent, row, doubtful }];
   });
 }

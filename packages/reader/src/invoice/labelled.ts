@@ -24,11 +24,14 @@ export function findLabelled<T>(sheet: Sheet, label: RegExp, read: ValueReader<T
     };
 
     const inline = readAt(cell, labelEnd, 'inline');
-    if (inline.length || /[a-z\d]{4}/.test(cell.folded.slice(labelEnd))) return inline;
+    const rest = cell.folded.slice(labelEnd);
+    if (inline.length || /\d/.test(rest) || rest.split(' ').length > 6) return inline;
 
-    const next = cellAfter(sheet, cell);
+    // More words after the label are either its translation or the next heading of a row of headings.
+    const isWholeLabel = !/[a-z]{4}/.test(rest) || /^\s*[/(]/.test(rest);
+    const next = isWholeLabel ? cellAfter(sheet, cell) : undefined;
     const beside = readAt(next, 0, 'beside');
-    const under = cellBelow(sheet, cell, 3, placeOf(cell, match.index, labelEnd).box);
+    const under = cellBelow(sheet, cell, 4, placeOf(cell, match.index, labelEnd).box) ?? cellBelow(sheet, cell, 4);
     const below = readAt(under, 0, 'below');
     if (!next || !under || !beside.length || !below.length) return [...beside, ...below];
     // A value far across the page belongs to another block when one also stands right below.

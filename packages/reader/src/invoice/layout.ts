@@ -47,23 +47,31 @@ export function enclose(boxes: Box[]): Box {
 
 const drift = (a: Box, b: Box) => Math.abs(middle(a) - middle(b)) / Math.max(a.height, b.height);
 
+/** OCR reads a zero as the letter O, even inside an amount. */
+const mendZeros = (text: string) =>
+  /^[$€£]?[\dOo,.]*[\dOo][.,][\dOo]{2}€?$/.test(text) && /\d/.test(text) ? text.replace(/o/gi, '0') : text;
+
+/** In line heights. Letter-spaced headings leave wider gaps than the numbers of neighbouring columns may. */
+const widestSpace = (before: Word, after: Word) => (/\d/.test(before.text + after.text) ? 0.7 : 1);
+
 function groupPhrases(page: Page): Word[][] {
-  const widestSpace = page.source === 'text' ? 0.7 : 0.6;
   const phrases: Word[][] = [];
-  const words = page.words.map((word) => ({
-    ...word,
-    text: word.text
-      .normalize('NFKC')
-      .replace(/\p{Cf}/gu, '')
-      .trim(),
+  const words = page.words.map(({ text, box }) => ({
+    box,
+    text: mendZeros(
+      text
+        .normalize('NFKC')
+        .replace(/\p{Cf}/gu, '')
+        .trim(),
+    ),
   }));
   for (const word of words.filter(({ text }) => text).sort((a, b) => a.box.x - b.box.x)) {
     const phrase = phrases.find((candidate) => {
-      const last = candidate.at(-1)?.box;
-      if (!last || drift(last, word.box) > 0.4) return false;
-      const height = Math.max(last.height, word.box.height);
-      const gap = word.box.x - right(last);
-      return gap < widestSpace * height && gap > -height;
+      const last = candidate.at(-1);
+      if (!last || drift(last.box, word.box) > 0.4) return false;
+      const height = Math.max(last.box.height, word.box.height);
+      const gap = word.box.x - right(last.box);
+      return gap < widestSpace(last, word) * height && gap > -height;
     });
     if (phrase) phrase.push(word);
     else phrases.push([word]);
@@ -121,9 +129,10 @@ export function placeOf(cell: Cell, start: number, end: number): Place {
   return { page: cell.page, box: words.length ? enclose(words.map((word) => word.box)) : cell.box };
 }
 
+/** The next cell of the row that is more than a colon. */
 export function cellAfter(sheet: Sheet, cell: Cell): Cell | undefined {
   const cells = sheet.rows[cell.row]?.cells ?? [];
-  return cells[cells.indexOf(cell) + 1];
+  return cells.slice(cells.indexOf(cell) + 1).find(({ text }) => !/^[:#.|-]+$/.test(text));
 }
 
 export function cellBefore(sheet: Sheet, cell: Cell): Cell | undefined {

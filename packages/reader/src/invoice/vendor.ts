@@ -18,6 +18,9 @@ const SURE_LEAD = 3;
 const stemOf = (name: string) => squash(fold(name).replace(LEGAL_FORM, ''));
 const alike = (a: string, b: string) => a.length > 2 && distance(a, b) <= Math.floor(Math.min(a.length, b.length) / 8);
 
+const isPerson = (line: Cell | undefined, company: string) =>
+  /^\p{Lu}\p{Ll}+ \p{Lu}\p{Ll}+$/u.test(line?.text ?? '') && !squash(line?.text ?? '').startsWith(company);
+
 /** Where the text after a label starts, if the cell is that label or opens with it and a colon. */
 function afterLabel(cell: Cell, label: RegExp): number | undefined {
   const match = label.exec(cell.folded);
@@ -84,7 +87,7 @@ function scorer(sheet: Sheet, context: InvoiceContext, candidates: Candidate[]):
     const isStreet = (line?: Cell) => Boolean(line && STREET.test(line.folded));
     const clues: [boolean, number][] = [
       [sellers.includes(cell), 7],
-      [payees.includes(cell), 3],
+      [payees.includes(cell), 2.5],
       [knownStems.some((known) => alike(known, stem)), 6],
       [LEGAL_FORM.test(fold(name)), 2.5],
       [stem.length > 3 && domains.some((domain) => domain.includes(stem) || stem.startsWith(domain)), 3],
@@ -93,7 +96,10 @@ function scorer(sheet: Sheet, context: InvoiceContext, candidates: Candidate[]):
       [candidate === candidates[0], 1.5],
       [cell.box.height > 1.25 * usualHeight && depth < 0.25, 1.5],
       // A person between a name and its street is the one whom a letter is for.
-      [!isStreet(second) && isStreet(third) && !sellers.includes(cell) && cell.box.height < 1.25 * usualHeight, -1.5],
+      [
+        isPerson(second, stem) && isStreet(third) && !sellers.includes(cell) && cell.box.height < 1.25 * usualHeight,
+        -2.5,
+      ],
       [
         Boolean(
           above &&
@@ -126,6 +132,9 @@ export function readVendor(sheet: Sheet, context: InvoiceContext): Finding<strin
 
   const rival = ranked.find(({ stem }) => !stem.includes(best.stem) && !best.stem.includes(stem));
   const known = context.vendorNames.find((name) => alike(stemOf(name), best.stem));
-  const sure = best.score >= SURE_SCORE && best.score - (rival?.score ?? 0) >= SURE_LEAD;
-  return { value: known ?? best.name, place: best.place, sure };
+  // One misread letter spoils a name, so a scan has to spell it the same way twice.
+  const isSpeltRight = !sheet.scanned || known !== undefined || squash(sheet.text).split(best.stem).length > 2;
+  const isWhole = !/^\p{Ll}/u.test(best.name);
+  const sure = isSpeltRight && isWhole && best.score >= SURE_SCORE && best.score - (rival?.score ?? 0) >= SURE_LEAD;
+  return { value: known ?? best.name.replace(/\bl(?=[nm][a-z])/g, 'I'), place: best.place, sure };
 }

@@ -54,7 +54,7 @@ export const DATE_LABELS = {
   due: wording(
     '(?:payment )?due(?: (?:date|on|by))?|date due|pay(?:able|ment)? (?:by|before)',
     'falligkeit(?:sdatum)?|fallig(?: am| bis)?|zahlbar bis(?: zum)?|zahlungsziel|zahlungstermin',
-    '(?:date )?(?:d )?echeance|date limite(?: de (?:paiement|reglement))?|(?:payer|regler|payable) avant le',
+    '(?:date )?(?:d )?echeance(?: [a-z]{2} paiement)?|date limite(?: de (?:paiement|reglement))?|(?:payer|regler|payable) avant le',
     '(?:fecha )?(?:de )?vencimiento|vence|fecha (?:limite )?de pago',
     'verval (?:datum|dag)|(?:uiterste )?betaaldatum|te betalen voor|(?:data )?(?:di )?scadenza',
   ),
@@ -71,7 +71,10 @@ export const PAYMENT_DAYS = fragment(
 const TAX =
   '(?:tax(?:es)?|vat|[ghpq]st|[cis]gst|mwst|ust|mehrwertsteuer|umsatzsteuer|steuer(?:betrag)?|t v a|i v a|impuestos?|btw|(?:omzet)?belasting|impost[ae])';
 const TOTAL =
-  '(?:tota+le?|gesamt(?:betrag|summe|preis)?|summe|rechnungs(?:betrag|summe)|endbetrag|factuurbedrag|totaalbedrag|invoice (?:amount|value))';
+  '(?:tota+le?|gesamt(?:betrag|summe|preis)?|(?:end)?summe|rechnungs(?:betrag|summe)|endbetrag|factuurbedrag|totaalbedrag|invoice (?:amount|value))';
+const FREIGHT =
+  'shipping|freight|delivery|postage|carriage|handling|packaging|surcharge|round(?:ing| off)|verpackung|s ?& ?h|versand(?:kosten)?|fracht(?:kosten)?|porto?|livraison|envio|portes|transporte?|verzend(?:ing|kosten)|spedizione|trasporto';
+const DISCOUNT = 'discounts?|rabatt|nachlass|remise|descuento|korting|sconto';
 
 /** What a figure outside the item table is. The first match counts. */
 export const FIGURE_LABELS = [
@@ -82,15 +85,17 @@ export const FIGURE_LABELS = [
       `${TAX} (?:${NO}|idnr|reg[a-z]*|code)(?![a-z])`,
     ),
   ],
+  ['freight', opening(`(?:${FREIGHT})(?! ${TAX})`)],
+  ['discount', opening(DISCOUNT)],
   [
     'gross',
     wording(
-      `(?:incl[a-z]*|inkl[a-z]*|inc|with|con) (?:\\d+ % )?${TAX}`,
+      `(?:incl[a-z]*|inkl[a-z]*|inc|with|con|after) (?:\\d+ % )?${TAX}`,
       `(?:${TOTAL}|montant) t t c`,
       `grand ${TOTAL}`,
       `(?:${TOTAL} )?brutto(?:betrag)?`,
       'gross(?: (?:total|amount))?',
-      `${TAX} inclu(?:ido|sa)`,
+      `${TAX} inclu(?:ido|sa|ded|sive)`,
     ),
   ],
   [
@@ -114,13 +119,8 @@ export const FIGURE_LABELS = [
       '(?:amount|balance|total|payment) (?:due|payable|to pay)|balance|zahlbetrag|zu zahlen(?:der)?|(?:net )?a payer|a pagar|te betalen|da pagare|saldo|solde',
     ),
   ],
-  [
-    'freight',
-    wording(
-      'shipping|freight|delivery|postage|carriage|handling|s ?& ?h|versand(?:kosten)?|fracht(?:kosten)?|porto?|livraison|envio|portes|transporte?|verzend(?:ing|kosten)|spedizione|trasporto',
-    ),
-  ],
-  ['discount', wording('discounts?|rabatt|nachlass|remise|descuento|korting|sconto')],
+  ['freight', wording(FREIGHT)],
+  ['discount', wording(DISCOUNT)],
   ['total', wording(TOTAL)],
 ] as const;
 
@@ -144,7 +144,7 @@ export const PAYEE_LABEL = wording(
   'payable to|remit to|pay to|account (?:name|holder)|beneficiary|kontoinhaber|a l ordre de|t n v|ten name van',
 );
 export const BUYER_LABEL = opening(
-  '(?:(?:bill|billed|invoice|invoiced|ship|shipped|sold|deliver|issued) )?t[o0](?: address)?|(?:customer|client|buyer)(?: (?:name|details))?|consignee|importer|recipient|attn|attention',
+  '(?:(?:bill|billed|invoice|invoiced|ship|shipped|sold|deliver|issued) )?t[o0](?: address)?|(?:customer|client|buyer)(?: (?:name|details))?|(?:invoice|bill) for|consignee|importer|recipient|attn|attention',
   '(?:billing|shipping|delivery|service|invoice) address|kunde|(?:rechnungs)?empfanger|(?:rechnungs|liefer)(?:adresse|anschrift)|(?:rechnung )?an',
   '(?:facturer?|factura|facturar|enviar|expedier|livrer|fatturare) a|adresse de (?:facturation|livraison)|destinataire|cliente|destinatario',
   'klant|(?:factuur |verzenden )?(?:aan|naar)|(?:factuur|aflever)adres|spett(?:abile| le)?|cessionario',

@@ -1,0 +1,156 @@
+/** The labels and habits of one language's invoices. */
+export interface Wording {
+  locale: string;
+  currency: string;
+  vendors: string[];
+  address: [string, string];
+  title: string;
+  creditTitle: string;
+  billTo: string[];
+  number: string[];
+  issued: string[];
+  due: string[];
+  order: string[];
+  columns: [desc: string, qty: string, price: string, amount: string];
+  subtotal: string[];
+  freight: string;
+  discount: string;
+  tax: string;
+  total: string[];
+}
+
+export const WORDINGS: Wording[] = [
+  {
+    locale: 'en-US',
+    currency: 'USD',
+    vendors: ['Harbor Supply LLC', 'Juniper Tools'],
+    address: ['48 Mill Road', 'Dayton, OH 45402'],
+    title: 'INVOICE',
+    creditTitle: 'CREDIT MEMO',
+    billTo: ['Bill To', 'Sold To:'],
+    number: ['Invoice #', 'Invoice No.'],
+    issued: ['Date', 'Invoice Date'],
+    due: ['Due Date', 'Pay by'],
+    order: ['PO #', 'Purchase Order'],
+    columns: ['Item', 'Qty', 'Rate', 'Amount'],
+    subtotal: ['Subtotal'],
+    freight: 'Freight',
+    discount: 'Discount',
+    tax: 'Sales Tax',
+    total: ['Total', 'Amount Due', 'Invoice Total'],
+  },
+  {
+    locale: 'en-GB',
+    currency: 'GBP',
+    vendors: ['Thistle Paper Ltd', 'Wren & Sons Limited'],
+    address: ['7 Canal Street', 'Leeds LS1 4AP'],
+    title: 'TAX INVOICE',
+    creditTitle: 'CREDIT NOTE',
+    billTo: ['Invoice to', 'Customer'],
+    number: ['Invoice number'],
+    issued: ['Date of issue', 'Tax point'],
+    due: ['Payment due'],
+    order: ['Your order no.'],
+    columns: ['Description', 'Quantity', 'Unit price', 'Net amount'],
+    subtotal: ['Total net', 'Total excl. VAT'],
+    freight: 'Carriage',
+    discount: 'Less discount',
+    tax: 'VAT',
+    total: ['Total incl. VAT', 'Total to pay'],
+  },
+  {
+    locale: 'de-DE',
+    currency: 'EUR',
+    vendors: ['Bergmann Technik GmbH', 'Lindner Büro AG'],
+    address: ['Hafenstraße 12', '20457 Hamburg'],
+    title: 'Rechnung',
+    creditTitle: 'Gutschrift',
+    billTo: ['Rechnungsadresse'],
+    number: ['Rechnungs-Nr.', 'Belegnummer'],
+    issued: ['Rechnungsdatum', 'Datum'],
+    due: ['Fällig am', 'Zahlbar bis'],
+    order: ['Ihre Bestellung', 'Bestellnummer'],
+    columns: ['Bezeichnung', 'Menge', 'Einzelpreis', 'Gesamtpreis'],
+    subtotal: ['Zwischensumme', 'Nettobetrag'],
+    freight: 'Versandkosten',
+    discount: 'Rabatt',
+    tax: 'zzgl. MwSt.',
+    total: ['Gesamtbetrag', 'Rechnungsbetrag'],
+  },
+  {
+    locale: 'fr-FR',
+    currency: 'EUR',
+    vendors: ['Atelier Moreau SARL', 'Papeterie Lenoir'],
+    address: ['9 rue des Lilas', '44000 Nantes'],
+    title: 'Facture',
+    creditTitle: 'Avoir',
+    billTo: ['Facturer à', 'Client :'],
+    number: ['Facture n°', 'Numéro de facture'],
+    issued: ['Date de facturation', 'Date'],
+    due: ["Date d'échéance"],
+    order: ['Bon de commande', 'Votre commande'],
+    columns: ['Désignation', 'Qté', 'P.U. HT', 'Montant HT'],
+    subtotal: ['Total HT', 'Sous-total'],
+    freight: 'Frais de port',
+    discount: 'Remise',
+    tax: 'TVA',
+    total: ['Total TTC', 'Net à payer'],
+  },
+  {
+    locale: 'es-ES',
+    currency: 'EUR',
+    vendors: ['Suministros Vega S.L.', 'Talleres Ríos S.A.'],
+    address: ['Calle Mayor 31', '50001 Zaragoza'],
+    title: 'Factura',
+    creditTitle: 'Factura rectificativa',
+    billTo: ['Cliente'],
+    number: ['Nº de factura', 'Factura núm.'],
+    issued: ['Fecha', 'Fecha de emisión'],
+    due: ['Vencimiento'],
+    order: ['Su pedido', 'Orden de compra'],
+    columns: ['Concepto', 'Cantidad', 'Precio', 'Importe'],
+    subtotal: ['Base imponible'],
+    freight: 'Gastos de envío',
+    discount: 'Descuento',
+    tax: 'IVA',
+    total: ['Total factura', 'Importe total'],
+  },
+  {
+    locale: 'nl-NL',
+    currency: 'EUR',
+    vendors: ['Van Dijk Kantoor B.V.', 'Bakker Metaal'],
+    address: ['Molenweg 5', '3511 AB Utrecht'],
+    title: 'Factuur',
+    creditTitle: 'Creditnota',
+    billTo: ['Factuuradres', 'Aan:'],
+    number: ['Factuurnummer', 'Factuurnr.'],
+    issued: ['Factuurdatum'],
+    due: ['Vervaldatum'],
+    order: ['Inkooporder', 'Uw ordernummer'],
+    columns: ['Omschrijving', 'Aantal', 'Prijs', 'Bedrag'],
+    subtotal: ['Subtotaal', 'Totaal excl. btw'],
+    freight: 'Verzendkosten',
+    discount: 'Korting',
+    tax: 'Btw',
+    total: ['Totaal incl. btw', 'Te betalen'],
+  },
+  {
+    locale: 'it-IT',
+    currency: 'EUR',
+    vendors: ['Officine Galli S.r.l.', 'Carta Bruni S.p.A.'],
+    address: ['Via Roma 18', '40121 Bologna'],
+    title: 'Fattura',
+    creditTitle: 'Nota di credito',
+    billTo: ['Spett.le', 'Destinatario'],
+    number: ['Fattura n.', 'Numero documento'],
+    issued: ['Data fattura', 'Data'],
+    due: ['Scadenza'],
+    order: ['Vs. ordine', "Ordine d'acquisto"],
+    columns: ['Descrizione', 'Q.tà', 'Prezzo', 'Importo'],
+    subtotal: ['Imponibile', 'Subtotale'],
+    freight: 'Spese di trasporto',
+    discount: 'Sconto',
+    tax: 'IVA',
+    total: ['Totale documento', 'Totale da pagare'],
+  },
+];

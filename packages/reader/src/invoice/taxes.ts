@@ -1,0 +1,50 @@
+import { roundCents } from '../values/index.ts';
+import { isMoney, subsets, sum, type Figure } from './figures.ts';
+
+/** A figure that may be the invoice's tax. */
+export interface TaxOption {
+  value: number;
+  figure?: Figure;
+  source: keyof typeof TAX_WEIGHTS;
+}
+
+/** How much each source speaks for an option. A difference always adds up, so it starts far behind. */
+export const TAX_WEIGHTS = { labelled: 2, summed: 1.6, nearLabel: 1, none: 0.5, unlabelled: -1.5, difference: -5 };
+
+const MOST_FIGURES = 14;
+const MOST_RATES = 4;
+const HIGHEST_SHARE = 0.3;
+
+export function taxOptions(money: Figure[], total: Figure): TaxOption[] {
+  const small = money.filter(({ value }) => value >= 0 && value < HIGHEST_SHARE * total.value);
+  // "Including VAT" labels the total, but beside a small figure it labels the tax.
+  const labelled = small.filter(({ role }) => role === 'tax' || role === 'gross').slice(-MOST_FIGURES);
+  // In "VAT 20% on 100.00  20.00" the last figure is the tax.
+  const closing = labelled.filter((figure) => labelled.findLast(({ cell }) => cell.row === figure.cell.row) === figure);
+  const rates = subsets(closing.filter(({ value }) => value > 0).slice(-MOST_RATES)).filter((some) => some.length > 1);
+  const unlabelled = small.filter(
+    (figure) => figure.value > 0 && isMoney(figure) && (!figure.role || figure.role === 'total'),
+  );
+  const differences = money
+    .filter(({ role }) => role === 'net' && labelled.length === 0)
+    .map(({ value }) => roundCents(total.value - value));
+
+  const options: TaxOption[] = [
+    ...labelled.map((figure): TaxOption => ({
+      value: figure.value,
+      figure,
+      source: closing.includes(figure) && isMoney(figure) ? 'labelled' : 'nearLabel',
+    })),
+    ...rates.map((some): TaxOption => ({
+      value: roundCents(sum(some.map(({ value }) => value))),
+      figure: some[0],
+      source: 'summed',
+    })),
+    { value: 0, source: 'none' },
+    ...unlabelled
+      .slice(-MOST_FIGURES)
+      .map((figure): TaxOption => ({ value: figure.value, figure, source: 'unlabelled' })),
+    ...differences.map((value): TaxOption => ({ value, source: 'difference' })),
+  ];
+  return options.filter(({ value }) => value >= 0 && value < HIGHEST_SHARE * total.value);
+}
