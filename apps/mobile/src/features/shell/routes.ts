@@ -1,6 +1,6 @@
 /** Who may open each file in app/. The router leaves a route that is missing here open to everyone. */
 export const ROUTES = {
-  signedOut: ['sign-in', 'sign-up', 'reset-password'],
+  signedOut: ['sign-in'],
   noCompany: ['company-setup'],
   ready: [
     '(tabs)',
@@ -27,4 +27,6 @@ export const ROUTES = {
     'settings/profile',
     'settings/stand-in',
   ],
+  // Links that deal with a signed-in visitor themselves. Last, so that no refused route falls back to them.
+  anyone: ['sign-up', 'reset-password'],
 };

@@ -1,9 +1,18 @@
 import KeyRound from 'lucide-react-native/icons/key-round';
 import { Button, Notice, TextField } from '@/components';
+import { LinkGate } from '../components/LinkGate';
 import { WelcomePage } from '../components/WelcomePage';
 import { usePasswordReset } from '../hooks/usePasswordReset';
 
 export function ResetPasswordScreen() {
+  return (
+    <LinkGate>
+      <ResetPasswordForm />
+    </LinkGate>
+  );
+}
+
+function ResetPasswordForm() {
   const page = usePasswordReset();
   return (
     <WelcomePage icon={KeyRound} headline="Choose a new password" subline="This signs you out on every other device.">

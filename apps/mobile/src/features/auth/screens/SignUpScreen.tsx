@@ -1,10 +1,19 @@
 import Unlink from 'lucide-react-native/icons/unlink';
 import UserPlus from 'lucide-react-native/icons/user-plus';
 import { Button, Page, Spinner, TextField } from '@/components';
+import { LinkGate } from '../components/LinkGate';
 import { WelcomePage } from '../components/WelcomePage';
 import { useSignUp } from '../hooks/useSignUp';
 
 export function SignUpScreen() {
+  return (
+    <LinkGate>
+      <SignUpForm />
+    </LinkGate>
+  );
+}
+
+function SignUpForm() {
   const page = useSignUp();
   if (page.checking)
     return (

@@ -3,6 +3,7 @@ import * as SplashScreen from 'expo-splash-screen';
 import { useEffect } from 'react';
 import { ToastHost } from '@/components';
 import { DataProvider, useSessionState } from '@/data';
+import { ConnectionFrame } from '../components/ConnectionFrame';
 import { Themed } from '../components/Themed';
 import { useFontsReady } from '../hooks/useFontsReady';
 import { ROUTES } from '../routes';
@@ -13,7 +14,9 @@ export function RootLayout() {
   return (
     <DataProvider>
       <Themed>
-        <GuardedStack />
+        <ConnectionFrame>
+          <GuardedStack />
+        </ConnectionFrame>
         <ToastHost />
       </Themed>
     </DataProvider>
@@ -32,7 +35,7 @@ function GuardedStack() {
   return (
     <Stack screenOptions={{ headerShown: false }}>
       {Object.entries(ROUTES).map(([state, names]) => (
-        <Stack.Protected key={state} guard={session === state}>
+        <Stack.Protected key={state} guard={state === session || state === 'anyone'}>
           {names.map((name) => (
             <Stack.Screen key={name} name={name} />
           ))}

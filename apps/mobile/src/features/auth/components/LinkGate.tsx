@@ -1,0 +1,23 @@
+import { Redirect, router } from 'expo-router';
+import LogOut from 'lucide-react-native/icons/log-out';
+import { useState, type ReactNode } from 'react';
+import { Button } from '@/components';
+import { signOut, useSessionState } from '@/data';
+import { WelcomePage } from './WelcomePage';
+
+/** Keeps an invite or reset link alive when it is opened on a device where someone is signed in. */
+export function LinkGate({ children }: { children: ReactNode }) {
+  const session = useSessionState();
+  const [formSeen, setFormSeen] = useState(false);
+  if (session === 'signedOut' && !formSeen) setFormSeen(true);
+
+  const home = session === 'ready' ? '/' : '/company-setup';
+  if (session === 'signedOut') return children;
+  if (formSeen) return <Redirect href={home} />;
+  return (
+    <WelcomePage icon={LogOut} headline="You are signed in" subline="To use this link on this device, sign out first.">
+      <Button label="Sign out and continue" onPress={signOut} />
+      <Button label="Stay signed in" variant="text" onPress={() => router.replace(home)} />
+    </WelcomePage>
+  );
+}
