@@ -11,6 +11,10 @@ export function formatAmount(amount: number, currency: string): string {
   return format.format(amount);
 }
 
+/** A unit price may be finer than the currency's minor unit, and rounding it would hide a difference. */
+export const formatPrice = (price: number, currency: string) =>
+  new Intl.NumberFormat(undefined, { style: 'currency', currency, maximumFractionDigits: 6 }).format(price);
+
 /** A chart figure such as 4.5K. Hermes on iOS has no compact notation. */
 export function formatShort(amount: number): string {
   const [unit, suffix] = Math.abs(amount) >= 999_950 ? [1e6, 'M'] : Math.abs(amount) >= 999.5 ? [1e3, 'K'] : [1, ''];

@@ -14,6 +14,12 @@ export function openRecord(refType: string, id: string): void {
   if (path) router.push(`${path}/${id}` as Href);
 }
 
+/** Takes the current page's place, so Back still leads to the list or alert that opened the first record. */
+export function replaceWithRecord(refType: string, id: string): void {
+  const path = recordPaths[refType];
+  if (path) router.replace(`${path}/${id}` as Href);
+}
+
 /** A page opened by link or reload has no history, so it falls back to Home. */
 export function goBack(): void {
   if (router.canGoBack()) router.back();

@@ -1,0 +1,1 @@
+export { FilteredInvoicesScreen as default } from '@/features/invoices';

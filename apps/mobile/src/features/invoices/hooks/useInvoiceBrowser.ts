@@ -1,0 +1,47 @@
+import { useEffect, useState } from 'react';
+import { itemsOf } from '@/data';
+import { useInvoicesInfiniteQuery, type InvoiceFilters } from '@/data/endpoints/invoices';
+
+const SHELVES = {
+  All: {},
+  Exceptions: { matchStatus: 'exception', status: 'draft,pending_approval,approved,scheduled' },
+  Drafts: { status: 'draft' },
+  'Awaiting approval': { status: 'pending_approval' },
+  Approved: { status: 'approved,scheduled' },
+  Rejected: { status: 'rejected' },
+  Paid: { status: 'paid' },
+  Void: { status: 'void' },
+  'Credit notes': { kind: 'credit_note' },
+} satisfies Record<string, InvoiceFilters>;
+type Shelf = keyof typeof SHELVES;
+
+const SHELF_CHOICES = (Object.keys(SHELVES) as Shelf[]).map((value) => ({ value, label: value }));
+const TYPING_PAUSE_MS = 200;
+
+export function useInvoiceBrowser() {
+  const [shelf, setShelf] = useState<Shelf>('All');
+  const [search, setSearch] = useState('');
+  const [q, setQ] = useState('');
+
+  useEffect(() => {
+    const timer = setTimeout(() => setQ(search.trim()), TYPING_PAUSE_MS);
+    return () => clearTimeout(timer);
+  }, [search]);
+
+  const query = useInvoicesInfiniteQuery({ ...SHELVES[shelf], q: q || undefined });
+  return {
+    // Rows of the previous filter may stay while the next loads, but not once it has failed.
+    query: { ...query, data: query.isError ? query.currentData : query.data },
+    shelf,
+    shelves: SHELF_CHOICES,
+    setShelf,
+    search,
+    setSearch,
+    searching: q !== '',
+    hasNoInvoices: shelf === 'All' && q === '' && query.isSuccess && itemsOf(query.data).length === 0,
+    showAll: () => {
+      setShelf('All');
+      setSearch('');
+    },
+  };
+}

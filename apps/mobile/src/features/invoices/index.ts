@@ -1,0 +1,5 @@
+export { InvoiceCard } from './components/InvoiceCard';
+export { statusLook } from './invoiceLook';
+export { FilteredInvoicesScreen } from './screens/FilteredInvoicesScreen';
+export { InvoiceScreen } from './screens/InvoiceScreen';
+export { InvoicesScreen } from './screens/InvoicesScreen';

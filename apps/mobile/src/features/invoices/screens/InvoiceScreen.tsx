@@ -1,0 +1,78 @@
+import type { Invoice } from '@payables/domain';
+import { useLocalSearchParams } from 'expo-router';
+import Pencil from 'lucide-react-native/icons/pencil';
+import { Loaded, Notice, Page, RecordHead, RoundButton, Section } from '@/components';
+import { useInvoiceQuery } from '@/data/endpoints/invoices';
+import {
+  ActivitySection,
+  ApprovalActions,
+  ApprovalTrail,
+  hasApprovalActions,
+  RejectionNotice,
+} from '@/features/approvals';
+import { DocumentView } from '@/features/capture';
+import { formatAmount } from '@/format';
+import { Credits } from '../components/Credits';
+import { Exceptions } from '../components/Exceptions';
+import { Lines } from '../components/Lines';
+import { Particulars } from '../components/Particulars';
+import { Upkeep } from '../components/Upkeep';
+import { VendorHistory } from '../components/VendorHistory';
+import { Warnings } from '../components/Warnings';
+import { useInvoiceActions, type InvoiceActions } from '../hooks/useInvoiceActions';
+import { iconOf, kindName, pillsOf, statusLook, vendorOf } from '../invoiceLook';
+
+export function InvoiceScreen() {
+  const { id } = useLocalSearchParams<{ id: string }>();
+  const { currentData: invoice, error, refetch } = useInvoiceQuery(id);
+  const actions = useInvoiceActions(id);
+  return (
+    <Page
+      key={id}
+      title={invoice ? [kindName(invoice), invoice.number].filter(Boolean).join(' ') : 'Invoice'}
+      onRefresh={refetch}
+      actions={invoice?.actions.includes('edit') && <RoundButton icon={Pencil} label="Edit" onPress={actions.edit} />}
+      footer={invoice && hasApprovalActions(invoice) && <ApprovalActions kind="invoice" item={invoice} />}
+    >
+      <Loaded query={{ data: invoice, error, refetch }}>
+        {(loaded) => <InvoiceDetail invoice={loaded} actions={actions} />}
+      </Loaded>
+    </Page>
+  );
+}
+
+function InvoiceDetail({ invoice, actions }: { invoice: Invoice; actions: InvoiceActions }) {
+  const { imageId, extraImageIds, vendorId } = invoice;
+  return (
+    <>
+      <RecordHead
+        icon={iconOf(invoice)}
+        tone={statusLook[invoice.status].tone}
+        amount={formatAmount(invoice.total, invoice.currency)}
+        note={vendorOf(invoice)}
+        pills={pillsOf(invoice)}
+      />
+      <RejectionNotice item={invoice} />
+      {invoice.onHold && (
+        <Notice
+          tone="bad"
+          message="An exception appeared after approval. This invoice is held until it clears or is overridden."
+        />
+      )}
+      {invoice.status !== 'void' && <Warnings warnings={invoice.warnings} />}
+      <Exceptions invoice={invoice} actions={actions} />
+      {!!imageId && (
+        <Section small title="Document">
+          <DocumentView fileKeys={[imageId, ...extraImageIds]} />
+        </Section>
+      )}
+      <Lines invoice={invoice} />
+      <Credits invoice={invoice} />
+      <Particulars invoice={invoice} />
+      <ApprovalTrail kind="invoice" item={invoice} />
+      {!!vendorId && <VendorHistory invoice={invoice} vendorId={vendorId} />}
+      <ActivitySection kind="invoice" item={invoice} />
+      <Upkeep invoice={invoice} actions={actions} />
+    </>
+  );
+}
