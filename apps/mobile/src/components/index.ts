@@ -31,5 +31,6 @@ export { Page, type PageProps } from './frames/Page';
 export { PagedList, type PagedQuery } from './frames/PagedList';
 export { toast, ToastHost } from './frames/toast';
 export { ConfirmSheet } from './sheets/ConfirmSheet';
+export { LeaveGuard } from './sheets/LeaveGuard';
 export { ReasonSheet } from './sheets/ReasonSheet';
 export { Sheet } from './sheets/Sheet';

@@ -21,16 +21,16 @@ export function NumberField<Values extends FieldValues, Output = Values>({
     field: { ref, onChange, onBlur },
     fieldState,
   } = useController({ control, name });
+  // The controller's own value falls back to the default once the field is cleared.
   const value: number | null | undefined = useWatch({ control, name });
-  // Holds text such as "12," that a number cannot. The form reports its default for an undefined
-  // value, so a blank is remembered against whatever the form answered.
-  const [typed, setTyped] = useState<{ text: string; over?: number | null }>();
-  const [shownValue, setShownValue] = useState(value);
-  if (!Object.is(shownValue, value)) {
-    setShownValue(value);
-    if (typed && typed.text !== '' && !Object.is(parseTypedNumber(typed.text), value)) setTyped(undefined);
+  // Holds text that a number cannot, such as "12,", until the form is given another value.
+  const [typed, setTyped] = useState<string>();
+  const [seen, setSeen] = useState(value);
+  if (!Object.is(seen, value)) {
+    setSeen(value);
+    if (typed !== undefined && !Object.is(parseTypedNumber(typed), value ?? undefined)) setTyped(undefined);
   }
-  const text = typed?.text ?? (value == null || Number.isNaN(value) ? '' : String(value));
+  const text = typed ?? (value == null || Number.isNaN(value) ? '' : String(value));
   return (
     <Input
       ref={ref}
@@ -42,7 +42,7 @@ export function NumberField<Values extends FieldValues, Output = Values>({
       selectTextOnFocus
       value={text}
       onChangeText={(next) => {
-        setTyped({ text: next });
+        setTyped(next);
         onChange(parseTypedNumber(next));
       }}
       onBlur={onBlur}

@@ -1,0 +1,94 @@
+import type { Receipt } from '@payables/domain';
+import { router } from 'expo-router';
+import Camera from 'lucide-react-native/icons/camera';
+import Check from 'lucide-react-native/icons/check';
+import { ScrollView, StyleSheet, View } from 'react-native';
+import { Button, Copy, Disc, Loaded, Section, Tap } from '@/components';
+import { itemsOf } from '@/data';
+import { useReceiptsInfiniteQuery } from '@/data/endpoints/receipts';
+import { Thumbnail } from '@/features/capture';
+import { formatDay } from '@/format';
+import { radius, space, usePalette } from '@/theme';
+
+interface Props {
+  expenseId?: string;
+  chosenIds: string[];
+  onToggle: (receipt: Receipt) => void;
+}
+
+/** The gallery's receipts that are free or already on this expense. */
+export function ReceiptStrip({ expenseId, chosenIds, onToggle }: Props) {
+  const palette = usePalette();
+  const query = useReceiptsInfiniteQuery({ filter: expenseId ? undefined : 'unassigned' });
+  const receipts = itemsOf(query.data).filter(({ linkedTo }) => !linkedTo || linkedTo.id === expenseId);
+  return (
+    <Section
+      title="Receipts"
+      action={
+        <Button
+          label="Capture receipt"
+          icon={Camera}
+          variant="text"
+          size="small"
+          onPress={() => router.push('/capture?for=receipt')}
+        />
+      }
+    >
+      <Loaded query={query}>
+        {() => (
+          <ScrollView horizontal keyboardShouldPersistTaps="handled" contentContainerStyle={styles.strip}>
+            {receipts.map((receipt) => {
+              const chosen = chosenIds.includes(receipt.id);
+              return (
+                <Tap
+                  key={receipt.id}
+                  role="checkbox"
+                  aria-checked={chosen}
+                  onPress={() => onToggle(receipt)}
+                  style={styles.receipt}
+                >
+                  <Thumbnail
+                    fileKey={receipt.fileKey}
+                    style={[styles.picture, { borderColor: chosen ? palette.accent : palette.hairline }]}
+                  />
+                  {chosen && (
+                    <View style={styles.tick}>
+                      <Disc icon={Check} size={28} />
+                    </View>
+                  )}
+                  <Copy variant="captionStrong" numberOfLines={1}>
+                    {receipt.merchant || 'Receipt'}
+                  </Copy>
+                  <Copy variant="caption" muted>
+                    {formatDay(receipt.date ?? receipt.createdAt)}
+                  </Copy>
+                </Tap>
+              );
+            })}
+            {query.hasNextPage && (
+              <Button
+                label="Older receipts"
+                variant="outlined"
+                size="small"
+                loading={query.isFetchingNextPage}
+                onPress={query.fetchNextPage}
+              />
+            )}
+          </ScrollView>
+        )}
+      </Loaded>
+      {query.data && receipts.length === 0 && (
+        <Copy variant="small" muted>
+          You have no unassigned receipts. Capture one to attach it.
+        </Copy>
+      )}
+    </Section>
+  );
+}
+
+const styles = StyleSheet.create({
+  strip: { gap: space.md, alignItems: 'center' },
+  receipt: { width: 96 },
+  picture: { height: 104, marginBottom: space.xs, borderRadius: radius.lg, borderWidth: 2 },
+  tick: { position: 'absolute', top: space.sm, right: space.sm },
+});

@@ -1,0 +1,96 @@
+import { CURRENCIES, type Expense } from '@payables/domain';
+import { useLocalSearchParams } from 'expo-router';
+import { Controller } from 'react-hook-form';
+import { StyleSheet, View } from 'react-native';
+import {
+  Button,
+  Card,
+  DateField,
+  FieldFrame,
+  LeaveGuard,
+  Loaded,
+  NumberField,
+  Page,
+  PickField,
+  Segments,
+} from '@/components';
+import { useExpenseQuery } from '@/data/endpoints/expenses';
+import { space } from '@/theme';
+import { ReceiptStrip } from '../components/ReceiptStrip';
+import { useExpenseEditor } from '../hooks/useExpenseEditor';
+import { CATEGORIES, PAID_BY } from '../wording';
+
+const asChoice = (value: string) => ({ value, label: value });
+const currencies = CURRENCIES.map(asChoice);
+const payers = Object.entries(PAID_BY).map(([value, label]) => ({ value, label }));
+
+export function ExpenseEditorScreen() {
+  const { id = '' } = useLocalSearchParams<{ id?: string }>();
+  const query = useExpenseQuery(id, { skip: !id });
+  if (!id || query.data) return <ExpenseForm expense={query.data} />;
+  return (
+    <Page title="Edit expense" nav="close">
+      <Loaded query={query}>{() => null}</Loaded>
+    </Page>
+  );
+}
+
+function ExpenseForm({ expense }: { expense?: Expense }) {
+  const { control, running, ...editor } = useExpenseEditor(expense);
+  const categories = [...new Set(expense ? [...CATEGORIES, expense.category] : CATEGORIES)].map(asChoice);
+  return (
+    <Page
+      title={expense ? 'Edit expense' : 'New expense'}
+      nav="close"
+      footer={
+        <View style={styles.across}>
+          <Button
+            label="Save draft"
+            variant="outlined"
+            size="footer"
+            loading={running === 'draft'}
+            disabled={!!running}
+            onPress={editor.saveDraft}
+          />
+          <Button
+            label="Submit for approval"
+            size="footer"
+            loading={running === 'submit'}
+            disabled={!!running}
+            onPress={editor.submit}
+            style={styles.wide}
+          />
+        </View>
+      }
+    >
+      <ReceiptStrip expenseId={expense?.id} chosenIds={editor.receiptIds} onToggle={editor.toggleReceipt} />
+      <Card variant="form">
+        <PickField control={control} name="category" label="Category" options={categories} />
+        <View style={styles.across}>
+          <NumberField control={control} name="amount" label="Amount" style={styles.wide} />
+          <PickField control={control} name="currency" label="Currency" options={currencies} style={styles.narrow} />
+        </View>
+        {!!editor.rateHint && (
+          <NumberField control={control} name="fxRate" label="Exchange rate" hint={editor.rateHint} />
+        )}
+        <DateField control={control} name="date" label="Date" />
+        <FieldFrame label="Paid by">
+          <Controller
+            control={control}
+            name="paidBy"
+            render={({ field }) => (
+              <Segments<string> label="Paid by" options={payers} value={field.value} onChange={field.onChange} />
+            )}
+          />
+        </FieldFrame>
+      </Card>
+      <LeaveGuard when={editor.unsaved} />
+    </Page>
+  );
+}
+
+const styles = StyleSheet.create({
+  across: { flexDirection: 'row', gap: space.sm },
+  wide: { flex: 3 },
+  narrow: { flex: 2 },
+});
