@@ -49,7 +49,8 @@ export function revisionFaults(
   revised: readonly { id?: string; qty: number }[],
 ): Reason[] {
   return current.filter(hasActivity).flatMap((line): Reason[] => {
-    const floor = Math.max(line.receivedQty, line.billedQty);
+    // An invoice for more than was ordered must not force the order up.
+    const floor = Math.min(line.qty, Math.max(line.receivedQty, line.billedQty));
     const index = revised.findIndex(({ id }) => id === line.id);
     const kept = revised[index];
     if (!kept)

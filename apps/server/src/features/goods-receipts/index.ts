@@ -1,0 +1,1 @@
+export { goodsReceiptRoutes } from './routes.ts';

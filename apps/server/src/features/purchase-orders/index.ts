@@ -1,0 +1,3 @@
+export { linesInForce } from './order-lines.ts';
+export { loadOrder, orderApproval } from './queries.ts';
+export { orderRoutes } from './routes.ts';

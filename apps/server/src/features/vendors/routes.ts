@@ -1,0 +1,58 @@
+import { bankConfirmBody, pageOf, vendorBody, vendorPatch, vendorQuery, vendorSchema } from '@payables/domain';
+import { command, query } from '#platform/http/route';
+import { createVendor } from './create-vendor.ts';
+import { editVendor } from './edit-vendor.ts';
+import { listVendors, readVendor } from './queries.ts';
+import { confirmBankChange, declineBankChange } from './settle-bank-change.ts';
+
+export const vendorRoutes = [
+  query({
+    path: '/vendors',
+    summary: 'List vendors by name',
+    access: 'books',
+    query: vendorQuery,
+    response: pageOf(vendorSchema),
+    run: (scope, input) => listVendors(scope, input.query),
+  }),
+  query({
+    path: '/vendors/:id',
+    summary: 'Read a vendor',
+    access: 'books',
+    response: vendorSchema,
+    run: (scope, { params }) => readVendor(scope, params.id),
+  }),
+  command({
+    path: '/vendors',
+    summary: 'Add a vendor',
+    access: 'books',
+    creates: true,
+    body: vendorBody,
+    response: vendorSchema,
+    run: (tx, { body }) => createVendor(tx, body),
+  }),
+  command({
+    method: 'PATCH',
+    path: '/vendors/:id',
+    summary: 'Edit a vendor. Changed bank details wait for a second person',
+    access: 'books',
+    body: vendorPatch,
+    response: vendorSchema,
+    run: (tx, { params, body }) => editVendor(tx, params.id, body),
+  }),
+  command({
+    path: '/vendors/:id/bank-change/confirm',
+    summary: "Confirm someone else's change of bank details",
+    access: 'review',
+    body: bankConfirmBody,
+    response: vendorSchema,
+    run: (tx, { params, body }) => confirmBankChange(tx, params.id, body),
+  }),
+  command({
+    path: '/vendors/:id/bank-change/decline',
+    summary: 'Decline a change of bank details and keep those on file',
+    access: 'books',
+    body: bankConfirmBody,
+    response: vendorSchema,
+    run: (tx, { params, body }) => declineBankChange(tx, params.id, body),
+  }),
+];
