@@ -1,4 +1,4 @@
-import { type Kysely, type Migration, sql } from 'kysely';
+import { type Migration, type QueryExecutorProvider, sql } from 'kysely';
 
 export type Engine = 'sqlite' | 'postgres';
 
@@ -7,7 +7,7 @@ export type Engine = 'sqlite' | 'postgres';
  * order, so that rows sort as they do on SQLite.
  */
 export function script(engine: Engine, statements: string[]): Migration {
-  async function run(db: Kysely<unknown>) {
+  async function run(db: QueryExecutorProvider) {
     for (const statement of statements) {
       const quoted = statement.replace(/\b[a-z]+[A-Z]\w*/g, '"$&"');
       await sql.raw(engine === 'postgres' ? quoted.replace(/\btext\b/g, 'text collate "C"') : quoted).execute(db);

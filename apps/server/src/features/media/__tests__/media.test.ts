@@ -1,0 +1,22 @@
+import { expect, test } from 'vitest';
+import { Firm, PIXEL, useServer } from '#testing';
+
+const server = useServer();
+
+test('an upload comes back byte for byte after a restart, but not to an employee or another company', async () => {
+  const firm = await Firm.open(server.url);
+  const path = `/media/${await firm.clerk.upload(PIXEL)}`;
+  await server.restart();
+  expect(await firm.approver.get(path)).toEqual(PIXEL);
+  for (const outsider of [await firm.hire('employee'), (await Firm.open(server.url)).admin]) {
+    expect((await outsider.try('GET', path)).status).toBe(404);
+  }
+});
+
+test('a file is known by its bytes, and limited to 10 MB', async () => {
+  const { clerk } = await Firm.open(server.url);
+  const padded = (size) => Buffer.concat([PIXEL], size);
+  await expect(clerk.upload('<html><body>Hello</body></html>', 'scan.png')).rejects.toThrow('unsupported_file');
+  await expect(clerk.upload(padded(10 * 1024 * 1024 + 1))).rejects.toThrow('413');
+  await expect(clerk.upload(padded(10 * 1024 * 1024))).resolves.toBeTypeOf('string');
+});
