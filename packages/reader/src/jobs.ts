@@ -5,6 +5,9 @@ import { decodePicture, toJpeg, type Raster } from './files/raster.ts';
 import { formatOf, scanFile, scanPdf } from './files/scan-file.ts';
 import { typeset } from './files/typeset.ts';
 import { readInvoice, type FieldEvidence, type InvoiceContext } from './invoice/index.ts';
+import { scanPicture } from './ocr/scan-picture.ts';
+import { confirmWith } from './payment-code/confirm.ts';
+import { findPaymentCode, mayHavePaymentCode } from './payment-code/find.ts';
 import { readReceipt, type ReceiptContext } from './receipt/index.ts';
 import type { Scan } from './scan.ts';
 import { Unreadable } from './unreadable.ts';
@@ -28,6 +31,13 @@ function readScans<Reading extends { evidence: Record<string, FieldEvidence> }>(
   return { ...reading, evidence: Object.fromEntries(evidence) };
 }
 
+async function readPrint(scans: Scan[], draw: (index: number) => Promise<Raster>, context: InvoiceContext) {
+  const reading = { ...readScans(scans, (pages) => readInvoice(pages, context)), pageCount: scans.length };
+  const slip = scans.findLastIndex(({ page }) => mayHavePaymentCode(page));
+  const code = slip < 0 ? undefined : await findPaymentCode(await draw(slip));
+  return code ? confirmWith(code, reading) : reading;
+}
+
 async function drawPage(bytes: Uint8Array, index: number): Promise<Raster | undefined> {
   switch (await formatOf(bytes)) {
     case 'xml': {
@@ -44,10 +54,6 @@ async function drawPage(bytes: Uint8Array, index: number): Promise<Raster | unde
 /** The work that the reader's process does. */
 export const jobs = {
   async readInvoice(bytes: Uint8Array, context: InvoiceContext): Promise<InvoiceReading> {
-    const fromPrint = (scans: Scan[]) => ({
-      ...readScans(scans, (pages) => readInvoice(pages, context)),
-      pageCount: scans.length,
-    });
     switch (await formatOf(bytes)) {
       case 'xml': {
         const stated = parseEInvoice(bytes);
@@ -56,10 +62,14 @@ export const jobs = {
       case 'pdf':
         return withPdf(bytes, async (pdf) => {
           const stated = findEInvoice(pdf.attachments());
-          return stated ? { ...toReading(stated), pageCount: pdf.pageCount } : fromPrint(await scanPdf(pdf));
+          return stated
+            ? { ...toReading(stated), pageCount: pdf.pageCount }
+            : readPrint(await scanPdf(pdf), pdf.render, context);
         });
-      case 'picture':
-        return fromPrint(await scanFile(bytes));
+      case 'picture': {
+        const picture = await decodePicture(bytes);
+        return readPrint([await scanPicture(picture)], async () => picture, context);
+      }
     }
   },
 

@@ -64,9 +64,11 @@ function impliedTotals(entries: Entry[]) {
   const of = (...roles: Role[]) => entries.filter(({ role }) => role && roles.includes(role)).map(({ cents }) => cents);
   const combine = (a: number[], b: number[], sign: number) =>
     a.flatMap((x) => b.filter(Boolean).map((y) => x + sign * y));
+  const taxed = combine(of('subtotal', 'total'), of('tax'), 1);
   return {
     tendered: combine(of('cash'), of('change'), -1),
-    taxed: combine(of('subtotal', 'total'), of('tax'), 1),
+    rounded: of('rounding').flatMap((step) => taxed.flatMap((sum) => [sum - step, sum + step])),
+    taxed,
     tipped: combine(of('subtotal', 'total', 'final'), of('tip'), 1),
   };
 }
@@ -74,10 +76,12 @@ function impliedTotals(entries: Entry[]) {
 /** The sum paid: the figure best backed by its label, by repetition and by the receipt's arithmetic. */
 export function readAmount(sheet: Sheet): Finding<number> | undefined {
   const entries = entriesOf(sheet).filter(({ cents }) => cents > 0);
-  const { tendered, taxed, tipped } = impliedTotals(entries);
+  const { tendered, rounded, taxed, tipped } = impliedTotals(entries);
+  // The simplest tills print neither total nor change, only the cash that was due.
+  const hasSums = sheet.rows.some((row) => roleOf(row) === 'change' || roleOf(row) === 'total');
   const largest = Math.max(
     ...entries
-      .filter(({ role }) => role === undefined || (role in WEIGHTS && role !== 'cash'))
+      .filter(({ role }) => role === undefined || (role in WEIGHTS && (role !== 'cash' || !hasSums)))
       .map(({ cents }) => cents),
   );
   const weightOf = ({ role }: Entry) => (role && WEIGHTS[role]) ?? 0;
@@ -91,7 +95,8 @@ export function readAmount(sheet: Sheet): Finding<number> | undefined {
         (other) =>
           other.cents !== cents && Math.abs(other.cents - cents) < MAX_ROUNDING && other.row.index < best.row.index,
       );
-      const isRounded = cents % MAX_ROUNDING === 0 && unrounded.some((other) => weightOf(other) > 3);
+      const isRounded =
+        cents % MAX_ROUNDING === 0 && (rounded.includes(cents) || unrounded.some((other) => weightOf(other) > 3));
       const proof =
         4 * Number(tendered.includes(cents)) + 2 * Number(taxed.includes(cents)) + 5 * Number(tipped.includes(cents));
       const paid = printings.some(({ role }) => role === 'cash' || role === 'card');

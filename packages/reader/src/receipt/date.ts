@@ -4,6 +4,8 @@ import { daysBetween, findDates, fold, hasUsAddress, orderOfCountry, provenOrder
 import type { ReceiptContext } from './index.ts';
 
 const OTHER_OCCASION = /expir|valid|until|before|return|since|gultig|jusqu|hasta/;
+/** A misread digit of the year gives a valid date, so an old one is sure only if printed twice. */
+const RECENT_DAYS = 180;
 const OLDEST_DAYS = 25 * 365;
 
 /** The day of the sale: the date that stands by a time or a label, or is printed most often. */
@@ -32,5 +34,7 @@ export function readDate(sheet: Sheet, { country, today }: ReceiptContext): Find
   const [best] = candidates.toSorted((a, b) => support(b.value) - support(a.value));
   if (!best) return undefined;
   const unopposed = candidates.every(({ value, weight }) => value === best.value || weight < 0);
-  return { value: best.value, sure: best.settled && unopposed && support(best.value) > 1, place: best.place };
+  const isLikely =
+    daysBetween(best.value, today) <= RECENT_DAYS || candidates.filter(({ value }) => value === best.value).length > 1;
+  return { value: best.value, sure: best.settled && unopposed && isLikely, place: best.place };
 }

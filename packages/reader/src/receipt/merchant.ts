@@ -1,12 +1,13 @@
+import { distance } from 'fastest-levenshtein';
 import type { Row, Sheet } from '../invoice/layout.ts';
 import type { Finding } from '../invoice/types.ts';
 import { fold, squash } from '../values/index.ts';
 
 const HEAD_ROWS = 8;
 const LEGAL_FORM =
-  /\b(?:sdn\.? ?bhd|bhd|s\/b|ltd|limited|llc|inc|gmbh|plc|sarl|sas|s\.?r\.?l|s\.p\.a|b\.v|s\.[al]\.)(?![a-z])\.?/;
+  /\b(?:sdn\.? ?bhd|bhd|s\/?b|ltd|limited|llc|inc|gmbh|plc|sarl|sas|s\.?r\.?l|s\.p\.a|b\.v|s\.[al]\.)(?![a-z])\.?/;
 const NOT_A_NAME =
-  /thank|welcome$|please|receipt|invoice|cash ?(?:sale|bill)|^cash$|\bcopy\b|feedback|goods sold|duplicate|customer|\b(?:tel|fax|phone|date|table|order|server|cashier|total|reg)\b|www|http|@|rechnung|quittung|bienvenue$|merci|danke|gracias|\d[.,:]\d\d/;
+  /thank|shopping (?:with|at)|welcome$|please|receipt|invoice|cash ?(?:sale|bill)|^cash$|\bcopy\b|feedback|goods sold|duplicate|customer|\b(?:tel|fax|phone|date|table|order|server|cashier|total|reg)\b|www|http|@|rechnung|quittung|bienvenue$|merci|danke|gracias|\d[.,:]\d\d/;
 const ADDRESS =
   /^(?:no|lot|unit|level)\b.{0,3}\d|\d{5}|^\d+.*\b(?:st|street|ave|avenue|rd|road|blvd|drive|rue|calle)\b|\b(?:jalan|jln|suite)\b|stra.{1,2}e ?\d/;
 
@@ -44,6 +45,15 @@ function withFollowingRows(row: Row, head: Row[]): string {
   return runsOn ? `${name} ${rest}` : name;
 }
 
+/** A logo is read worse than plain print, so a word that recurs almost alike further down is spelled as it is there. */
+function respell(name: string, below: Row[]): string {
+  const printed = below.flatMap(({ text }) => text.match(/\p{L}{6,}/gu) ?? []);
+  return name.replace(/\p{L}{6,}/gu, (word) => {
+    const near = printed.filter((other) => other.length === word.length && distance(fold(other), fold(word)) <= 1);
+    return near.some((other) => fold(other) === fold(word)) ? word : (near[0] ?? word);
+  });
+}
+
 /** The company's registered name where the head of the receipt has one, else its first name-like row. */
 export function readMerchant(sheet: Sheet): Finding<string> | undefined {
   const head = sheet.rows.slice(0, HEAD_ROWS);
@@ -58,5 +68,7 @@ export function readMerchant(sheet: Sheet): Finding<string> | undefined {
   if (above && isName(above) && formAt !== undefined && formAt < 6) value = `${nameIn(above)} ${value}`;
   // Names have no check but a second printing: one misread letter would otherwise pass as sure.
   const repeated = sheet.rows.some((other) => other !== row && squash(other.text).includes(squash(value)));
+  const usualHeight = sheet.rows.map(letterHeight).sort((a, b) => a - b)[sheet.rows.length >> 1] ?? 0;
+  if (letterHeight(row) > usualHeight * 1.5) value = respell(value, sheet.rows.slice(row.index + 1));
   return { value, sure: repeated && squash(value).length >= 8 && row === names[0], place: row };
 }

@@ -1,0 +1,27 @@
+import { foldText } from '@payables/domain';
+import { likeness, skeleton } from './likeness.ts';
+
+const LEGAL_FORMS =
+  /^the\b|\b(?:inc|incorporated|llc|llp|ltd|limited|plc|corp|corporation|co|company|gmbh|ag|kg|sa|sas|sarl|sl|srl|spa|bv|nv|pty|pvt)\b/g;
+const MIN_LIKENESS = 0.72;
+/** A runner-up this close leaves the choice to a person. */
+const MIN_LEAD = 0.05;
+
+const tradingName = (name: string) => foldText(name).replaceAll('.', '').replace(LEGAL_FORMS, '').trim() || name;
+
+function scoreName(printed: string, known: string): number {
+  if (skeleton(printed) === skeleton(known)) return 1;
+  const [read, stored] = [tradingName(printed), tradingName(known)];
+  // People store "Northwind" for "Northwind Traders International".
+  const isShortForm = stored.length >= 5 && read.startsWith(`${stored} `);
+  return Math.max(0.94 * likeness(read, stored), isShortForm ? MIN_LIKENESS : 0);
+}
+
+/** The vendor that a printed name means, whatever its case, legal form or a misread letter. */
+export function findVendor<Vendor extends { name: string }>(printed: string, vendors: Vendor[]) {
+  const [best, next] = vendors
+    .map((vendor) => ({ vendor, score: scoreName(printed, vendor.name) }))
+    .sort((a, b) => b.score - a.score);
+  if (!best || best.score < MIN_LIKENESS || best.score - (next?.score ?? 0) < MIN_LEAD) return undefined;
+  return { vendor: best.vendor, sure: best.score >= 0.94 };
+}

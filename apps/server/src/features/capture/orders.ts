@@ -1,0 +1,45 @@
+import type { InvoiceReading, OrderStatus } from '@payables/domain';
+import { fromJson } from '#platform/database/json';
+import type { OrderRow } from '#platform/database/tables/index';
+import type { Scope } from '#platform/scope';
+import { type CandidateOrder, findOrderByLines, printedSequence } from './find-order.ts';
+
+const FINISHED: OrderStatus[] = ['closed', 'cancelled'];
+const MAX_CANDIDATES = 200;
+
+/** An order takes invoices from its first approval, also while a revision of it waits. */
+function asOpen({ id, number, vendorId, currency, status, approvedLines, billed }: OrderRow): CandidateOrder[] {
+  if (!approvedLines || FINISHED.includes(status)) return [];
+  return [{ id, number, vendorId, currency, lines: fromJson(approvedLines), billed: fromJson(billed) }];
+}
+
+/** The open PO that an invoice bills: the one whose number it prints, or else the one that its lines fit. */
+export async function findOrder({ db }: Scope, reading: InvoiceReading, vendorId: string | undefined) {
+  const { lines = [], poNumber, currency, evidence } = reading;
+  const orders = db.selectFrom('purchaseOrders').selectAll();
+  const sequence = printedSequence(poNumber);
+  const named = sequence === undefined ? undefined : await orders.where('sequence', '=', sequence).executeTakeFirst();
+
+  if (named && named.vendorId === vendorId) {
+    // Where the named order is closed, a look-alike must not stand in for it.
+    const [order] = asOpen(named);
+    return order && { order, sure: evidence.poNumber?.sure ?? false };
+  }
+  if (!vendorId) {
+    // A logo may hide the name. The number and the lines together still point to the vendor.
+    const found = named && findOrderByLines(lines, asOpen(named));
+    return found && { order: found.order, sure: false };
+  }
+  const rows = await orders
+    .where('vendorId', '=', vendorId)
+    .where('status', 'not in', FINISHED)
+    .where('approvedLines', 'is not', null)
+    .orderBy('sequence', 'desc')
+    .limit(MAX_CANDIDATES)
+    .execute();
+  const oldestFirst = rows.flatMap(asOpen).reverse();
+  return findOrderByLines(
+    lines,
+    oldestFirst.filter((order) => !evidence.currency?.sure || order.currency === currency),
+  );
+}
