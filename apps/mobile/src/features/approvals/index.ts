@@ -1,5 +1,5 @@
 export { ActivitySection } from './components/ActivitySection';
 export { ApprovalActions, hasApprovalActions } from './components/ApprovalActions';
+export { ApprovalNotices } from './components/ApprovalNotices';
 export { ApprovalTrail } from './components/ApprovalTrail';
-export { RejectionNotice } from './components/RejectionNotice';
 export { WaitingScreen } from './screens/WaitingScreen';

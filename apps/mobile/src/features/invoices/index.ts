@@ -1,4 +1,3 @@
-export { InvoiceCard } from './components/InvoiceCard';
 export { statusLook } from './invoiceLook';
 export { FilteredInvoicesScreen } from './screens/FilteredInvoicesScreen';
 export { InvoiceScreen } from './screens/InvoiceScreen';

@@ -56,7 +56,10 @@ export function ApprovalActions({ kind, item }: ItemProps) {
         </View>
       )}
       {may('submit') && <Button label="Submit for approval" {...stateOf('submit')} onPress={decision.submit} />}
-      {may('recall') && <Button label="Recall" variant="outlined" {...stateOf('recall')} onPress={decision.recall} />}
+      {/* An approver sends an item back by rejecting it, which tells its author why. */}
+      {may('recall') && !may('reject') && (
+        <Button label="Recall" variant="outlined" {...stateOf('recall')} onPress={decision.recall} />
+      )}
 
       <ReasonSheet
         visible={decision.asking === 'override'}

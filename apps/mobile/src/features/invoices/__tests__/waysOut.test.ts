@@ -1,7 +1,7 @@
 import { waysOut } from '../waysOut';
 
 describe('the ways out of an exception', () => {
-  it('lets an approver chase a delivery or record a credit, but not change the invoice', () => {
+  it('offers to chase a delivery or record a credit when more is billed than received', () => {
     expect(waysOut('quantity', { status: 'pending_approval', actions: ['approve', 'request_receipt'] })).toEqual([
       'request_receipt',
       'credit_note',

@@ -45,7 +45,7 @@ export function Upkeep({ invoice, actions }: { invoice: Invoice; actions: Invoic
       <ConfirmSheet
         visible={sheet === 'recall'}
         title="Recall it to make the change?"
-        message="A submitted invoice cannot be edited. Recalling takes it back from its approver until you submit it again."
+        message="A submitted invoice cannot be edited. Recalling takes it back from its approver until you submit it again. Whoever edits it cannot approve it."
         confirmLabel="Recall and edit"
         loading={busy}
         onConfirm={actions.recallAndEdit}

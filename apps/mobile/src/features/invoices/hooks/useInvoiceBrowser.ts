@@ -4,7 +4,7 @@ import { useInvoicesInfiniteQuery, type InvoiceFilters } from '@/data/endpoints/
 
 const SHELVES = {
   All: {},
-  Exceptions: { matchStatus: 'exception', status: 'draft,pending_approval,approved,scheduled' },
+  Exceptions: { matchStatus: 'exception', status: 'pending_approval,approved,scheduled' },
   Drafts: { status: 'draft' },
   'Awaiting approval': { status: 'pending_approval' },
   Approved: { status: 'approved,scheduled' },

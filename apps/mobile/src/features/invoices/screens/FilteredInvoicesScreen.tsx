@@ -22,7 +22,7 @@ export function FilteredInvoicesScreen() {
     >
       <PagedList
         query={query}
-        renderItem={(invoice) => <InvoiceCard invoice={invoice} owed={!!filters.owed} />}
+        renderItem={(invoice) => <InvoiceCard invoice={invoice} owed={!!totals} />}
         empty={{
           icon: CheckCheck,
           title: 'No invoices here',

@@ -6,9 +6,9 @@ import { useInvoiceQuery } from '@/data/endpoints/invoices';
 import {
   ActivitySection,
   ApprovalActions,
+  ApprovalNotices,
   ApprovalTrail,
   hasApprovalActions,
-  RejectionNotice,
 } from '@/features/approvals';
 import { DocumentView } from '@/features/capture';
 import { formatAmount } from '@/format';
@@ -18,7 +18,6 @@ import { Lines } from '../components/Lines';
 import { Particulars } from '../components/Particulars';
 import { Upkeep } from '../components/Upkeep';
 import { VendorHistory } from '../components/VendorHistory';
-import { Warnings } from '../components/Warnings';
 import { useInvoiceActions, type InvoiceActions } from '../hooks/useInvoiceActions';
 import { iconOf, kindName, pillsOf, statusLook, vendorOf } from '../invoiceLook';
 
@@ -52,14 +51,13 @@ function InvoiceDetail({ invoice, actions }: { invoice: Invoice; actions: Invoic
         note={vendorOf(invoice)}
         pills={pillsOf(invoice)}
       />
-      <RejectionNotice item={invoice} />
+      <ApprovalNotices item={invoice} />
       {invoice.onHold && (
         <Notice
           tone="bad"
           message="An exception appeared after approval. This invoice is held until it clears or is overridden."
         />
       )}
-      {invoice.status !== 'void' && <Warnings warnings={invoice.warnings} />}
       <Exceptions invoice={invoice} actions={actions} />
       {!!imageId && (
         <Section small title="Document">
