@@ -1,0 +1,1 @@
+export { ReceiptGalleryScreen as default } from '@/features/receipts';

@@ -1,0 +1,24 @@
+import type { InvoiceReading, Media } from '@payables/domain';
+import { api } from '../api';
+import { toFailure } from '../failure';
+import { request } from '../request';
+
+const READING_TIMEOUT_MS = 20_000;
+
+const captureApi = api.injectEndpoints({
+  endpoints: (build) => ({
+    mediaInfo: build.query<Media, string>({ query: (fileKey) => `/media/${fileKey}/info` }),
+    readInvoice: build.mutation<InvoiceReading, string>({
+      queryFn: (fileKey, { signal }) =>
+        request<InvoiceReading>(
+          { url: '/invoices/extract', method: 'POST', body: { fileKey } },
+          { signal, timeout: READING_TIMEOUT_MS },
+        ).then(
+          (data) => ({ data }),
+          (error: unknown) => ({ error: toFailure(error) }),
+        ),
+    }),
+  }),
+});
+
+export const { useMediaInfoQuery, useReadInvoiceMutation } = captureApi;

@@ -1,0 +1,73 @@
+import X from 'lucide-react-native/icons/x';
+import ZoomIn from 'lucide-react-native/icons/zoom-in';
+import ZoomOut from 'lucide-react-native/icons/zoom-out';
+import { useState } from 'react';
+import { ScrollView, StyleSheet, View } from 'react-native';
+
+import { RoundButton } from '@/components';
+import { size, space, usePalette } from '@/theme';
+
+import { FilePages } from './FilePages';
+import type { Spot } from './PagePicture';
+import { Pinchable } from './Pinchable';
+import { ShareButton } from './ShareButton';
+
+const MAX_ZOOM = 4;
+const ZOOM_STEP = 1.6;
+
+interface Props {
+  fileKeys: readonly string[];
+  spot?: Spot;
+  onClose?: () => void;
+}
+
+/** All pages of a document with zoom and share, filling its parent. */
+export function DocumentPane({ fileKeys, spot, onClose }: Props) {
+  const palette = usePalette();
+  const [paneWidth, setPaneWidth] = useState(0);
+  const [zoom, setZoom] = useState(1);
+  const zoomBy = (factor: number) => setZoom((now) => Math.max(1, Math.min(MAX_ZOOM, now * factor)));
+  const pageWidth = Math.min(paneWidth - 2 * space.lg, size.column) * zoom;
+  return (
+    <View
+      style={[styles.fill, { backgroundColor: palette.inset }]}
+      onLayout={({ nativeEvent }) => setPaneWidth(nativeEvent.layout.width)}
+    >
+      <View style={styles.tools}>
+        <View style={styles.fill}>{onClose && <RoundButton icon={X} label="Close" onPress={onClose} />}</View>
+        <RoundButton icon={ZoomOut} label="Zoom out" disabled={zoom === 1} onPress={() => zoomBy(1 / ZOOM_STEP)} />
+        <RoundButton icon={ZoomIn} label="Zoom in" disabled={zoom === MAX_ZOOM} onPress={() => zoomBy(ZOOM_STEP)} />
+        {fileKeys.length === 1 && fileKeys.map((key) => <ShareButton key={key} fileKey={key} label="Share" />)}
+      </View>
+      <Pinchable onPinch={zoomBy}>
+        <ScrollView tabIndex={0}>
+          <ScrollView horizontal contentContainerStyle={styles.sideways}>
+            <View style={styles.pages}>
+              {pageWidth > 0 &&
+                fileKeys.map((fileKey, index) => (
+                  <View key={`${index}:${fileKey}`} style={styles.file}>
+                    <FilePages fileKey={fileKey} width={pageWidth} spot={spot} />
+                    {fileKeys.length > 1 && <ShareButton fileKey={fileKey} label={`Share page ${index + 1}`} />}
+                  </View>
+                ))}
+            </View>
+          </ScrollView>
+        </ScrollView>
+      </Pinchable>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  fill: { flex: 1 },
+  tools: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.sm,
+    minHeight: size.topBar,
+    paddingHorizontal: space.lg,
+  },
+  sideways: { flexGrow: 1, justifyContent: 'center' },
+  pages: { gap: space.lg, paddingHorizontal: space.lg, paddingBottom: space.lg },
+  file: { gap: space.md },
+});

@@ -1,0 +1,72 @@
+import Camera from 'lucide-react-native/icons/camera';
+import Images from 'lucide-react-native/icons/images';
+import { useState } from 'react';
+import { useController, type FieldValues } from 'react-hook-form';
+import { Modal, StyleSheet, View } from 'react-native';
+
+import { Button, FieldFrame, Page, toast, ToastHost, type FormField } from '@/components';
+import { pickPhotos, type LocalFile } from '@/platform/pickers';
+import { space } from '@/theme';
+
+import { useUpload } from '../hooks/useUpload';
+import { DocumentView } from './DocumentView';
+import { UploadStatus } from './UploadStatus';
+import { Viewfinder } from './Viewfinder';
+
+/** One optional photo. It is uploaded at once, and the form keeps its file key, or null. */
+export function PhotoField<Values extends FieldValues, Output = Values>({
+  control,
+  name,
+  ...frame
+}: FormField<Values, Output>) {
+  const {
+    field: { value, onChange },
+    fieldState,
+  } = useController({ control, name });
+  const upload = useUpload(([fileKey]) => onChange(fileKey));
+  const [aiming, setAiming] = useState(false);
+
+  const close = () => setAiming(false);
+  const send = (photos: LocalFile[]) => {
+    close();
+    void upload.send(photos);
+  };
+  const choose = () => pickPhotos().then(send, () => toast.error('That photo could not be opened. Choose another.'));
+  const chooseButton = (
+    <Button label="Choose from photos" icon={Images} variant="outlined" size="small" onPress={choose} />
+  );
+
+  return (
+    <FieldFrame {...frame} error={fieldState.error?.message}>
+      {upload.state.step !== 'idle' ? (
+        <UploadStatus upload={upload} />
+      ) : value ? (
+        <>
+          <DocumentView fileKeys={[value]} />
+          <Button label="Remove photo" variant="text" size="small" onPress={() => onChange(null)} />
+        </>
+      ) : (
+        <View style={styles.choices}>
+          <Button label="Use camera" icon={Camera} variant="outlined" size="small" onPress={() => setAiming(true)} />
+          {chooseButton}
+        </View>
+      )}
+      {aiming && (
+        <Modal statusBarTranslucent navigationBarTranslucent aria-label={frame.label} onRequestClose={close}>
+          <Page title={frame.label} nav="close" onBack={close} scroll={false}>
+            <View style={styles.stage}>
+              <Viewfinder prompt="Hold the camera still" onPhoto={(photo) => send([photo])} />
+              {chooseButton}
+            </View>
+          </Page>
+          <ToastHost />
+        </Modal>
+      )}
+    </FieldFrame>
+  );
+}
+
+const styles = StyleSheet.create({
+  choices: { gap: space.sm },
+  stage: { flex: 1, gap: space.md, paddingHorizontal: space.lg, paddingBottom: space.lg },
+});

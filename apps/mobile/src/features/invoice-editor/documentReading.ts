@@ -1,0 +1,54 @@
+import type { InvoiceReading } from '@payables/domain';
+
+import type { Spot } from '@/features/capture';
+
+export interface DocumentReading {
+  reading: InvoiceReading;
+  /** By the name of the field in the reading. */
+  spots: Record<string, Spot | undefined>;
+}
+
+const AT_THE_FOOT = ['tax', 'total'];
+
+/** Joins photographed pages: the heading comes from the first page that has it, totals from the last, lines from all. */
+export function joinPages(pages: { fileKey: string; reading: InvoiceReading }[]): DocumentReading {
+  const values: Record<string, unknown> = {};
+  const evidence: InvoiceReading['evidence'] = {};
+  const spots: DocumentReading['spots'] = {};
+  for (const { fileKey, reading } of pages) {
+    for (const [name, value] of Object.entries(reading)) {
+      if (name in values && !AT_THE_FOOT.includes(name)) continue;
+      values[name] = value;
+      const found = reading.evidence[name];
+      if (!found) continue;
+      evidence[name] = found;
+      spots[name] = found.box && { fileKey, page: found.page ?? 1, box: found.box };
+    }
+  }
+  const lines = pages.flatMap(({ reading }) =>
+    (reading.lines ?? []).map((line) => (reading.poId === values.poId ? line : { ...line, poLineId: undefined })),
+  );
+  return { reading: { ...values, lines, evidence }, spots };
+}
+
+/** Each field of the form that is read from the page, with the reading's name for it. */
+export const PRINTED_FIELDS = {
+  vendorId: { readAs: 'vendorName', noun: 'vendor' },
+  number: { readAs: 'number', noun: 'number' },
+  issueDate: { readAs: 'issueDate', noun: 'issue date' },
+  dueDate: { readAs: 'dueDate', noun: 'due date' },
+  currency: { readAs: 'currency', noun: 'currency' },
+  poId: { readAs: 'poId', noun: 'purchase order' },
+  lines: { readAs: 'lines', noun: 'lines' },
+  tax: { readAs: 'tax', noun: 'tax' },
+  total: { readAs: 'total', noun: 'total' },
+} as const;
+export type PrintedField = keyof typeof PRINTED_FIELDS;
+
+/** The fields that the reader was unsure of and that still hold what it read. */
+export const unsureFields = (reading: InvoiceReading, form: Record<PrintedField, unknown>): PrintedField[] =>
+  (Object.keys(PRINTED_FIELDS) as PrintedField[]).filter(
+    (name) =>
+      reading.evidence[PRINTED_FIELDS[name].readAs]?.sure === false &&
+      (name === 'lines' || form[name] === reading[name]),
+  );

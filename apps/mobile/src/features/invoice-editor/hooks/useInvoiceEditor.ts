@@ -1,0 +1,122 @@
+import { addDays, type Invoice, type PurchaseOrder, type Vendor } from '@payables/domain';
+import { skipToken } from '@reduxjs/toolkit/query';
+import { useEffect, useRef, useState } from 'react';
+import { useFieldArray, useForm, useFormState, useWatch } from 'react-hook-form';
+
+import { itemsOf, useMe } from '@/data';
+import { useOrderQuery, useOrdersInfiniteQuery } from '@/data/endpoints/orders';
+import { useVendorQuery } from '@/data/endpoints/vendors';
+
+import { PRINTED_FIELDS, unsureFields, type PrintedField } from '../documentReading';
+import { blankLine, bodyOf, differenceOf, linesPlusTax, unbilledLines, type InvoiceForm } from '../invoiceForm';
+import { useLiveCheck } from './useLiveCheck';
+import { useReading } from './useReading';
+import { useSaving, type Intent } from './useSaving';
+
+export interface EditorStart {
+  values: InvoiceForm;
+  /** The draft being edited. */
+  invoice?: Invoice;
+  /** Files just captured, which are still to be read. */
+  capturedKeys: string[];
+}
+
+const BILLABLE = 'approved,sent,partially_received,received';
+
+export function useInvoiceEditor({ values: start, invoice, capturedKeys }: EditorStart) {
+  const { baseCurrency } = useMe().company;
+  const form = useForm<InvoiceForm>({ defaultValues: start });
+  const { control, setValue, getValues, clearErrors, subscribe } = form;
+  const lines = useFieldArray({ control, name: 'lines', keyName: 'key' });
+  const values = useWatch({ control }) as InvoiceForm;
+  const { errors } = useFormState({ control });
+  const { vendorId, poId, issueDate } = values;
+
+  const reading = useReading(capturedKeys, form, start);
+  const saving = useSaving(invoice, form.setError);
+  const [inspected, setInspected] = useState<PrintedField[]>([]);
+
+  const vendor = useVendorQuery(vendorId || skipToken).currentData;
+  const order = useOrderQuery(poId ?? skipToken).currentData;
+  const openOrders = itemsOf(
+    useOrdersInfiniteQuery(vendorId ? { vendorId, status: BILLABLE, limit: 200 } : skipToken).currentData,
+  );
+  const orders = order && !openOrders.some(({ id }) => id === order.id) ? [order, ...openOrders] : openOrders;
+
+  const fileKeys = invoice?.imageId ? [invoice.imageId, ...invoice.extraImageIds] : capturedKeys;
+  const body = { ...bodyOf(values, baseCurrency), imageId: fileKeys[0] ?? null, extraImageIds: fileKeys.slice(1) };
+  const check = useLiveCheck({ ...body, id: saving.storedId });
+
+  // A refusal is about the value that was sent, so it goes when that value changes.
+  useEffect(
+    () => subscribe({ formState: { values: true }, callback: ({ name }) => name && clearErrors(name as 'total') }),
+    [subscribe, clearErrors],
+  );
+
+  // The due date follows the vendor's terms until it is read or typed.
+  const termsDate = vendor && issueDate && issueDate >= '1900' ? addDays(issueDate, vendor.terms.netDays) : undefined;
+  const lastTermsDate = useRef<string>(undefined);
+  const isReading = reading.state.step === 'reading';
+  useEffect(() => {
+    if (!termsDate || isReading) return;
+    const dueDate = getValues('dueDate');
+    if (!dueDate || dueDate === lastTermsDate.current) setValue('dueDate', termsDate);
+    lastTermsDate.current = termsDate;
+  }, [termsDate, isReading, getValues, setValue]);
+
+  const read = reading.state.step === 'read' ? reading.state : undefined;
+  const spotOf = (name: PrintedField | undefined) => name && read?.spots[PRINTED_FIELDS[name].readAs];
+  const difference = differenceOf(values);
+
+  function linkOrder(picked: PurchaseOrder | undefined) {
+    if (picked) setValue('currency', picked.currency);
+    const typed = getValues('lines');
+    if (picked && typed.length === 0) return lines.replace(unbilledLines(picked));
+    for (const [index, line] of typed.entries()) {
+      const same = picked?.lines.find(({ id, desc }) => id === line.poLineId || desc === line.desc);
+      setValue(`lines.${index}.poLineId`, same?.id ?? null);
+    }
+  }
+
+  return {
+    form,
+    values,
+    baseCurrency,
+    fileKeys,
+    isNew: !invoice,
+    reading,
+    read: read?.reading,
+    unsure: read ? unsureFields(read.reading, values) : [],
+    inspected,
+    spotOf,
+    inspect: (name: PrintedField) => setInspected((earlier) => [...earlier.filter((other) => other !== name), name]),
+    orders,
+    order,
+    check,
+    duplicate: check?.blockers.find(({ code }) => code === 'duplicate'),
+    lineKeys: lines.fields.map(({ key }) => key),
+    linesError: values.lines.length === 0 ? errors.lines?.message : undefined,
+    linesPlusTax: linesPlusTax(values),
+    difference,
+    busy: saving.busy,
+    hasUnsavedWork: !saving.finished && (capturedKeys.length > 0 || JSON.stringify(values) !== JSON.stringify(start)),
+    vendorPicked(picked: Vendor) {
+      if (order && order.vendorId !== picked.id) setValue('poId', null);
+      if (!read?.reading.currency && !invoice && !poId) setValue('currency', picked.currency);
+    },
+    orderPicked: (id: string | null) => linkOrder(orders.find((candidate) => candidate.id === id)),
+    addLine: () => lines.append(blankLine),
+    removeLine: lines.remove,
+    addDifference() {
+      const desc = difference < 0 ? 'Discount' : 'Other charges';
+      lines.append({ ...blankLine, desc, unitPrice: difference }, { shouldFocus: false });
+      clearErrors('total');
+    },
+    save(intent: Intent) {
+      clearErrors();
+      void saving.save(body, values.currency, intent);
+    },
+  };
+}
+
+export type InvoiceEditor = ReturnType<typeof useInvoiceEditor>;

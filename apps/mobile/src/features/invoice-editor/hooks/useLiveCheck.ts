@@ -1,0 +1,22 @@
+import { skipToken } from '@reduxjs/toolkit/query';
+import { invoiceCheckBody, type InvoiceBody, type InvoiceCheck } from '@payables/domain';
+import { useEffect, useState } from 'react';
+
+import { useCheckInvoiceQuery } from '@/data/endpoints/invoices';
+
+const TYPING_PAUSE_MS = 300;
+
+/** What submitting would find, asked whenever typing pauses. Undefined while the form cannot be checked. */
+export function useLiveCheck(body: InvoiceBody & { id?: string }): InvoiceCheck | undefined {
+  const text = JSON.stringify(body);
+  const [settled, setSettled] = useState(text);
+  useEffect(() => {
+    const timer = setTimeout(() => setSettled(text), TYPING_PAUSE_MS);
+    return () => clearTimeout(timer);
+  }, [text]);
+
+  const { data: asked } = invoiceCheckBody.safeParse(JSON.parse(settled));
+  const { data, isError } = useCheckInvoiceQuery(asked?.vendorId ? asked : skipToken);
+  // Results are matched to lines by position, so an answer about another number of lines would mislead.
+  return asked?.vendorId && !isError && data?.lines.length === body.lines?.length ? data : undefined;
+}

@@ -1,0 +1,65 @@
+import { incompleteReasons, invoiceBody, toMoney, type Invoice, type InvoiceBody } from '@payables/domain';
+import { router } from 'expo-router';
+import { useEffect, useState } from 'react';
+import type { UseFormSetError } from 'react-hook-form';
+
+import { toast } from '@/components';
+import { showFailure } from '@/data';
+import { useSubmitItemMutation } from '@/data/endpoints/approvals';
+import { useCreateInvoiceMutation, useUpdateInvoiceMutation } from '@/data/endpoints/invoices';
+
+import type { InvoiceForm } from '../invoiceForm';
+
+export type Intent = 'draft' | 'submit';
+
+/** Everything that can be known to be wrong without the server. A draft may be incomplete; a submission may not. */
+function faultsOf(body: InvoiceBody, currency: string, intent: Intent) {
+  const { error } = invoiceBody.safeParse(body);
+  if (error) return error.issues.map(({ code, path, message }) => ({ code, message, field: path.join('.') }));
+  if (intent === 'draft') return [];
+  return incompleteReasons({
+    kind: body.kind ?? 'invoice',
+    vendorId: body.vendorId ?? null,
+    number: body.number ?? null,
+    issueDate: body.issueDate ?? null,
+    dueDate: body.dueDate ?? null,
+    currency,
+    lines: (body.lines ?? []).map(({ qty, unitPrice }) => ({ qty, unitPrice, poLineId: null })),
+    tax: toMoney(body.tax ?? 0, currency),
+    total: toMoney(body.total ?? 0, currency),
+  });
+}
+
+export function useSaving(existing: Invoice | undefined, setError: UseFormSetError<InvoiceForm>) {
+  const [create] = useCreateInvoiceMutation();
+  const [update] = useUpdateInvoiceMutation();
+  const [submit] = useSubmitItemMutation();
+  // A refused submit leaves a draft behind, which the next try must edit rather than repeat.
+  const [stored, setStored] = useState(existing);
+  const [busy, setBusy] = useState<Intent>();
+  const [finished, setFinished] = useState(false);
+
+  // Leaving waits for a render, so that the guard against losing work has stood down.
+  const openId = finished ? stored?.id : undefined;
+  useEffect(() => {
+    if (openId) router.dismissTo({ pathname: '/invoice/[id]', params: { id: openId } });
+  }, [openId]);
+
+  async function store(body: InvoiceBody, intent: Intent) {
+    const draft = await (stored ? update({ ...body, id: stored.id, version: stored.version }) : create(body)).unwrap();
+    setStored(draft);
+    if (intent === 'submit') await submit({ kind: 'invoice', id: draft.id }).unwrap();
+    toast.success(intent === 'submit' ? 'Submitted for approval' : 'Draft saved');
+    setFinished(true);
+  }
+
+  async function save(body: InvoiceBody, currency: string, intent: Intent) {
+    const reasons = faultsOf(body, currency, intent);
+    if (reasons.length > 0) return showFailure({ status: 422, message: '', reasons }, setError);
+    setBusy(intent);
+    await store(body, intent).catch((error: unknown) => showFailure(error, setError));
+    setBusy(undefined);
+  }
+
+  return { save, busy, finished, storedId: stored?.id };
+}

@@ -1,0 +1,2 @@
+export { ReceiptGalleryScreen } from './screens/ReceiptGalleryScreen';
+export { ReceiptScreen } from './screens/ReceiptScreen';
