@@ -68,7 +68,7 @@ export default defineConfig(
     },
   },
   {
-    files: [`${APP}/*.config.js`],
+    files: [`${APP}/**/*.js`],
     languageOptions: { sourceType: 'commonjs', globals: { __dirname: 'readonly' } },
     rules: { '@typescript-eslint/no-require-imports': 'off' },
   },

@@ -8,7 +8,7 @@ jest.mock('@react-native-community/netinfo', () =>
 );
 jest.mock('react-native-worklets', () => jest.requireActual('react-native-worklets/lib/module/mock'));
 
-// The preset's own secure store forgets what it is given, and its UUIDs are undefined.
+// The preset's own secure store forgets what it is given, and its random values are not random.
 jest.mock('expo-secure-store', () => {
   const stored = new Map<string, string>();
   return {
@@ -17,4 +17,4 @@ jest.mock('expo-secure-store', () => {
     deleteItemAsync: async (key: string) => void stored.delete(key),
   };
 });
-jest.mock('expo-crypto', () => ({ randomUUID: jest.requireActual('node:crypto').randomUUID }));
+jest.mock('expo-crypto', () => ({ getRandomValues: jest.requireActual('node:crypto').getRandomValues }));

@@ -1,5 +1,5 @@
 // Joins the features into one server.
-import { accountRoutes } from '#features/accounts';
+import { accountRoutes, serverInfoRoute } from '#features/accounts';
 import { activityRoutes } from '#features/activity';
 import { approvalRoutes, chaseApprovals } from '#features/approvals';
 import { captureRoutes } from '#features/capture';
@@ -16,6 +16,7 @@ import { vendorRoutes } from '#features/vendors';
 import { createServer } from '#platform/http/server';
 import type { Services } from '#platform/services';
 import type { Sweep } from '#platform/sweeps';
+import { DEMO_ACCOUNTS, demoRoutes } from './demo/index.ts';
 
 const itemTypes = { invoice: invoiceApproval, purchase_order: orderApproval, expense: expenseApproval };
 
@@ -38,4 +39,9 @@ const routes = [
 
 export const sweeps: Sweep[] = [chaseApprovals];
 
-export const createApp = (services: Services, webFolder?: string) => createServer(services, routes, webFolder);
+export function createApp(services: Services, webFolder?: string) {
+  const byMode = services.settings.isDemo
+    ? [serverInfoRoute(DEMO_ACCOUNTS), ...demoRoutes(sweeps)]
+    : [serverInfoRoute([])];
+  return createServer(services, [...routes, ...byMode], webFolder);
+}

@@ -4,6 +4,7 @@ import { openServices } from '#platform/services';
 import { type Mode, readSettings } from '#platform/settings';
 import { startSweeps } from '#platform/sweeps';
 import { createApp, sweeps } from './app.ts';
+import { seedDemo } from './demo/index.ts';
 
 const USAGE = `Usage: payables start | demo
 
@@ -16,6 +17,7 @@ async function serve(mode: Mode) {
   const settings = readSettings(mode, process.env);
   const services = await openServices(settings);
   const app = await createApp(services, fileURLToPath(new URL('web', import.meta.url)));
+  if (settings.isDemo) await seedDemo(app, services);
   await app.listen({ port: settings.port, host: settings.host });
   const stopSweeps = startSweeps(services, sweeps, (error) =>
     app.log.error({ stack: (error as Error).stack }, 'sweep failed'),

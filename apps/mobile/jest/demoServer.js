@@ -1,0 +1,50 @@
+const { spawn } = require('node:child_process');
+const { once } = require('node:events');
+const { mkdtempSync, rmSync } = require('node:fs');
+const http = require('node:http');
+const { tmpdir } = require('node:os');
+const { join } = require('node:path');
+const { text } = require('node:stream/consumers');
+const { AxiosError, getUri } = require('axios').default;
+
+async function freePort() {
+  const probe = http.createServer().listen(0, '127.0.0.1');
+  await once(probe, 'listening');
+  const { port } = probe.address();
+  await once(probe.close(), 'close');
+  return port;
+}
+
+/** Starts the real demo server from its source, with data of its own. */
+async function startDemoServer() {
+  const [port, folder] = [await freePort(), mkdtempSync(join(tmpdir(), 'payables-jest-'))];
+  const server = spawn(process.execPath, ['--import', 'tsx', 'apps/server/src/main.ts', 'demo'], {
+    cwd: join(__dirname, '../../..'),
+    env: { PORT: String(port), DATA_DIR: folder },
+    stdio: ['ignore', 'pipe', 'inherit'],
+  });
+  const ended = once(server, 'exit');
+  await new Promise((resolve, reject) => {
+    server.stdout.on('data', (output) => output.includes('is ready') && resolve());
+    ended.then(() => reject(new Error('The demo server ended before it was ready.')));
+  });
+  return {
+    url: `http://127.0.0.1:${port}`,
+    async stop() {
+      server.kill('SIGKILL');
+      await ended;
+      rmSync(folder, { recursive: true });
+    },
+  };
+}
+
+/** An axios adapter, since React Native's XMLHttpRequest has no network under Jest. */
+async function sendThroughNode(config) {
+  const request = http.request(getUri(config), { method: config.method, headers: config.headers.toJSON() });
+  const [reply] = await once(request.end(config.data), 'response');
+  const response = { status: reply.statusCode, statusText: '', headers: {}, data: await text(reply), config };
+  if (response.status < 300) return response;
+  throw new AxiosError(`Status ${response.status}`, undefined, config, request, response);
+}
+
+module.exports = { sendThroughNode, startDemoServer };
