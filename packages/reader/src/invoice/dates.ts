@@ -73,7 +73,9 @@ function settleOrder(
   const byTerms = only((order) => term(order) === paymentDays(sheet));
   if (byTerms) return { order: byTerms, sure: true };
 
-  const isContinental = sheet.decimalMark === ',' || /[€£]|rechnung|factu|fattura/i.test(sheet.text);
+  const isDayFirstLanguage =
+    /rechnung|\bfactu(?:re|ra|ur)|fattura/i.test(sheet.text) && !/invoice|\$/i.test(sheet.text);
+  const isContinental = isDayFirstLanguage || sheet.decimalMark === ',' || /[€£]/.test(sheet.text);
   const byPlace = isContinental
     ? 'dayFirst'
     : hasUsAddress(sheet.text)
@@ -85,7 +87,8 @@ function settleOrder(
     only((order) => term(order) >= 0) ??
     only((order) => USUAL_TERMS.includes(term(order))) ??
     only((order) => !issue || issue[order] <= context.today);
-  return { order: likely ?? byPlace ?? orderOfCountry(context.country), sure: false };
+  const order = likely ?? byPlace ?? orderOfCountry(context.country);
+  return { order, sure: isDayFirstLanguage && order === 'dayFirst' };
 }
 
 export function readDates(

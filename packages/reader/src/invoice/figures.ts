@@ -42,7 +42,9 @@ function figuresOfRow(sheet: Sheet, row: Row): Figure[] {
       cell.folded,
     );
     const wordCount = wordsOnly.match(/[a-z]{2,}/g)?.length ?? 0;
-    if (wordCount > 0 && amounts.every(({ start }) => start > 0 || !/\d\.\d\d/.test(cell.text))) label = cell.folded;
+    // A quantity with its unit, such as "14 pcs", may stand between a label and its figure.
+    const isQuantity = wordCount === 1 && amounts[0]?.start === 0 && !amounts[0].percent;
+    if (wordCount > 0 && !isQuantity) label = cell.folded;
 
     return amounts.map((amount): Figure => {
       const lead = cell.folded.slice(0, amount.start);

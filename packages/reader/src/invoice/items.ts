@@ -107,19 +107,22 @@ function describe(sheet: Sheet, row: Row, used: Figure[], head?: TableHead): { d
   const [first] = row.cells;
   const box = first && column && { ...first.box, x: column.x, width: column.width };
   const near = first && box && (cellAbove(sheet, first, 1.5, box) ?? cellBelow(sheet, first, 1.5, box));
-  return near && overlap(near.box, box) > 0 ? { desc: near.text, indent: near.box.x } : { desc: '', indent: row.box.x };
+  return near && letters(near) > 1 && overlap(near.box, box) > 0
+    ? { desc: near.text, indent: near.box.x }
+    : { desc: '', indent: row.box.x };
 }
 
 /** Every row under the table's heading that is priced and is no sum. */
 export function findItems(sheet: Sheet, figures: Figure[][], head?: TableHead): Item[] {
   return sheet.rows.slice(head ? head.row.index + 1 : 0).flatMap((row) => {
     const numbers = figures[row.index] ?? [];
-    const pricing = findProduct(numbers, head) ?? inferPricing(sheet, row, numbers, head);
+    const product = findProduct(numbers, head);
+    const pricing = product ?? inferPricing(sheet, row, numbers, head);
     if (!pricing) return [];
     const { used, ...priced } = pricing;
     const { desc, indent } = describe(sheet, row, used, head);
     const role = numbers.findLast((figure) => figure.role && !figure.headed)?.role;
-    const multiplies = priced.proven && used.length === 3 && priced.amount !== 0;
+    const multiplies = product !== undefined && priced.amount !== 0;
     const isSum = role === 'net' || role === 'total' || role === 'gross' || role === 'due';
     const isCharge = role === 'freight' || role === 'discount';
     if (isSum && !multiplies && desc.split(' ').length < 5) return [];

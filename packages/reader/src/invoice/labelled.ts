@@ -1,5 +1,8 @@
 import { cellAfter, cellBelow, placeOf, type Cell, type Place, type Sheet } from './layout.ts';
 
+/** How many line heights a value may stand below its label; boxed layouts leave a lot of air. */
+const REACH = 5;
+
 export interface Labelled<T> {
   value: T;
   place: Place;
@@ -31,7 +34,8 @@ export function findLabelled<T>(sheet: Sheet, label: RegExp, read: ValueReader<T
     const isWholeLabel = !/[a-z]{4}/.test(rest) || /^\s*[/(]/.test(rest);
     const next = isWholeLabel ? cellAfter(sheet, cell) : undefined;
     const beside = readAt(next, 0, 'beside');
-    const under = cellBelow(sheet, cell, 4, placeOf(cell, match.index, labelEnd).box) ?? cellBelow(sheet, cell, 4);
+    const under =
+      cellBelow(sheet, cell, REACH, placeOf(cell, match.index, labelEnd).box) ?? cellBelow(sheet, cell, REACH);
     const below = readAt(under, 0, 'below');
     if (!next || !under || !beside.length || !below.length) return [...beside, ...below];
     // A value far across the page belongs to another block when one also stands right below.

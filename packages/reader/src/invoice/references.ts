@@ -53,7 +53,9 @@ export function readNumber(sheet: Sheet): Finding<string> | undefined {
 
 export function readPoNumber(sheet: Sheet): Finding<string> | undefined {
   const find = (label: RegExp) =>
-    findLabelled(sheet, label, readReference).filter((found) => !/box/.test(found.label.folded));
+    findLabelled(sheet, label, readReference).filter(
+      (found) => !/box/.test(found.label.folded) && found.value.length > 1,
+    );
   // In "PO-3333" the label is a part of the number.
   const whole = find(ORDER_LABELS.buyers).map((found) => {
     const joined =

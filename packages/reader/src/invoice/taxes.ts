@@ -21,7 +21,11 @@ export function taxOptions(money: Figure[], total: Figure): TaxOption[] {
   const labelled = small.filter(({ role }) => role === 'tax' || role === 'gross').slice(-MOST_FIGURES);
   // In "VAT 20% on 100.00  20.00" the last figure is the tax.
   const closing = labelled.filter((figure) => labelled.findLast(({ cell }) => cell.row === figure.cell.row) === figure);
-  const rates = subsets(closing.filter(({ value }) => value > 0).slice(-MOST_RATES)).filter((some) => some.length > 1);
+  // The rates are listed either among the sums or in a recap at the end, and often in both.
+  const charged = closing.filter(({ value }) => value > 0);
+  const rates = [charged.slice(0, MOST_RATES), charged.slice(-MOST_RATES)]
+    .flatMap(subsets)
+    .filter((some) => some.length > 1);
   const unlabelled = small.filter(
     (figure) => figure.value > 0 && isMoney(figure) && (!figure.role || figure.role === 'total'),
   );

@@ -53,10 +53,10 @@ export const DATE_LABELS = {
   bare: opening('dated?|datum|fecha|data|created(?: on)?'),
   due: wording(
     '(?:payment )?due(?: (?:date|on|by))?|date due|pay(?:able|ment)? (?:by|before)',
-    'falligkeit(?:sdatum)?|fallig(?: am| bis)?|zahlbar bis(?: zum)?|zahlungsziel|zahlungstermin',
+    'falligkeit(?:sdatum)?|fallig(?: am| bis)?|(?:zahlbar|betrag) bis(?: spatestens)?(?: zum)?|zahlungsziel|zahlungstermin',
     '(?:date )?(?:d )?echeance(?: [a-z]{2} paiement)?|date limite(?: de (?:paiement|reglement))?|(?:payer|regler|payable) avant le',
     '(?:fecha )?(?:de )?vencimiento|vence|fecha (?:limite )?de pago',
-    'verval (?:datum|dag)|(?:uiterste )?betaaldatum|te betalen voor|(?:data )?(?:di )?scadenza',
+    'verval (?:datum|dag)|(?:uiterste )?betaaldatum|te betalen voor|(?:data )?(?:di )?scadenz[ae]',
   ),
   other: fragment(
     'order|ship|deliver|period|service|liefer|leistung|bestel|livraison|commande|entrega|pedido|lever|consegna|ordine|paid|start|print',

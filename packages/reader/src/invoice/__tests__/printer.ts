@@ -28,12 +28,10 @@ export class Printer {
       const start = edge < 0 ? -edge - text.length * letter : edge;
       for (const word of text.matchAll(/\S+/g)) {
         const x = start + word.index * letter;
-        this.pages
-          .at(-1)
-          ?.words.push({
-            text: word[0],
-            box: { x, y: this.y + x * this.slope, width: word[0].length * letter, height: size },
-          });
+        this.pages.at(-1)?.words.push({
+          text: word[0],
+          box: { x, y: this.y + x * this.slope, width: word[0].length * letter, height: size },
+        });
       }
     }
     this.y += LINE;
