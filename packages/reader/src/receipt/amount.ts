@@ -8,16 +8,17 @@ type Role = 'ignored' | 'change' | 'rounding' | 'subtotal' | 'final' | 'tax' | '
 const LABELS: [Role, RegExp][] = [
   ['ignored', /saving|saved|points|reward|suggest|total(?:qty|quant|item|disc)|^discount/],
   ['change', /change|ruckgeld|zuruck|rendu|cambio|resto$|wisselgeld/],
+  ['cash', /tender|received|acc.pted/],
   ['subtotal', /sub.?tota|soustotal|zwischensumme|excl|totalht|netto|before/],
   [
     'final',
-    /grandtotal|nett?total|payable|topay|(?:total|amount|amt|balance)due|^due|rounded|after(?:round|adj)|totalround|zuzahlen|apayer|apagar|tebetalen|ttc|complessivo/,
+    /grandtotal|nett?(?:total|amt|amount)|payable|topay|(?:total|amount|amt|balance)due|^due|rounded|after(?:round|adj)|totalround|zuzahlen|apayer|apagar|tebetalen|ttc|complessivo/,
   ],
   ['rounding', /round|arrondi|afronding/],
   ['tax', /^(?!.*(?:incl|with)).*(?:tax|gst|vat|mwst|tva|btw|\biva)|^(?:gst|vat|tax).*incl|includes/],
   ['tip', /^tip|gratuity|trinkgeld|pourboire|propina/],
-  ['total', /t[oa]ta[l1ia]|summe|gesamt|betrag|montant|importe|amount|balance/],
-  ['cash', /cash(?!ier)|tender|paid|payment|^bar|gegeben|especes|efectivo|contant/],
+  ['total', /t[oa]ta[l1ia]|summe|gesamt|betrag|montant|importe|a[mn]ount|amt|balance/],
+  ['cash', /cash(?!ier)|paid|payment|^bar|gegeben|especes|efectivo|contant/],
   ['card', /visa|master|amex|card|credit|debit|karte|carte|tarjeta|^cb|^pin/],
 ];
 const WEIGHTS: Partial<Record<Role, number>> = { final: 5, total: 3.5, card: 2.5, cash: 1, subtotal: 1, rounding: 0.5 };

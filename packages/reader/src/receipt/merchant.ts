@@ -67,7 +67,7 @@ export function readMerchant(sheet: Sheet): Finding<string> | undefined {
   const formAt = LEGAL_FORM.exec(fold(value))?.index;
   if (above && isName(above) && formAt !== undefined && formAt < 6) value = `${nameIn(above)} ${value}`;
   // Names have no check but a second printing: one misread letter would otherwise pass as sure.
-  const repeated = sheet.rows.some((other) => other !== row && squash(other.text).includes(squash(value)));
+  const repeated = sheet.rows.some((other) => other !== row && squash(other.text).endsWith(squash(value)));
   const usualHeight = sheet.rows.map(letterHeight).sort((a, b) => a - b)[sheet.rows.length >> 1] ?? 0;
   if (letterHeight(row) > usualHeight * 1.5) value = respell(value, sheet.rows.slice(row.index + 1));
   return { value, sure: repeated && squash(value).length >= 8 && row === names[0], place: row };
