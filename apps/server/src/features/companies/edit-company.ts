@@ -1,6 +1,7 @@
 import { type Company, type companyPatch, limitOf } from '@payables/domain';
 import type * as z from 'zod';
 import { reroutePending } from '#features/approvals';
+import { rematchUnpaid } from '#features/matching';
 import { audit, changesBetween } from '#platform/audit';
 import { toJson } from '#platform/database/json';
 import { broken } from '#platform/errors';
@@ -49,5 +50,6 @@ export async function editCompany(tx: Tx, edits: z.infer<typeof companyPatch>) {
     await audit(edited, { refType: 'company', refId: company.id, action: 'company.edited', summary, changes });
     await reroutePending(edited);
   }
+  if (after.priceTolerancePercent !== before.priceTolerancePercent) await rematchUnpaid(edited);
   return after;
 }
