@@ -1,0 +1,1 @@
+export { OrderEditorScreen as default } from '@/features/purchase-orders';

@@ -1,0 +1,1 @@
+export { GoodsReceiptScreen as default } from '@/features/purchase-orders';

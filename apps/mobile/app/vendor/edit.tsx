@@ -1,0 +1,1 @@
+export { VendorEditorScreen as default } from '@/features/vendors';

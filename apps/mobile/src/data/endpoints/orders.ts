@@ -1,0 +1,53 @@
+import type { GoodsReceipt, GoodsReceiptBody, OrderBody, PurchaseOrder } from '@payables/domain';
+import { api } from '../api';
+import { paged, type Cursor, type ListPage } from '../paged';
+
+/** The filters of GET /purchase-orders, so `status` is comma-separated. */
+export type OrderFilters = { status?: string; q?: string; vendorId?: string; limit?: number };
+
+// A delivery or a revision runs the match of the PO's invoices again.
+const AFFECTED = ['Order', 'Invoice', 'Receipt', 'Waiting', 'Dashboard', 'Activity'] as const;
+
+const ordersApi = api.injectEndpoints({
+  endpoints: (build) => ({
+    orders: build.infiniteQuery<ListPage<PurchaseOrder>, OrderFilters, Cursor>({
+      ...paged('/purchase-orders'),
+      providesTags: ['Order'],
+    }),
+    order: build.query<PurchaseOrder, string>({ query: (id) => `/purchase-orders/${id}`, providesTags: ['Order'] }),
+    createOrder: build.mutation<PurchaseOrder, OrderBody>({
+      query: (body) => ({ url: '/purchase-orders', method: 'POST', body }),
+      invalidatesTags: AFFECTED,
+    }),
+    updateOrder: build.mutation<PurchaseOrder, OrderBody & { id: string; version: number }>({
+      query: ({ id, ...body }) => ({ url: `/purchase-orders/${id}`, method: 'PATCH', body }),
+      invalidatesTags: AFFECTED,
+    }),
+    endOrder: build.mutation<PurchaseOrder, { id: string; ending: 'cancel' | 'close'; reason: string }>({
+      query: ({ id, ending, reason }) => ({
+        url: `/purchase-orders/${id}/${ending}`,
+        method: 'POST',
+        body: { reason },
+      }),
+      invalidatesTags: AFFECTED,
+    }),
+    goodsReceipts: build.infiniteQuery<ListPage<GoodsReceipt>, { poId: string }, Cursor>({
+      ...paged('/goods-receipts'),
+      providesTags: ['Order'],
+    }),
+    recordGoodsReceipt: build.mutation<GoodsReceipt, GoodsReceiptBody>({
+      query: (body) => ({ url: '/goods-receipts', method: 'POST', body }),
+      invalidatesTags: AFFECTED,
+    }),
+  }),
+});
+
+export const {
+  useOrdersInfiniteQuery,
+  useOrderQuery,
+  useCreateOrderMutation,
+  useUpdateOrderMutation,
+  useEndOrderMutation,
+  useGoodsReceiptsInfiniteQuery,
+  useRecordGoodsReceiptMutation,
+} = ordersApi;

@@ -1,0 +1,39 @@
+import type { Vendor, VendorBody } from '@payables/domain';
+import { api } from '../api';
+import { paged, type Cursor, type ListPage } from '../paged';
+
+// Invoices and POs show their vendor's name, and invoices are checked against its bank account.
+const AFFECTED = ['Vendor', 'Invoice', 'Order', 'Activity'] as const;
+
+const vendorsApi = api.injectEndpoints({
+  endpoints: (build) => ({
+    vendors: build.infiniteQuery<ListPage<Vendor>, { q?: string }, Cursor>({
+      ...paged('/vendors'),
+      providesTags: ['Vendor'],
+    }),
+    vendor: build.query<Vendor, string>({ query: (id) => `/vendors/${id}`, providesTags: ['Vendor'] }),
+    createVendor: build.mutation<Vendor, VendorBody>({
+      query: (body) => ({ url: '/vendors', method: 'POST', body }),
+      invalidatesTags: ['Vendor', 'Activity'],
+    }),
+    updateVendor: build.mutation<Vendor, Partial<VendorBody> & { id: string; active?: boolean }>({
+      query: ({ id, ...body }) => ({ url: `/vendors/${id}`, method: 'PATCH', body }),
+      invalidatesTags: AFFECTED,
+    }),
+    settleBankChange: build.mutation<
+      Vendor,
+      { id: string; decision: 'confirm' | 'decline'; note: string; requestedAt?: string }
+    >({
+      query: ({ id, decision, ...body }) => ({ url: `/vendors/${id}/bank-change/${decision}`, method: 'POST', body }),
+      invalidatesTags: AFFECTED,
+    }),
+  }),
+});
+
+export const {
+  useVendorsInfiniteQuery,
+  useVendorQuery,
+  useCreateVendorMutation,
+  useUpdateVendorMutation,
+  useSettleBankChangeMutation,
+} = vendorsApi;

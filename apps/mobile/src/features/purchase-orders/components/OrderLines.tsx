@@ -1,0 +1,68 @@
+import type { OrderLine, PurchaseOrder } from '@payables/domain';
+import { StyleSheet, View } from 'react-native';
+import { Card, Copy, Section } from '@/components';
+import { formatAmount, formatPrice } from '@/format';
+import { radius, space, usePalette, type Tone } from '@/theme';
+import { runningTotal } from '../orderForm';
+import { wasApproved } from '../orderLook';
+
+function Progress({ label, qty, of, tone }: { label: string; qty: number; of: number; tone: Tone }) {
+  const palette = usePalette();
+  const fill = { width: `${Math.min(qty / of, 1) * 100}%`, backgroundColor: palette.tones[tone].fill } as const;
+  return (
+    <View style={styles.progress}>
+      <Copy variant="captionStrong" muted tone={tone === 'bad' ? tone : undefined}>
+        {`${qty} of ${of} ${label}`}
+      </Copy>
+      <View style={[styles.track, { backgroundColor: palette.inset }]}>
+        <View style={[styles.bar, fill]} />
+      </View>
+    </View>
+  );
+}
+
+function Line({ line, order, showBilled }: { line: OrderLine; order: PurchaseOrder; showBilled: boolean }) {
+  const { desc, qty, unitPrice, accountCode, receivedQty, billedQty } = line;
+  return (
+    <View style={styles.line}>
+      <View style={styles.across}>
+        <View style={styles.words}>
+          <Copy variant="label">{desc}</Copy>
+          <Copy variant="small" muted>
+            {`${qty} × ${formatPrice(unitPrice, order.currency)}${accountCode ? ` · Account ${accountCode}` : ''}`}
+          </Copy>
+        </View>
+        <Copy variant="strong">{formatAmount(runningTotal([line], order.currency), order.currency)}</Copy>
+      </View>
+      {wasApproved(order) && (
+        <View style={styles.across}>
+          <Progress label="received" qty={receivedQty} of={qty} tone="good" />
+          {showBilled && (
+            <Progress label="billed" qty={billedQty} of={qty} tone={billedQty > receivedQty ? 'bad' : 'info'} />
+          )}
+        </View>
+      )}
+    </View>
+  );
+}
+
+export function OrderLines({ order, showBilled }: { order: PurchaseOrder; showBilled: boolean }) {
+  return (
+    <Section small title="Lines">
+      <Card variant="rows">
+        {order.lines.map((line) => (
+          <Line key={line.id} line={line} order={order} showBilled={showBilled} />
+        ))}
+      </Card>
+    </Section>
+  );
+}
+
+const styles = StyleSheet.create({
+  line: { gap: space.md, padding: space.lg },
+  across: { flexDirection: 'row', gap: space.lg },
+  words: { flex: 1 },
+  progress: { flex: 1, gap: space.xs },
+  track: { height: space.sm, borderRadius: radius.pill, overflow: 'hidden' },
+  bar: { flex: 1, borderRadius: radius.pill },
+});

@@ -1,0 +1,21 @@
+import type { PurchaseOrder } from '@payables/domain';
+import type { ReactNode } from 'react';
+import { Loaded, Page } from '@/components';
+import { useOrderQuery } from '@/data/endpoints/orders';
+
+interface Props {
+  id: string;
+  title: string;
+  children: (order: PurchaseOrder) => ReactNode;
+}
+
+/** Holds a form's page until the PO that it starts from has loaded. */
+export function WithOrder({ id, title, children }: Props) {
+  const query = useOrderQuery(id);
+  if (query.currentData) return children(query.currentData);
+  return (
+    <Page title={title} nav="close">
+      <Loaded query={query}>{() => null}</Loaded>
+    </Page>
+  );
+}

@@ -1,0 +1,70 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import { outstandingQty, type OrderLine, type PurchaseOrder } from '@payables/domain';
+import { useEffect, useState } from 'react';
+import { useFieldArray, useForm, useWatch } from 'react-hook-form';
+import { toast } from '@/components';
+import { showFailure } from '@/data';
+import { useRecordGoodsReceiptMutation } from '@/data/endpoints/orders';
+import { goBack } from '@/navigation';
+import { blankLines, goodsFormSchema, toGoodsReceiptBody, type Direction, type GoodsForm } from '../goodsForm';
+import { awaitsGoods } from '../orderLook';
+
+export function useGoodsReceipt(order: PurchaseOrder) {
+  const [record] = useRecordGoodsReceiptMutation();
+  const [done, setDone] = useState(false);
+  const { control, formState, handleSubmit, clearErrors, setError, setValue } = useForm<GoodsForm>({
+    resolver: zodResolver(goodsFormSchema(order)),
+    defaultValues: {
+      direction: awaitsGoods(order) ? 'receive' : 'return',
+      lines: blankLines(order),
+      reason: '',
+      photoId: null,
+    },
+  });
+  const { fields, replace } = useFieldArray({ control, name: 'lines' });
+  const direction = useWatch({ control, name: 'direction' });
+  const isReturn = direction === 'return';
+  const movable = (line: OrderLine) => (isReturn ? line.receivedQty : outstandingQty(line));
+
+  // Leaves only after a render without the guard on unsaved changes.
+  useEffect(() => {
+    if (done) goBack();
+  }, [done]);
+
+  const save = handleSubmit(
+    async (form) => {
+      const { error } = await record(toGoodsReceiptBody(order.id, form));
+      if (error) return showFailure(error, setError);
+      toast.success(isReturn ? 'Return recorded' : 'Delivery recorded');
+      setDone(true);
+    },
+    ({ lines }) => {
+      const aboutAll = lines?.root?.message ?? lines?.message;
+      if (aboutAll) toast.error(aboutAll);
+    },
+  );
+
+  return {
+    control,
+    direction,
+    isReturn,
+    canTurn: awaitsGoods(order) && order.lines.some(({ receivedQty }) => receivedQty > 0),
+    turn: (next: Direction) => {
+      if (next === direction) return;
+      setValue('direction', next);
+      replace(blankLines(order));
+      clearErrors();
+    },
+    lines: fields.flatMap(({ id: key, poLineId }, index) => {
+      const line = order.lines.find(({ id }) => id === poLineId);
+      return line ? [{ key, index, line, movable: movable(line) }] : [];
+    }),
+    fillAll: () => {
+      replace(order.lines.map((line) => ({ poLineId: line.id, qty: movable(line) || null })));
+      clearErrors('lines');
+    },
+    unsaved: formState.isDirty && !done,
+    saving: formState.isSubmitting,
+    save,
+  };
+}

@@ -1,0 +1,40 @@
+import { can, isFulfilled, type Action } from '@payables/domain';
+import { router, useLocalSearchParams } from 'expo-router';
+import { useState } from 'react';
+import { toast } from '@/components';
+import { showFailure, useMe } from '@/data';
+import { useEndOrderMutation, useOrderQuery } from '@/data/endpoints/orders';
+
+export type Ending = 'cancel' | 'close';
+
+export function useOrder() {
+  const { id } = useLocalSearchParams<{ id: string }>();
+  const { user, company } = useMe();
+  const query = useOrderQuery(id);
+  const [endOrder, { isLoading: ending }] = useEndOrderMutation();
+  const [asking, setAsking] = useState<Ending>();
+  const order = query.data;
+  const may = (action: Action) => !!order?.actions.includes(action);
+
+  const end = async (how: Ending, reason: string) => {
+    const { data, error } = await endOrder({ id, ending: how, reason });
+    if (!data) return showFailure(error);
+    setAsking(undefined);
+    toast.success(`${data.number} ${data.status}`);
+  };
+
+  return {
+    query,
+    company,
+    may,
+    seesBooks: can(user.role, 'books'),
+    readyToClose: may('close') && order?.status === 'received' && isFulfilled(order.lines),
+    edit: () => router.push({ pathname: '/order/edit', params: { id } }),
+    receive: () => router.push({ pathname: '/order/receive', params: { id } }),
+    asking,
+    setAsking,
+    ending,
+    end,
+  };
+}
+export type OrderPage = ReturnType<typeof useOrder>;

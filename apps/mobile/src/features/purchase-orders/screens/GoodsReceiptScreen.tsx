@@ -1,0 +1,90 @@
+import type { PurchaseOrder } from '@payables/domain';
+import { useLocalSearchParams } from 'expo-router';
+import CheckCheck from 'lucide-react-native/icons/check-check';
+import PackageX from 'lucide-react-native/icons/package-x';
+import { View } from 'react-native';
+import { Button, Card, Copy, Empty, LeaveGuard, NumberField, Page, Pair, Segments, TextField } from '@/components';
+import { PhotoField } from '@/features/capture';
+import { replaceWithRecord } from '@/navigation';
+import { WithOrder } from '../components/WithOrder';
+import type { Direction } from '../goodsForm';
+import { useGoodsReceipt } from '../hooks/useGoodsReceipt';
+
+const TITLE = 'Goods receipt';
+const directions = [
+  { value: 'receive', label: 'Delivery' },
+  { value: 'return', label: 'Return' },
+] as const;
+
+export function GoodsReceiptScreen() {
+  const { id } = useLocalSearchParams<{ id: string }>();
+  return (
+    <WithOrder id={id} title={TITLE}>
+      {(order) => (order.actions.includes('receive') ? <GoodsReceiptForm order={order} /> : <NotOpen order={order} />)}
+    </WithOrder>
+  );
+}
+
+function NotOpen({ order }: { order: PurchaseOrder }) {
+  return (
+    <Page title={TITLE} nav="close">
+      <Empty
+        icon={PackageX}
+        title={`${order.number} is not open`}
+        message="Goods can be received once a PO is approved, and until it is closed or cancelled."
+        action={{ label: 'Open the PO', onPress: () => replaceWithRecord('purchase_order', order.id) }}
+      />
+    </Page>
+  );
+}
+
+function GoodsReceiptForm({ order }: { order: PurchaseOrder }) {
+  const { control, isReturn, ...form } = useGoodsReceipt(order);
+  const saveLabel = isReturn ? 'Record return' : 'Record delivery';
+  return (
+    <Page
+      title={TITLE}
+      nav="close"
+      footer={<Button label={saveLabel} size="footer" loading={form.saving} onPress={form.save} />}
+    >
+      <View>
+        <Copy variant="heading" center>
+          {order.vendorName}
+        </Copy>
+        <Copy variant="small" muted center>
+          {`${order.number} · ${isReturn ? 'Enter what goes back, or was counted by mistake' : 'Enter what arrived'}`}
+        </Copy>
+      </View>
+      {form.canTurn && (
+        <Segments<Direction> label="Direction" options={directions} value={form.direction} onChange={form.turn} />
+      )}
+      {!isReturn && <Button label="Receive all" icon={CheckCheck} variant="outlined" onPress={form.fillAll} />}
+      <Card variant="form">
+        {form.lines.map(({ key, index, line, movable }) =>
+          movable > 0 ? (
+            <NumberField
+              key={key}
+              control={control}
+              name={`lines.${index}.qty`}
+              label={line.desc}
+              placeholder="0"
+              hint={isReturn ? `${movable} received so far` : `${movable} of ${line.qty} still to come`}
+            />
+          ) : (
+            <Pair key={key} label={line.desc} value={isReturn ? 'None received' : `All ${line.qty} received`} />
+          ),
+        )}
+      </Card>
+      <Card variant="form">
+        <TextField control={control} name="reason" label={isReturn ? 'Reason' : 'Note (optional)'} multiline />
+        <PhotoField
+          control={control}
+          name="photoId"
+          label="Photo (optional)"
+          hint="The delivery note, or any damage."
+        />
+      </Card>
+      <LeaveGuard when={form.unsaved} />
+    </Page>
+  );
+}

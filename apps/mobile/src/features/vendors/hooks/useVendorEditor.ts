@@ -1,0 +1,36 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import type { Vendor } from '@payables/domain';
+import { useEffect, useState } from 'react';
+import { useForm } from 'react-hook-form';
+import { toast } from '@/components';
+import { showFailure, useMe } from '@/data';
+import { useCreateVendorMutation, useUpdateVendorMutation } from '@/data/endpoints/vendors';
+import { goBack } from '@/navigation';
+import { toVendorBody, toVendorForm, vendorFormSchema } from '../vendorForm';
+
+export function useVendorEditor(vendor: Vendor | undefined) {
+  const { company } = useMe();
+  const [createVendor] = useCreateVendorMutation();
+  const [updateVendor] = useUpdateVendorMutation();
+  const { control, formState, handleSubmit, setError } = useForm({
+    resolver: zodResolver(vendorFormSchema),
+    defaultValues: toVendorForm(vendor, company.baseCurrency),
+  });
+  const [done, setDone] = useState(false);
+  // Leaves only after a render without the guard on unsaved changes.
+  useEffect(() => {
+    if (done) goBack();
+  }, [done]);
+  const save = handleSubmit(async (form) => {
+    const body = toVendorBody(form);
+    try {
+      const saved = await (vendor ? updateVendor({ id: vendor.id, ...body }) : createVendor(body)).unwrap();
+      const waits = saved.bankChange && body.accountNumber;
+      toast.success(waits ? 'Saved. The bank details wait for a second person.' : 'Vendor saved');
+      setDone(true);
+    } catch (error) {
+      showFailure(error, setError);
+    }
+  });
+  return { control, unsaved: formState.isDirty && !done, save, saving: formState.isSubmitting };
+}

@@ -1,0 +1,3 @@
+export { VendorField } from './components/VendorField';
+export { VendorEditorScreen } from './screens/VendorEditorScreen';
+export { VendorListScreen } from './screens/VendorListScreen';

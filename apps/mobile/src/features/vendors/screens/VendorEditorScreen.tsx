@@ -1,0 +1,87 @@
+import { CURRENCIES, type Vendor } from '@payables/domain';
+import { useLocalSearchParams } from 'expo-router';
+import { StyleSheet, View } from 'react-native';
+import {
+  Button,
+  Card,
+  LeaveGuard,
+  Loaded,
+  NumberField,
+  Page,
+  PickField,
+  Section,
+  SwitchField,
+  TextField,
+} from '@/components';
+import { useVendorQuery } from '@/data/endpoints/vendors';
+import { space } from '@/theme';
+import { BankChangeNotice } from '../components/BankChangeNotice';
+import { BankSection } from '../components/BankSection';
+import { useVendorEditor } from '../hooks/useVendorEditor';
+
+const currencies = CURRENCIES.map((code) => ({ value: code, label: code }));
+
+export function VendorEditorScreen() {
+  const { id = '' } = useLocalSearchParams<{ id?: string }>();
+  const query = useVendorQuery(id, { skip: !id });
+  if (!id || query.currentData) return <VendorEditor key={id} vendor={query.currentData} />;
+  return (
+    <Page title="Vendor" nav="close">
+      <Loaded query={query}>{() => null}</Loaded>
+    </Page>
+  );
+}
+
+function VendorEditor({ vendor }: { vendor?: Vendor }) {
+  const { control, unsaved, save, saving } = useVendorEditor(vendor);
+  return (
+    <Page
+      title={vendor?.name ?? 'New vendor'}
+      nav="close"
+      footer={<Button label="Save vendor" size="footer" loading={saving} onPress={save} />}
+    >
+      {vendor && <BankChangeNotice vendor={vendor} />}
+      <Card variant="form">
+        <TextField control={control} name="name" label="Name" autoCapitalize="words" />
+        <TextField
+          control={control}
+          name="email"
+          label="Email (optional)"
+          keyboardType="email-address"
+          autoCapitalize="none"
+          autoCorrect={false}
+        />
+        <TextField control={control} name="town" label="Town (optional)" autoCapitalize="words" />
+        <PickField control={control} name="currency" label="Currency" options={currencies} />
+        {vendor && (
+          <SwitchField control={control} name="active" label="Active" hint="Only active vendors can get new POs." />
+        )}
+      </Card>
+      <Section title="Payment terms">
+        <Card variant="form">
+          <NumberField
+            control={control}
+            name="terms.netDays"
+            label="Days to pay"
+            hint="Sets the due date where an invoice shows none."
+            keyboardType="number-pad"
+          />
+          <View style={styles.pair}>
+            <NumberField control={control} name="terms.discountPercent" label="Discount %" style={styles.half} />
+            <NumberField
+              control={control}
+              name="terms.discountDays"
+              label="Within days"
+              keyboardType="number-pad"
+              style={styles.half}
+            />
+          </View>
+        </Card>
+      </Section>
+      <BankSection vendor={vendor} control={control} />
+      <LeaveGuard when={unsaved} />
+    </Page>
+  );
+}
+
+const styles = StyleSheet.create({ pair: { flexDirection: 'row', gap: space.md }, half: { flex: 1 } });
