@@ -1,4 +1,5 @@
-import { deleteSecret, holdSecret, readSecret, watchSecret, writeSecret } from '@/platform/secureStore';
+import { deleteSecret, readSecret, watchSecret, writeSecret } from '@/platform/secureStore';
+import { randomKey } from './randomKey';
 
 const KEY = 'payables.credentials';
 
@@ -6,8 +7,11 @@ export type Credentials = {
   userId: string;
   accessToken: string;
   refreshToken: string;
-  /** Names a refresh whose answer has not arrived, so that the server can tell a retry from a stolen token. */
-  attemptId?: string;
+  /**
+   * Sent with the refresh token, so that the server can tell a retry from a theft. It is chosen before it is needed,
+   * which lets two browser tabs refresh at the same moment and get the same answer.
+   */
+  attemptId: string;
 };
 
 let current: Credentials | null = null;
@@ -34,9 +38,11 @@ export async function loadCredentials(): Promise<Credentials | null> {
   return current;
 }
 
-export async function saveCredentials(next: Credentials): Promise<void> {
+export async function saveCredentials(tokens: Omit<Credentials, 'attemptId'>): Promise<Credentials> {
+  const next = { ...tokens, attemptId: randomKey() };
   await writeSecret(KEY, JSON.stringify(next));
   publish(next);
+  return next;
 }
 
 export async function dropCredentials(): Promise<void> {
@@ -48,7 +54,5 @@ export function onCredentialsChange(listener: () => void): () => void {
   listeners.add(listener);
   return () => listeners.delete(listener);
 }
-
-export const holdCredentials = <T>(work: () => Promise<T>): Promise<T> => holdSecret(KEY, work);
 
 export const followOtherTabs = (): (() => void) => watchSecret(KEY, () => void loadCredentials());

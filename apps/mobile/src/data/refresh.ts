@@ -1,5 +1,4 @@
-import { randomKey } from './randomKey';
-import { dropCredentials, holdCredentials, loadCredentials, saveCredentials, type Credentials } from './credentials';
+import { dropCredentials, loadCredentials, saveCredentials, type Credentials } from './credentials';
 import { toFailure } from './failure';
 import { apiUrl } from './serverAddress';
 import { transport } from './transport';
@@ -13,7 +12,7 @@ let underWay: Promise<Credentials | null> | null = null;
  * Gives null when the session has ended. Any other failure is thrown and leaves the session as it was.
  */
 export function renewCredentials(refusedToken: string): Promise<Credentials | null> {
-  underWay ??= holdCredentials(() => renew(refusedToken)).finally(() => {
+  underWay ??= renew(refusedToken).finally(() => {
     underWay = null;
   });
   return underWay;
@@ -23,11 +22,9 @@ async function renew(refusedToken: string): Promise<Credentials | null> {
   const stored = await loadCredentials();
   if (stored?.accessToken !== refusedToken) return stored;
 
-  const attemptId = stored.attemptId ?? randomKey();
-  await saveCredentials({ ...stored, attemptId });
-  const pair = await exchange(stored.refreshToken, attemptId);
+  const pair = await exchange(stored);
 
-  // A sign-out, or a tab without Web Locks, may have got there while the request was out.
+  // A sign-out, or another tab, may have got there while the request was out.
   const latest = await loadCredentials();
   if (latest?.refreshToken !== stored.refreshToken) return latest;
 
@@ -35,12 +32,10 @@ async function renew(refusedToken: string): Promise<Credentials | null> {
     await dropCredentials();
     return null;
   }
-  const renewed = { userId: stored.userId, accessToken: pair.accessToken, refreshToken: pair.refreshToken };
-  await saveCredentials(renewed);
-  return renewed;
+  return saveCredentials({ userId: stored.userId, ...pair });
 }
 
-async function exchange(refreshToken: string, attemptId: string): Promise<TokenPair | null> {
+async function exchange({ refreshToken, attemptId }: Credentials): Promise<TokenPair | null> {
   try {
     const { data } = await transport.post<Partial<TokenPair>>(apiUrl('/auth/refresh'), { refreshToken, attemptId });
     // A hotel's Wi-Fi page also answers 200.

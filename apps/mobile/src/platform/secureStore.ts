@@ -9,9 +9,6 @@ export const writeSecret = (key: string, value: string): Promise<void> => Secure
 
 export const deleteSecret = (key: string): Promise<void> => SecureStore.deleteItemAsync(key, options);
 
-/** A phone runs one copy of the app, so there is nobody to wait for. */
-export const holdSecret = <T>(_key: string, work: () => Promise<T>): Promise<T> => work();
-
 /** Nothing but this copy of the app can change its keychain. */
 export function watchSecret(_key: string, _onChange: () => void): () => void {
   return () => {};
