@@ -15,8 +15,8 @@ import {
   Segments,
 } from '@/components';
 import { useExpenseQuery } from '@/data/endpoints/expenses';
+import { ReceiptStrip } from '@/features/receipts';
 import { space } from '@/theme';
-import { ReceiptStrip } from '../components/ReceiptStrip';
 import { useExpenseEditor } from '../hooks/useExpenseEditor';
 import { CATEGORIES, PAID_BY } from '../wording';
 
@@ -63,7 +63,7 @@ function ExpenseForm({ expense }: { expense?: Expense }) {
         </View>
       }
     >
-      <ReceiptStrip expenseId={expense?.id} chosenIds={editor.receiptIds} onToggle={editor.toggleReceipt} />
+      <ReceiptStrip recordId={expense?.id} chosenIds={editor.receiptIds} onToggle={editor.toggleReceipt} />
       <Card variant="form">
         <PickField control={control} name="category" label="Category" options={categories} />
         <View style={styles.across}>

@@ -1,5 +1,12 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import { hasActivity, orderBody, type OrderBody, type PurchaseOrder, type Vendor } from '@payables/domain';
+import {
+  hasActivity,
+  orderBody,
+  type OrderBody,
+  type PurchaseOrder,
+  type Receipt,
+  type Vendor,
+} from '@payables/domain';
 import { useEffect, useState } from 'react';
 import { useFieldArray, useForm, useWatch } from 'react-hook-form';
 import { toast } from '@/components';
@@ -26,7 +33,7 @@ export function useOrderEditor(opened?: PurchaseOrder) {
     defaultValues: toOrderForm(stored, company),
   });
   const { fields, append, remove } = useFieldArray({ control, name: 'lines', keyName: 'key' });
-  const currency = useWatch({ control, name: 'currency' });
+  const [currency, attachmentIds = []] = useWatch({ control, name: ['currency', 'attachmentIds'] });
   const isNew = !opened;
 
   // Leaves only after a render without the guard on unsaved changes.
@@ -74,6 +81,11 @@ export function useOrderEditor(opened?: PurchaseOrder) {
       return { key, index, onRemove: fields.length > 1 && !isUsed ? () => remove(index) : undefined };
     }),
     addLine: () => append(BLANK_LINE as OrderBody['lines'][number]),
+    attachmentIds,
+    toggleAttachment: ({ id }: Receipt) => {
+      const others = attachmentIds.filter((attached) => attached !== id);
+      setValue('attachmentIds', attachmentIds.includes(id) ? others : [...others, id], { shouldDirty: true });
+    },
     forgetRate,
     adoptCurrency: (vendor: Vendor) => {
       if (vendor.currency === currency) return;

@@ -4,6 +4,7 @@ import Plus from 'lucide-react-native/icons/plus';
 import { useWatch, type Control } from 'react-hook-form';
 import { StyleSheet, View } from 'react-native';
 import { Button, Card, DateField, LeaveGuard, Notice, NumberField, Page, PickField, TotalBar } from '@/components';
+import { ReceiptStrip } from '@/features/receipts';
 import { VendorField } from '@/features/vendors';
 import { space } from '@/theme';
 import { OrderLineFields } from '../components/OrderLineFields';
@@ -90,6 +91,7 @@ function OrderEditor({ order }: { order?: PurchaseOrder }) {
         <OrderLineFields key={key} control={control} currency={currency} {...line} />
       ))}
       <Button label="Add line" icon={Plus} variant="outlined" onPress={editor.addLine} />
+      <ReceiptStrip recordId={editor.orderId} chosenIds={editor.attachmentIds} onToggle={editor.toggleAttachment} />
       <LeaveGuard when={editor.unsaved} />
     </Page>
   );

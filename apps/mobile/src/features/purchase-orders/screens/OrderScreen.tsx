@@ -10,6 +10,7 @@ import {
   RejectionNotice,
 } from '@/features/approvals';
 import { formatAmount, formatDate } from '@/format';
+import { Attachments } from '../components/Attachments';
 import { Deliveries } from '../components/Deliveries';
 import { OrderEndings } from '../components/OrderEndings';
 import { OrderInvoices } from '../components/OrderInvoices';
@@ -71,6 +72,7 @@ function OrderView({ order, page }: { order: PurchaseOrder; page: OrderPage }) {
       {page.seesBooks && (
         <>
           <OrderInvoices poId={order.id} />
+          <Attachments receiptIds={order.attachmentIds} />
           <ApprovalTrail kind="purchase_order" item={order} />
           <ActivitySection kind="purchase_order" item={order} />
           <OrderEndings page={page} />

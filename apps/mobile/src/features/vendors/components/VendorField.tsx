@@ -12,8 +12,6 @@ import { describeTerms } from '../vendorForm';
 
 interface Extras {
   label?: string;
-  /** A name read from a document, offered as a new vendor. */
-  suggestedName?: string | null;
   /** The currency of a vendor added here; the company's if left out. */
   currency?: string | null;
   disabled?: boolean;
@@ -25,7 +23,6 @@ export function VendorField<Values extends FieldValues, Output = Values>({
   control,
   name,
   label = 'Vendor',
-  suggestedName,
   currency,
   onPicked,
   ...box
@@ -53,20 +50,12 @@ export function VendorField<Values extends FieldValues, Output = Values>({
         error={fieldState.error?.message}
         onPress={() => setOpen(true)}
       />
-      {open && (
-        <VendorSheet
-          chosenId={value}
-          suggestedName={suggestedName}
-          currency={currency}
-          onPick={pick}
-          onClose={() => setOpen(false)}
-        />
-      )}
+      {open && <VendorSheet chosenId={value} currency={currency} onPick={pick} onClose={() => setOpen(false)} />}
     </>
   );
 }
 
-interface SheetProps extends Pick<Extras, 'suggestedName' | 'currency'> {
+interface SheetProps extends Pick<Extras, 'currency'> {
   chosenId?: string | null;
   onPick: (vendor: Vendor) => void;
   onClose: () => void;

@@ -4,17 +4,16 @@ import { useCreateVendorMutation } from '@/data/endpoints/vendors';
 import { useVendorSearch } from './useVendorSearch';
 
 interface Options {
-  suggestedName?: string | null;
   currency?: string | null;
   onPick: (vendor: Vendor) => void;
 }
 
-export function useVendorChoice({ suggestedName, currency, onPick }: Options) {
+export function useVendorChoice({ currency, onPick }: Options) {
   const { company } = useMe();
   const { search, setSearch, query } = useVendorSearch();
   const [createVendor, { isLoading: adding }] = useCreateVendorMutation();
   const found = itemsOf(query.data);
-  const name = search.trim() || suggestedName?.trim() || '';
+  const name = search.trim();
   // Waits for the search, or a quick tap would add a vendor that is already on file.
   const isNew = !!query.currentData && !found.some((vendor) => foldText(vendor.name) === foldText(name));
   return {

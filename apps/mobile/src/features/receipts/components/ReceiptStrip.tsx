@@ -11,16 +11,16 @@ import { formatDay } from '@/format';
 import { radius, space, usePalette } from '@/theme';
 
 interface Props {
-  expenseId?: string;
+  recordId?: string;
   chosenIds: string[];
   onToggle: (receipt: Receipt) => void;
 }
 
-/** The gallery's receipts that are free or already on this expense. */
-export function ReceiptStrip({ expenseId, chosenIds, onToggle }: Props) {
+/** The gallery's receipts that are free or already on this expense or PO. */
+export function ReceiptStrip({ recordId, chosenIds, onToggle }: Props) {
   const palette = usePalette();
-  const query = useReceiptsInfiniteQuery({ filter: expenseId ? undefined : 'unassigned' });
-  const receipts = itemsOf(query.data).filter(({ linkedTo }) => !linkedTo || linkedTo.id === expenseId);
+  const query = useReceiptsInfiniteQuery({ filter: recordId ? undefined : 'unassigned' });
+  const receipts = itemsOf(query.data).filter(({ linkedTo }) => !linkedTo || linkedTo.id === recordId);
   return (
     <Section
       title="Receipts"

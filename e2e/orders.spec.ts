@@ -1,0 +1,105 @@
+import type { Page } from '@playwright/test';
+import { expect, signIn, tab, test } from './support/index.ts';
+
+const field = (within: Pick<Page, 'getByRole'>, name: string) => within.getByRole('textbox', { name, exact: true });
+const press = (page: Page, name: string | RegExp) => page.getByRole('button', { name, exact: true }).click();
+const shown = (page: Page, text: string | RegExp) =>
+  expect(page.getByText(text, { exact: true }).filter({ visible: true }).first()).toBeVisible();
+
+async function fillLine(page: Page, line: number, [desc, qty, price]: [string, string, string]) {
+  const fields = page.getByRole('group', { name: `Line ${line}` });
+  await field(fields, 'Description').fill(desc);
+  await field(fields, 'Quantity').fill(qty);
+  await field(fields, 'Unit price').fill(price);
+}
+
+async function openFirstOrder(page: Page) {
+  await tab(page, 'POs').click();
+  await press(page, /PO-1001/);
+}
+
+test('acceptance 2: a clerk raises a PO of 35.50, and an approver approves it', async ({ page, firm }) => {
+  await signIn(page, firm.clerk);
+  await tab(page, 'POs').click();
+  await press(page, 'New PO');
+  await press(page, /^Vendor:/);
+  await page.getByRole('searchbox', { name: 'Search or add a vendor' }).fill('Alder Supply');
+  await press(page, 'Add “Alder Supply”');
+  await fillLine(page, 1, ['Brass hinges', '3', '10.00']);
+  await press(page, 'Add line');
+  await fillLine(page, 2, ['Screws', '1', '5.50']);
+  await expect(page.getByLabel('Total $35.50')).toBeVisible();
+  await press(page, 'Submit for approval');
+  await expect(page.getByRole('button', { name: 'Recall' })).toBeVisible();
+  await shown(page, 'Awaiting approval');
+
+  await signIn(page, firm.approver);
+  await openFirstOrder(page);
+  await press(page, 'Approve');
+  await expect
+    .poll(async () => (await firm.clerk.get('/purchase-orders')).items)
+    .toMatchObject([{ status: 'approved', total: 35.5, vendorName: 'Alder Supply' }]);
+});
+
+test('an employee receives part, then the rest, then returns some', async ({ page, firm }) => {
+  await firm.order(await firm.vendor(), [[10, 20, 'Oak boards']]);
+  await signIn(page, await firm.hire('employee'));
+  await openFirstOrder(page);
+
+  await press(page, 'Receive goods');
+  await field(page, 'Oak boards').fill('11');
+  await press(page, 'Record delivery');
+  await shown(page, /^Only 10 of 10 still to come/);
+  await field(page, 'Oak boards').fill('6');
+  await press(page, 'Record delivery');
+  await shown(page, '6 of 10 received');
+
+  await press(page, 'Receive goods');
+  await press(page, 'Receive all');
+  await expect(field(page, 'Oak boards')).toHaveValue('4');
+  await press(page, 'Record delivery');
+  await shown(page, '10 of 10 received');
+
+  await press(page, 'Return goods');
+  await field(page, 'Oak boards').fill('2');
+  await press(page, 'Record return');
+  await shown(page, 'Say why the goods go back.');
+  await field(page, 'Reason').fill('Warped');
+  await press(page, 'Record return');
+  await shown(page, '8 of 10 received');
+});
+
+test('a revision keeps what has arrived, and needs approval again', async ({ page, firm }) => {
+  await firm.receive(await firm.order(await firm.vendor(), [[10, 20]]), 6);
+  await signIn(page, firm.clerk);
+  await openFirstOrder(page);
+  await press(page, 'Revise');
+  await field(page, 'Quantity').fill('5');
+  await press(page, 'Submit for approval');
+  await shown(page, /^Keep at least 6/);
+  await field(page, 'Quantity').fill('6');
+  await press(page, 'Submit for approval');
+  await shown(page, 'Revision 2');
+  await shown(page, '6 of 6 received');
+});
+
+test('new bank details take effect once a second person confirms them', async ({ page, firm }) => {
+  const vendor = await firm.vendor({ name: 'Alder Supply', bankCode: '011000015', accountNumber: '4410923857' });
+  await signIn(page, firm.payer);
+  await page.goto('/vendors');
+  await press(page, /^Alder Supply/);
+  await press(page, 'Replace bank details');
+  await field(page, 'Routing number or BIC').fill('021000021');
+  await field(page, 'Account number or IBAN').fill('9081726354');
+  await press(page, 'Save vendor');
+  await shown(page, 'New bank details wait for a second person');
+
+  await signIn(page, firm.approver);
+  await page.goto(`/vendor/edit?id=${vendor.id}`);
+  await press(page, 'Confirm bank details');
+  await field(page, 'How did you check them?').fill('Called the number on the contract');
+  await press(page, 'Confirm');
+  await shown(page, 'Bank details confirmed');
+  await expect(page.getByText('•••• 3857')).toBeHidden();
+  await shown(page, '•••• 6354');
+});
