@@ -4,7 +4,6 @@ import type { Spot } from '@/features/capture';
 
 export interface DocumentReading {
   reading: InvoiceReading;
-  /** By the name of the field in the reading. */
   spots: Record<string, Spot | undefined>;
 }
 
@@ -31,24 +30,22 @@ export function joinPages(pages: { fileKey: string; reading: InvoiceReading }[])
   return { reading: { ...values, lines, evidence }, spots };
 }
 
-/** Each field of the form that is read from the page, with the reading's name for it. */
+/** The fields of the form that are read from the page, as a sentence names them. */
 export const PRINTED_FIELDS = {
-  vendorId: { readAs: 'vendorName', noun: 'vendor' },
-  number: { readAs: 'number', noun: 'number' },
-  issueDate: { readAs: 'issueDate', noun: 'issue date' },
-  dueDate: { readAs: 'dueDate', noun: 'due date' },
-  currency: { readAs: 'currency', noun: 'currency' },
-  poId: { readAs: 'poId', noun: 'purchase order' },
-  lines: { readAs: 'lines', noun: 'lines' },
-  tax: { readAs: 'tax', noun: 'tax' },
-  total: { readAs: 'total', noun: 'total' },
+  vendorId: 'vendor',
+  number: 'number',
+  issueDate: 'issue date',
+  dueDate: 'due date',
+  currency: 'currency',
+  poId: 'purchase order',
+  lines: 'lines',
+  tax: 'tax',
+  total: 'total',
 } as const;
 export type PrintedField = keyof typeof PRINTED_FIELDS;
 
 /** The fields that the reader was unsure of and that still hold what it read. */
 export const unsureFields = (reading: InvoiceReading, form: Record<PrintedField, unknown>): PrintedField[] =>
   (Object.keys(PRINTED_FIELDS) as PrintedField[]).filter(
-    (name) =>
-      reading.evidence[PRINTED_FIELDS[name].readAs]?.sure === false &&
-      (name === 'lines' || form[name] === reading[name]),
+    (name) => reading.evidence[name]?.sure === false && (name === 'lines' || form[name] === reading[name]),
   );

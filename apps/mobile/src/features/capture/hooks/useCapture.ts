@@ -32,7 +32,7 @@ export function useCapture() {
 
   const sendPicked = (picking: Promise<LocalFile[]>) =>
     picking.then(
-      (picked) => picked.length > 0 && upload.send([...pages, ...picked].slice(0, MAX_FILES)),
+      (picked) => upload.send(picked.length > 0 ? [...pages, ...picked].slice(0, MAX_FILES) : []),
       () => toast.error('That file could not be opened. Choose another.'),
     );
 

@@ -27,7 +27,7 @@ export function ReadingNotice({ editor: { reading, unsure } }: { editor: Invoice
     <Notice
       tone="waiting"
       icon={ScanText}
-      title={`Check first: ${unsure.map((name) => PRINTED_FIELDS[name].noun).join(', ')}`}
+      title={`Check first: ${unsure.map((name) => PRINTED_FIELDS[name]).join(', ')}`}
       message="The reading was unsure there. Compare with the document."
     />
   );

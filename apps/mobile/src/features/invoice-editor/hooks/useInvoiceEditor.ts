@@ -7,7 +7,7 @@ import { itemsOf, useMe } from '@/data';
 import { useOrderQuery, useOrdersInfiniteQuery } from '@/data/endpoints/orders';
 import { useVendorQuery } from '@/data/endpoints/vendors';
 
-import { PRINTED_FIELDS, unsureFields, type PrintedField } from '../documentReading';
+import { unsureFields, type PrintedField } from '../documentReading';
 import { blankLine, bodyOf, differenceOf, linesPlusTax, unbilledLines, type InvoiceForm } from '../invoiceForm';
 import { useLiveCheck } from './useLiveCheck';
 import { useReading } from './useReading';
@@ -65,7 +65,7 @@ export function useInvoiceEditor({ values: start, invoice, capturedKeys }: Edito
   }, [termsDate, isReading, getValues, setValue]);
 
   const read = reading.state.step === 'read' ? reading.state : undefined;
-  const spotOf = (name: PrintedField | undefined) => name && read?.spots[PRINTED_FIELDS[name].readAs];
+  const spotOf = (name: PrintedField | undefined) => name && read?.spots[name];
   const difference = differenceOf(values);
 
   function linkOrder(picked: PurchaseOrder | undefined) {

@@ -1,0 +1,154 @@
+import type { Page } from '@playwright/test';
+import { expect, signIn, tab, test } from './support/index.ts';
+import { invoicePicture, type PrintedLine } from './support/invoice-picture.ts';
+
+const VENDOR = 'Alder Creek Timber';
+const LINES: PrintedLine[] = [
+  [12, 18.5, 'Oak boards'],
+  [4, 7.25, 'Brass hinges'],
+];
+const printed = { vendor: VENDOR, number: 'AC-2041', lines: LINES, tax: 20.08 };
+
+const button = (page: Page, name: string | RegExp) => page.getByRole('button', { name, exact: true });
+const field = (page: Page, name: string) => page.getByRole('textbox', { name, exact: true });
+const shown = (page: Page, text: string | RegExp) => page.getByText(text).filter({ visible: true }).first();
+
+async function openCapture(page: Page) {
+  await tab(page, 'Invoices').click();
+  await button(page, 'Capture invoice').first().click();
+}
+
+async function choosePhoto(page: Page, buffer: Buffer) {
+  const chooser = page.waitForEvent('filechooser');
+  await button(page, 'Choose from photos').click();
+  await (await chooser).setFiles({ name: 'page.png', mimeType: 'image/png', buffer });
+}
+
+test('a picture of an invoice is read, matched and approved with nothing typed', async ({ page, browser, firm }) => {
+  const order = await firm.order(await firm.vendor({ name: VENDOR }), LINES);
+  await firm.receive(order, 12, 4);
+  const picture = await invoicePicture(browser, { ...printed, date: firm.today, poNumber: order.number });
+
+  await signIn(page, firm.clerk);
+  await openCapture(page);
+  await choosePhoto(page, picture);
+  await expect(shown(page, `Matches ${order.number}`)).toBeVisible({ timeout: 30_000 });
+  await expect(field(page, 'Invoice number')).toHaveValue('AC-2041');
+  await button(page, 'Submit').click();
+  await expect(button(page, 'Recall')).toBeVisible();
+
+  const [invoice] = (await firm.clerk.get('/invoices')).items;
+  expect(invoice).toMatchObject({ status: 'pending_approval', matchStatus: 'matched', total: 271.08, poId: order.id });
+
+  await signIn(page, firm.approver);
+  await page.goto(`/invoice/${invoice.id}`);
+  await button(page, 'Approve').click();
+  await expect.poll(async () => (await firm.reread(invoice)).status).toBe('approved');
+});
+
+test('with the camera denied, capture explains, links to settings and offers photos', async ({ page, firm }) => {
+  await page.context().grantPermissions([]);
+  await signIn(page, firm.clerk);
+  await openCapture(page);
+
+  await expect(page.getByRole('heading', { name: 'Camera access is off' })).toBeVisible();
+  await expect(button(page, 'Choose from photos')).toBeVisible();
+  await button(page, 'Open settings').click();
+  await expect(shown(page, 'Allow the camera in your browser')).toBeVisible();
+});
+
+test('camera pages survive a failed upload and a failed reading', async ({ page, firm }) => {
+  await page.context().grantPermissions(['camera']);
+  await page.route('**/api/media', (route) => route.abort(), { times: 1 });
+  await page.route('**/api/invoices/extract', (route) => route.abort());
+  await signIn(page, firm.clerk);
+  await openCapture(page);
+
+  for (const step of ['Take photo', 'Retake', 'Take photo', 'Add page', 'Take photo', 'Use 2 pages', 'Try again'])
+    await button(page, step).click();
+  await expect(shown(page, 'This document was not read')).toBeVisible();
+  await expect(field(page, 'Invoice number')).toHaveValue('');
+
+  await button(page, 'Close').click();
+  await button(page, 'Keep editing').click();
+  await button(page, 'Save draft').click();
+  await expect(page).toHaveURL(/\/invoice\/(?!edit)/);
+  const [draft] = (await firm.clerk.get('/invoices')).items;
+  expect(draft).toMatchObject({ status: 'draft', imageId: expect.any(String), extraImageIds: [expect.any(String)] });
+});
+
+test('a slow reading keeps what was typed, and a new vendor is added in place', async ({ page, browser, firm }) => {
+  let release = () => {};
+  const typed = new Promise<void>((resolve) => (release = resolve));
+  await page.route('**/api/invoices/extract', (route) => typed.then(() => route.continue()));
+  const picture = await invoicePicture(browser, { ...printed, date: firm.today });
+  await signIn(page, firm.clerk);
+  await openCapture(page);
+  await choosePhoto(page, picture);
+
+  await field(page, 'Invoice number').fill('MINE-1');
+  release();
+  await expect(field(page, 'Total')).toHaveValue('271.08');
+  await expect(field(page, 'Invoice number')).toHaveValue('MINE-1');
+
+  await button(page, 'Add as vendor').click();
+  await expect(page.getByLabel('Due date')).not.toHaveValue('');
+  await field(page, 'Total').fill('286.08');
+  await button(page, 'Add it as a line').click();
+  await button(page, 'Submit').click();
+  await expect(button(page, 'Recall')).toBeVisible();
+  const [invoice] = (await firm.clerk.get('/invoices')).items;
+  expect(invoice).toMatchObject({ vendorName: VENDOR, number: 'MINE-1', lines: [{}, {}, { unitPrice: 15 }] });
+});
+
+test('typing by hand shows the match live, and a duplicate before submit', async ({ page, firm }) => {
+  const vendor = await firm.vendor({ name: VENDOR });
+  const order = await firm.order(vendor, [[10, 100]]);
+  await firm.receive(order, 6);
+  await firm.submitted(vendor, [[1, 5]], { number: 'INV-007' });
+  await signIn(page, firm.clerk);
+  await openCapture(page);
+  await button(page, 'Type it in').click();
+
+  await button(page, 'Submit').click();
+  await expect(shown(page, 'Enter the invoice number.')).toBeVisible();
+  await button(page, /^Vendor:/).click();
+  await page.getByRole('dialog').getByText(VENDOR).click();
+  await button(page, /^Purchase order:/).click();
+  await page.getByRole('dialog').getByText(order.number).click();
+  await expect(field(page, 'Quantity')).toHaveValue('6');
+  await field(page, 'Quantity').fill('8');
+  await expect(shown(page, /8 billed, 6 received/)).toBeVisible();
+  await field(page, 'Invoice number').fill('inv7');
+  await expect(shown(page, 'Already entered')).toBeVisible();
+  await expect(page.getByText('Enter the invoice number.')).toBeHidden();
+});
+
+test('a credit note starts from its invoice', async ({ page, firm }) => {
+  const invoice = await firm.approved(await firm.vendor(), [[4, 25]]);
+  await signIn(page, firm.clerk);
+  await page.goto(`/invoice/edit?creditFor=${invoice.id}`);
+  await field(page, 'Credit note number').fill('CN-1');
+  await field(page, 'Quantity').fill('1');
+  await button(page, 'Submit').click();
+  await expect(button(page, 'Recall')).toBeVisible();
+  const { items } = await firm.clerk.get('/invoices?kind=credit_note');
+  expect(items).toMatchObject([{ number: 'CN-1', vendorId: invoice.vendorId, total: 25 }]);
+});
+
+test('a receipt is saved at once, then edited and deleted', async ({ page, firm }) => {
+  await page.context().grantPermissions(['camera']);
+  await signIn(page, firm.clerk);
+  await tab(page, 'Receipts').click();
+  await button(page, 'Capture receipt').click();
+  await button(page, 'Take photo').click();
+
+  await button(page, /.Unassigned$/).click();
+  await field(page, 'Merchant').fill('Corner Cafe');
+  await field(page, 'Amount').fill('12.40');
+  await button(page, 'Save').click();
+  await button(page, /Corner Cafe.*\$12\.40/).click();
+  await button(page, 'Delete receipt').click();
+  await button(page, 'Delete').click();
+  await expect(shown(page, 'No receipts yet')).toBeVisible();
+});
