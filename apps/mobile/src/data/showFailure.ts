@@ -1,5 +1,5 @@
 import type { FieldValues, Path, UseFormSetError } from 'react-hook-form';
-import Toast from 'react-native-toast-message';
+import { toast } from '@/platform/notices';
 import { toFailure } from './failure';
 
 /**
@@ -11,5 +11,5 @@ export function showFailure<Fields extends FieldValues>(error: unknown, setError
   for (const { code, field, message: explanation } of reasons) {
     if (field) setError?.(field as Path<Fields>, { type: code, message: explanation });
   }
-  Toast.show({ type: 'error', text1: reasons[0]?.message ?? message });
+  toast.error(reasons[0]?.message ?? message);
 }

@@ -1,13 +1,10 @@
+import { useEffect } from 'react';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast, { type ToastConfig } from 'react-native-toast-message';
+import { carryToastOver } from '@/platform/notices';
 import { column, space, type Tone } from '@/theme';
 import { Notice } from '../basics/Notice';
-
-export const toast = {
-  success: (message: string) => Toast.show({ type: 'success', text1: message, visibilityTime: 2500 }),
-  error: (message: string) => Toast.show({ type: 'error', text1: message, visibilityTime: 6000 }),
-};
 
 function Banner({ tone, lines }: { tone: Tone; lines: (string | undefined)[] }) {
   const message = lines.filter(Boolean).join('\n');
@@ -27,5 +24,6 @@ const config: ToastConfig = {
 };
 
 export function ToastHost() {
+  useEffect(() => carryToastOver, []);
   return <Toast config={config} topOffset={useSafeAreaInsets().top + space.sm} />;
 }

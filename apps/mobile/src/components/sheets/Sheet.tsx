@@ -34,7 +34,11 @@ export function Sheet({ visible, title, onClose, header, footer, children }: She
       <KeyboardAvoidingView behavior="padding" style={[styles.scrim, { backgroundColor: palette.scrim }]}>
         <Pressable aria-hidden tabIndex={-1} onPress={onClose} style={StyleSheet.absoluteFill} />
         <View
-          style={[column, styles.sheet, { backgroundColor: palette.page, paddingBottom: insets.bottom + space.lg }]}
+          style={[
+            column,
+            styles.sheet,
+            { backgroundColor: palette.page, borderColor: palette.hairline, paddingBottom: insets.bottom + space.lg },
+          ]}
         >
           <View style={[styles.inset, styles.bar]}>
             <Copy role="heading" variant="heading" style={styles.title}>
@@ -59,6 +63,8 @@ const styles = StyleSheet.create({
   scrim: { flex: 1, justifyContent: 'flex-end' },
   sheet: {
     maxHeight: '85%',
+    borderWidth: 1,
+    borderBottomWidth: 0,
     gap: space.md,
     paddingTop: space.lg,
     borderTopLeftRadius: radius.xxl,

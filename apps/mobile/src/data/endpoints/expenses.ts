@@ -4,24 +4,19 @@ import { paged, type Cursor, type ListPage } from '../paged';
 
 const touched = ['Expense', 'Receipt', 'Waiting', 'Dashboard', 'Activity'] as const;
 
-export const { useExpensesInfiniteQuery, useExpenseQuery, useSaveExpenseMutation, useDeleteExpenseMutation } =
-  api.injectEndpoints({
-    endpoints: (build) => ({
-      expenses: build.infiniteQuery<ListPage<Expense>, void, Cursor>({
-        ...paged<void>('/expenses'),
-        providesTags: ['Expense'],
-      }),
-      expense: build.query<Expense, string>({ query: (id) => `/expenses/${id}`, providesTags: ['Expense'] }),
-      deleteExpense: build.mutation<unknown, string>({
-        query: (id) => ({ url: `/expenses/${id}`, method: 'DELETE' }),
-        invalidatesTags: touched,
-      }),
-      saveExpense: build.mutation<Expense, { body: ExpenseBody; over?: Pick<Expense, 'id' | 'version'> }>({
-        query: ({ body, over }) =>
-          over
-            ? { url: `/expenses/${over.id}`, method: 'PATCH', body: { ...body, version: over.version } }
-            : { url: '/expenses', method: 'POST', body },
-        invalidatesTags: touched,
-      }),
+export const { useExpensesInfiniteQuery, useExpenseQuery, useSaveExpenseMutation } = api.injectEndpoints({
+  endpoints: (build) => ({
+    expenses: build.infiniteQuery<ListPage<Expense>, void, Cursor>({
+      ...paged<void>('/expenses'),
+      providesTags: ['Expense'],
     }),
-  });
+    expense: build.query<Expense, string>({ query: (id) => `/expenses/${id}`, providesTags: ['Expense'] }),
+    saveExpense: build.mutation<Expense, { body: ExpenseBody; over?: Pick<Expense, 'id' | 'version'> }>({
+      query: ({ body, over }) =>
+        over
+          ? { url: `/expenses/${over.id}`, method: 'PATCH', body: { ...body, version: over.version } }
+          : { url: '/expenses', method: 'POST', body },
+      invalidatesTags: touched,
+    }),
+  }),
+});

@@ -1,34 +1,29 @@
+import { router, useLocalSearchParams } from 'expo-router';
 import Pencil from 'lucide-react-native/icons/pencil';
-import Trash from 'lucide-react-native/icons/trash';
 import Wallet from 'lucide-react-native/icons/wallet';
-import { Card, ConfirmSheet, Loaded, Page, Pair, RecordHead, RoundButton } from '@/components';
+import { Card, Loaded, Page, Pair, RecordHead, RoundButton } from '@/components';
+import { useExpenseQuery } from '@/data/endpoints/expenses';
 import {
   ActivitySection,
   ApprovalActions,
   ApprovalTrail,
   hasApprovalActions,
-  RejectionNotice,
+  ApprovalNotices,
 } from '@/features/approvals';
 import { DocumentView } from '@/features/capture';
 import { formatAmount, formatDate } from '@/format';
-import { useExpense } from '../hooks/useExpense';
 import { PAID_BY, STATUS_PILLS } from '../wording';
 
 export function ExpenseScreen() {
-  const { query, edit, askingDelete, setAskingDelete, deleting, remove } = useExpense();
+  const { id } = useLocalSearchParams<{ id: string }>();
+  const query = useExpenseQuery(id);
+  const edit = () => router.push({ pathname: '/expense/edit', params: { id } });
   const shown = query.data;
   return (
     <Page
       title="Expense"
       onRefresh={query.refetch}
-      actions={
-        <>
-          {shown?.actions.includes('edit') && <RoundButton icon={Pencil} label="Edit" onPress={edit} />}
-          {shown?.actions.includes('delete') && (
-            <RoundButton icon={Trash} tone="bad" label="Delete" onPress={() => setAskingDelete(true)} />
-          )}
-        </>
-      }
+      actions={shown?.actions.includes('edit') && <RoundButton icon={Pencil} label="Edit" onPress={edit} />}
       footer={shown && hasApprovalActions(shown) && <ApprovalActions kind="expense" item={shown} />}
     >
       <Loaded query={query}>
@@ -41,12 +36,12 @@ export function ExpenseScreen() {
               note={expense.category}
               pills={[STATUS_PILLS[expense.status]]}
             />
-            <RejectionNotice item={expense} />
+            <ApprovalNotices item={expense} />
             <Card>
               <Pair label="Filed by" value={expense.userName} />
               <Pair label="Date" value={formatDate(expense.date)} />
               <Pair label="Paid by" value={PAID_BY[expense.paidBy]} />
-              <Pair label="Exchange rate" value={expense.fxRate?.toString()} />
+              <Pair label="Exchange rate" value={expense.fxRate === 1 ? null : expense.fxRate?.toString()} />
               <Pair label="Receipts" value={String(expense.fileKeys.length || 'None')} />
             </Card>
             {expense.fileKeys.length > 0 && <DocumentView fileKeys={expense.fileKeys} />}
@@ -55,16 +50,6 @@ export function ExpenseScreen() {
           </>
         )}
       </Loaded>
-      <ConfirmSheet
-        visible={askingDelete}
-        danger
-        title="Delete this expense?"
-        message="Its receipts stay in your gallery."
-        confirmLabel="Delete expense"
-        loading={deleting}
-        onConfirm={remove}
-        onClose={() => setAskingDelete(false)}
-      />
     </Page>
   );
 }
