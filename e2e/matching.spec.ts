@@ -111,6 +111,25 @@ test('a rejected invoice goes back with the reason, is fixed, and is approved', 
   await expect(words(page, 'Rejected by Abe Approver')).toBeVisible();
 });
 
+test('a line that is not on the PO is relinked from its exception', async ({ page, firm }) => {
+  const vendor = await firm.vendor();
+  const order = await firm.order(vendor, [[2, 40, 'Brass hinges']]);
+  await firm.receive(order, 2);
+  const invoice = await firm.submitted(vendor, [[2, 40]], { poId: order.id });
+
+  await openInvoice(page, firm.clerk, invoice);
+  await button(page, 'Relink line').click();
+  await button(page, 'Recall and edit').click();
+  await page.getByRole('button', { name: /^PO line/ }).click();
+  await page
+    .getByRole('dialog')
+    .getByRole('button', { name: /Brass hinges/ })
+    .click();
+  await button(page, 'Submit').click();
+  await expect(words(page, 'Waiting on Abe Approver')).toBeVisible();
+  await expect(words(page, 'Matched')).toBeVisible();
+});
+
 test('a return after approval holds the invoice until an approver lifts the hold', async ({ page, firm }) => {
   const vendor = await firm.vendor();
   const order = await firm.order(vendor, [[4, 25]]);

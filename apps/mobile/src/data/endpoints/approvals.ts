@@ -4,7 +4,6 @@ import {
   type Approvable,
   type BulkResult,
   type ItemKind,
-  type RoutePreview,
   type WaitingItem,
 } from '@payables/domain';
 import { api } from '../api';
@@ -33,10 +32,6 @@ const approvalsApi = api.injectEndpoints({
     }),
     longestWaiting: build.query<ListPage<WaitingItem>, void>({
       query: () => ({ url: '/approvals', params: { limit: 2 } }),
-    }),
-    routePreview: build.query<RoutePreview, number>({
-      query: (amount) => ({ url: '/approvals/route', params: { amount } }),
-      providesTags: ['User', 'Company'],
     }),
     submitItem: build.mutation<Approvable, ItemRef>({
       query: (item) => post(item, 'submit'),
@@ -72,7 +67,6 @@ const approvalsApi = api.injectEndpoints({
 export const {
   useWaitingInfiniteQuery,
   useLazyLongestWaitingQuery,
-  useRoutePreviewQuery,
   useSubmitItemMutation,
   useRecallItemMutation,
   useApproveItemMutation,

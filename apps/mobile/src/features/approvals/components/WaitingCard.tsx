@@ -38,7 +38,7 @@ export function WaitingCard({ item, ticked, onToggle }: Props) {
       <Tap onPress={() => openRecord(item.kind, item.id)} style={styles.body}>
         <View style={styles.line}>
           <Pill label={KIND_LABELS[item.kind]} />
-          {item.flagged && <Pill label="Open to review" tone="waiting" />}
+          {item.flagged && <Pill label="Needs a closer look" tone="waiting" />}
         </View>
         <View>
           <Copy variant="strong" numberOfLines={2}>

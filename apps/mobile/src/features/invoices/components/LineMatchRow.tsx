@@ -39,6 +39,7 @@ export function LineMatchRow({ line, currency }: { line: InvoiceLine; currency: 
             <Figure label="Billed before" value={po.billedBeforeQty} />
             <Figure label="Billed now" value={line.qty} wrong={fails('quantity')} />
           </View>
+          <View style={[styles.rule, { backgroundColor: palette.border }]} />
           <View style={styles.figures}>
             <Figure label="PO price" value={price(po.unitPrice)} />
             <Figure label="Billed price" value={price(line.unitPrice)} wrong={fails('price')} />
@@ -49,7 +50,6 @@ export function LineMatchRow({ line, currency }: { line: InvoiceLine; currency: 
               }
               wrong={fails('price')}
             />
-            <View style={styles.figure} />
           </View>
         </View>
       )}
@@ -59,7 +59,7 @@ export function LineMatchRow({ line, currency }: { line: InvoiceLine; currency: 
 
 function Figure({ label, value, wrong }: { label: string; value: string | number; wrong?: boolean }) {
   return (
-    <View accessible role="group" aria-label={`${label} ${value}`} style={styles.figure}>
+    <View accessible role="group" aria-label={`${label} ${value}`}>
       <Copy variant="caption" muted>
         {label}
       </Copy>
@@ -74,7 +74,7 @@ const styles = StyleSheet.create({
   row: { gap: space.sm, padding: space.lg },
   top: { flexDirection: 'row', gap: space.md },
   words: { flex: 1 },
-  table: { gap: space.sm, padding: space.md, borderRadius: radius.md },
-  figures: { flexDirection: 'row', alignItems: 'flex-end' },
-  figure: { flex: 1 },
+  table: { gap: space.sm, padding: space.sm, borderRadius: radius.md },
+  figures: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'space-between', gap: space.xs },
+  rule: { height: StyleSheet.hairlineWidth, opacity: 0.4 },
 });

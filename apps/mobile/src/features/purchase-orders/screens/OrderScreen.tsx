@@ -7,7 +7,7 @@ import {
   ApprovalActions,
   ApprovalTrail,
   hasApprovalActions,
-  RejectionNotice,
+  ApprovalNotices,
 } from '@/features/approvals';
 import { formatAmount, formatDate } from '@/format';
 import { Attachments } from '../components/Attachments';
@@ -53,9 +53,7 @@ function OrderView({ order, page }: { order: PurchaseOrder; page: OrderPage }) {
         note={order.vendorName}
         pills={timing.tone ? [...pillsOf(order), { label: timing.text, tone: timing.tone }] : pillsOf(order)}
       />
-      <RejectionNotice item={order} />
-      {order.status === 'pending' &&
-        order.warnings.map(({ code, message }) => <Notice key={code} tone="waiting" message={message} />)}
+      <ApprovalNotices item={order} />
       {page.readyToClose && (
         <Notice tone="good" message="Everything is received and billed, so this PO can be closed." />
       )}
