@@ -96,6 +96,8 @@ test('an admin tries a limit, saves it and finds it in the audit log', async ({ 
   await field(page, 'Second approver above').fill('100');
   await shown(page, 'There is no second approver');
   await field(page, 'Price tolerance (%)').fill('3.25');
+  await press(page, 'Back');
+  await press(page, 'Keep editing');
   await press(page, 'Save rules');
   await shown(page, 'Rules saved');
 
@@ -173,4 +175,16 @@ test('two tabs outlive an expired token together, go offline, and sign out toget
   await tab(page, 'More').click();
   await press(page, 'Sign out');
   await expect(field(other, 'Email')).toBeVisible();
+});
+
+test('the server address is checked before it is kept', async ({ page, baseURL }) => {
+  await page.goto('/');
+  await press(page, /^Server:/);
+  await field(page, 'Server address').fill(`${baseURL}/elsewhere`);
+  await press(page, 'Connect');
+  await shown(page, 'No Payables server answers');
+  await field(page, 'Server address').fill(`${baseURL}/`);
+  await press(page, 'Connect');
+  await press(page, 'Clerk');
+  await expect(tab(page, 'Invoices')).toBeVisible();
 });

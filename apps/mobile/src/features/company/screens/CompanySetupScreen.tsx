@@ -6,11 +6,7 @@ import { useCompanySetup } from '../hooks/useCompanySetup';
 export function CompanySetupScreen() {
   const { control, countries, currencies, busy, submit, signOut } = useCompanySetup();
   return (
-    <WelcomePage
-      icon={Building}
-      headline="Set up your company"
-      subline="You become its admin, and can invite your team next."
-    >
+    <WelcomePage icon={Building} headline="Set up your company" subline="You become its admin.">
       <TextField
         control={control}
         name="name"

@@ -1,6 +1,17 @@
 import type { User } from '@payables/domain';
 import KeyRound from 'lucide-react-native/icons/key-round';
-import { Button, Card, ConfirmSheet, Notice, NumberField, Page, Pair, PickField, Section } from '@/components';
+import {
+  Button,
+  Card,
+  ConfirmSheet,
+  LeaveGuard,
+  Notice,
+  NumberField,
+  Page,
+  Pair,
+  PickField,
+  Section,
+} from '@/components';
 import { usePerson } from '../hooks/usePerson';
 import { ROLE_CHOICES } from '../people';
 import { LinkCard } from './LinkCard';
@@ -48,6 +59,7 @@ export function PersonEditor({ person }: { person: User }) {
         onConfirm={() => page.setActive(false)}
         onClose={() => page.setConfirming(false)}
       />
+      <LeaveGuard when={page.unsaved} />
     </Page>
   );
 }

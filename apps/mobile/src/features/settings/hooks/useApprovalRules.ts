@@ -38,7 +38,7 @@ export function useApprovalRules() {
   const members = useMembersQuery();
   const [updateCompany, { isLoading }] = useUpdateCompanyMutation();
   const [sample, setSample] = useState('5000');
-  const { control, handleSubmit, setError, reset } = useForm({
+  const { control, handleSubmit, setError, reset, formState } = useForm({
     resolver: zodResolver(schema),
     defaultValues: rulesOf(company),
   });
@@ -65,6 +65,7 @@ export function useApprovalRules() {
         note: describePerson(holder, draft),
       })),
     ),
+    unsaved: formState.isDirty,
     saving: isLoading,
     save: handleSubmit(async (rules) => {
       const { data, error } = await updateCompany({ id: company.id, ...rules });

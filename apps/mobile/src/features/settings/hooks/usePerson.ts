@@ -1,6 +1,6 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { inviteBody, type User } from '@payables/domain';
-import { useState } from 'react';
+import { useEffect, useState } from 'react';
 import { useForm, useWatch } from 'react-hook-form';
 import { toast } from '@/components';
 import { showFailure } from '@/data';
@@ -14,11 +14,16 @@ const schema = inviteBody.omit({ email: true });
 export function usePerson(person: User) {
   const [updateMember, update] = useUpdateMemberMutation();
   const [createResetLink, resetLink] = useCreateResetLinkMutation();
+  const [saved, setSaved] = useState(false);
   const [confirming, setConfirming] = useState(false);
-  const { control, handleSubmit, setError } = useForm({
+  const { control, handleSubmit, setError, formState } = useForm({
     resolver: zodResolver(schema),
     defaultValues: { role: person.role ?? 'employee', approvalLimit: person.approvalLimit },
   });
+  // Leaves only after a render without the guard on unsaved changes.
+  useEffect(() => {
+    if (saved) goBack();
+  }, [saved]);
   const role = useWatch({ control, name: 'role' });
   const limitField = useLimitField(role);
 
@@ -26,13 +31,14 @@ export function usePerson(person: User) {
     control,
     roleHint: ROLE_CHOICES.find(({ value }) => value === role)?.note,
     limitField,
+    unsaved: formState.isDirty && !saved,
     saving: update.isLoading,
     save: handleSubmit(async (values) => {
       const approvalLimit = limitField ? (values.approvalLimit ?? null) : null;
       const { error } = await updateMember({ id: person.id, role: values.role, approvalLimit });
       if (error) return showFailure(error, setError);
       toast.success('Changes saved');
-      goBack();
+      setSaved(true);
     }),
     confirming,
     setConfirming,

@@ -1,10 +1,11 @@
-import { Button, Card, Copy, Input, Loaded, NumberField, Page, Section } from '@/components';
+import { Button, Card, Copy, Input, LeaveGuard, Loaded, NumberField, Page, Section } from '@/components';
 import { forRole } from '../components/forRole';
 import { RouteSteps } from '../components/RouteSteps';
 import { useApprovalRules } from '../hooks/useApprovalRules';
 
 function ApprovalRulesPage() {
-  const { control, currency, members, sample, setSample, sampleError, steps, saving, save } = useApprovalRules();
+  const { control, currency, members, sample, setSample, sampleError, steps, unsaved, saving, save } =
+    useApprovalRules();
   return (
     <Page title="Approval rules" footer={<Button label="Save rules" size="footer" loading={saving} onPress={save} />}>
       <Section title={`Limits by role (${currency})`}>
@@ -54,6 +55,7 @@ function ApprovalRulesPage() {
           />
         </Card>
       </Section>
+      <LeaveGuard when={unsaved} />
     </Page>
   );
 }
