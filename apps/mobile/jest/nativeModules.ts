@@ -18,3 +18,10 @@ jest.mock('expo-secure-store', () => {
   };
 });
 jest.mock('expo-crypto', () => ({ getRandomValues: jest.requireActual('node:crypto').getRandomValues }));
+
+// Its Android half looks for the native module on import.
+jest.mock('@react-native-community/datetimepicker', () => ({
+  __esModule: true,
+  default: () => null,
+  DateTimePickerAndroid: { open: jest.fn() },
+}));
