@@ -17,7 +17,7 @@ export function Card({ children, variant = 'plain', onPress, label, style }: Pro
   const look = [styles.card, styles[variant], { backgroundColor: usePalette().card }, style];
   if (onPress)
     return (
-      <Tap aria-label={label} onPress={() => onPress()} style={look}>
+      <Tap aria-label={label} onPress={onPress} style={look}>
         {children}
       </Tap>
     );

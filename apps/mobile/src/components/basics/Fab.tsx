@@ -7,7 +7,7 @@ import { Tap } from './Tap';
 export function Fab({ label, onPress, icon: Icon = Plus }: { label: string; onPress: () => void; icon?: IconType }) {
   const palette = usePalette();
   return (
-    <Tap aria-label={label} onPress={() => onPress()} style={[styles.fab, { backgroundColor: palette.mint }]}>
+    <Tap aria-label={label} onPress={onPress} style={[styles.fab, { backgroundColor: palette.mint }]}>
       <Icon size={30} color={palette.onMint} />
     </Tap>
   );

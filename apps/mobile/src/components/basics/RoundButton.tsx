@@ -19,7 +19,7 @@ export function RoundButton({ icon: Icon, label, onPress, tone, bare, dot, disab
   return (
     <Tap
       aria-label={label}
-      onPress={() => onPress()}
+      onPress={onPress}
       disabled={disabled}
       style={[styles.disc, !bare && { backgroundColor: palette.card }, disabled && { opacity: 0.4 }]}
     >

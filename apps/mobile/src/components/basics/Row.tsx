@@ -40,7 +40,7 @@ export function Row({ title, note, icon, tone, value, right, onPress }: Props) {
     </>
   );
   return onPress ? (
-    <Tap onPress={() => onPress()} style={styles.row}>
+    <Tap onPress={onPress} style={styles.row}>
       {content}
     </Tap>
   ) : (

@@ -1,7 +1,30 @@
-import { Pressable, type PressableProps, type StyleProp, type ViewStyle } from 'react-native';
+import { Platform, Pressable, type PressableProps, type StyleProp, type ViewStyle } from 'react-native';
 import { pressedLook } from '@/theme';
 
+interface Props extends Omit<PressableProps, 'style' | 'onPress'> {
+  style?: StyleProp<ViewStyle>;
+  onPress?: () => void;
+}
+
 /** A pressable area that has a role and shows that it is pressed. */
-export function Tap({ style, ...rest }: Omit<PressableProps, 'style'> & { style?: StyleProp<ViewStyle> }) {
-  return <Pressable role="button" {...rest} style={({ pressed }) => [style, pressed && pressedLook]} />;
+export function Tap({ style, role = 'button', onPress, ...rest }: Props) {
+  // In a browser only buttons answer the space bar, but people expect it of radios, tabs and checkboxes too.
+  const spaceBar = Platform.OS === 'web' &&
+    role !== 'button' &&
+    !rest.disabled && {
+      onKeyDown: (event: KeyboardEvent) => {
+        if (event.key !== ' ') return;
+        event.preventDefault();
+        onPress?.();
+      },
+    };
+  return (
+    <Pressable
+      role={role}
+      onPress={() => onPress?.()}
+      {...(spaceBar as object)}
+      {...rest}
+      style={({ pressed }) => [style, pressed && pressedLook]}
+    />
+  );
 }

@@ -30,7 +30,7 @@ export function PickBox({
       <Tap
         aria-label={`${frame.label}: ${text || placeholder}`}
         disabled={disabled}
-        onPress={() => onPress()}
+        onPress={onPress}
         style={[box, { paddingHorizontal: space.lg, gap: space.sm }]}
       >
         <Copy muted={!text || disabled} numberOfLines={1} style={{ flex: 1 }}>

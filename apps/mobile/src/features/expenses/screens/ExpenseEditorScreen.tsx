@@ -43,7 +43,7 @@ function ExpenseForm({ expense }: { expense?: Expense }) {
       title={expense ? 'Edit expense' : 'New expense'}
       nav="close"
       footer={
-        <View style={styles.across}>
+        <View style={styles.buttons}>
           <Button
             label="Save draft"
             variant="outlined"
@@ -51,6 +51,7 @@ function ExpenseForm({ expense }: { expense?: Expense }) {
             loading={running === 'draft'}
             disabled={!!running}
             onPress={editor.saveDraft}
+            style={styles.button}
           />
           <Button
             label="Submit for approval"
@@ -58,7 +59,7 @@ function ExpenseForm({ expense }: { expense?: Expense }) {
             loading={running === 'submit'}
             disabled={!!running}
             onPress={editor.submit}
-            style={styles.wide}
+            style={styles.button}
           />
         </View>
       }
@@ -91,6 +92,8 @@ function ExpenseForm({ expense }: { expense?: Expense }) {
 
 const styles = StyleSheet.create({
   across: { flexDirection: 'row', gap: space.sm },
+  buttons: { flexDirection: 'row', flexWrap: 'wrap', gap: space.sm },
+  button: { flexGrow: 1 },
   wide: { flex: 3 },
   narrow: { flex: 2 },
 });
