@@ -75,6 +75,12 @@ test('camera pages survive a failed upload and a failed reading', async ({ page,
   await expect(page).toHaveURL(/\/invoice\/(?!edit)/);
   const [draft] = (await firm.clerk.get('/invoices')).items;
   expect(draft).toMatchObject({ status: 'draft', imageId: expect.any(String), extraImageIds: [expect.any(String)] });
+
+  await button(page, /^Edit/).click();
+  await field(page, 'Invoice number').fill('AC-9');
+  await button(page, 'Save draft').click();
+  await expect(page).toHaveURL(`/invoice/${draft.id}`);
+  expect(await firm.reread(draft)).toMatchObject({ number: 'AC-9', extraImageIds: draft.extraImageIds });
 });
 
 test('a slow reading keeps what was typed, and a new vendor is added in place', async ({ page, browser, firm }) => {
@@ -147,7 +153,7 @@ test('a receipt is saved at once, then edited and deleted', async ({ page, firm 
   await field(page, 'Merchant').fill('Corner Cafe');
   await field(page, 'Amount').fill('12.40');
   await button(page, 'Save').click();
-  await button(page, /Corner Cafe.*\$12\.40/).click();
+  await button(page, /Corner Cafe.*12\.40/).click();
   await button(page, 'Delete receipt').click();
   await button(page, 'Delete').click();
   await expect(shown(page, 'No receipts yet')).toBeVisible();

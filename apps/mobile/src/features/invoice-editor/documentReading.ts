@@ -2,6 +2,8 @@ import type { InvoiceReading } from '@payables/domain';
 
 import type { Spot } from '@/features/capture';
 
+import type { InvoiceForm } from './invoiceForm';
+
 export interface DocumentReading {
   reading: InvoiceReading;
   spots: Record<string, Spot | undefined>;
@@ -49,3 +51,7 @@ export const unsureFields = (reading: InvoiceReading, form: Record<PrintedField,
   (Object.keys(PRINTED_FIELDS) as PrintedField[]).filter(
     (name) => reading.evidence[name]?.sure === false && (name === 'lines' || form[name] === reading[name]),
   );
+
+/** What a submission needs and the form still lacks. */
+export const missingFields = (form: InvoiceForm): PrintedField[] =>
+  (['vendorId', 'number', 'issueDate', 'dueDate', 'lines'] as const).filter((name) => !form[name]?.length);

@@ -12,7 +12,7 @@ export function CameraDenied() {
       <Empty
         icon={CameraOff}
         title="Camera access is off"
-        message="Payables uses the camera only to photograph your documents. Allow it in settings, or choose a photo that you already have."
+        message="Payables uses the camera only to photograph your documents. Allow it in settings, or choose a photo."
         action={{ label: 'Open settings', onPress: async () => setNeedsDirections(!(await openSettings())) }}
       />
       {needsDirections && (

@@ -8,6 +8,7 @@ import { StyleSheet, View } from 'react-native';
 import { Empty, Pill, RoundButton, Spinner, Tap, toast } from '@/components';
 import { useCameraAccess } from '@/platform/cameraAccess';
 import type { LocalFile } from '@/platform/localFile';
+import { prepareCamera } from '@/platform/prepareCamera';
 import { shrinkPhoto } from '@/platform/shrinkPhoto';
 import { darkPalette, radius, size, space } from '@/theme';
 
@@ -60,7 +61,7 @@ function LiveCamera({ prompt, onPhoto, onBroken }: Props & { onBroken: () => voi
         ref={camera}
         facing="back"
         enableTorch={torch}
-        onCameraReady={() => setReady(true)}
+        onCameraReady={() => prepareCamera().then(() => setReady(true))}
         onMountError={onBroken}
         style={StyleSheet.absoluteFill}
       />

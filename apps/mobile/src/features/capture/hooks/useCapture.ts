@@ -1,6 +1,6 @@
 import { MAX_FILES } from '@payables/domain';
 import { router, useLocalSearchParams } from 'expo-router';
-import { useState } from 'react';
+import { useEffect, useState } from 'react';
 
 import { toast } from '@/components';
 import { useCreateReceiptMutation, useReadReceiptMutation } from '@/data/endpoints/receipts';
@@ -15,20 +15,26 @@ export function useCapture() {
   const [aiming, setAiming] = useState(true);
   const [createReceipt] = useCreateReceiptMutation();
   const [readReceipt] = useReadReceiptMutation();
+  const [savedKeys, setSavedKeys] = useState<string[]>();
 
   const upload = useUpload(async (fileKeys) => {
-    if (subject === 'invoice') {
-      router.replace({ pathname: '/invoice/edit', params: { fileKeys: fileKeys.join(',') } });
-      return;
+    if (subject === 'receipt') {
+      for (const fileKey of fileKeys) {
+        const receipt = await createReceipt({ fileKey }).unwrap();
+        // The receipt is safe already. If reading fails, its details stay blank to be typed.
+        void readReceipt(receipt);
+      }
+      toast.success('Receipt saved');
     }
-    for (const fileKey of fileKeys) {
-      const receipt = await createReceipt({ fileKey }).unwrap();
-      // The receipt is safe already. If reading fails, its details stay blank to be typed.
-      void readReceipt(receipt);
-    }
-    toast.success('Receipt saved');
-    goBack();
+    setSavedKeys(fileKeys);
   });
+
+  // In an effect, so that an upload that ends after the screen was closed moves nobody.
+  useEffect(() => {
+    if (!savedKeys) return;
+    if (subject === 'receipt') goBack();
+    else router.replace({ pathname: '/invoice/edit', params: { fileKeys: savedKeys.join(',') } });
+  }, [savedKeys, subject]);
 
   const sendPicked = (picking: Promise<LocalFile[]>) =>
     picking.then(
@@ -41,6 +47,7 @@ export function useCapture() {
     pages,
     aiming,
     upload,
+    hasUnsavedWork: !savedKeys && (pages.length > 0 || upload.state.step !== 'idle'),
     canAddPage: pages.length < MAX_FILES,
     keepPhoto(photo: LocalFile) {
       if (subject === 'receipt') return void upload.send([photo]);

@@ -2,11 +2,9 @@ import { Image } from 'expo-image';
 import FileText from 'lucide-react-native/icons/file-text';
 import Images from 'lucide-react-native/icons/images';
 import Keyboard from 'lucide-react-native/icons/keyboard';
-import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { Button, ConfirmSheet, Page } from '@/components';
-import { goBack } from '@/navigation';
+import { Button, LeaveGuard, Page } from '@/components';
 import { space } from '@/theme';
 
 import { PageReview } from '../components/PageReview';
@@ -16,28 +14,12 @@ import { useCapture, type Capture } from '../hooks/useCapture';
 
 export function CaptureScreen() {
   const capture = useCapture();
-  const [leaving, setLeaving] = useState(false);
-  const hasUnsaved = capture.pages.length > 0 || capture.upload.state.step === 'failed';
   return (
-    <Page
-      title={capture.subject === 'invoice' ? 'New invoice' : 'New receipt'}
-      nav="close"
-      scroll={false}
-      onBack={hasUnsaved ? () => setLeaving(true) : goBack}
-    >
+    <Page title={capture.subject === 'invoice' ? 'New invoice' : 'New receipt'} nav="close" scroll={false}>
       <View style={styles.stage}>
         <CaptureStep capture={capture} />
       </View>
-      <ConfirmSheet
-        visible={leaving}
-        title="Discard what you captured?"
-        message="It has not been saved."
-        confirmLabel="Discard"
-        cancelLabel="Keep it"
-        danger
-        onConfirm={goBack}
-        onClose={() => setLeaving(false)}
-      />
+      <LeaveGuard when={capture.hasUnsavedWork} />
     </Page>
   );
 }

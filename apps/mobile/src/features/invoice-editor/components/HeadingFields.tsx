@@ -62,7 +62,13 @@ export function HeadingFields({ editor }: { editor: InvoiceEditor }) {
         />
       </Printed>
       <Printed editor={editor} name="currency">
-        <PickField control={control} name="currency" label="Currency" options={CURRENCY_CHOICES} />
+        <PickField
+          control={control}
+          name="currency"
+          label="Currency"
+          options={CURRENCY_CHOICES}
+          onPicked={editor.currencyPicked}
+        />
       </Printed>
       {values.currency !== baseCurrency && (
         <NumberField

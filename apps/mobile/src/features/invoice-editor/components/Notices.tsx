@@ -3,10 +3,12 @@ import ScanText from 'lucide-react-native/icons/scan-text';
 import { Button, Notice } from '@/components';
 import { openRecord } from '@/navigation';
 
-import { PRINTED_FIELDS } from '../documentReading';
+import { PRINTED_FIELDS, type PrintedField } from '../documentReading';
 import type { InvoiceEditor } from '../hooks/useInvoiceEditor';
 
-export function ReadingNotice({ editor: { reading, unsure } }: { editor: InvoiceEditor }) {
+const spell = (names: PrintedField[]) => names.map((name) => PRINTED_FIELDS[name]).join(', ');
+
+export function ReadingNotice({ editor: { reading, unsure, missing } }: { editor: InvoiceEditor }) {
   const { state } = reading;
   if (state.step === 'none') return null;
   if (state.step === 'reading')
@@ -22,15 +24,12 @@ export function ReadingNotice({ editor: { reading, unsure } }: { editor: Invoice
       </Notice>
     );
   }
-  if (unsure.length === 0) return <Notice tone="good" message="Filled in from the document. Check it, then submit." />;
-  return (
-    <Notice
-      tone="waiting"
-      icon={ScanText}
-      title={`Check first: ${unsure.map((name) => PRINTED_FIELDS[name]).join(', ')}`}
-      message="The reading was unsure there. Compare with the document."
-    />
-  );
+  const tasks = [
+    unsure.length > 0 && `Check first: ${spell(unsure)}.`,
+    missing.length > 0 && `Still needed: ${spell(missing)}.`,
+  ].filter(Boolean);
+  if (tasks.length === 0) return <Notice tone="good" message="Filled in from the document. Check it, then submit." />;
+  return <Notice tone="waiting" icon={ScanText} title="Filled in from the document" message={tasks.join(' ')} />;
 }
 
 export function CheckNotices({ editor: { check, duplicate } }: { editor: InvoiceEditor }) {

@@ -7,7 +7,7 @@ import { itemsOf, useMe } from '@/data';
 import { useOrderQuery, useOrdersInfiniteQuery } from '@/data/endpoints/orders';
 import { useVendorQuery } from '@/data/endpoints/vendors';
 
-import { unsureFields, type PrintedField } from '../documentReading';
+import { missingFields, unsureFields, type PrintedField } from '../documentReading';
 import { blankLine, bodyOf, differenceOf, linesPlusTax, unbilledLines, type InvoiceForm } from '../invoiceForm';
 import { useLiveCheck } from './useLiveCheck';
 import { useReading } from './useReading';
@@ -35,6 +35,7 @@ export function useInvoiceEditor({ values: start, invoice, capturedKeys }: Edito
   const reading = useReading(capturedKeys, form, start);
   const saving = useSaving(invoice, form.setError);
   const [inspected, setInspected] = useState<PrintedField[]>([]);
+  const [currencyChosen, setCurrencyChosen] = useState(start.vendorId !== null);
 
   const vendor = useVendorQuery(vendorId || skipToken).currentData;
   const order = useOrderQuery(poId ?? skipToken).currentData;
@@ -45,7 +46,7 @@ export function useInvoiceEditor({ values: start, invoice, capturedKeys }: Edito
 
   const fileKeys = invoice?.imageId ? [invoice.imageId, ...invoice.extraImageIds] : capturedKeys;
   const body = { ...bodyOf(values, baseCurrency), imageId: fileKeys[0] ?? null, extraImageIds: fileKeys.slice(1) };
-  const check = useLiveCheck({ ...body, id: saving.storedId });
+  const { check, blockers } = useLiveCheck({ ...body, id: saving.storedId });
 
   // A refusal is about the value that was sent, so it goes when that value changes.
   useEffect(
@@ -87,6 +88,7 @@ export function useInvoiceEditor({ values: start, invoice, capturedKeys }: Edito
     reading,
     read: read?.reading,
     unsure: read ? unsureFields(read.reading, values) : [],
+    missing: read ? missingFields(values) : [],
     inspected,
     spotOf,
     inspect: (name: PrintedField) => setInspected((earlier) => [...earlier.filter((other) => other !== name), name]),
@@ -102,8 +104,9 @@ export function useInvoiceEditor({ values: start, invoice, capturedKeys }: Edito
     hasUnsavedWork: !saving.finished && (capturedKeys.length > 0 || JSON.stringify(values) !== JSON.stringify(start)),
     vendorPicked(picked: Vendor) {
       if (order && order.vendorId !== picked.id) setValue('poId', null);
-      if (!read?.reading.currency && !invoice && !poId) setValue('currency', picked.currency);
+      if (!currencyChosen && !read?.reading.currency) setValue('currency', picked.currency);
     },
+    currencyPicked: () => setCurrencyChosen(true),
     orderPicked: (id: string | null) => linkOrder(orders.find((candidate) => candidate.id === id)),
     addLine: () => lines.append(blankLine),
     removeLine: lines.remove,
@@ -114,7 +117,7 @@ export function useInvoiceEditor({ values: start, invoice, capturedKeys }: Edito
     },
     save(intent: Intent) {
       clearErrors();
-      void saving.save(body, values.currency, intent);
+      void saving.save(body, values.currency, intent, blockers);
     },
   };
 }

@@ -1,13 +1,13 @@
 import { skipToken } from '@reduxjs/toolkit/query';
-import { invoiceCheckBody, type InvoiceBody, type InvoiceCheck } from '@payables/domain';
+import { invoiceCheckBody, type InvoiceBody, type InvoiceCheck, type Reason } from '@payables/domain';
 import { useEffect, useState } from 'react';
 
 import { useCheckInvoiceQuery } from '@/data/endpoints/invoices';
 
 const TYPING_PAUSE_MS = 300;
 
-/** What submitting would find, asked whenever typing pauses. Undefined while the form cannot be checked. */
-export function useLiveCheck(body: InvoiceBody & { id?: string }): InvoiceCheck | undefined {
+/** What submitting would find, asked whenever typing pauses. `blockers` are only ever about these very values. */
+export function useLiveCheck(body: InvoiceBody & { id?: string }): { check?: InvoiceCheck; blockers: Reason[] } {
   const text = JSON.stringify(body);
   const [settled, setSettled] = useState(text);
   useEffect(() => {
@@ -16,7 +16,8 @@ export function useLiveCheck(body: InvoiceBody & { id?: string }): InvoiceCheck 
   }, [text]);
 
   const { data: asked } = invoiceCheckBody.safeParse(JSON.parse(settled));
-  const { data, isError } = useCheckInvoiceQuery(asked?.vendorId ? asked : skipToken);
+  const { data, currentData, isError } = useCheckInvoiceQuery(asked?.vendorId ? asked : skipToken);
   // Results are matched to lines by position, so an answer about another number of lines would mislead.
-  return asked?.vendorId && !isError && data?.lines.length === body.lines?.length ? data : undefined;
+  const usable = asked?.vendorId && !isError && data?.lines.length === body.lines?.length;
+  return { check: usable ? data : undefined, blockers: (text === settled && currentData?.blockers) || [] };
 }

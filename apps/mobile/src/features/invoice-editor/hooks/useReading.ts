@@ -19,7 +19,7 @@ export function useReading(fileKeys: string[], form: UseFormReturn<InvoiceForm>,
   const [readInvoice] = useReadInvoiceMutation();
   const [state, setState] = useState<ReadingState>({ step: fileKeys.length > 0 ? 'reading' : 'none' });
 
-  async function read() {
+  async function read(): Promise<ReadingState> {
     const answers = await Promise.all(fileKeys.map(async (fileKey) => ({ fileKey, ...(await readInvoice(fileKey)) })));
     const pages = answers.flatMap(({ fileKey, data }): { fileKey: string; reading: InvoiceReading }[] =>
       data ? [{ fileKey, reading: data }] : [],
@@ -29,19 +29,19 @@ export function useReading(fileKeys: string[], form: UseFormReturn<InvoiceForm>,
     if (!number && !total && !vendorName && !lines?.length) {
       const failure = answers[0]?.error && toFailure(answers[0].error);
       const message = !failure ? NOTHING_FOUND : failure.status === 0 ? NO_ANSWER : failure.message;
-      return setState({ step: 'failed', message });
+      return { step: 'failed', message };
     }
     const now = form.getValues();
     form.reset({ ...now, ...valuesFromReading(document.reading, now, start) }, { keepDefaultValues: true });
-    setState({ step: 'read', ...document });
+    return { step: 'read', ...document };
   }
 
-  const readOnOpening = useEffectEvent(() => fileKeys.length > 0 && read());
+  const readOnOpening = useEffectEvent(() => fileKeys.length > 0 && read().then(setState));
   useEffect(() => void readOnOpening(), []);
 
   function retry() {
     setState({ step: 'reading' });
-    void read();
+    void read().then(setState);
   }
 
   return { state, retry };

@@ -1,4 +1,4 @@
-import { incompleteReasons, invoiceBody, toMoney, type Invoice, type InvoiceBody } from '@payables/domain';
+import { incompleteReasons, invoiceBody, toMoney, type Invoice, type InvoiceBody, type Reason } from '@payables/domain';
 import { router } from 'expo-router';
 import { useEffect, useState } from 'react';
 import type { UseFormSetError } from 'react-hook-form';
@@ -7,6 +7,7 @@ import { toast } from '@/components';
 import { showFailure } from '@/data';
 import { useSubmitItemMutation } from '@/data/endpoints/approvals';
 import { useCreateInvoiceMutation, useUpdateInvoiceMutation } from '@/data/endpoints/invoices';
+import { goBack } from '@/navigation';
 
 import type { InvoiceForm } from '../invoiceForm';
 
@@ -42,8 +43,10 @@ export function useSaving(existing: Invoice | undefined, setError: UseFormSetErr
   // Leaving waits for a render, so that the guard against losing work has stood down.
   const openId = finished ? stored?.id : undefined;
   useEffect(() => {
-    if (openId) router.dismissTo({ pathname: '/invoice/[id]', params: { id: openId } });
-  }, [openId]);
+    if (!openId) return;
+    if (existing) goBack();
+    else router.replace({ pathname: '/invoice/[id]', params: { id: openId } });
+  }, [openId, existing]);
 
   async function store(body: InvoiceBody, intent: Intent) {
     const draft = await (stored ? update({ ...body, id: stored.id, version: stored.version }) : create(body)).unwrap();
@@ -53,8 +56,10 @@ export function useSaving(existing: Invoice | undefined, setError: UseFormSetErr
     setFinished(true);
   }
 
-  async function save(body: InvoiceBody, currency: string, intent: Intent) {
-    const reasons = faultsOf(body, currency, intent);
+  /** `blockers` are refusals that the server has already foretold; heeding them leaves no stray draft. */
+  async function save(body: InvoiceBody, currency: string, intent: Intent, blockers: Reason[]) {
+    const faults = faultsOf(body, currency, intent);
+    const reasons = faults.length === 0 && intent === 'submit' ? blockers : faults;
     if (reasons.length > 0) return showFailure({ status: 422, message: '', reasons }, setError);
     setBusy(intent);
     await store(body, intent).catch((error: unknown) => showFailure(error, setError));

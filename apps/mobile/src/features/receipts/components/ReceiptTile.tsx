@@ -4,11 +4,11 @@ import { StyleSheet, View } from 'react-native';
 
 import { Card, Copy, Pill } from '@/components';
 import { Thumbnail } from '@/features/capture';
-import { formatAmount, formatDay } from '@/format';
+import { formatDay } from '@/format';
 import { openRecord } from '@/navigation';
 import { space } from '@/theme';
 
-export function ReceiptTile({ receipt, currency }: { receipt: Receipt; currency: string }) {
+export function ReceiptTile({ receipt }: { receipt: Receipt }) {
   const { id, fileKey, merchant, amount, date, createdAt, linkedTo } = receipt;
   return (
     <Card onPress={() => openRecord('receipt', id)} style={styles.tile}>
@@ -18,7 +18,8 @@ export function ReceiptTile({ receipt, currency }: { receipt: Receipt; currency:
           {merchant || 'Receipt'}
         </Copy>
         <Copy variant="small" muted numberOfLines={1}>
-          {amount !== null && `${formatAmount(amount, currency)} · `}
+          {/* A receipt has no currency of its own, so its amount carries no symbol. */}
+          {amount !== null && `${amount.toLocaleString(undefined, { minimumFractionDigits: 2 })} · `}
           {formatDay(date ?? createdAt)}
         </Copy>
         {linkedTo ? <Pill label="Attached" tone="good" icon={Paperclip} /> : <Pill label="Unassigned" />}

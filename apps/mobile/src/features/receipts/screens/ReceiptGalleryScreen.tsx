@@ -6,7 +6,7 @@ import { useState } from 'react';
 import { useWindowDimensions } from 'react-native';
 
 import { Chips, Empty, Fab, Loaded, Page, Spinner, usePull } from '@/components';
-import { itemsOf, useMe } from '@/data';
+import { itemsOf } from '@/data';
 import { useReceiptsInfiniteQuery, type ReceiptFilter } from '@/data/endpoints/receipts';
 import { size, space } from '@/theme';
 
@@ -28,7 +28,6 @@ const TILE_WIDTH = 170;
 const capture = () => router.push('/capture?for=receipt');
 
 export function ReceiptGalleryScreen() {
-  const { baseCurrency } = useMe().company;
   const [filter, setFilter] = useState<ReceiptFilter>();
   const query = useReceiptsInfiniteQuery({ filter });
   const pull = usePull(query.refetch);
@@ -47,7 +46,7 @@ export function ReceiptGalleryScreen() {
         data={receipts}
         numColumns={columns}
         keyExtractor={({ id }) => id}
-        renderItem={({ item }) => <ReceiptTile receipt={item} currency={baseCurrency} />}
+        renderItem={({ item }) => <ReceiptTile receipt={item} />}
         // New receipts arrive at the top and must come into view.
         maintainVisibleContentPosition={{ disabled: true }}
         contentContainerStyle={{ paddingHorizontal: space.lg - space.md / 2, paddingBottom: size.fab + space.huge }}
