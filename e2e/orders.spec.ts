@@ -100,6 +100,6 @@ test('new bank details take effect once a second person confirms them', async ({
   await field(page, 'How did you check them?').fill('Called the number on the contract');
   await press(page, 'Confirm');
   await shown(page, 'Bank details confirmed');
-  await expect(page.getByText('•••• 3857')).toBeHidden();
+  await expect(page.getByText('•••• 3857')).toHaveCount(0);
   await shown(page, '•••• 6354');
 });

@@ -3,11 +3,24 @@ import { audit } from '#platform/audit';
 import { fromJson, toJson } from '#platform/database/json';
 import type { StoredBank, VendorRow } from '#platform/database/tables/index';
 import { refuseIfAny } from '#platform/errors';
-import { notify } from '#platform/notify';
+import { notify, peopleWho } from '#platform/notify';
 import type { Tx } from '#platform/write';
 import { bankDetailFaults, compactBankText, maskAccount } from './bank-details.ts';
 
 type Entry = Pick<VendorBody, 'bankCode' | 'accountNumber'>;
+
+/** Checks bank details as they were typed, and makes them fit to store. */
+export function sealBank(tx: Tx, typedCode: string | null | undefined, typedAccount: string): StoredBank {
+  const [bankCode, accountNumber] = [compactBankText(typedCode ?? '') || null, compactBankText(typedAccount)];
+  refuseIfAny(bankDetailFaults({ bankCode, accountNumber }));
+  return {
+    bankCode,
+    maskedAccount: maskAccount(accountNumber),
+    sealedAccount: tx.services.secrets.seal(accountNumber),
+    enteredBy: tx.user.id,
+    enteredAt: tx.now,
+  };
+}
 
 /** A part that is left out stays as it is, and so does a masked number that is sent back as it was read. */
 export async function enterBankDetails(tx: Tx, vendor: VendorRow, entry: Entry) {
@@ -19,17 +32,9 @@ export async function enterBankDetails(tx: Tx, vendor: VendorRow, entry: Entry) 
   const accountNumber = keepsAccount ? accountOnFile : compactBankText(entry.accountNumber ?? '');
   if (!accountNumber && !entry.bankCode) return removeBankDetails(tx, vendor);
 
-  const bankCode = compactBankText((entry.bankCode === undefined ? onFile?.bankCode : entry.bankCode) ?? '') || null;
-  refuseIfAny(bankDetailFaults({ bankCode, accountNumber }));
-  if (accountNumber === accountOnFile && bankCode === onFile?.bankCode) return;
+  const entered = sealBank(tx, entry.bankCode === undefined ? onFile?.bankCode : entry.bankCode, accountNumber);
+  if (accountNumber === accountOnFile && entered.bankCode === onFile?.bankCode) return;
 
-  const entered: StoredBank = {
-    bankCode,
-    maskedAccount: maskAccount(accountNumber),
-    sealedAccount: secrets.seal(accountNumber),
-    enteredBy: tx.user.id,
-    enteredAt: tx.now,
-  };
   if (await worksAtOnce(tx, vendor)) {
     await storeBank(tx, vendor, { bank: toJson(entered), pendingBank: null, everBanked: 1 });
     await auditBank(tx, vendor, 'bank_entered', `Entered account ${entered.maskedAccount} for ${vendor.name}`);
@@ -68,9 +73,7 @@ async function removeBankDetails(tx: Tx, vendor: VendorRow) {
 }
 
 async function alertTreasury(tx: Tx, vendor: VendorRow, alert: { kind: string; title: string; body: string }) {
-  const people = [...(await tx.people()).values()];
-  const treasury = people.filter(({ active, role }) => active && can(role, 'treasury')).map(({ id }) => id);
-  await notify(tx, treasury, { ...alert, refType: 'vendor', refId: vendor.id });
+  await notify(tx, await peopleWho(tx, 'treasury'), { ...alert, refType: 'vendor', refId: vendor.id });
 }
 
 export const storeBank = (

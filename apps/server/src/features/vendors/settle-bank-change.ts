@@ -1,6 +1,7 @@
 import { type bankConfirmBody, can } from '@payables/domain';
 import type * as z from 'zod';
 import { fromJson } from '#platform/database/json';
+import type { VendorRow } from '#platform/database/tables/index';
 import { broken, forbidden, Refusal } from '#platform/errors';
 import { notify } from '#platform/notify';
 import type { Tx } from '#platform/write';
@@ -9,21 +10,26 @@ import { isSecondPerson, loadVendor, readVendor } from './queries.ts';
 
 type Verdict = z.infer<typeof bankConfirmBody>;
 
-async function loadChange(tx: Tx, id: string, { requestedAt }: Verdict) {
-  const vendor = await loadVendor(tx, id);
-  if (!vendor.pendingBank) throw broken('no_bank_change', 'No change of bank details is waiting.');
-  const change = fromJson(vendor.pendingBank);
+function waitingChange(pendingBank: VendorRow['pendingBank'], requestedAt?: string) {
+  if (!pendingBank) throw broken('no_bank_change', 'No change of bank details is waiting.');
+  const change = fromJson(pendingBank);
   if (requestedAt && requestedAt !== change.enteredAt)
     throw new Refusal(409, [
       { code: 'stale_version', message: 'These details were changed again. Check the new ones.' },
     ]);
-  return { vendor, change };
+  return change;
+}
+
+/** The waiting change, if the caller may confirm it. */
+export async function requireSecondPerson(tx: Tx, pendingBank: VendorRow['pendingBank'], requestedAt?: string) {
+  const change = waitingChange(pendingBank, requestedAt);
+  if (await isSecondPerson(tx, change)) return change;
+  throw broken('self_approval', 'Someone else must confirm a change made by you or by a person you invited.');
 }
 
 export async function confirmBankChange(tx: Tx, id: string, verdict: Verdict) {
-  const { vendor, change } = await loadChange(tx, id, verdict);
-  if (!(await isSecondPerson(tx, change)))
-    throw broken('self_approval', 'Someone else must confirm a change made by you or by a person you invited.');
+  const vendor = await loadVendor(tx, id);
+  const change = await requireSecondPerson(tx, vendor.pendingBank, verdict.requestedAt);
   await storeBank(tx, vendor, { bank: vendor.pendingBank, pendingBank: null, everBanked: 1 });
   const summary = `Confirmed account ${change.maskedAccount} for ${vendor.name}: ${verdict.note}`;
   await auditBank(tx, vendor, 'bank_change_confirmed', summary);
@@ -31,7 +37,8 @@ export async function confirmBankChange(tx: Tx, id: string, verdict: Verdict) {
 }
 
 export async function declineBankChange(tx: Tx, id: string, verdict: Verdict) {
-  const { vendor, change } = await loadChange(tx, id, verdict);
+  const vendor = await loadVendor(tx, id);
+  const change = waitingChange(vendor.pendingBank, verdict.requestedAt);
   if (!can(tx.user.role, 'review') && tx.user.id !== change.enteredBy) throw forbidden();
   await storeBank(tx, vendor, { pendingBank: null });
   const summary = `Declined account ${change.maskedAccount} for ${vendor.name}: ${verdict.note}`;

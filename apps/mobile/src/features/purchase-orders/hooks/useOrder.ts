@@ -2,7 +2,7 @@ import { can, isFulfilled, type Action } from '@payables/domain';
 import { router, useLocalSearchParams } from 'expo-router';
 import { useState } from 'react';
 import { toast } from '@/components';
-import { showFailure, useMe } from '@/data';
+import { hasReason, showFailure, useMe } from '@/data';
 import { useEndOrderMutation, useOrderQuery } from '@/data/endpoints/orders';
 
 export type Ending = 'cancel' | 'close';
@@ -18,6 +18,8 @@ export function useOrder() {
 
   const end = async (how: Ending, reason: string) => {
     const { data, error } = await endOrder({ id, ending: how, reason });
+    // Goods or an invoice came in meanwhile, so closing is the way to end it.
+    if (error && hasReason(error, 'has_activity')) setAsking('close');
     if (!data) return showFailure(error);
     setAsking(undefined);
     toast.success(`${data.number} ${data.status}`);
