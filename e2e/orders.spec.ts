@@ -29,7 +29,7 @@ test('acceptance 2: a clerk raises a PO of 35.50, and an approver approves it', 
   await press(page, 'Add line');
   await fillLine(page, 2, ['Screws', '1', '5.50']);
   await expect(page.getByLabel('Total $35.50')).toBeVisible();
-  await press(page, 'Submit for approval');
+  await press(page, 'Submit PO');
   await expect(page.getByRole('button', { name: 'Recall' })).toBeVisible();
   await shown(page, 'Awaiting approval');
 
@@ -75,10 +75,10 @@ test('a revision keeps what has arrived, and needs approval again', async ({ pag
   await openFirstOrder(page);
   await press(page, 'Revise');
   await field(page, 'Quantity').fill('5');
-  await press(page, 'Submit for approval');
+  await press(page, 'Submit PO');
   await shown(page, /^Keep at least 6/);
   await field(page, 'Quantity').fill('6');
-  await press(page, 'Submit for approval');
+  await press(page, 'Submit PO');
   await shown(page, 'Revision 2');
   await shown(page, '6 of 6 received');
 });

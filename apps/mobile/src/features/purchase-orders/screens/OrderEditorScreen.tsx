@@ -45,7 +45,7 @@ function OrderEditor({ order }: { order?: PurchaseOrder }) {
           onPress={editor.saveDraft}
         />
         <Button
-          label="Submit for approval"
+          label="Submit PO"
           size="footer"
           loading={running === 'submit'}
           disabled={!!running}
