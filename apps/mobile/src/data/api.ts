@@ -26,6 +26,8 @@ export const api = createApi({
     'User',
     'Company',
     'Activity',
+    'Payment',
+    'Pin',
   ],
   // Colleagues change the same records, so a screen shows what it has and asks again.
   refetchOnMountOrArgChange: true,

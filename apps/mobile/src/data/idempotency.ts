@@ -3,7 +3,9 @@ import { randomKey } from './randomKey';
 /** POSTs with no definite answer yet. Repeating one reuses its key, so that the server acts on it once. */
 const unanswered = new Map<string, { url: string; key: string }>();
 
-const fingerprint = (url: string, body: unknown) => `${url} ${JSON.stringify(body)}`;
+// The PIN is left out, so that it is never kept.
+const fingerprint = (url: string, body: unknown) =>
+  `${url} ${JSON.stringify(body, (key, value: unknown) => (key === 'pin' ? undefined : value))}`;
 
 /** "/invoices/7" for "/invoices/7/submit"; nothing for a collection. */
 const recordOf = (url: string) => /^\/[^/]+\/[^/]+/.exec(url)?.[0];

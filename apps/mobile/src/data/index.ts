@@ -2,7 +2,7 @@ export { api } from './api';
 export { useOnline } from './connection';
 export { DataProvider } from './DataProvider';
 export { hasReason, toFailure, type ApiFailure, type FailureReason } from './failure';
-export { uploadFile, useMediaSource, type MediaSource } from './media';
+export { authHeaders, uploadFile, useMediaSource, type MediaSource } from './media';
 export { itemsOf, paged, type Cursor, type ListPage } from './paged';
 export { request, type ApiRequest } from './request';
 export { apiUrl, serverAddress, serverAnswers, tidyServerAddress } from './serverAddress';

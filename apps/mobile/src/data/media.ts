@@ -29,3 +29,6 @@ export function useMediaSource(fileKey: string | null | undefined, page?: number
     return { uri, headers: { Authorization: `Bearer ${token}` }, cacheKey: uri };
   }, [fileKey, page, token]);
 }
+
+/** For a download that does not go through `request`. */
+export const authHeaders = () => ({ Authorization: `Bearer ${accessToken()}` });

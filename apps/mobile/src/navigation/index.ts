@@ -6,10 +6,15 @@ const recordPaths: Record<string, string | undefined> = {
   purchase_order: '/order',
   expense: '/expense',
   receipt: '/receipt',
+  payment: '/payment',
 };
 
 export function openRecord(refType: string, id: string): void {
   if (refType === 'vendor') return router.push({ pathname: '/vendor/edit', params: { id } });
+  if (refType === 'staff_bank') return router.push({ pathname: '/staff-bank', params: { id } });
+  if (refType === 'user') return router.push('/settings/people');
+  if (refType === 'bank_file') return router.push('/bank-files');
+  if (refType === 'source_account') return router.push('/source-accounts');
   const path = recordPaths[refType];
   if (path) router.push(`${path}/${id}` as Href);
 }

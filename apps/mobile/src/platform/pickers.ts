@@ -29,3 +29,9 @@ export async function pickDocuments({ multiple = false }: { multiple?: boolean }
   const { assets } = await getDocumentAsync({ type: DOCUMENT_TYPES, multiple, base64: false });
   return (assets ?? []).map(({ uri, name, mimeType }) => ({ uri, name, type: mimeType || 'application/octet-stream' }));
 }
+
+/** One file of any type, since banks name their reports as they please. Undefined when the user cancels. */
+export async function pickAnyFile(): Promise<LocalFile | undefined> {
+  const file = (await getDocumentAsync({ base64: false })).assets?.[0];
+  return file && { uri: file.uri, name: file.name, type: file.mimeType || 'application/octet-stream' };
+}

@@ -14,7 +14,17 @@ export function useAlertPolling(): void {
   useEffect(() => {
     if (seen.current && newest && newest !== seen.current) {
       dispatch(
-        api.util.invalidateTags(['Alert', 'Invoice', 'Order', 'Expense', 'Vendor', 'Waiting', 'Dashboard', 'Activity']),
+        api.util.invalidateTags([
+          'Alert',
+          'Invoice',
+          'Order',
+          'Expense',
+          'Vendor',
+          'Waiting',
+          'Dashboard',
+          'Activity',
+          'Payment',
+        ]),
       );
     }
     seen.current = newest;

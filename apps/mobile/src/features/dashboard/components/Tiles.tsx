@@ -1,4 +1,5 @@
 import type { Dashboard } from '@payables/domain';
+import { router } from 'expo-router';
 import CalendarClock from 'lucide-react-native/icons/calendar-clock';
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import Inbox from 'lucide-react-native/icons/inbox';
@@ -13,8 +14,10 @@ const TILES = [
   { key: 'waitingOnMe', label: 'Waiting on me', noun: 'item', icon: Inbox, tone: 'waiting' },
   { key: 'overdue', label: 'Overdue', noun: 'invoice', icon: CircleAlert, tone: 'bad' },
   { key: 'exceptions', label: 'Exceptions', noun: 'invoice', icon: TriangleAlert, tone: 'waiting' },
-  { key: 'scheduled', label: 'Scheduled', noun: 'invoice', icon: CalendarClock, tone: 'info' },
+  { key: 'scheduled', label: 'Scheduled', noun: 'payment', icon: CalendarClock, tone: 'info' },
 ] as const;
+
+const openScheduled = () => router.push('/payments?status=scheduled');
 
 export function Tiles({
   figures,
@@ -33,7 +36,9 @@ export function Tiles({
           <Card
             key={key}
             style={styles.tile}
-            onPress={key === 'waitingOnMe' ? onOpenWaiting : () => onOpen(label, tile)}
+            onPress={
+              key === 'waitingOnMe' ? onOpenWaiting : key === 'scheduled' ? openScheduled : () => onOpen(label, tile)
+            }
           >
             <Disc icon={icon} tone={tile.count > 0 ? tone : 'neutral'} />
             <View>

@@ -11,6 +11,7 @@ import {
   ApprovalNotices,
 } from '@/features/approvals';
 import { DocumentView } from '@/features/capture';
+import { SourcePayments } from '@/features/payments';
 import { formatAmount, formatDate } from '@/format';
 import { PAID_BY, STATUS_PILLS } from '../wording';
 
@@ -44,6 +45,10 @@ export function ExpenseScreen() {
               <Pair label="Exchange rate" value={expense.fxRate === 1 ? null : expense.fxRate?.toString()} />
               <Pair label="Receipts" value={String(expense.fileKeys.length || 'None')} />
             </Card>
+            <SourcePayments
+              sourceId={expense.id}
+              owed={expense.status === 'approved' && expense.paidBy === 'personal' ? expense.amount : 0}
+            />
             {expense.fileKeys.length > 0 && <DocumentView fileKeys={expense.fileKeys} />}
             <ApprovalTrail kind="expense" item={expense} />
             <ActivitySection kind="expense" item={expense} />

@@ -11,6 +11,7 @@ import {
   hasApprovalActions,
 } from '@/features/approvals';
 import { DocumentView } from '@/features/capture';
+import { SourcePayments } from '@/features/payments';
 import { formatAmount } from '@/format';
 import { Credits } from '../components/Credits';
 import { Exceptions } from '../components/Exceptions';
@@ -59,6 +60,10 @@ function InvoiceDetail({ invoice, actions }: { invoice: Invoice; actions: Invoic
         />
       )}
       <Exceptions invoice={invoice} actions={actions} />
+      <SourcePayments
+        sourceId={invoice.id}
+        owed={invoice.kind === 'invoice' && invoice.status === 'approved' ? invoice.balance : 0}
+      />
       {!!imageId && (
         <Section small title="Document">
           <DocumentView fileKeys={[imageId, ...extraImageIds]} />

@@ -1,7 +1,12 @@
 import { can, limitOf } from '@payables/domain';
 import type { Href } from 'expo-router';
+import Banknote from 'lucide-react-native/icons/banknote';
 import Bell from 'lucide-react-native/icons/bell';
+import CalendarClock from 'lucide-react-native/icons/calendar-clock';
+import FileText from 'lucide-react-native/icons/file-text';
 import Inbox from 'lucide-react-native/icons/inbox';
+import KeyRound from 'lucide-react-native/icons/key-round';
+import Landmark from 'lucide-react-native/icons/landmark';
 import Plane from 'lucide-react-native/icons/plane';
 import Route from 'lucide-react-native/icons/route';
 import ScrollText from 'lucide-react-native/icons/scroll-text';
@@ -20,6 +25,7 @@ export function useMoreMenu() {
   const { user, company } = useMe();
   const approves = limitOf(user, company.approvalLimits) > 0;
   const administers = can(user.role, 'administer');
+  const pays = can(user.role, 'treasury');
   const awayNote = user.awayUntil && isAway(user, company.today) && `Away through ${formatDay(user.awayUntil)}`;
 
   const groups: { title: string; entries: Entry[] }[] = [
@@ -42,6 +48,39 @@ export function useMoreMenu() {
         },
         { title: 'Expenses', note: 'Claims made from receipts', icon: Wallet, href: '/expenses', shown: true },
         { title: 'Alerts', note: 'What happened, and what needs you', icon: Bell, href: '/alerts', shown: true },
+      ],
+    },
+    {
+      title: 'Money',
+      entries: [
+        {
+          title: 'Pay bills',
+          note: 'Schedule approved invoices and expenses',
+          icon: CalendarClock,
+          href: '/pay',
+          shown: pays,
+        },
+        {
+          title: 'Payments',
+          note: 'Scheduled, on their way and paid',
+          icon: Banknote,
+          href: '/payments',
+          shown: can(user.role, 'books'),
+        },
+        {
+          title: 'Bank files',
+          note: 'Export transfers and import reports',
+          icon: FileText,
+          href: '/bank-files',
+          shown: pays,
+        },
+        {
+          title: 'Bank accounts',
+          note: 'What the company pays from',
+          icon: Landmark,
+          href: '/source-accounts',
+          shown: pays,
+        },
       ],
     },
     {
@@ -74,6 +113,14 @@ export function useMoreMenu() {
       title: 'Account',
       entries: [
         { title: 'Profile and password', note: user.email, icon: UserRound, href: '/settings/profile', shown: true },
+        { title: 'Payment PIN', note: 'Set, change or reset it', icon: KeyRound, href: '/settings/pin', shown: pays },
+        {
+          title: 'Reimbursement account',
+          note: 'Where your claims are paid',
+          icon: Landmark,
+          href: '/staff-bank',
+          shown: true,
+        },
         {
           title: 'Stand-in',
           note: awayNote || 'Who approves while you are away',

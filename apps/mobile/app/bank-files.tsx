@@ -1,0 +1,1 @@
+export { BankFilesScreen as default } from '@/features/payments';

@@ -1,0 +1,1 @@
+export { SourceAccountsScreen as default } from '@/features/payments';

@@ -1,0 +1,1 @@
+export { StaffBankScreen as default } from '@/features/payments';

@@ -1,0 +1,158 @@
+import type {
+  BankFile,
+  BankReportResult,
+  Payable,
+  Payment,
+  PaymentOrder,
+  PaymentStatus,
+  PinState,
+  SourceAccount,
+  SourceAccountBody,
+  StaffBank,
+  StandInOutcome,
+  bankFileBody,
+  bankFileQuery,
+  pinBody,
+  resolveBody,
+  staffBankBody,
+} from '@payables/domain';
+import type * as z from 'zod';
+import { appendFile, type FileToSend } from '@/platform/formFile';
+import { api } from '../api';
+import { toFailure } from '../failure';
+import { paged, type Cursor, type ListPage } from '../paged';
+import { request } from '../request';
+
+/** What changes when money moves. */
+export const MONEY_TAGS = ['Payment', 'Invoice', 'Expense', 'Dashboard', 'Activity', 'Alert'] as const;
+
+export type PaymentFilters = { status?: PaymentStatus; sourceId?: string };
+
+async function readAll<Item>(url: string): Promise<Item[]> {
+  const items: Item[] = [];
+  let cursor: string | undefined;
+  do {
+    const page: ListPage<Item> = await request({ url, params: { limit: 200, cursor } });
+    items.push(...page.items);
+    cursor = page.nextCursor ?? undefined;
+  } while (cursor);
+  return items;
+}
+
+async function sendReport(file: FileToSend): Promise<BankReportResult> {
+  const body = new FormData();
+  await appendFile(body, 'file', file);
+  return request({ url: '/bank-reports', method: 'POST', body }, { identity: file.uri });
+}
+
+const settle = <Data>(work: Promise<Data>) =>
+  work.then(
+    (data) => ({ data }),
+    (error: unknown) => ({ error: toFailure(error) }),
+  );
+
+export const {
+  usePayablesQuery,
+  usePaymentsInfiniteQuery,
+  usePaymentQuery,
+  usePayRunMutation,
+  useCancelPaymentMutation,
+  useReleasePaymentMutation,
+  useResolvePaymentMutation,
+  useSourceAccountsQuery,
+  useAddSourceAccountMutation,
+  useSetBalanceMutation,
+  useBankFilesInfiniteQuery,
+  useBankFilePreviewQuery,
+  useExportBankFileMutation,
+  useImportBankReportMutation,
+  usePinStateQuery,
+  useSetPinMutation,
+  useStaffBankQuery,
+  useSetMyBankMutation,
+  useConfirmStaffBankMutation,
+  useStandInBankQuery,
+  useSetStandInBankMutation,
+} = api.injectEndpoints({
+  endpoints: (build) => ({
+    // Read whole, so that "select all due" means all.
+    payables: build.query<Payable[], void>({
+      queryFn: () => settle(readAll<Payable>('/payables')),
+      providesTags: ['Payment', 'Invoice', 'Expense', 'Vendor'],
+    }),
+    payments: build.infiniteQuery<ListPage<Payment>, PaymentFilters, Cursor>({
+      ...paged<PaymentFilters>('/payments'),
+      providesTags: ['Payment'],
+    }),
+    payment: build.query<Payment, string>({ query: (id) => `/payments/${id}`, providesTags: ['Payment'] }),
+    payRun: build.mutation<{ payments: Payment[] }, { payments: PaymentOrder[]; pin: string }>({
+      query: (body) => ({ url: '/payment-runs', method: 'POST', body }),
+      invalidatesTags: MONEY_TAGS,
+    }),
+    cancelPayment: build.mutation<Payment, { id: string; reason: string }>({
+      query: ({ id, ...body }) => ({ url: `/payments/${id}/cancel`, method: 'POST', body }),
+      invalidatesTags: MONEY_TAGS,
+    }),
+    releasePayment: build.mutation<Payment, { id: string; pin: string }>({
+      query: ({ id, ...body }) => ({ url: `/payments/${id}/release`, method: 'POST', body }),
+      invalidatesTags: MONEY_TAGS,
+    }),
+    resolvePayment: build.mutation<Payment, { id: string } & z.infer<typeof resolveBody>>({
+      query: ({ id, ...body }) => ({ url: `/payments/${id}/resolve`, method: 'POST', body }),
+      invalidatesTags: MONEY_TAGS,
+    }),
+    sourceAccounts: build.query<SourceAccount[], void>({
+      queryFn: () => settle(readAll<SourceAccount>('/source-accounts')),
+      providesTags: ['Payment'],
+    }),
+    addSourceAccount: build.mutation<SourceAccount, SourceAccountBody>({
+      query: (body) => ({ url: '/source-accounts', method: 'POST', body }),
+      invalidatesTags: ['Payment'],
+    }),
+    setBalance: build.mutation<SourceAccount, { id: string; balance: number }>({
+      query: ({ id, ...body }) => ({ url: `/source-accounts/${id}`, method: 'PATCH', body }),
+      invalidatesTags: ['Payment'],
+    }),
+    bankFiles: build.infiniteQuery<ListPage<BankFile>, void, Cursor>({
+      ...paged<void>('/bank-files'),
+      providesTags: ['Payment'],
+    }),
+    bankFilePreview: build.query<{ payments: Payment[] }, z.infer<typeof bankFileQuery>>({
+      query: (params) => ({ url: '/bank-files/preview', params }),
+      providesTags: ['Payment'],
+    }),
+    exportBankFile: build.mutation<BankFile, z.infer<typeof bankFileBody>>({
+      query: (body) => ({ url: '/bank-files', method: 'POST', body }),
+      invalidatesTags: MONEY_TAGS,
+    }),
+    importBankReport: build.mutation<BankReportResult, FileToSend>({
+      queryFn: (file) => settle(sendReport(file)),
+      invalidatesTags: MONEY_TAGS,
+    }),
+    pinState: build.query<PinState, void>({ query: () => '/me/pin', providesTags: ['Pin'] }),
+    setPin: build.mutation<PinState, z.infer<typeof pinBody>>({
+      query: (body) => ({ url: '/me/pin', method: 'PUT', body }),
+      invalidatesTags: ['Pin'],
+    }),
+    staffBank: build.query<StaffBank, string | undefined>({
+      query: (id) => (id ? `/users/${id}/bank` : '/me/bank'),
+      providesTags: ['Payment'],
+    }),
+    setMyBank: build.mutation<StaffBank, z.infer<typeof staffBankBody>>({
+      query: (body) => ({ url: '/me/bank', method: 'PUT', body }),
+      invalidatesTags: ['Payment'],
+    }),
+    confirmStaffBank: build.mutation<StaffBank, { id: string; note: string; requestedAt: string }>({
+      query: ({ id, ...body }) => ({ url: `/users/${id}/bank-change/confirm`, method: 'POST', body }),
+      invalidatesTags: ['Payment'],
+    }),
+    standInBank: build.query<{ outcome: StandInOutcome }, void>({
+      query: () => '/demo/provider',
+      providesTags: ['Payment'],
+    }),
+    setStandInBank: build.mutation<unknown, StandInOutcome>({
+      query: (outcome) => ({ url: '/demo/provider', method: 'PUT', body: { outcome } }),
+      invalidatesTags: ['Payment'],
+    }),
+  }),
+});

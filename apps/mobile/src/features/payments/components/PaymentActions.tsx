@@ -1,0 +1,95 @@
+import type { Payment } from '@payables/domain';
+import { useState } from 'react';
+import { Button, ReasonSheet, Sheet, toast } from '@/components';
+import { showFailure } from '@/data';
+import {
+  useCancelPaymentMutation,
+  useReleasePaymentMutation,
+  useResolvePaymentMutation,
+} from '@/data/endpoints/payments';
+import { formatAmount } from '@/format';
+import { PinPad } from './PinPad';
+
+type Step = { name: 'cancel' | 'release' } | { name: 'resolve'; outcome: 'paid' | 'failed'; note?: string };
+
+export function PaymentActions({ payment }: { payment: Payment }) {
+  const { id, actions, status, attention, payeeName } = payment;
+  const [step, setStep] = useState<Step>();
+  const [cancel, cancelling] = useCancelPaymentMutation();
+  const [release] = useReleasePaymentMutation();
+  const [resolve] = useResolvePaymentMutation();
+  const close = () => setStep(undefined);
+  const finish = async (call: Promise<{ error?: unknown }>, done: string) => {
+    const { error } = await call;
+    if (error) return error;
+    toast.success(done);
+    close();
+  };
+  const confirmCancel = async (reason: string) => {
+    const error = await finish(cancel({ id, reason }), 'Payment cancelled');
+    if (error) showFailure(error);
+  };
+  const outcomes = (['paid', 'failed'] as const).filter(
+    (outcome) => actions.includes('resolve') && (outcome !== status || attention?.code === 'paid_after_failed'),
+  );
+  const what = `${formatAmount(payment.amount, payment.currency)} to ${payeeName}`;
+  const resolving = step?.name === 'resolve' ? step : undefined;
+  const note = resolving?.note;
+  return (
+    <>
+      {actions.includes('release') && <Button label="Release payment" onPress={() => setStep({ name: 'release' })} />}
+      {outcomes.map((outcome) => (
+        <Button
+          key={outcome}
+          label={`Mark as ${outcome}`}
+          variant={outcome === 'paid' ? 'outlined' : 'danger'}
+          onPress={() => setStep({ name: 'resolve', outcome })}
+        />
+      ))}
+      {actions.includes('cancel') && (
+        <Button label="Cancel payment" variant="danger" onPress={() => setStep({ name: 'cancel' })} />
+      )}
+      <ReasonSheet
+        danger
+        visible={step?.name === 'cancel'}
+        title="Cancel this payment?"
+        message={`${what} will not be sent.`}
+        confirmLabel="Yes, cancel it"
+        loading={cancelling.isLoading}
+        onConfirm={confirmCancel}
+        onClose={close}
+      />
+      <Sheet visible={step?.name === 'release'} title="Release payment" onClose={close}>
+        <PinPad
+          prompt={`Send ${what}, using their current bank details`}
+          onPin={(pin) => finish(release({ id, pin }), 'Payment released')}
+        />
+      </Sheet>
+      {resolving && !note && (
+        <ReasonSheet
+          visible
+          title={`Mark as ${resolving.outcome}`}
+          label="How you know"
+          confirmLabel="Confirm with PIN"
+          message={
+            resolving.outcome === 'paid'
+              ? 'Check your bank statement first.'
+              : 'Check with your bank first. What this payment covers can then be paid again.'
+          }
+          onConfirm={(text) => setStep({ ...resolving, note: text })}
+          onClose={close}
+        />
+      )}
+      {resolving && note && (
+        <Sheet visible title={`Mark as ${resolving.outcome}`} onClose={close}>
+          <PinPad
+            prompt={what}
+            onPin={(pin) =>
+              finish(resolve({ id, pin, note, outcome: resolving.outcome }), `Marked as ${resolving.outcome}`)
+            }
+          />
+        </Sheet>
+      )}
+    </>
+  );
+}

@@ -1,0 +1,82 @@
+import { PIN_TRIES } from '@payables/domain';
+import Delete from 'lucide-react-native/icons/delete';
+import { StyleSheet, View } from 'react-native';
+import { Copy, Loaded, Notice, Tap } from '@/components';
+import { formatDateTime } from '@/format';
+import { radius, space, usePalette } from '@/theme';
+import { PIN_LENGTH, usePinEntry, type PinAction } from '../hooks/usePinEntry';
+import { PinForm } from './PinForm';
+
+/** Acts on the sixth digit. Someone with no PIN sets one here first, so that what they prepared is not lost. */
+export function PinPad({ prompt, onPin }: { prompt: string; onPin: PinAction }) {
+  const palette = usePalette();
+  const { state, count, busy, problem, press, erase } = usePinEntry(onPin);
+  return (
+    <Loaded query={state}>
+      {({ isSet, lockedUntil, triesLeft }) => {
+        if (!isSet) return <PinForm isSet={false} />;
+        if (lockedUntil)
+          return (
+            <Notice
+              tone="bad"
+              title="Too many wrong PINs"
+              message={`Paying is locked until ${formatDateTime(lockedUntil)}.`}
+            />
+          );
+        return (
+          <>
+            <Copy center>{prompt}</Copy>
+            <View accessible role="img" aria-label={`${count} of ${PIN_LENGTH} digits entered`} style={styles.dots}>
+              {Array.from({ length: PIN_LENGTH }, (_, place) => (
+                <View
+                  key={place}
+                  style={[
+                    styles.dot,
+                    { borderColor: palette.accent },
+                    place < count && { backgroundColor: palette.accent },
+                  ]}
+                />
+              ))}
+            </View>
+            {problem ? (
+              <Notice tone="bad" message={problem} />
+            ) : (
+              <Copy variant="small" muted center aria-live="polite">
+                {busy ? 'Confirming…' : triesLeft < PIN_TRIES ? `Tries left: ${triesLeft}` : 'Enter your six-digit PIN'}
+              </Copy>
+            )}
+            <View style={styles.keys}>
+              {[...'1234567890'].map((digit) => (
+                <Tap
+                  key={digit}
+                  disabled={busy}
+                  onPress={() => press(digit)}
+                  style={[styles.key, { backgroundColor: palette.card }]}
+                >
+                  <Copy variant="title">{digit}</Copy>
+                </Tap>
+              ))}
+              <Tap aria-label="Delete last digit" disabled={busy} onPress={erase} style={styles.key}>
+                <Delete size={24} color={palette.text} />
+              </Tap>
+            </View>
+          </>
+        );
+      }}
+    </Loaded>
+  );
+}
+
+const styles = StyleSheet.create({
+  dots: { flexDirection: 'row', justifyContent: 'center', gap: space.lg, paddingVertical: space.sm },
+  dot: { width: 16, height: 16, borderWidth: 2, borderRadius: radius.pill },
+  keys: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'flex-end',
+    alignSelf: 'center',
+    gap: space.sm,
+    width: 3 * 88 + 2 * space.sm,
+  },
+  key: { width: 88, minHeight: 56, alignItems: 'center', justifyContent: 'center', borderRadius: radius.xl },
+});

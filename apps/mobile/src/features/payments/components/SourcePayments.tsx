@@ -1,0 +1,44 @@
+import { can } from '@payables/domain';
+import { router } from 'expo-router';
+import Banknote from 'lucide-react-native/icons/banknote';
+import { Button, Card, Row, Section } from '@/components';
+import { itemsOf, useMe } from '@/data';
+import { usePaymentsInfiniteQuery } from '@/data/endpoints/payments';
+import { formatAmount, formatDate } from '@/format';
+import { openRecord } from '@/navigation';
+import { isLive, STATUS_PILLS } from '../wording';
+
+/** The payments of one invoice or expense. `owed` is what no finished payment has covered, or 0 if it is not payable. */
+export function SourcePayments({ sourceId, owed }: { sourceId: string; owed: number }) {
+  const { role } = useMe().user;
+  const query = usePaymentsInfiniteQuery({ sourceId }, { skip: !can(role, 'books') });
+  const shares = itemsOf(query.currentData).map((payment) => ({
+    payment,
+    share: payment.allocations.find((allocation) => allocation.sourceId === sourceId)?.amount ?? 0,
+  }));
+  const offersPaying =
+    can(role, 'treasury') && owed > 0 && !shares.some(({ payment, share }) => isLive(payment) && share >= owed);
+  if (shares.length === 0 && !offersPaying) return null;
+  return (
+    <Section small title="Payments">
+      {shares.length > 0 && (
+        <Card variant="rows">
+          {shares.map(({ payment: { id, status, paidOn, payDate, currency }, share }) => (
+            <Row
+              key={id}
+              icon={Banknote}
+              tone={STATUS_PILLS[status].tone}
+              title={`Payment ${status}`}
+              note={formatDate(paidOn ?? payDate)}
+              value={formatAmount(share, currency)}
+              onPress={() => openRecord('payment', id)}
+            />
+          ))}
+        </Card>
+      )}
+      {offersPaying && (
+        <Button label="Schedule payment" onPress={() => router.push({ pathname: '/pay', params: { sourceId } })} />
+      )}
+    </Section>
+  );
+}
