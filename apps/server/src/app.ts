@@ -1,7 +1,8 @@
 // Joins the features into one server.
-import { accountRoutes, serverInfoRoute } from '#features/accounts';
+import { accountRoutes, payingRoutes, serverInfoRoute } from '#features/accounts';
 import { activityRoutes } from '#features/activity';
 import { approvalRoutes, chaseApprovals } from '#features/approvals';
+import { bankFileRoutes } from '#features/bank-files';
 import { captureRoutes } from '#features/capture';
 import { companyRoutes } from '#features/companies';
 import { dashboardRoutes } from '#features/dashboard';
@@ -10,8 +11,11 @@ import { goodsReceiptRoutes } from '#features/goods-receipts';
 import { invoiceApproval, invoiceRoutes } from '#features/invoices';
 import { mediaRoutes } from '#features/media';
 import { notificationRoutes } from '#features/notifications';
+import { paymentRoutes, sendDuePayments } from '#features/payments';
 import { orderApproval, orderRoutes } from '#features/purchase-orders';
 import { receiptRoutes } from '#features/receipts';
+import { sourceAccountRoutes } from '#features/source-accounts';
+import { staffBankRoutes } from '#features/staff-banks';
 import { vendorRoutes } from '#features/vendors';
 import { createServer } from '#platform/http/server';
 import type { Services } from '#platform/services';
@@ -35,9 +39,14 @@ const routes = [
   activityRoutes(itemTypes),
   notificationRoutes,
   dashboardRoutes,
+  payingRoutes,
+  staffBankRoutes,
+  sourceAccountRoutes,
+  paymentRoutes,
+  bankFileRoutes,
 ].flat();
 
-export const sweeps: Sweep[] = [chaseApprovals];
+export const sweeps: Sweep[] = [chaseApprovals, sendDuePayments];
 
 export function createApp(services: Services, webFolder?: string) {
   const byMode = services.settings.isDemo

@@ -37,7 +37,8 @@ const figure = (decimals: number) =>
 export const signedQty = figure(4);
 export const qtyFigure = signedQty.positive('Enter a quantity above 0.');
 export const priceFigure = figure(6);
-export const amountFigure = figure(3).nonnegative('Enter 0 or more.');
+export const signedAmount = figure(3);
+export const amountFigure = signedAmount.nonnegative('Enter 0 or more.');
 export const rateFigure = figure(10).positive('Enter a rate above 0.');
 export const percentFigure = figure(2).min(0, 'Enter 0 or more.').max(100, 'Enter 100 or less.');
 export const versionNumber = z.int('Send the version that you last read.');

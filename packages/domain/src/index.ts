@@ -15,3 +15,5 @@ export * from './orders.ts';
 export * from './roles.ts';
 export * from './routing.ts';
 export * from './vendors.ts';
+export * from './allocation.ts';
+export * from './payments.ts';

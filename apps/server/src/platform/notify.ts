@@ -1,4 +1,4 @@
-import type { Notification } from '@payables/domain';
+import { can, type Notification, type Permission } from '@payables/domain';
 import { newId } from './ids.ts';
 import type { CompanyTx } from './write.ts';
 
@@ -11,3 +11,6 @@ export async function notify({ db, user, now }: CompanyTx, userIds: readonly str
     .map((userId) => ({ ...alert, id: newId(), userId, read: 0 as const, at: now }));
   if (rows.length > 0) await db.insertInto('notifications').values(rows).execute();
 }
+
+export const peopleWho = async ({ people }: CompanyTx, permission: Permission) =>
+  [...(await people()).values()].filter(({ active, role }) => active && can(role, permission)).map(({ id }) => id);

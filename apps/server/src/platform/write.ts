@@ -38,6 +38,14 @@ export interface Attempt {
   fingerprint: string;
 }
 
+export const earlierAnswer = (db: Database, { userId, key }: Attempt) =>
+  db
+    .selectFrom('idempotencyKeys')
+    .select(['fingerprint', 'sealedAnswer'])
+    .where('userId', '=', userId)
+    .where('key', '=', key)
+    .executeTakeFirst();
+
 /** Gives the answer that this attempt got before, or runs `work` and stores its answer. Call it under a lock. */
 export async function once<Result>(
   { secrets }: Services,
@@ -46,12 +54,7 @@ export async function once<Result>(
   work: () => Promise<Result>,
 ) {
   if (!attempt) return work();
-  const earlier = await trx
-    .selectFrom('idempotencyKeys')
-    .select(['fingerprint', 'sealedAnswer'])
-    .where('userId', '=', attempt.userId)
-    .where('key', '=', attempt.key)
-    .executeTakeFirst();
+  const earlier = await earlierAnswer(trx, attempt);
   if (earlier) {
     if (earlier.fingerprint === attempt.fingerprint) return JSON.parse(secrets.unseal(earlier.sealedAnswer)) as Result;
     throw broken('idempotency_mismatch', 'This Idempotency-Key was already used for a different request.');

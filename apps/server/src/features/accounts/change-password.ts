@@ -1,3 +1,4 @@
+import { suspendPin } from '#features/pins';
 import { audit } from '#platform/audit';
 import type { Database } from '#platform/database/open';
 import type { UserRow } from '#platform/database/tables/index';
@@ -15,6 +16,7 @@ async function recordChange(services: Services, trx: Database, user: UserRow, ac
   if (!isMember(user)) return;
   const tx = await lockCompany(services, trx, user.companyId, user);
   await audit(tx, { refType: 'user', refId: user.id, action, summary });
+  return tx;
 }
 
 /** Also ends every way in that was open before: reset links, and all sessions but `keptSessionId`. */
@@ -41,7 +43,14 @@ export async function resetPassword(services: Services, token: string, password:
   const user = await readUser(services.db, link.userId ?? '');
   const passwordHash = await hashNewPassword(password);
   const session = await services.db.transaction().execute(async (trx) => {
-    await recordChange(services, trx, user, 'user.password_reset', `${user.name}'s password was reset with a link.`);
+    const tx = await recordChange(
+      services,
+      trx,
+      user,
+      'user.password_reset',
+      `${user.name}'s password was reset with a link.`,
+    );
+    if (tx) await suspendPin(tx);
     await useUpLink(trx, link);
     await storePassword(trx, user.id, passwordHash);
     return startSession(services, trx, user);

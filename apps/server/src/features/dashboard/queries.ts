@@ -11,6 +11,7 @@ import {
 } from '@payables/domain';
 import { waitingTotals } from '#features/approvals';
 import { filterInvoices, type InvoiceFilter, sumInvoices } from '#features/invoices';
+import { scheduledTotals } from '#features/payments';
 import type { Scope } from '#platform/scope';
 
 const listPath = (filter: InvoiceFilter) =>
@@ -52,7 +53,7 @@ export async function readDashboard(scope: Scope, horizon: Horizon): Promise<Das
     scheduled: due(from, to, 'scheduled'),
   });
 
-  const waiting = await waitingTotals(scope);
+  const [waiting, payments] = [await waitingTotals(scope), await scheduledTotals(scope)];
   return {
     currency: company.baseCurrency,
     today,
@@ -71,7 +72,7 @@ export async function readDashboard(scope: Scope, horizon: Horizon): Promise<Das
       };
     }),
     overdue: await tile({ owed: 'true', dueTo: addDays(today, -1) }),
-    scheduled: await tile({ owed: 'true', status: ['scheduled'] }),
+    scheduled: { count: payments.count, amount: shown(payments.amount), list: '/payments?status=scheduled' },
     exceptions: await tile({ matchStatus: 'exception', status: ['pending_approval', 'approved', 'scheduled'] }),
     waitingOnMe: { count: waiting.count, amount: shown(waiting.amount), list: '/approvals' },
     started: await firstSteps(scope),

@@ -1,4 +1,4 @@
-import { spellMoney, subtractMoney } from '@payables/domain';
+import { spellMoney, statusByBalance, subtractMoney } from '@payables/domain';
 import { enteredMoney } from '#platform/amounts';
 import { audit } from '#platform/audit';
 import { broken } from '#platform/errors';
@@ -18,7 +18,8 @@ export async function applyCredit(tx: Tx, id: string, creditNoteId: string, ente
   if (!isApproved(invoice) || !isApproved(note))
     throw broken('not_approved', 'Both the invoice and the credit note must be approved.');
   const amount = enteredMoney(entered, invoice.currency, 'amount');
-  const most = invoice.balance < note.balance ? invoice.balance : note.balance;
+  const available = subtractMoney(invoice.balance, invoice.reserved);
+  const most = available < note.balance ? available : note.balance;
   if (amount > most)
     throw broken('exceeds_balance', `At most ${spellMoney(most, invoice.currency)} can be applied.`, 'amount');
 
@@ -26,7 +27,7 @@ export async function applyCredit(tx: Tx, id: string, creditNoteId: string, ente
   const summary = `Applied ${spellMoney(amount, invoice.currency)} of ${nameOf(note)} to ${nameOf(invoice)}`;
   for (const row of [invoice, note]) {
     const balance = subtractMoney(row.balance, amount);
-    const status = row.kind === 'invoice' && balance === 0 ? 'paid' : row.status;
+    const status = row.kind === 'invoice' ? statusByBalance(balance, row.reserved) : row.status;
     await storeInvoice(tx, row.id, {
       ...balanceColumns(tx, { ...row, balance, status }),
       status,

@@ -5,7 +5,7 @@ import { fromJson, toFlag, toJson } from '#platform/database/json';
 import type { InvoiceRow } from '#platform/database/tables/index';
 import { refuseIfAny } from '#platform/errors';
 import { newId } from '#platform/ids';
-import type { Scope } from '#platform/scope';
+import type { CompanyScope, Scope } from '#platform/scope';
 import type { Tx } from '#platform/write';
 import { submitBlockers } from './blockers.ts';
 import { findVendor, loadInvoice, storeInvoice } from './load.ts';
@@ -13,7 +13,7 @@ import { presentInvoices } from './present.ts';
 import { invoiceWarnings } from './warnings.ts';
 
 /** The columns that follow from an invoice's status and balance. */
-export function balanceColumns(scope: Scope, row: InvoiceRow) {
+export function balanceColumns(scope: CompanyScope, row: InvoiceRow) {
   const balance = row.status === 'void' ? NO_MONEY : row.balance;
   return {
     balance,

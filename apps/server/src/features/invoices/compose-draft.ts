@@ -69,6 +69,8 @@ export async function composeDraft(scope: Scope, edit: InvoiceBody, stored?: Inv
     override: toJson({}),
     balance: total,
     baseBalance: baseTotal(scope, priced),
+    reserved: NO_MONEY,
+    disputed: 0,
     owed: 0,
   };
 }

@@ -6,6 +6,7 @@ import {
   isLive,
   type MatchResult,
   moneyAtStake,
+  subtractMoney,
   toAmount,
 } from '@payables/domain';
 import { isHeld, type ItemType, withApprovals } from '#features/approvals';
@@ -14,7 +15,9 @@ import type { InvoiceRow } from '#platform/database/tables/index';
 import type { Scope } from '#platform/scope';
 
 export const awaitsGoods = (match: MatchResult) => exceptionsOf(match).some(({ code }) => code === 'quantity');
-export const hasCredits = (row: InvoiceRow) => row.status !== 'void' && row.balance !== row.total;
+const isPartSettled = (row: InvoiceRow) => row.status !== 'void' && row.balance !== row.total;
+/** A credit, or a payment that is live or in doubt. */
+export const hasSettlements = (row: InvoiceRow) => isPartSettled(row) || row.reserved > 0 || row.disputed === 1;
 export const isApproved = ({ status }: InvoiceRow) => isLive(status) && status !== 'pending_approval';
 
 function ownActions({ user }: Scope, row: InvoiceRow, match: MatchResult) {
@@ -23,7 +26,7 @@ function ownActions({ user }: Scope, row: InvoiceRow, match: MatchResult) {
     void:
       row.status !== 'void' &&
       row.submission !== null &&
-      !hasCredits(row) &&
+      !hasSettlements(row) &&
       (!isApproved(row) || can(user.role, 'treasury')),
     apply_credit: row.kind === 'invoice' && row.status === 'approved',
     request_receipt: row.status !== 'void' && awaitsGoods(match),
@@ -42,7 +45,7 @@ async function labelsOf({ db }: Scope, table: 'vendors' | 'purchaseOrders', ids:
 }
 
 async function creditsOf({ db }: Scope, row: InvoiceRow) {
-  if (!hasCredits(row)) return [];
+  if (!isPartSettled(row)) return [];
   const [own, other] =
     row.kind === 'invoice' ? (['invoiceId', 'creditNoteId'] as const) : (['creditNoteId', 'invoiceId'] as const);
   const credits = await db
@@ -104,10 +107,10 @@ export async function presentInvoices(
         invoiceExceptions: match.invoiceExceptions,
         atStake: toAmount(moneyAtStake(match, currency), currency),
         needsOverride: type.exceptions?.areOpen(row) === true,
-        onHold: isHeld(type, row),
+        onHold: isHeld(type, row) || row.disputed === 1,
         balance,
         baseBalance: toAmount(row.baseBalance, scope.company.baseCurrency),
-        available: balance,
+        available: Math.max(0, toAmount(subtractMoney(row.balance, row.reserved), currency)),
         credits: await creditsOf(scope, row),
         ...shared,
         actions: [...shared.actions, ...ownActions(scope, row, match)],

@@ -77,7 +77,7 @@ async function storeMatch(tx: CompanyTx, invoice: InvoiceRow, match: MatchResult
       tx,
       invoice.id,
       'match.exception',
-      invoice.status === 'approved' ? 'On hold: new exception' : 'New exception',
+      invoice.owed && invoice.status !== 'pending_approval' ? 'On hold: new exception' : 'New exception',
     );
   }
 }

@@ -1,7 +1,8 @@
-import { can, MAX_UPLOAD_BYTES } from '@payables/domain';
+import { can } from '@payables/domain';
 import type { FastifyRequest } from 'fastify';
 import { fileTypeFromBuffer } from 'file-type';
-import { broken, notFound, Refusal } from '#platform/errors';
+import { broken, notFound } from '#platform/errors';
+import { uploadedBytes } from '#platform/http/upload';
 import type { Scope } from '#platform/scope';
 import { sha256 } from '#platform/secrets';
 
@@ -11,12 +12,7 @@ const E_INVOICE_ROOT = /<(\w+:)?(Invoice|CreditNote|CrossIndustry\w+)[\s>]/;
 
 /** Checks the request's file and puts it on disk. */
 export async function receiveUpload({ services, company }: Scope, request: FastifyRequest) {
-  const part = request.isMultipart() ? await request.file({ throwFileSizeLimit: false }) : undefined;
-  if (!part) throw broken('required', 'Send the file as the multipart field "file".', 'file');
-  const bytes = await part.toBuffer();
-  if (part.file.truncated || bytes.length > MAX_UPLOAD_BYTES) {
-    throw new Refusal(413, [{ code: 'too_large', field: 'file', message: 'This file is over 10 MB.' }]);
-  }
+  const bytes = await uploadedBytes(request);
   const isEInvoice = () => E_INVOICE_ROOT.test(bytes.toString('latin1', 0, 65_536));
   const mediaType = (await fileTypeFromBuffer(bytes))?.mime ?? (isEInvoice() ? 'application/xml' : '');
   if (!ACCEPTED.test(mediaType)) {

@@ -6,7 +6,7 @@ import type { Database } from '../database/open.ts';
 import { broken, notFound } from '../errors.ts';
 import { type Member, openScope, type Scope } from '../scope.ts';
 import type { Services } from '../services.ts';
-import { type Attempt, once, type Tx, write } from '../write.ts';
+import { type Attempt, earlierAnswer, once, type Tx, write } from '../write.ts';
 import { authenticate, authorize, type Caller } from './authenticate.ts';
 
 export type Route = (app: FastifyInstance, services: Services) => void;
@@ -78,7 +78,7 @@ function define<Path extends string, Query, Body, Answer, Who>(
 const memberWith = (permission: Permission) => async (services: Services, request: FastifyRequest) =>
   authorize(await authenticate(services, request), permission);
 
-async function readScope(services: Services, user: Member): Promise<Scope> {
+export async function readScope(services: Services, user: Member): Promise<Scope> {
   const company = await services.db
     .selectFrom('companies')
     .selectAll()
@@ -91,7 +91,12 @@ function attemptOf({ secrets }: Services, userId: string, request: FastifyReques
   const key = request.headers['idempotency-key'];
   if (request.method !== 'POST' || typeof key !== 'string' || !key) return null;
   if (key.length > 200) throw broken('invalid', 'An Idempotency-Key has at most 200 characters.');
-  return { userId, key, fingerprint: secrets.sign(JSON.stringify([request.url, content ?? {}])) };
+  // The PIN is no part of what is asked for, and is never stored in any form.
+  return {
+    userId,
+    key,
+    fingerprint: secrets.sign(JSON.stringify([request.url, { ...(content ?? {}), pin: undefined }])),
+  };
 }
 
 /** Reads one company's data and changes nothing. GET unless it says otherwise. */
@@ -120,6 +125,13 @@ export const download = <Path extends string, Query>(
       .send(bytes);
   });
 
+/** Throws to refuse a command. It has writes of its own, so that a wrong PIN is counted though the command is refused. */
+export type Guard<Body> = (
+  scope: Scope,
+  body: Body,
+  write: <Result>(work: (tx: Tx) => Promise<Result>) => Promise<Result>,
+) => Promise<void>;
+
 /**
  * Changes one company's data, through the write path. POST unless it says otherwise. Slow work, such as storing a
  * file, goes in `prepare`, which runs before the company is locked; what it returns counts as part of the request.
@@ -127,6 +139,7 @@ export const download = <Path extends string, Query>(
 export const command = <Path extends string, Query, Body, Answer, Prepared = undefined>(
   route: Shape<Path, Query, Body, Answer> & {
     access: Permission;
+    guard?: Guard<NoInfer<Body>>;
     prepare?(scope: Scope, input: Input<Path, Query, Body>): Promise<Prepared>;
     run(tx: Tx, input: Input<Path, Query, Body>, prepared: Prepared): Answering<Answer>;
   },
@@ -134,6 +147,9 @@ export const command = <Path extends string, Query, Body, Answer, Prepared = und
   define(route, memberWith(route.access), async (services, user, input) => {
     const prepared = (route.prepare && (await route.prepare(await readScope(services, user), input))) as Prepared;
     const attempt = attemptOf(services, user.id, input.request, prepared ?? input.body);
+    if (route.guard && !(attempt && (await earlierAnswer(services.db, attempt)))) {
+      await route.guard(await readScope(services, user), input.body, (work) => write(services, user, null, work));
+    }
     return write(services, user, attempt, (tx) => route.run(tx, input, prepared));
   });
 

@@ -1,10 +1,4 @@
-import type { Engine } from './script.ts';
-
-const owned = (table: string, columns: string) =>
-  `create table ${table} (companyId text not null references companies (id), id text not null, ${columns}, primary key (companyId, id))`;
-
-const refers = (column: string, table: string) =>
-  `foreign key (companyId, ${column}) references ${table} (companyId, id)`;
+import { type Engine, owned, refers } from './script.ts';
 
 const item = `status text not null, version integer not null, currency text not null, fxRate double precision,
   total bigint not null, createdBy text not null references users (id), createdAt text not null`;

@@ -16,3 +16,10 @@ export function script(engine: Engine, statements: string[]): Migration {
   // Kysely opens a transaction round a migration on PostgreSQL only.
   return { up: (db) => (db.isTransaction ? run(db) : db.transaction().execute(run)) };
 }
+
+// Released migrations are made of these two, so what they write must never change.
+export const owned = (table: string, columns: string) =>
+  `create table ${table} (companyId text not null references companies (id), id text not null, ${columns}, primary key (companyId, id))`;
+
+export const refers = (column: string, table: string) =>
+  `foreign key (companyId, ${column}) references ${table} (companyId, id)`;

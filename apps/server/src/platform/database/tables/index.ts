@@ -1,11 +1,21 @@
 import type { CompanyRow, OneTimeLinkRow, RefreshTokenRow, SessionRow, SignInFailureRow, UserRow } from './accounts.ts';
 import type { ApprovalRow, AssignmentRow, CreditRow, InvoiceRow } from './invoices.ts';
 import type { ExpenseRow, GoodsReceiptRow, OrderRow, ReceiptRow, VendorRow } from './ordering.ts';
+import type {
+  AllocationRow,
+  BankFileRow,
+  PaymentRow,
+  PinRow,
+  SourceAccountRow,
+  StaffBankRow,
+  StandInRow,
+} from './payments.ts';
 import type { AuditRow, IdempotencyRow, InstallationRow, MediaRow, NotificationRow } from './records.ts';
 
 export type * from './accounts.ts';
 export type * from './invoices.ts';
 export type * from './ordering.ts';
+export type * from './payments.ts';
 export type * from './records.ts';
 
 /** Tables keyed by user, with no company column. */
@@ -33,6 +43,13 @@ export interface CompanyTables extends UserTables {
   credits: CreditRow;
   approvals: ApprovalRow;
   assignments: AssignmentRow;
+  pins: PinRow;
+  staffBanks: StaffBankRow;
+  sourceAccounts: SourceAccountRow;
+  payments: PaymentRow;
+  allocations: AllocationRow;
+  bankFiles: BankFileRow;
+  standIns: StandInRow;
 }
 
 /** What can be reached before the company is known. */
@@ -42,4 +59,6 @@ export interface AllTables extends UserTables {
   users: UserRow;
   oneTimeLinks: OneTimeLinkRow;
   signInFailures: SignInFailureRow;
+  /** Only to find the companies that have work waiting. */
+  payments: { companyId: string };
 }

@@ -39,6 +39,10 @@ export interface InvoiceRow extends ItemRow<InvoiceStatus> {
   override: Json<Override>;
   balance: Money;
   baseBalance: Money;
+  /** The part of the balance that is in payments not yet made. */
+  reserved: Money;
+  /** One of its payments was reported paid after it had failed. */
+  disputed: Flag;
   /** A live invoice, not a credit note, with a balance. */
   owed: Flag;
 }

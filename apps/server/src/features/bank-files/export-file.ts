@@ -1,0 +1,131 @@
+import { type Transfer, writeNacha, writePain001 } from '@payables/bank-files';
+import { addDays, BANK_NOTICE_DAYS, type BankFile, type Day, spellMoney, sumMoney, toAmount } from '@payables/domain';
+import { allocationsOf, holdOn, loadPayee, recordEvent } from '#features/payments';
+import { loadSourceAccount } from '#features/source-accounts';
+import { audit } from '#platform/audit';
+import { fromJson, type Json, toJson } from '#platform/database/json';
+import type { BankFileRow, PaymentRow, StoredBank } from '#platform/database/tables/index';
+import { broken } from '#platform/errors';
+import { newId } from '#platform/ids';
+import type { Scope } from '#platform/scope';
+import type { Tx } from '#platform/write';
+
+const MAX_ACH_TOTAL = 999_999_999_999;
+
+export const presentBankFile = ({
+  id,
+  sourceAccountId,
+  fileName,
+  paymentIds,
+  total,
+  currency,
+  createdAt,
+}: Omit<BankFileRow, 'sealedContent'>): BankFile => ({
+  id,
+  sourceAccountId,
+  fileName,
+  currency,
+  createdAt,
+  paymentIds: fromJson(paymentIds),
+  total: toAmount(total, currency),
+});
+
+/** The account's transfers that are in no file yet, checked once more, in the order of a file's batches. */
+export async function readyToFile(scope: Scope, sourceAccountId: string, through: Day = scope.today) {
+  if (through > addDays(scope.today, BANK_NOTICE_DAYS)) {
+    throw broken('too_early', `A transfer can enter a file at most ${BANK_NOTICE_DAYS} days early.`, 'through');
+  }
+  const waiting = await scope.db
+    .selectFrom('payments')
+    .selectAll()
+    .where('status', 'in', ['scheduled', 'processing'])
+    .where('sourceAccountId', '=', sourceAccountId)
+    .where('rail', 'in', ['nacha', 'pain001'])
+    .where('method', '=', 'transfer')
+    .where('providerRef', 'is', null)
+    .where('payDate', '<=', through)
+    .orderBy('id')
+    .execute();
+  const ready: PaymentRow[] = [];
+  for (const payment of waiting) if (!(await holdOn(scope, payment))) ready.push(payment);
+  const batchOf = (payment: PaymentRow) => `${bankDate(scope, payment)} ${payment.payeeType}`;
+  return ready.sort((a, b) => batchOf(a).localeCompare(batchOf(b)));
+}
+
+/** A bank refuses a date in the past. */
+const bankDate = ({ today }: Scope, { payDate }: PaymentRow) => (payDate > today ? payDate : today);
+
+function unsealed({ services }: Scope, stored: Json<StoredBank> | null) {
+  if (!stored) throw new Error('A transfer always has bank details at both ends.');
+  const { bankCode, sealedAccount } = fromJson(stored);
+  return { bankCode, accountNumber: services.secrets.unseal(sealedAccount) };
+}
+
+async function asTransfer(tx: Tx, payment: PaymentRow, reference: string): Promise<Transfer> {
+  const { name, town, country } = await loadPayee(tx, payment.payeeType, payment.payeeId);
+  return {
+    reference,
+    payee: { name, town, country, ...unsealed(tx, payment.bank) },
+    isStaff: payment.payeeType === 'employee',
+    amount: payment.amount,
+    payDate: bankDate(tx, payment),
+    remittance: (await allocationsOf(tx, [payment.id])).map(({ label }) => label).join(', '),
+  };
+}
+
+export async function exportBankFile(tx: Tx, sourceAccountId: string, through?: Day) {
+  const { rail, currency, originatorId, bank, name } = await loadSourceAccount(tx, sourceAccountId);
+  const payments = await readyToFile(tx, sourceAccountId, through);
+  if (payments.length === 0) throw broken('nothing_to_export', `No transfer from ${name} is waiting for a bank file.`);
+  const total = sumMoney(payments.map(({ amount }) => amount));
+  if (rail === 'nacha' && total > MAX_ACH_TOTAL)
+    throw broken('too_large', 'These transfers add up to more than one ACH file can carry.');
+
+  const count = tx.db.fn.countAll<number>().as('count');
+  const filed = await tx.db
+    .selectFrom('payments')
+    .select(count)
+    .where('bankFileId', 'is not', null)
+    .executeTakeFirstOrThrow();
+  const today = await tx.db
+    .selectFrom('bankFiles')
+    .select(count)
+    .where('createdAt', '>=', tx.now.slice(0, 10))
+    .executeTakeFirstOrThrow();
+  const payer = { name: tx.company.name, originatorId, ...unsealed(tx, bank) };
+  const transfers: Transfer[] = [];
+  for (const [index, payment] of payments.entries()) {
+    const traceNumber = `${payer.bankCode?.slice(0, 8)}${String(filed.count + index + 1).padStart(7, '0')}`;
+    transfers.push(await asTransfer(tx, payment, rail === 'nacha' ? traceNumber : payment.id.replaceAll('-', '')));
+  }
+
+  const id = newId();
+  const messageId = id.replaceAll('-', '').slice(-20).toUpperCase();
+  const [writeFile, extension] = rail === 'nacha' ? [writeNacha, 'ach'] : [writePain001, 'xml'];
+  const content = writeFile({ messageId, createdAt: tx.now, earlierToday: today.count, currency, payer, transfers });
+  const file = {
+    id,
+    sourceAccountId,
+    messageId,
+    total,
+    currency,
+    createdAt: tx.now,
+    fileName: `payments-${tx.today}-${today.count + 1}.${extension}`,
+    paymentIds: toJson(payments.map((payment) => payment.id)),
+  };
+  await tx.db
+    .insertInto('bankFiles')
+    .values({ ...file, sealedContent: tx.services.secrets.seal(content) })
+    .execute();
+  for (const [index, payment] of payments.entries()) {
+    const changes = { bankFileId: id, providerRef: transfers[index]?.reference, payDate: bankDate(tx, payment) };
+    await recordEvent(tx, payment, { type: 'payment.exported', summary: `Put in ${file.fileName}` }, changes);
+  }
+  await audit(tx, {
+    refType: 'bank_file',
+    refId: id,
+    action: 'bank_file.exported',
+    summary: `Exported ${file.fileName}, for ${spellMoney(total, currency)}`,
+  });
+  return presentBankFile(file);
+}

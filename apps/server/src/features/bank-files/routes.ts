@@ -1,0 +1,79 @@
+import {
+  bankFileBody,
+  bankFileQuery,
+  bankFileSchema,
+  bankReportSchema,
+  pageOf,
+  pageQuery,
+  paymentRunSchema,
+} from '@payables/domain';
+import { presentPayments } from '#features/payments';
+import { requirePin } from '#features/pins';
+import { readPage } from '#platform/database/listing';
+import { notFound } from '#platform/errors';
+import { command, download, query } from '#platform/http/route';
+import { exportBankFile, presentBankFile, readyToFile } from './export-file.ts';
+import { importReport, receiveReport } from './import-report.ts';
+
+const access = 'treasury';
+
+export const bankFileRoutes = [
+  query({
+    path: '/bank-files',
+    summary: 'List bank files',
+    access,
+    query: pageQuery,
+    response: pageOf(bankFileSchema),
+    async run({ db }, { query }) {
+      const files = db
+        .selectFrom('bankFiles')
+        .select(['id', 'sourceAccountId', 'messageId', 'fileName', 'paymentIds', 'total', 'currency', 'createdAt']);
+      const { items, nextCursor } = await readPage(files, query, ['id'], 'desc');
+      return { items: items.map(presentBankFile), nextCursor };
+    },
+  }),
+  query({
+    path: '/bank-files/preview',
+    summary: 'List the transfers that a file made now would hold',
+    access,
+    query: bankFileQuery,
+    response: paymentRunSchema,
+    run: async (scope, { query }) => ({
+      payments: await presentPayments(scope, await readyToFile(scope, query.sourceAccountId, query.through)),
+    }),
+  }),
+  command({
+    path: '/bank-files',
+    summary: "Put an account's waiting transfers in a bank file",
+    access,
+    creates: true,
+    body: bankFileBody,
+    response: bankFileSchema,
+    guard: requirePin,
+    run: (tx, { body }) => exportBankFile(tx, body.sourceAccountId, body.through),
+  }),
+  download({
+    path: '/bank-files/:id/content',
+    summary: 'Download a bank file, the same bytes each time',
+    access,
+    async run({ db, services }, { params }) {
+      const file = await db
+        .selectFrom('bankFiles')
+        .selectAll()
+        .where('id', '=', params.id)
+        .executeTakeFirstOrThrow(() => notFound('bank file'));
+      return {
+        bytes: Buffer.from(services.secrets.unseal(file.sealedContent)),
+        mediaType: file.fileName.endsWith('.xml') ? 'application/xml' : 'text/plain',
+      };
+    },
+  }),
+  command({
+    path: '/bank-reports',
+    summary: 'Apply a pain.002, camt.053, camt.054 or ACH return file, sent as the multipart field "file"',
+    access,
+    response: bankReportSchema,
+    prepare: (_scope, { request }) => receiveReport(request),
+    run: (tx, _input, report) => importReport(tx, report),
+  }),
+];

@@ -1,0 +1,143 @@
+import {
+  allocate,
+  cashToSettle,
+  convertMoney,
+  type Money,
+  type PaymentOrder,
+  type Rail,
+  spellMoney,
+  sumMoney,
+} from '@payables/domain';
+import { loadSourceAccount, railReaches } from '#features/source-accounts';
+import { enteredMoney } from '#platform/amounts';
+import { toJson } from '#platform/database/json';
+import type { SourceAccountRow } from '#platform/database/tables/index';
+import { broken, notFound, Refusal, refuseIfAny } from '#platform/errors';
+import { newId } from '#platform/ids';
+import type { Tx } from '#platform/write';
+import { recordEvent } from './record-event.ts';
+import { sendIfDue } from './send-payment.ts';
+import { findSource, ownClaim, type Payee, type Source, transferObstacle } from './sources.ts';
+
+/** The largest amount that each file format can carry, in minor units. */
+const MOST_BY_RAIL: Partial<Record<Rail, number>> = { nacha: 9_999_999_999, pain001: 99_999_999_999 };
+
+export async function createPayment(tx: Tx, order: PaymentOrder) {
+  const { method, payDate } = order;
+  const account = await loadSourceAccount(tx, order.sourceAccountId);
+  const { currency } = account;
+  const amount = enteredMoney(order.amount, currency, 'amount');
+  if (payDate < tx.today) throw broken('past_date', 'The pay date must be today or later.', 'payDate');
+  if (order.paidOn && (method !== 'manual' || order.paidOn > tx.today || payDate !== tx.today)) {
+    throw broken('invalid', 'Only a manual payment recorded today can have been paid earlier.', 'paidOn');
+  }
+  const { sources, payee } = await requireSources(tx, order.sourceIds, currency);
+  const bank = method === 'transfer' ? requireReachable(tx, account, payee, amount) : null;
+
+  const discountOn = order.takeDiscount ? (order.paidOn ?? payDate) : null;
+  const most = cashToSettle(sources, discountOn);
+  if (amount > most) throw broken('exceeds_balance', `Only ${spellMoney(most, currency)} is left to pay.`, 'amount');
+  const shares = allocate(amount, sources, discountOn);
+  if (order.takeDiscount && shares.every(({ discount }) => discount === 0)) {
+    throw broken('no_discount', 'A discount needs the invoice paid in full by its last discount day.', 'takeDiscount');
+  }
+
+  const payment = await tx.db
+    .insertInto('payments')
+    .values({
+      id: newId(),
+      payeeType: payee.type,
+      payeeId: payee.id,
+      payeeName: payee.name,
+      bank,
+      amount,
+      currency,
+      method,
+      payDate,
+      baseAmount: sumMoney(
+        shares.map((share) => convertMoney(share.amount, currency, share.debt.fxRate, tx.company.baseCurrency)),
+      ),
+      paidOn: order.paidOn,
+      chequeNumber: order.chequeNumber,
+      sourceAccountId: account.id,
+      rail: account.rail,
+      status: 'scheduled',
+      answered: 0,
+      disputed: 0,
+      events: toJson([]),
+      createdBy: tx.user.id,
+      createdAt: tx.now,
+    })
+    .returningAll()
+    .executeTakeFirstOrThrow();
+  await tx.db
+    .insertInto('allocations')
+    .values(
+      shares.map(({ debt, ...share }) => ({
+        ...share,
+        id: newId(),
+        paymentId: payment.id,
+        sourceId: debt.id,
+        sourceType: debt.type,
+        label: debt.label,
+      })),
+    )
+    .execute();
+  const summary = `Scheduled for ${payDate} by ${tx.user.name}`;
+  return sendIfDue(tx, await recordEvent(tx, payment, { type: 'payment.scheduled', summary }, { status: 'scheduled' }));
+}
+
+async function requireSources(tx: Tx, ids: string[], currency: string) {
+  const sources: Source[] = [];
+  for (const id of new Set(ids)) {
+    const source = await findSource(tx, id);
+    if (!source) throw notFound('invoice or expense');
+    sources.push(source);
+  }
+  refuseIfAny(sources.flatMap(({ obstacle, payee }) => obstacle ?? ownClaim(tx, payee.id) ?? []));
+  const payee = sources[0]?.payee;
+  if (!payee || sources.some((source) => source.payee.id !== payee.id))
+    throw broken('mixed_payees', 'One payment has one payee.', 'sourceIds');
+  const foreign = sources.find((source) => source.currency !== currency);
+  if (foreign)
+    throw broken(
+      'currency_mismatch',
+      `${foreign.label} is in ${foreign.currency}, and this account in ${currency}.`,
+      'sourceAccountId',
+    );
+  return { sources, payee };
+}
+
+/** The payee's bank details, if a transfer of this amount from this account can get there. */
+export function requireReachable(tx: Tx, { rail, name, currency }: SourceAccountRow, payee: Payee, amount: Money) {
+  const obstacle = transferObstacle(payee);
+  if (obstacle) throw new Refusal(422, [obstacle]);
+  if (!payee.bank || !railReaches(tx, rail, payee.bank)) {
+    throw broken('wrong_rail', `${name} cannot send a transfer to the account of ${payee.name}.`, 'sourceAccountId');
+  }
+  const most = MOST_BY_RAIL[rail];
+  if (most && amount > most)
+    throw broken(
+      'too_large',
+      `One transfer from ${name} carries at most ${spellMoney(most as Money, currency)}.`,
+      'amount',
+    );
+  return toJson(payee.bank);
+}
+
+/** All or none: a refusal names the payment at fault and rolls the whole run back. */
+export async function createRun(tx: Tx, orders: PaymentOrder[]) {
+  const payments = [];
+  for (const [index, order] of orders.entries()) {
+    try {
+      payments.push(await createPayment(tx, order));
+    } catch (error) {
+      if (!(error instanceof Refusal)) throw error;
+      throw new Refusal(
+        error.status,
+        error.reasons.map((reason) => ({ ...reason, field: `payments.${index}.${reason.field ?? 'sourceIds'}` })),
+      );
+    }
+  }
+  return payments;
+}

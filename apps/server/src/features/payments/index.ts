@@ -1,0 +1,5 @@
+export { presentPayment, presentPayments, scheduledTotals } from './queries.ts';
+export { hasEvent, hearAnswer, loadPayment, recordEvent } from './record-event.ts';
+export { paymentRoutes } from './routes.ts';
+export { holdOn, isUnsent, sendDuePayments } from './send-payment.ts';
+export { allocationsOf, loadPayee } from './sources.ts';

@@ -1,0 +1,98 @@
+import { type PaymentEvent, spellMoney } from '@payables/domain';
+import { audit } from '#platform/audit';
+import { fromJson, toJson } from '#platform/database/json';
+import type { PaymentRow } from '#platform/database/tables/index';
+import { notFound } from '#platform/errors';
+import { newId } from '#platform/ids';
+import { notify, peopleWho } from '#platform/notify';
+import type { CompanyScope } from '#platform/scope';
+import type { CompanyTx } from '#platform/write';
+import { settleSources } from './sources.ts';
+
+export const loadPayment = ({ db }: CompanyScope, id: string) =>
+  db
+    .selectFrom('payments')
+    .selectAll()
+    .where('id', '=', id)
+    .executeTakeFirstOrThrow(() => notFound('payment'));
+
+export const hasEvent = (payment: PaymentRow, id: string) => fromJson(payment.events).some((event) => event.id === id);
+
+const describe = ({ amount, currency, payeeName }: PaymentRow) => `${spellMoney(amount, currency)} to ${payeeName}`;
+
+/** Every change to a payment goes through here: onto its timeline, into the audit log, and on to its sources. */
+export async function recordEvent(
+  tx: CompanyTx,
+  payment: PaymentRow,
+  event: Pick<PaymentEvent, 'type' | 'summary'> & { id?: string },
+  changes: Partial<PaymentRow> = {},
+) {
+  const events = toJson([...fromJson(payment.events), { ...event, id: event.id ?? newId(), at: tx.now }]);
+  await tx.db
+    .updateTable('payments')
+    .set({ ...changes, events })
+    .where('id', '=', payment.id)
+    .execute();
+  await audit(tx, {
+    refType: 'payment',
+    refId: payment.id,
+    action: event.type,
+    summary: `${describe(payment)}: ${event.summary}`,
+  });
+  if (changes.status || changes.disputed !== undefined) await settleSources(tx, payment.id);
+  return { ...payment, ...changes, events };
+}
+
+/** News from the bank is news to whoever uploaded it too, so nobody is left out. */
+export async function alertPayers(tx: CompanyTx, payment: PaymentRow, kind: string, title: string, detail = '') {
+  const people = kind === 'payment.paid' ? [payment.createdBy] : await peopleWho(tx, 'treasury');
+  await notify({ ...tx, user: null }, people, {
+    kind,
+    title,
+    refType: 'payment',
+    refId: payment.id,
+    body: `${describe(payment)}. ${detail}`.trim(),
+  });
+}
+
+export interface BankAnswer {
+  /** The same answer heard twice has the same id. */
+  id: string;
+  outcome: 'accepted' | 'paid' | 'failed';
+  reason?: string;
+}
+
+/** Answers may come twice and in any order. Answers the payment as it then stands. */
+export async function hearAnswer(
+  tx: CompanyTx,
+  payment: PaymentRow,
+  { id, outcome, reason = 'The bank refused the payment' }: BankAnswer,
+) {
+  if (hasEvent(payment, id)) return payment;
+  const record = (summary: string, changes: Partial<PaymentRow> = {}) =>
+    recordEvent(tx, payment, { id, type: `payment.${outcome}`, summary }, { answered: 1, ...changes });
+
+  if (outcome === 'accepted') return record('The bank accepted it, and has not paid it yet');
+  if (outcome === payment.status)
+    return record(`The bank confirmed that it ${outcome === 'paid' ? 'was paid' : 'failed'}`);
+  if (outcome === 'failed') {
+    await alertPayers(tx, payment, 'payment.failed', 'Payment failed', reason);
+    return record(payment.status === 'paid' ? `Returned: ${reason}` : reason, {
+      status: 'failed',
+      failureReason: reason,
+      paidOn: null,
+    });
+  }
+  if (payment.status === 'failed') {
+    await alertPayers(
+      tx,
+      payment,
+      'payment.disputed',
+      'Reported paid after it failed',
+      'Check with the bank, then resolve it.',
+    );
+    return record('Reported as paid after it had failed', { disputed: 1 });
+  }
+  await alertPayers(tx, payment, 'payment.paid', 'Payment made');
+  return record('The bank paid it', { status: 'paid', paidOn: tx.today, sentAt: payment.sentAt ?? tx.now });
+}

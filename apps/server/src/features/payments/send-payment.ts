@@ -1,0 +1,70 @@
+import type { Reason } from '@payables/domain';
+import { fromJson } from '#platform/database/json';
+import type { PaymentRow } from '#platform/database/tables/index';
+import type { CompanyScope } from '#platform/scope';
+import type { CompanyTx } from '#platform/write';
+import { alertPayers, hasEvent, recordEvent } from './record-event.ts';
+import { allocationsOf, findSource, loadPayee, transferObstacle } from './sources.ts';
+
+/** Live, and still ours to stop: in no bank file and with no provider. */
+export const isUnsent = ({ status, providerRef }: PaymentRow) =>
+  (status === 'scheduled' || status === 'processing') && !providerRef;
+
+/** What has changed since the payer confirmed this payment, so that it must not leave. */
+export async function holdOn(scope: CompanyScope, payment: PaymentRow): Promise<Reason | null> {
+  if (payment.bank) {
+    const payee = await loadPayee(scope, payment.payeeType, payment.payeeId);
+    const obstacle = transferObstacle(payee);
+    if (obstacle) return obstacle;
+    if (payee.bank?.sealedAccount !== fromJson(payment.bank).sealedAccount) {
+      return {
+        code: 'needs_release',
+        message: `${payee.name} is now paid at ${payee.bank?.maskedAccount}. Release this with your PIN.`,
+      };
+    }
+  }
+  for (const { sourceId, label } of await allocationsOf(scope, [payment.id])) {
+    const source = await findSource(scope, sourceId);
+    if (source?.obstacle) return source.obstacle;
+    if (source?.isOvercommitted)
+      return { code: 'exceeds_balance', message: `${label} has been paid meanwhile. Cancel this payment.` };
+  }
+  return null;
+}
+
+/** Sends a scheduled payment whose day has come, unless something holds it. */
+export async function sendIfDue(tx: CompanyTx, payment: PaymentRow) {
+  if (payment.status !== 'scheduled' || payment.payDate > tx.today) return payment;
+  const hold = isUnsent(payment) ? await holdOn(tx, payment) : null;
+  if (hold) {
+    const id = `held:${hold.code}`;
+    if (hasEvent(payment, id)) return payment;
+    await alertPayers(tx, payment, 'payment.held', 'Payment held', hold.message);
+    return recordEvent(tx, payment, { id, type: 'payment.held', summary: hold.message });
+  }
+  if (payment.method === 'manual') {
+    const paid = { status: 'paid', sentAt: tx.now, paidOn: payment.paidOn ?? payment.payDate } as const;
+    return recordEvent(tx, payment, { type: 'payment.paid', summary: 'Recorded as paid by hand' }, paid);
+  }
+  const providerRef = payment.rail === 'stand_in' ? payment.id : payment.providerRef;
+  // Whoever has just made a payment for today is told on the screen.
+  if (!providerRef && !tx.user)
+    await alertPayers(tx, payment, 'payment.needs_bank_file', 'Bank file needed', 'It is due today.');
+  const summary = providerRef ? 'With the bank' : 'Ready for a bank file';
+  return recordEvent(
+    tx,
+    payment,
+    { type: 'payment.processing', summary },
+    { status: 'processing', sentAt: tx.now, providerRef },
+  );
+}
+
+export async function sendDuePayments(tx: CompanyTx) {
+  const due = await tx.db
+    .selectFrom('payments')
+    .selectAll()
+    .where('status', '=', 'scheduled')
+    .where('payDate', '<=', tx.today)
+    .execute();
+  for (const payment of due) await sendIfDue(tx, payment);
+}

@@ -1,0 +1,1 @@
+export { hashPin, readPinState, requirePin, setPin, suspendPin } from './pin.ts';

@@ -1,0 +1,2 @@
+export { sourceAccountRoutes } from './routes.ts';
+export { loadSourceAccount, railReaches } from './source-accounts.ts';

@@ -1,0 +1,2 @@
+export { staffBankRoutes } from './routes.ts';
+export { enterOwnBank } from './staff-banks.ts';

@@ -1,0 +1,23 @@
+import { type Answer, type BankReport, explainReason, UnreadableReport } from './report.ts';
+
+/** A return is an entry followed by a type 99 addenda record, which names the original trace number. */
+export function readAchReturns(text: string): BankReport {
+  // Some banks end each record with a line break, and some send one unbroken line.
+  const records = text.match(/[^\r\n]{1,94}/g) ?? [];
+  if (!records.some((record) => record.startsWith('9')))
+    throw new UnreadableReport('This ACH file is cut off: it has no control record.');
+  const answers = records.flatMap((record, index): Answer[] => {
+    if (!record.startsWith('799')) return [];
+    const amount = Number(records[index - 1]?.slice(29, 39)) / 100;
+    return [
+      {
+        about: 'payment',
+        reference: record.slice(6, 21),
+        outcome: 'failed',
+        reason: explainReason(record.slice(3, 6)),
+        amount,
+      },
+    ];
+  });
+  return { accounts: [], answers };
+}

@@ -1,0 +1,202 @@
+import * as z from 'zod';
+import {
+  amountFigure,
+  commaList,
+  currencyCode,
+  dayText,
+  idText,
+  nameText,
+  pageOf,
+  pageQuery,
+  reasonSchema,
+  reasonText,
+  shortText,
+  signedAmount,
+} from './fields.ts';
+
+export const PAYMENT_STATUSES = ['scheduled', 'processing', 'paid', 'failed', 'cancelled'] as const;
+export type PaymentStatus = (typeof PAYMENT_STATUSES)[number];
+export const RAILS = ['nacha', 'pain001', 'manual', 'stand_in'] as const;
+export type Rail = (typeof RAILS)[number];
+
+export const PIN_TRIES = 5;
+export const PIN_LOCK_MINUTES = 15;
+/** How early a scheduled transfer may enter a bank file. */
+export const BANK_NOTICE_DAYS = 5;
+export const MAX_RUN = 500;
+
+const pin = z.string('Enter your PIN.').regex(/^\d{6}$/, 'A PIN has six digits.');
+const password = z.string('Enter your password.').min(1, 'Enter your password.').max(200);
+const method = z.enum(['transfer', 'manual']);
+const payeeType = z.enum(['vendor', 'employee']);
+const sourceType = z.enum(['invoice', 'expense']);
+
+/** PUT /me/pin → the same as GET /me/pin */
+export const pinBody = z.object({ password, pin });
+export const pinStateSchema = z.object({
+  isSet: z.boolean(),
+  triesLeft: z.number(),
+  lockedUntil: z.string().nullable(),
+});
+export type PinState = z.infer<typeof pinStateSchema>;
+
+/** PUT /me/bank. Also GET /me/bank, GET /users/:id/bank and POST /users/:id/bank-change/confirm `{note, requestedAt?}`. */
+export const staffBankBody = z.object({ password, bankCode: shortText.nullish(), accountNumber: nameText });
+export const staffBankSchema = z.object({
+  userId: z.string(),
+  userName: z.string(),
+  bankCode: z.string().nullable(),
+  /** Masked. */
+  accountNumber: z.string().nullable(),
+  bankChange: z
+    .object({
+      bankCode: z.string().nullable(),
+      accountNumber: z.string(),
+      requestedAt: z.string(),
+      canConfirm: z.boolean(),
+    })
+    .nullable(),
+});
+export type StaffBank = z.infer<typeof staffBankSchema>;
+
+/** POST /source-accounts; GET /source-accounts lists them. `stand_in` exists in the demo only. */
+export const sourceAccountBody = z.object({
+  name: nameText,
+  currency: currencyCode,
+  rail: z.enum(RAILS, 'Choose how this account pays.'),
+  bankCode: shortText.nullish(),
+  accountNumber: shortText.nullish(),
+  /** The company id that the bank gave for ACH files. */
+  originatorId: shortText.regex(/^[A-Za-z0-9]{0,10}$/, 'Use up to 10 letters and digits.').nullish(),
+  balance: signedAmount.nullish(),
+});
+export type SourceAccountBody = z.infer<typeof sourceAccountBody>;
+/** PATCH /source-accounts/:id. A new balance is dated today. */
+export const sourceAccountPatch = z.object({ name: nameText, balance: signedAmount }).partial();
+export const sourceAccountSchema = z.object({
+  id: z.string(),
+  name: z.string(),
+  currency: z.string(),
+  rail: z.enum(RAILS),
+  bankCode: z.string().nullable(),
+  /** Masked. */
+  accountNumber: z.string().nullable(),
+  originatorId: z.string().nullable(),
+  balance: z.number(),
+  balanceDate: z.string(),
+  /** The balance, less the live payments made since it was entered. */
+  projectedBalance: z.number(),
+});
+export type SourceAccount = z.infer<typeof sourceAccountSchema>;
+
+/** GET /payables: approved invoices by due date; the first page also has the approved personal expenses. */
+export const payableSchema = z.object({
+  id: z.string(),
+  sourceType,
+  label: z.string(),
+  payeeType,
+  payeeId: z.string(),
+  payeeName: z.string(),
+  /** Masked. */
+  payeeAccount: z.string().nullable(),
+  currency: z.string(),
+  dueDate: z.string(),
+  available: z.number(),
+  /** What paying in full by `until` saves. */
+  discount: z.object({ amount: z.number(), until: z.string() }).nullable(),
+  /** Why it cannot be paid at all. */
+  obstacle: reasonSchema.nullable(),
+  /** Why it cannot be paid by transfer. */
+  transferObstacle: reasonSchema.nullable(),
+});
+export type Payable = z.infer<typeof payableSchema>;
+export const payablePage = pageOf(payableSchema);
+
+export const paymentOrderSchema = z.object({
+  sourceIds: z.array(idText).min(1, 'Choose what to pay.').max(200),
+  /** The cash sent, after any discount. */
+  amount: amountFigure.positive('Enter an amount above 0.'),
+  method,
+  payDate: dayText,
+  sourceAccountId: idText,
+  takeDiscount: z.boolean().optional(),
+  /** For a manual payment. */
+  chequeNumber: shortText.nullish(),
+  paidOn: dayText.nullish(),
+});
+export type PaymentOrder = z.infer<typeof paymentOrderSchema>;
+/** POST /payments */
+export const paymentBody = paymentOrderSchema.extend({ pin });
+/** POST /payment-runs → `{payments}`, all or none. A refusal's fields start with `payments.<index>`. */
+export const paymentRunBody = z.object({ payments: z.array(paymentOrderSchema).min(1).max(MAX_RUN), pin });
+/** POST /payments/:id/release. POST /payments/:id/cancel takes `{reason}`. */
+export const releaseBody = z.object({ pin });
+/** POST /payments/:id/resolve */
+export const resolveBody = z.object({ outcome: z.enum(['paid', 'failed']), note: reasonText, pin });
+/** GET /payments, newest first */
+export const paymentQuery = pageQuery.extend({
+  status: commaList(PAYMENT_STATUSES).optional(),
+  sourceId: idText.optional(),
+});
+
+export const paymentEventSchema = z.object({ id: z.string(), type: z.string(), at: z.string(), summary: z.string() });
+export type PaymentEvent = z.infer<typeof paymentEventSchema>;
+
+export const paymentSchema = z.object({
+  id: z.string(),
+  payeeType,
+  payeeId: z.string(),
+  payeeName: z.string(),
+  payeeAccount: z.string().nullable(),
+  sourceIds: z.array(z.string()),
+  allocations: z.array(
+    z.object({ sourceId: z.string(), sourceType, label: z.string(), amount: z.number(), discount: z.number() }),
+  ),
+  amount: z.number(),
+  baseAmount: z.number(),
+  currency: z.string(),
+  method,
+  payDate: z.string(),
+  paidOn: z.string().nullable(),
+  chequeNumber: z.string().nullable(),
+  sourceAccountId: z.string(),
+  status: z.enum(PAYMENT_STATUSES),
+  providerRef: z.string().nullable(),
+  bankFileId: z.string().nullable(),
+  failureReason: z.string().nullable(),
+  /** What the payer must see to: `bank_change_pending`, `needs_release`, `on_hold`, `needs_bank_file`, `no_answer` or `paid_after_failed`. */
+  attention: reasonSchema.nullable(),
+  events: z.array(paymentEventSchema),
+  actions: z.array(z.enum(['cancel', 'release', 'resolve'])),
+  createdAt: z.string(),
+});
+export type Payment = z.infer<typeof paymentSchema>;
+export const paymentRunSchema = z.object({ payments: z.array(paymentSchema) });
+
+/** POST /bank-files. GET /bank-files lists them, and GET /bank-files/:id/content downloads one. */
+export const bankFileBody = z.object({ sourceAccountId: idText, pin, through: dayText.optional() });
+/** GET /bank-files/preview → `{payments}`: what a file made now would hold. */
+export const bankFileQuery = bankFileBody.omit({ pin: true });
+export const bankFileSchema = z.object({
+  id: z.string(),
+  sourceAccountId: z.string(),
+  fileName: z.string(),
+  paymentIds: z.array(z.string()),
+  total: z.number(),
+  currency: z.string(),
+  createdAt: z.string(),
+});
+export type BankFile = z.infer<typeof bankFileSchema>;
+
+/** POST /bank-reports (multipart `file`) */
+export const bankReportSchema = z.object({
+  matched: z.array(
+    z.object({ paymentId: z.string(), payeeName: z.string(), status: z.enum(PAYMENT_STATUSES), isNew: z.boolean() }),
+  ),
+  unmatched: z.array(z.object({ reference: z.string(), why: z.string() })),
+});
+export type BankReportResult = z.infer<typeof bankReportSchema>;
+
+/** GET and PUT /demo/provider */
+export const standInSchema = z.object({ outcome: z.enum(['succeed', 'fail', 'silent']) });
+export type StandInOutcome = z.infer<typeof standInSchema>['outcome'];
