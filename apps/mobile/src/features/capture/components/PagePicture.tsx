@@ -34,7 +34,7 @@ export function PagePicture({ fileKey, page, width, shape, mark, onShape, onErro
     <View style={{ width, height }}>
       <Image
         source={useMediaSource(fileKey, page)}
-        alt={`Page ${page} of the document`}
+        accessibilityLabel={`Page ${page} of the document`}
         contentFit="fill"
         // Zooming would otherwise enlarge a copy made for the smaller size.
         allowDownscaling={false}

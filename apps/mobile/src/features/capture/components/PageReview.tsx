@@ -14,7 +14,12 @@ export function PageReview({ capture }: { capture: Capture }) {
   return (
     <>
       <View style={[styles.frame, { backgroundColor: usePalette().inset }]}>
-        <Image source={capture.pages.at(-1)?.uri} alt={`Page ${count}`} contentFit="contain" style={styles.fill} />
+        <Image
+          source={capture.pages.at(-1)?.uri}
+          accessibilityLabel={`Page ${count}`}
+          contentFit="contain"
+          style={styles.fill}
+        />
       </View>
       <Copy variant="small" muted center>
         Page {count}. Check that the figures are sharp.

@@ -19,7 +19,7 @@ export function Thumbnail({ fileKey, style }: { fileKey: string; style?: StylePr
         <Image
           source={source}
           recyclingKey={fileKey}
-          alt=""
+          accessibilityLabel=""
           contentFit="cover"
           contentPosition="top"
           onError={() => setFailedSource(source)}

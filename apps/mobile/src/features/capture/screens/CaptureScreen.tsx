@@ -30,7 +30,9 @@ function CaptureStep({ capture }: { capture: Capture }) {
     const photo = upload.files.find(({ type }) => type.startsWith('image/'));
     return (
       <View style={styles.sending}>
-        {photo && <Image source={photo.uri} alt="The captured page" contentFit="contain" style={styles.fill} />}
+        {photo && (
+          <Image source={photo.uri} accessibilityLabel="The captured page" contentFit="contain" style={styles.fill} />
+        )}
         <UploadStatus upload={upload} />
       </View>
     );

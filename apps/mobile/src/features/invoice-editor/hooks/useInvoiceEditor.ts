@@ -33,7 +33,7 @@ export function useInvoiceEditor({ values: start, invoice, capturedKeys }: Edito
   const { vendorId, poId, issueDate } = values;
 
   const reading = useReading(capturedKeys, form, start);
-  const saving = useSaving(invoice, form.setError);
+  const saving = useSaving(invoice, form);
   const [inspected, setInspected] = useState<PrintedField[]>([]);
   const [currencyChosen, setCurrencyChosen] = useState(start.vendorId !== null);
 

@@ -1,10 +1,10 @@
 import { incompleteReasons, invoiceBody, toMoney, type Invoice, type InvoiceBody, type Reason } from '@payables/domain';
 import { router } from 'expo-router';
 import { useEffect, useState } from 'react';
-import type { UseFormSetError } from 'react-hook-form';
+import type { Path, UseFormReturn } from 'react-hook-form';
 
 import { toast } from '@/components';
-import { showFailure } from '@/data';
+import { showFailure, toFailure } from '@/data';
 import { useSubmitItemMutation } from '@/data/endpoints/approvals';
 import { useCreateInvoiceMutation, useUpdateInvoiceMutation } from '@/data/endpoints/invoices';
 import { goBack } from '@/navigation';
@@ -31,7 +31,7 @@ function faultsOf(body: InvoiceBody, currency: string, intent: Intent) {
   });
 }
 
-export function useSaving(existing: Invoice | undefined, setError: UseFormSetError<InvoiceForm>) {
+export function useSaving(existing: Invoice | undefined, form: UseFormReturn<InvoiceForm>) {
   const [create] = useCreateInvoiceMutation();
   const [update] = useUpdateInvoiceMutation();
   const [submit] = useSubmitItemMutation();
@@ -48,6 +48,13 @@ export function useSaving(existing: Invoice | undefined, setError: UseFormSetErr
     else router.replace({ pathname: '/invoice/[id]', params: { id: openId } });
   }, [openId, existing]);
 
+  function refuse(error: unknown) {
+    showFailure(error, form.setError);
+    // The form is long, and focus brings the field into view.
+    const field = toFailure(error).reasons[0]?.field;
+    if (field) form.setFocus(field as Path<InvoiceForm>);
+  }
+
   async function store(body: InvoiceBody, intent: Intent) {
     const draft = await (stored ? update({ ...body, id: stored.id, version: stored.version }) : create(body)).unwrap();
     setStored(draft);
@@ -60,9 +67,9 @@ export function useSaving(existing: Invoice | undefined, setError: UseFormSetErr
   async function save(body: InvoiceBody, currency: string, intent: Intent, blockers: Reason[]) {
     const faults = faultsOf(body, currency, intent);
     const reasons = faults.length === 0 && intent === 'submit' ? blockers : faults;
-    if (reasons.length > 0) return showFailure({ status: 422, message: '', reasons }, setError);
+    if (reasons.length > 0) return refuse({ status: 422, message: '', reasons });
     setBusy(intent);
-    await store(body, intent).catch((error: unknown) => showFailure(error, setError));
+    await store(body, intent).catch(refuse);
     setBusy(undefined);
   }
 
