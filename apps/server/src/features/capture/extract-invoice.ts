@@ -32,7 +32,7 @@ export async function extractInvoice(scope: Scope, bytes: Uint8Array): Promise<I
     evidence: {
       ...evidence,
       vendorId: { ...evidence.vendorName, sure: Boolean(named?.sure && evidence.vendorName?.sure) },
-      ...(billed && { poId: { ...evidence.poNumber, sure: billed.sure } }),
+      ...(billed && { poId: billed.evidence }),
     },
   };
 }

@@ -23,12 +23,12 @@ export async function findOrder({ db }: Scope, reading: InvoiceReading, vendorId
   if (named && named.vendorId === vendorId) {
     // Where the named order is closed, a look-alike must not stand in for it.
     const [order] = asOpen(named);
-    return order && { order, sure: evidence.poNumber?.sure ?? false };
+    return order && { order, evidence: evidence.poNumber ?? { sure: false } };
   }
   if (!vendorId) {
     // A logo may hide the name. The number and the lines together still point to the vendor.
     const found = named && findOrderByLines(lines, asOpen(named));
-    return found && { order: found.order, sure: false };
+    return found && { order: found.order, evidence: { ...evidence.poNumber, sure: false } };
   }
   const rows = await orders
     .where('vendorId', '=', vendorId)
@@ -38,8 +38,9 @@ export async function findOrder({ db }: Scope, reading: InvoiceReading, vendorId
     .limit(MAX_CANDIDATES)
     .execute();
   const oldestFirst = rows.flatMap(asOpen).reverse();
-  return findOrderByLines(
+  const found = findOrderByLines(
     lines,
     oldestFirst.filter((order) => !evidence.currency?.sure || order.currency === currency),
   );
+  return found && { order: found.order, evidence: { ...evidence.lines, sure: found.sure } };
 }
