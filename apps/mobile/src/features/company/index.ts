@@ -1,1 +1,2 @@
 export { CompanySetupScreen } from './screens/CompanySetupScreen';
+export { CompanyDetailsScreen } from './screens/CompanyDetailsScreen';

@@ -1,14 +1,10 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import { companyBody, CURRENCIES, isCurrency } from '@payables/domain';
+import { companyBody, isCurrency } from '@payables/domain';
 import { useForm } from 'react-hook-form';
 import { showFailure, signOut } from '@/data';
 import { useCreateCompanyMutation } from '@/data/endpoints/company';
 import { deviceRegion } from '@/platform/region';
-// Hermes has no Intl.DisplayNames.
 import countryNames from '../countries.json';
-
-const countries = Object.entries(countryNames).map(([value, label]) => ({ value, label }));
-const currencies = CURRENCIES.map((code) => ({ value: code, label: code }));
 
 function firstGuess() {
   const { country, currency, timeZone } = deviceRegion();
@@ -28,8 +24,6 @@ export function useCompanySetup() {
   });
   return {
     control,
-    countries,
-    currencies,
     busy: creation.isLoading,
     submit: handleSubmit((values) =>
       createCompany(values)

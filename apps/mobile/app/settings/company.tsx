@@ -1,0 +1,1 @@
+export { CompanyDetailsScreen as default } from '@/features/company';
