@@ -16,11 +16,13 @@ import { orderApproval, orderRoutes } from '#features/purchase-orders';
 import { receiptRoutes } from '#features/receipts';
 import { sourceAccountRoutes } from '#features/source-accounts';
 import { staffBankRoutes } from '#features/staff-banks';
+import { ticketRoutes } from '#features/tickets';
 import { vendorRoutes } from '#features/vendors';
 import { createServer } from '#platform/http/server';
 import type { Services } from '#platform/services';
 import type { Sweep } from '#platform/sweeps';
 import { DEMO_ACCOUNTS, demoRoutes } from './demo/index.ts';
+import { portalPages } from './portal/index.ts';
 
 const itemTypes = { invoice: invoiceApproval, purchase_order: orderApproval, expense: expenseApproval };
 
@@ -44,13 +46,16 @@ const routes = [
   sourceAccountRoutes,
   paymentRoutes,
   bankFileRoutes,
+  ticketRoutes,
 ].flat();
 
 export const sweeps: Sweep[] = [chaseApprovals, sendDuePayments];
 
-export function createApp(services: Services, webFolder?: string) {
+export async function createApp(services: Services, webFolder?: string) {
   const byMode = services.settings.isDemo
     ? [serverInfoRoute(DEMO_ACCOUNTS), ...demoRoutes(sweeps)]
     : [serverInfoRoute([])];
-  return createServer(services, [...routes, ...byMode], webFolder);
+  const app = await createServer(services, [...routes, ...byMode], webFolder);
+  await app.register(portalPages(services), { prefix: '/portal' });
+  return app;
 }

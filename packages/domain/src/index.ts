@@ -17,3 +17,5 @@ export * from './routing.ts';
 export * from './vendors.ts';
 export * from './allocation.ts';
 export * from './payments.ts';
+export * from './tickets.ts';
+export * from './portal.ts';

@@ -28,6 +28,7 @@ export const api = createApi({
     'Activity',
     'Payment',
     'Pin',
+    'Ticket',
   ],
   // Colleagues change the same records, so a screen shows what it has and asks again.
   refetchOnMountOrArgChange: true,

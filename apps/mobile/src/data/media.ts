@@ -20,14 +20,20 @@ export type MediaSource = { uri: string; headers: Record<string, string>; cacheK
 
 const accessToken = () => currentCredentials()?.accessToken;
 
-/** A stored file, or one page of it as a picture, for expo-image. It changes, and so loads again, with the token. */
-export function useMediaSource(fileKey: string | null | undefined, page?: number): MediaSource | undefined {
+/** A picture at a path of the API, for expo-image. It changes, and so loads again, with the token. */
+export function useFileSource(path: string | undefined): MediaSource | undefined {
   const token = useSyncExternalStore(onCredentialsChange, accessToken, accessToken);
   return useMemo(() => {
-    if (!fileKey || !token) return undefined;
-    const uri = apiUrl(page === undefined ? `/media/${fileKey}` : `/media/${fileKey}/pages/${page}`);
+    if (!path || !token) return undefined;
+    const uri = apiUrl(path);
     return { uri, headers: { Authorization: `Bearer ${token}` }, cacheKey: uri };
-  }, [fileKey, page, token]);
+  }, [path, token]);
+}
+
+/** A stored file, or one page of it as a picture. */
+export function useMediaSource(fileKey: string | null | undefined, page?: number) {
+  const part = page === undefined ? '' : `/pages/${page}`;
+  return useFileSource(fileKey ? `/media/${fileKey}${part}` : undefined);
 }
 
 /** For a download that does not go through `request`. */

@@ -7,6 +7,7 @@ const recordPaths: Record<string, string | undefined> = {
   expense: '/expense',
   receipt: '/receipt',
   payment: '/payment',
+  ticket: '/ticket',
 };
 
 export function openRecord(refType: string, id: string): void {

@@ -110,20 +110,35 @@ export const query = <Path extends string, Query, Body, Answer>(
     route.run(await readScope(services, user), input),
   );
 
-/** Answers with a file, in a way that no browser will run as a page. */
+type StoredFile = { bytes: Uint8Array; mediaType: string };
+
+/** Sends a file in a way that no browser will run as a page. */
+const sendFile = (reply: FastifyReply, { bytes, mediaType }: StoredFile) =>
+  reply
+    .type(mediaType)
+    .headers({ 'content-disposition': 'attachment', 'content-security-policy': "sandbox; default-src 'none'" })
+    .send(bytes);
+
+/** Answers with a file of one company. */
 export const download = <Path extends string, Query>(
   route: Shape<Path, Query, unknown, unknown> & {
     access: Permission;
-    run(scope: Scope, input: Input<Path, Query, unknown>): Promise<{ bytes: Uint8Array; mediaType: string }>;
+    run(scope: Scope, input: Input<Path, Query, unknown>): Promise<StoredFile>;
   },
 ) =>
-  define({ method: 'GET', ...route }, memberWith(route.access), async (services, user, input, reply) => {
-    const { bytes, mediaType } = await route.run(await readScope(services, user), input);
-    return reply
-      .type(mediaType)
-      .headers({ 'content-disposition': 'attachment', 'content-security-policy': "sandbox; default-src 'none'" })
-      .send(bytes);
-  });
+  define({ method: 'GET', ...route }, memberWith(route.access), async (services, user, input, reply) =>
+    sendFile(reply, await route.run(await readScope(services, user), input)),
+  );
+
+/** Answers with a file for anyone who is signed in, so `run` must check that the caller may have it. */
+export const personalDownload = <Path extends string, Query>(
+  route: Shape<Path, Query, unknown, unknown> & {
+    run(services: Services, caller: Caller, input: Input<Path, Query, unknown>): Promise<StoredFile>;
+  },
+) =>
+  define({ method: 'GET', ...route }, authenticate, async (services, caller, input, reply) =>
+    sendFile(reply, await route.run(services, caller, input)),
+  );
 
 /** Throws to refuse a command. It has writes of its own, so that a wrong PIN is counted though the command is refused. */
 export type Guard<Body> = (

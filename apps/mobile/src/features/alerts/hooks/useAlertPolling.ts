@@ -24,6 +24,7 @@ export function useAlertPolling(): void {
           'Dashboard',
           'Activity',
           'Payment',
+          'Ticket',
         ]),
       );
     }

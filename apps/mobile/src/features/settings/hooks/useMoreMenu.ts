@@ -2,11 +2,15 @@ import { can, limitOf } from '@payables/domain';
 import type { Href } from 'expo-router';
 import Banknote from 'lucide-react-native/icons/banknote';
 import Bell from 'lucide-react-native/icons/bell';
+import Building from 'lucide-react-native/icons/building';
 import CalendarClock from 'lucide-react-native/icons/calendar-clock';
 import FileText from 'lucide-react-native/icons/file-text';
 import Inbox from 'lucide-react-native/icons/inbox';
 import KeyRound from 'lucide-react-native/icons/key-round';
 import Landmark from 'lucide-react-native/icons/landmark';
+import LayoutGrid from 'lucide-react-native/icons/layout-grid';
+import LifeBuoy from 'lucide-react-native/icons/life-buoy';
+import Megaphone from 'lucide-react-native/icons/megaphone';
 import Plane from 'lucide-react-native/icons/plane';
 import Route from 'lucide-react-native/icons/route';
 import ScrollText from 'lucide-react-native/icons/scroll-text';
@@ -16,6 +20,7 @@ import Users from 'lucide-react-native/icons/users';
 import Wallet from 'lucide-react-native/icons/wallet';
 import type { IconType } from '@/components';
 import { signOut, useMe } from '@/data';
+import { useModules } from '@/features/modules';
 import { formatDay } from '@/format';
 import { describePerson, isAway } from '../people';
 
@@ -23,6 +28,7 @@ type Entry = { title: string; note: string; icon: IconType; href: Href; shown: b
 
 export function useMoreMenu() {
   const { user, company } = useMe();
+  const { newCount } = useModules();
   const approves = limitOf(user, company.approvalLimits) > 0;
   const administers = can(user.role, 'administer');
   const pays = can(user.role, 'treasury');
@@ -32,6 +38,13 @@ export function useMoreMenu() {
     {
       title: 'Work',
       entries: [
+        {
+          title: 'Support desk',
+          note: 'Every company’s tickets',
+          icon: LifeBuoy,
+          href: '/tickets',
+          shown: user.isOperator,
+        },
         {
           title: 'Waiting on me',
           note: 'Invoices, POs and expenses to decide',
@@ -94,6 +107,13 @@ export function useMoreMenu() {
           shown: can(user.role, 'treasury'),
         },
         {
+          title: 'Company details',
+          note: 'Name, country and time zone',
+          icon: Building,
+          href: '/settings/company',
+          shown: administers,
+        },
+        {
           title: 'Approval rules',
           note: 'Limits, price tolerance and second approver',
           icon: Route,
@@ -128,6 +148,26 @@ export function useMoreMenu() {
           href: '/settings/stand-in',
           shown: approves,
         },
+      ],
+    },
+    {
+      title: 'Help',
+      entries: [
+        {
+          title: 'Support',
+          note: 'Ask a question or report a problem',
+          icon: LifeBuoy,
+          href: '/tickets',
+          shown: !user.isOperator,
+        },
+        {
+          title: 'Modules',
+          note: newCount > 0 ? `${newCount} new to explore` : 'What Payables can do',
+          icon: LayoutGrid,
+          href: '/settings/modules',
+          shown: true,
+        },
+        { title: 'What’s new', note: 'Release notes', icon: Megaphone, href: '/settings/whats-new', shown: true },
       ],
     },
   ];

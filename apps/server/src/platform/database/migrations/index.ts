@@ -1,10 +1,14 @@
 import type { Migration } from 'kysely';
 import { firstTables } from './001-first-tables.ts';
 import { paymentTables } from './002-payments.ts';
+import { ticketTables } from './003-tickets.ts';
+import { portalTables } from './004-portal.ts';
 import { type Engine, script } from './script.ts';
 
 /** A released migration is never edited. Add the next one. */
 export const migrationsFor = (engine: Engine): Record<string, Migration> => ({
   '001-first-tables': script(engine, firstTables(engine)),
   '002-payments': script(engine, paymentTables),
+  '003-tickets': script(engine, ticketTables),
+  '004-portal': script(engine, portalTables),
 });

@@ -10,13 +10,16 @@ import type {
   StaffBankRow,
   StandInRow,
 } from './payments.ts';
+import type { PortalLinkRow } from './portal.ts';
 import type { AuditRow, IdempotencyRow, InstallationRow, MediaRow, NotificationRow } from './records.ts';
+import type { TicketRow } from './tickets.ts';
 
 export type * from './accounts.ts';
 export type * from './invoices.ts';
 export type * from './ordering.ts';
 export type * from './payments.ts';
 export type * from './records.ts';
+export type * from './tickets.ts';
 
 /** Tables keyed by user, with no company column. */
 interface UserTables {
@@ -37,6 +40,7 @@ export interface CompanyTables extends UserTables {
   vendors: VendorRow;
   purchaseOrders: OrderRow;
   goodsReceipts: GoodsReceiptRow;
+  portalLinks: PortalLinkRow;
   receipts: ReceiptRow;
   expenses: ExpenseRow;
   invoices: InvoiceRow;
@@ -50,6 +54,7 @@ export interface CompanyTables extends UserTables {
   allocations: AllocationRow;
   bankFiles: BankFileRow;
   standIns: StandInRow;
+  tickets: TicketRow;
 }
 
 /** What can be reached before the company is known. */
@@ -59,6 +64,8 @@ export interface AllTables extends UserTables {
   users: UserRow;
   oneTimeLinks: OneTimeLinkRow;
   signInFailures: SignInFailureRow;
+  /** The operator answers every company's. */
+  tickets: TicketRow & { companyId: string };
   /** Only to find the companies that have work waiting. */
   payments: { companyId: string };
 }

@@ -1,0 +1,3 @@
+export { NewTicketScreen } from './screens/NewTicketScreen';
+export { TicketScreen } from './screens/TicketScreen';
+export { TicketsScreen } from './screens/TicketsScreen';
