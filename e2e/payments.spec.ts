@@ -1,5 +1,5 @@
 import type { Page } from '@playwright/test';
-import { expect, type Firm, PASSWORD, signIn, test } from './support/index.ts';
+import { expect, daysAfter, type Firm, PASSWORD, signIn, test } from './support/index.ts';
 
 const PIN = '482913';
 const button = (page: Page, name: string) => page.getByRole('button', { name, exact: true });
@@ -75,5 +75,68 @@ test("a transfer goes into a bank file, and the bank's report marks it paid", as
   await button(page, 'Import a bank report').click();
   await (await chooser).setFiles({ name: 'report.xml', mimeType: 'text/xml', buffer: Buffer.from(report) });
   await expect(shown(page, '1 matched, 0 not matched.')).toBeVisible();
+  expect((await firm.reread(invoice)).status).toBe('paid');
+});
+
+test('a change of bank details holds a reimbursement until it is confirmed and released', async ({ page, firm }) => {
+  const field = (name: string) => page.getByRole('textbox', { name, exact: true });
+  const { clerk, payer, admin } = firm;
+  await payer.put('/me/pin', { password: PASSWORD, pin: PIN });
+  await clerk.put('/me/bank', { password: PASSWORD, bankCode: '021000021', accountNumber: '11112222' });
+  await admin.post(`/users/${clerk.id}/bank-change/confirm`, { note: 'Asked in person' });
+  const claim = await clerk.post('/expenses', {
+    category: 'Travel',
+    amount: 40,
+    currency: 'USD',
+    date: firm.today,
+    paidBy: 'personal',
+    receiptIds: [],
+  });
+  const { version } = await clerk.post(`/expenses/${claim.id}/submit`);
+  await admin.post(`/expenses/${claim.id}/approve`, { version });
+
+  await signIn(page, payer);
+  await page.goto(`/expense/${claim.id}`);
+  await button(page, 'Schedule payment').click();
+  await button(page, 'Open accounts').click();
+  await button(page, 'New account').click();
+  await field('Name').fill('Operating');
+  await field('Routing number').fill('011000015');
+  await field('Account number').fill('99887766');
+  await field('ACH company ID').fill('1234567890');
+  await button(page, 'Save account').click();
+  await button(page, 'Update balance').click();
+  await field('Balance today').fill('900');
+  await button(page, 'Save amount').click();
+  await expect(shown(page, '$900.00')).toBeVisible();
+  await button(page, 'Back').click();
+  await page.getByRole('radio', { name: 'A date' }).click();
+  await page.getByLabel('Pay date').fill(daysAfter(firm.today, 3));
+  await button(page, 'Review 1 payment · $40.00').click();
+  await button(page, 'Confirm with PIN').click();
+  await enterPin(page);
+  await expect(shown(page, 'Scheduled')).toBeVisible();
+
+  await clerk.put('/me/bank', { password: PASSWORD, bankCode: '021000021', accountNumber: '33334444' });
+  await button(page, 'Open bank details').click();
+  await button(page, 'Confirm the change').click();
+  await field('How you checked').fill('Rang her desk');
+  await button(page, 'Confirm').click();
+  await expect(button(page, 'Confirm the change')).toBeHidden();
+  await button(page, 'Back').click();
+  await button(page, 'Release payment').click();
+  await enterPin(page);
+  await expect(page.getByText(/^Released to .*4444/)).toBeVisible();
+});
+
+test("the payer's word settles a transfer that the bank never answers", async ({ page, firm }) => {
+  await firm.payer.put('/demo/provider', { outcome: 'silent' });
+  const invoice = await reachPinPad(page, firm);
+  await enterPin(page);
+  await button(page, 'Mark as paid').click();
+  await page.getByRole('textbox', { name: 'How you know' }).fill('On the statement');
+  await button(page, 'Confirm with PIN').click();
+  await enterPin(page);
+  await expect(shown(page, 'Paid')).toBeVisible();
   expect((await firm.reread(invoice)).status).toBe('paid');
 });

@@ -43,7 +43,9 @@ export const openDiscount = ({ discount }: Payable, on: Day) => (discount && on 
 
 function payDateOf(payable: Payable, { timing, date }: RunTerms, today: Day): Day {
   const { dueDate } = payable;
-  const wanted = { today, date, due: dueDate, discount: openDiscount(payable, today)?.until ?? dueDate }[timing];
+  const until = openDiscount(payable, today)?.until ?? dueDate;
+  // Waiting for the last discount day must not make a bill late.
+  const wanted = { today, date, due: dueDate, discount: until < dueDate ? until : dueDate }[timing];
   return wanted > today ? wanted : today;
 }
 

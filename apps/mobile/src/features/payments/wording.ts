@@ -20,3 +20,9 @@ export const METHOD_NAMES = { transfer: 'Bank transfer', manual: 'Cheque or manu
 
 export const isLive = ({ status }: Payment) => status === 'scheduled' || status === 'processing';
 export const labelsOf = ({ allocations }: Payment) => allocations.map(({ label }) => label).join(', ');
+
+export function pillsOf({ status, attention }: Payment): PillProps[] {
+  if (!attention) return [STATUS_PILLS[status]];
+  const isRoutine = attention.code === 'needs_bank_file';
+  return [STATUS_PILLS[status], isRoutine ? { label: 'Needs a bank file' } : { label: 'Needs attention', tone: 'bad' }];
+}

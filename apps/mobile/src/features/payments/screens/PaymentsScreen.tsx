@@ -6,7 +6,7 @@ import { useMe } from '@/data';
 import { usePaymentsInfiniteQuery } from '@/data/endpoints/payments';
 import { formatAmount, formatDate } from '@/format';
 import { openRecord } from '@/navigation';
-import { labelsOf, STATUS_PILLS } from '../wording';
+import { labelsOf, pillsOf, STATUS_PILLS } from '../wording';
 
 const POLL_MS = 10_000;
 const FILTERS = [
@@ -39,10 +39,7 @@ export function PaymentsScreen() {
           <RecordCard
             title={payment.payeeName}
             note={labelsOf(payment)}
-            pills={[
-              STATUS_PILLS[payment.status],
-              ...(payment.attention ? [{ label: 'Needs attention', tone: 'bad' } as const] : []),
-            ]}
+            pills={pillsOf(payment)}
             icon={Banknote}
             tone={STATUS_PILLS[payment.status].tone}
             amount={formatAmount(payment.amount, payment.currency)}
