@@ -30,6 +30,7 @@ export const ACTIONS = [
   'apply_credit',
   'request_receipt',
   'receive',
+  'send',
   'cancel',
   'close',
 ] as const;

@@ -14,9 +14,10 @@ export const isFulfilled = (lines: readonly OrderLine[]) =>
   lines.every((line) => line.receivedQty >= line.qty && line.billedQty >= line.qty);
 
 /** The status of an approved PO, from what has arrived. */
-export function deliveryStatus(lines: readonly ReceivableLine[]): OrderStatus {
+export function deliveryStatus(lines: readonly ReceivableLine[], wasSent = false): OrderStatus {
   if (lines.every((line) => line.receivedQty >= line.qty)) return 'received';
-  return lines.some((line) => line.receivedQty > 0) ? 'partially_received' : 'approved';
+  if (lines.some((line) => line.receivedQty > 0)) return 'partially_received';
+  return wasSent ? 'sent' : 'approved';
 }
 
 /** Why a delivery or return cannot be recorded. Net received stays between 0 and ordered. */

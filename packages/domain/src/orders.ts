@@ -16,6 +16,7 @@ import {
   signedQty,
   versionNumber,
 } from './fields.ts';
+import { dispatchSchema } from './portal.ts';
 
 export const ORDER_STATUSES = [
   'draft',
@@ -81,6 +82,7 @@ export const orderSchema = approvableSchema.extend({
   status: z.enum(ORDER_STATUSES),
   deliveryDate: z.string(),
   attachmentIds: z.array(z.string()),
+  ...dispatchSchema.shape,
 });
 export type PurchaseOrder = z.infer<typeof orderSchema>;
 

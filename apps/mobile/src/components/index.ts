@@ -5,6 +5,7 @@ export { Copy } from './basics/Copy';
 export { Disc } from './basics/Disc';
 export { Fab } from './basics/Fab';
 export type { IconType } from './basics/icon';
+export { LinkCard } from './basics/LinkCard';
 export { Notice } from './basics/Notice';
 export { Pair } from './basics/Pair';
 export { Pill, type PillProps } from './basics/Pill';

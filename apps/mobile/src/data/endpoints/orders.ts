@@ -31,6 +31,10 @@ const ordersApi = api.injectEndpoints({
       }),
       invalidatesTags: AFFECTED,
     }),
+    changePortalLink: build.mutation<PurchaseOrder, { id: string; step: 'send' | 'revoke-link' }>({
+      query: ({ id, step }) => ({ url: `/purchase-orders/${id}/${step}`, method: 'POST' }),
+      invalidatesTags: ['Order', 'Dashboard', 'Activity'],
+    }),
     goodsReceipts: build.infiniteQuery<ListPage<GoodsReceipt>, { poId: string }, Cursor>({
       ...paged('/goods-receipts'),
       providesTags: ['Order'],
@@ -48,6 +52,7 @@ export const {
   useCreateOrderMutation,
   useUpdateOrderMutation,
   useEndOrderMutation,
+  useChangePortalLinkMutation,
   useGoodsReceiptsInfiniteQuery,
   useRecordGoodsReceiptMutation,
 } = ordersApi;

@@ -7,7 +7,7 @@ import {
 } from '@payables/domain';
 import { rematchOrder } from '#features/matching';
 import { requireUploads } from '#features/media';
-import { linesInForce, loadOrder } from '#features/purchase-orders';
+import { latestLink, linesInForce, loadOrder } from '#features/purchase-orders';
 import { audit, changesBetween } from '#platform/audit';
 import { fromJson, toJson } from '#platform/database/json';
 import type { GoodsReceiptRow, OrderRow } from '#platform/database/tables/index';
@@ -44,10 +44,11 @@ export async function receiveGoods(tx: Tx, body: GoodsReceiptBody) {
     receivedAt: tx.now,
   };
   const after = { ...order, received: toJson(addQuantities(fromJson(order.received), lines)) };
+  const wasSent = !!(await latestLink(tx, order));
   await tx.db.insertInto('goodsReceipts').values(entry).execute();
   await tx.db
     .updateTable('purchaseOrders')
-    .set({ received: after.received, status: deliveryStatus(linesInForce(after)) })
+    .set({ received: after.received, status: deliveryStatus(linesInForce(after), wasSent) })
     .where('id', '=', order.id)
     .execute();
   const isReturn = lines.some(({ qty }) => qty < 0);

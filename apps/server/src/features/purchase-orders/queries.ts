@@ -19,6 +19,7 @@ import type { Scope } from '#platform/scope';
 import { checkSubmit, putInForce } from './approval-steps.ts';
 import { linesInForce, withProgress } from './order-lines.ts';
 import { vendorNames } from './order-vendor.ts';
+import { dispatches } from './portal-links.ts';
 
 function visibleOrders({ db, user }: Scope) {
   const all = db.selectFrom('purchaseOrders').selectAll();
@@ -35,7 +36,7 @@ function ownActions({ user }: Scope, order: OrderRow): Action[] {
   const isOpen = isOpenOrder(order.status);
   if (!can(user.role, 'books')) return isOpen ? ['receive'] : [];
   const ending = linesInForce(order).some(hasActivity) ? 'close' : 'cancel';
-  if (isOpen) return ['receive', 'edit', ending];
+  if (isOpen) return ['receive', 'send', 'edit', ending];
   return order.status === 'draft' ? [ending] : [];
 }
 
@@ -44,9 +45,11 @@ async function presentOrders(scope: Scope, orders: OrderRow[]): Promise<Purchase
   const vendorIds = orders.map(({ vendorId }) => vendorId);
   const nameOf = await vendorNames(scope, vendorIds);
   const receipts = await receiptsLinkedTo(scope, ids);
+  const dispatchOf = await dispatches(scope, orders);
   return (await withApprovals(scope, orderApproval, orders)).map(({ row, shared }) => ({
     ...row,
     ...shared,
+    ...dispatchOf(row),
     vendorName: nameOf(row.vendorId),
     lines: withProgress(row, row.lines),
     total: toAmount(row.total, row.currency),

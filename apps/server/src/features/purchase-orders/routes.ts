@@ -4,6 +4,7 @@ import { createOrder } from './create-order.ts';
 import { editOrder } from './edit-order.ts';
 import { cancelOrder, closeOrder } from './end-order.ts';
 import { listOrders, readOrder } from './queries.ts';
+import { revokeLink, sendOrder } from './send-order.ts';
 
 export const orderRoutes = [
   query({
@@ -54,5 +55,19 @@ export const orderRoutes = [
     body: reasonBody,
     response: orderSchema,
     run: (tx, { params, body }) => closeOrder(tx, params.id, body.reason),
+  }),
+  command({
+    path: '/purchase-orders/:id/send',
+    summary: "Make the vendor's link to an approved PO, which ends any earlier link",
+    access: 'books',
+    response: orderSchema,
+    run: (tx, { params }) => sendOrder(tx, params.id),
+  }),
+  command({
+    path: '/purchase-orders/:id/revoke-link',
+    summary: "End the vendor's link to a PO",
+    access: 'books',
+    response: orderSchema,
+    run: (tx, { params }) => revokeLink(tx, params.id),
   }),
 ];

@@ -15,7 +15,8 @@ import type { Route } from './route.ts';
 const DRAINED_UPLOAD_BYTES = 25 * 1024 * 1024;
 const REQUESTS_A_MINUTE = 6000;
 
-const pathOf = (request: { url: string }) => request.url.split('?')[0];
+/** A portal link is a credential, so its path is cut short too. */
+const pathOf = ({ url }: { url: string }) => url.replace(/\?.*|(?<=\/portal\/).*/is, '');
 
 export async function createServer(services: Services, routes: Route[], webFolder?: string) {
   const { logLevel, isDemo } = services.settings;

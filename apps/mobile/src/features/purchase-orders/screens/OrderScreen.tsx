@@ -15,6 +15,7 @@ import { Deliveries } from '../components/Deliveries';
 import { OrderEndings } from '../components/OrderEndings';
 import { OrderInvoices } from '../components/OrderInvoices';
 import { OrderLines } from '../components/OrderLines';
+import { Sending } from '../components/Sending';
 import { useOrder, type OrderPage } from '../hooks/useOrder';
 import { awaitsGoods, pillsOf, statusLook, timingOf, wasApproved } from '../orderLook';
 
@@ -57,6 +58,7 @@ function OrderView({ order, page }: { order: PurchaseOrder; page: OrderPage }) {
       {page.readyToClose && (
         <Notice tone="good" message="Everything is received and billed, so this PO can be closed." />
       )}
+      <Sending order={order} />
       <Card>
         <Pair label="Raised" value={formatDate(order.createdAt)} />
         <Pair label="Delivery date" value={formatDate(order.deliveryDate)} />

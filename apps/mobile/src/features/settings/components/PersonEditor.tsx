@@ -5,6 +5,7 @@ import {
   Card,
   ConfirmSheet,
   LeaveGuard,
+  LinkCard,
   Notice,
   NumberField,
   Page,
@@ -14,7 +15,6 @@ import {
 } from '@/components';
 import { usePerson } from '../hooks/usePerson';
 import { ROLE_CHOICES } from '../people';
-import { LinkCard } from './LinkCard';
 
 export function PersonEditor({ person }: { person: User }) {
   const page = usePerson(person);

@@ -1,6 +1,5 @@
-import { Button, Card, NumberField, Page, PickField, TextField } from '@/components';
+import { Button, Card, LinkCard, NumberField, Page, PickField, TextField } from '@/components';
 import { forRole } from '../components/forRole';
-import { LinkCard } from '../components/LinkCard';
 import { useInvite } from '../hooks/useInvite';
 
 function InvitePage() {

@@ -33,7 +33,7 @@ test('acceptance 2: a PO totals its lines, is frozen while pending and becomes a
   expect(order).toMatchObject({ total: 35.5, status: 'pending', assignedTo: [firm.approver.id] });
   expect((await revise(order, { qty: 9 })).codes).toEqual(['frozen']);
   const approved = await firm.approver.post(`${pathOf(order)}/approve`, { version: order.version });
-  expect(approved).toMatchObject({ status: 'approved', actions: ['receive', 'edit', 'cancel'] });
+  expect(approved).toMatchObject({ status: 'approved', actions: ['receive', 'send', 'edit', 'cancel'] });
 });
 
 test('each company numbers its POs in sequence, also when they are raised at once', async () => {

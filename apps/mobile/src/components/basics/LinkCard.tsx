@@ -1,19 +1,27 @@
 import type { OneTimeLink } from '@payables/domain';
 import CopyIcon from 'lucide-react-native/icons/copy';
 import Share2 from 'lucide-react-native/icons/share-2';
-import { Button, Card, Copy, Input, toast } from '@/components';
+import type { ReactNode } from 'react';
 import { formatDateTime } from '@/format';
 import { copyText } from '@/platform/clipboard';
+import { toast } from '@/platform/notices';
 import { canShareText, shareText } from '@/platform/shareText';
+import { Input } from '../fields/Input';
+import { Button } from './Button';
+import { Card } from './Card';
+import { Copy } from './Copy';
 
 interface Props {
   label: string;
   recipient: string;
-  link: OneTimeLink;
+  link: Pick<OneTimeLink, 'url' | 'expiresAt'>;
+  /** It can be opened more than once. */
+  reusable?: boolean;
+  children?: ReactNode;
 }
 
-/** A one-time link, to be passed on by hand. */
-export function LinkCard({ label, recipient, link }: Props) {
+/** A private link, to be passed on by hand. */
+export function LinkCard({ label, recipient, link, reusable, children }: Props) {
   const copy = async () => {
     if (await copyText(link.url)) toast.success('Link copied');
     else toast.error('The link could not be copied. Select it and copy it by hand.');
@@ -27,10 +35,11 @@ export function LinkCard({ label, recipient, link }: Props) {
         value={link.url}
         readOnly
         selectTextOnFocus
-        hint={`It works once, until ${formatDateTime(link.expiresAt)}.`}
+        hint={`It works${reusable ? '' : ' once,'} until ${formatDateTime(link.expiresAt)}.`}
       />
       {canShareText() && <Button label="Share link" icon={Share2} onPress={share} />}
       <Button label="Copy link" icon={CopyIcon} variant={canShareText() ? 'outlined' : 'filled'} onPress={copy} />
+      {children}
     </Card>
   );
 }
