@@ -64,6 +64,8 @@ export interface AllTables extends UserTables {
   users: UserRow;
   oneTimeLinks: OneTimeLinkRow;
   signInFailures: SignInFailureRow;
+  /** Only to find the company that a signed link belongs to. */
+  portalLinks: { id: string; companyId: string };
   /** The operator answers every company's. */
   tickets: TicketRow & { companyId: string };
   /** Only to find the companies that have work waiting. */
