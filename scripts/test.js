@@ -1,16 +1,20 @@
 // Behind `npm test`: runs every check, or only those named, as in `npm test -- lint unit`.
+import { join } from 'node:path';
 import { buildServer } from './lib/build-server.js';
 import { buildWeb } from './lib/build-web.js';
 import { findChromium } from './lib/chromium.js';
 import { install } from './lib/install.js';
-import { run, step } from './lib/run.js';
+import { root, run, step } from './lib/run.js';
 
 const checks = {
   lint: () => step('Lint and formatting', () => run('npm', ['run', 'lint'])),
   types: () => step('Types', () => run('npm', ['run', 'typecheck'])),
   unit: () => step('Unit and API tests', () => run('npx', ['vitest', 'run'])),
+  // The app's cache keeps timers that outlive the tests, hence --forceExit.
   app: () =>
-    step('App tests, as iOS and as Android', () => run('npx', ['jest', '--config', 'apps/mobile/jest.config.js'])),
+    step('App tests, as iOS and as Android', () =>
+      run('npx', ['jest', '--forceExit'], { cwd: join(root, 'apps/mobile') }),
+    ),
   browser: async () =>
     (await buildServer()) &&
     (await buildWeb()) &&

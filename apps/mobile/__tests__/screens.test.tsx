@@ -1,0 +1,91 @@
+// The real routes, with the phone's own code paths, against the real demo server.
+import { act, configure, fireEvent, render, screen, waitFor } from '@testing-library/react-native';
+import { getMockContext } from 'expo-router/testing-library';
+import { ExpoRoot, router } from 'expo-router';
+import { type ListPage, request, signIn, signOut, switchServer } from '@/data';
+import { transport } from '@/data/transport';
+import { sendThroughNode, startDemoServer } from '../jest/demoServer';
+
+const PASSWORD = 'payables-demo';
+let server: Awaited<ReturnType<typeof startDemoServer>>;
+
+configure({ asyncUtilTimeout: 30_000 });
+
+beforeAll(async () => {
+  server = await startDemoServer();
+  transport.defaults.adapter = sendThroughNode;
+  await switchServer(server.url);
+});
+// A real server answers when it likes, so updates cannot be wrapped in act().
+beforeEach(() => void Object.assign(globalThis, { IS_REACT_ACT_ENVIRONMENT: false }));
+afterEach(() => signOut());
+afterAll(() => server.stop());
+
+async function openApp(role?: string) {
+  if (role) await signIn({ email: `${role}@demo.test`, password: PASSWORD });
+  // Not renderRouter: it turns on fake timers, under which a wait ends before a real server can answer.
+  render(<ExpoRoot context={getMockContext('./app')} location="/" />);
+  if (role) await screen.findByRole('tab', { name: 'More' });
+}
+
+const press = async (name: string | RegExp, role = 'button') =>
+  fireEvent.press(await screen.findByRole(role, { name }));
+const sees = (words: string | RegExp) => waitFor(() => expect(screen.getAllByText(words)[0]).toBeOnTheScreen());
+const firstOf = async (url: string) => (await request<ListPage<{ id: string }>>({ url })).items[0]?.id;
+
+async function visit(path: string, words: string | RegExp) {
+  act(() => router.push(path));
+  await sees(words);
+  act(() => router.back());
+}
+
+test('a clerk signs in after a wrong password, and opens each tab', async () => {
+  await openApp();
+  fireEvent.changeText(await screen.findByLabelText('Email'), 'clerk@demo.test');
+  fireEvent.changeText(screen.getByLabelText('Password'), 'not the password');
+  await press('Sign in');
+  await sees(/password is wrong/);
+  fireEvent.changeText(screen.getByLabelText('Password'), PASSWORD);
+  await press('Sign in');
+
+  await sees(/Overdue/);
+  for (const [tab, words] of Object.entries({
+    Invoices: /Juniper/,
+    POs: /Marlow/,
+    Receipts: /Ship & Copy/,
+    More: 'Vendors',
+  })) {
+    await press(tab, 'tab');
+    await sees(words);
+  }
+});
+
+test('an approver approves a matched invoice', async () => {
+  await openApp('approver');
+  const id = await firstOf('/invoices?q=BH-88611');
+  act(() => router.push(`/invoice/${id}`));
+  await sees(/Soft-close hinge/);
+  await press('Approve');
+  await sees(/Approved/);
+  expect(await request({ url: `/invoices/${id}` })).toMatchObject({ status: 'approved' });
+});
+
+test("an admin's other screens each draw their data", async () => {
+  await openApp('admin');
+  const order = await firstOf('/purchase-orders?status=partially_received');
+  await visit(`/order/${order}`, /White oak/);
+  await visit(`/order/receive?id=${order}`, /Birch plywood/);
+  await visit(`/order/edit?id=${order}`, /Delivery/);
+  await visit(`/invoice/edit?id=${await firstOf('/invoices?status=draft')}`, /Due date/);
+  await visit(`/expense/${await firstOf('/expenses')}`, /Travel/);
+  await visit(`/receipt/${await firstOf('/receipts')}`, /Merchant/);
+  await visit('/vendors', /Brightwell/);
+  await visit('/waiting', /Kennebec/);
+  await visit('/alerts', /Approval needed/);
+  await visit('/settings/people', /Priya Raman/);
+});
+
+test('an employee is offered no invoices', async () => {
+  await openApp('employee');
+  expect(screen.queryByRole('tab', { name: 'Invoices' })).toBeNull();
+});
