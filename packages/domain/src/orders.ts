@@ -75,7 +75,8 @@ export const orderSchema = approvableSchema.extend({
   revision: z.number(),
   vendorId: z.string(),
   vendorName: z.string(),
-  lines: z.array(orderLineSchema),
+  /** `paidQty` is what is on invoices that are settled in full. */
+  lines: z.array(orderLineSchema.extend({ paidQty: z.number() })),
   total: z.number(),
   currency: z.string(),
   fxRate: z.number().nullable(),

@@ -26,6 +26,7 @@ export const toVendorForm = (vendor: Vendor | undefined, baseCurrency: string): 
   email: vendor?.email ?? '',
   currency: vendor?.currency ?? baseCurrency,
   town: vendor?.town ?? '',
+  country: vendor?.country ?? undefined,
   terms: vendor?.terms ?? DEFAULT_TERMS,
   active: vendor?.active ?? true,
   bankCode: '',

@@ -83,7 +83,7 @@ export async function createPayment(tx: Tx, order: PaymentOrder) {
       })),
     )
     .execute();
-  const summary = `Scheduled for ${payDate} by ${tx.user.name}`;
+  const summary = `Confirmed by ${tx.user.name}`;
   return sendIfDue(tx, await recordEvent(tx, payment, { type: 'payment.scheduled', summary }, { status: 'scheduled' }));
 }
 

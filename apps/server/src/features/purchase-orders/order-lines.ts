@@ -1,8 +1,17 @@
-import { type OrderBody, type OrderedLine, type OrderLine, linesTotal, MAX_TOTAL, toAmount } from '@payables/domain';
+import {
+  addQuantities,
+  type OrderBody,
+  type OrderedLine,
+  type OrderLine,
+  linesTotal,
+  MAX_TOTAL,
+  toAmount,
+} from '@payables/domain';
 import { fromJson, type Json } from '#platform/database/json';
 import type { OrderRow } from '#platform/database/tables/index';
 import { broken } from '#platform/errors';
 import { newId } from '#platform/ids';
+import type { Scope } from '#platform/scope';
 
 export function withProgress(order: OrderRow, lines: Json<OrderedLine[]>): OrderLine[] {
   const received = fromJson(order.received);
@@ -12,6 +21,16 @@ export function withProgress(order: OrderRow, lines: Json<OrderedLine[]>): Order
     receivedQty: received[line.id] ?? 0,
     billedQty: Math.max(billed[line.id] ?? 0, 0),
   }));
+}
+
+export async function paidQuantities({ db }: Scope, orderIds: string[]) {
+  if (orderIds.length === 0) return {};
+  // The status is not in the query, where it would tempt SQLite to walk every paid invoice.
+  const invoices = await db.selectFrom('invoices').select(['status', 'lines']).where('poId', 'in', orderIds).execute();
+  return addQuantities(
+    {},
+    invoices.flatMap(({ status, lines }) => (status === 'paid' ? fromJson(lines) : [])),
+  );
 }
 
 /** The last approved revision, which deliveries and invoices count against. Empty until the first approval. */

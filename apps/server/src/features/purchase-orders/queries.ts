@@ -17,7 +17,7 @@ import type { OrderRow } from '#platform/database/tables/index';
 import { notFound } from '#platform/errors';
 import type { Scope } from '#platform/scope';
 import { checkSubmit, putInForce } from './approval-steps.ts';
-import { linesInForce, withProgress } from './order-lines.ts';
+import { linesInForce, paidQuantities, withProgress } from './order-lines.ts';
 import { vendorNames } from './order-vendor.ts';
 import { dispatches } from './portal-links.ts';
 
@@ -45,13 +45,14 @@ async function presentOrders(scope: Scope, orders: OrderRow[]): Promise<Purchase
   const vendorIds = orders.map(({ vendorId }) => vendorId);
   const nameOf = await vendorNames(scope, vendorIds);
   const receipts = await receiptsLinkedTo(scope, ids);
+  const paid = await paidQuantities(scope, ids);
   const dispatchOf = await dispatches(scope, orders);
   return (await withApprovals(scope, orderApproval, orders)).map(({ row, shared }) => ({
     ...row,
     ...shared,
     ...dispatchOf(row),
     vendorName: nameOf(row.vendorId),
-    lines: withProgress(row, row.lines),
+    lines: withProgress(row, row.lines).map((line) => ({ ...line, paidQty: paid[line.id] ?? 0 })),
     total: toAmount(row.total, row.currency),
     attachmentIds: receipts.filter(({ linkedId }) => linkedId === row.id).map(({ id }) => id),
     actions: [...shared.actions, ...ownActions(scope, row)],

@@ -5,7 +5,7 @@ import { PickField, TextField } from '@/components';
 // Hermes has no Intl.DisplayNames.
 import countryNames from '../countries.json';
 
-const countries = Object.entries(countryNames).map(([value, label]) => ({ value, label }));
+export const countries = Object.entries(countryNames).map(([value, label]) => ({ value, label }));
 const currencies = CURRENCIES.map((code) => ({ value: code, label: code }));
 
 export function CompanyFields({ control }: { control: Control<z.infer<typeof companyBody>> }) {

@@ -1,4 +1,4 @@
-import type { OrderLine, PurchaseOrder } from '@payables/domain';
+import type { PurchaseOrder } from '@payables/domain';
 import { StyleSheet, View } from 'react-native';
 import { Card, Copy, Section } from '@/components';
 import { formatAmount, formatPrice } from '@/format';
@@ -21,8 +21,16 @@ function Progress({ label, qty, of, tone }: { label: string; qty: number; of: nu
   );
 }
 
-function Line({ line, order, showBilled }: { line: OrderLine; order: PurchaseOrder; showBilled: boolean }) {
-  const { desc, qty, unitPrice, accountCode, receivedQty, billedQty } = line;
+function Line({
+  line,
+  order,
+  showBilled,
+}: {
+  line: PurchaseOrder['lines'][number];
+  order: PurchaseOrder;
+  showBilled: boolean;
+}) {
+  const { desc, qty, unitPrice, accountCode, receivedQty, billedQty, paidQty } = line;
   return (
     <View style={styles.line}>
       <View style={styles.across}>
@@ -38,7 +46,10 @@ function Line({ line, order, showBilled }: { line: OrderLine; order: PurchaseOrd
         <View style={styles.across}>
           <Progress label="received" qty={receivedQty} of={qty} tone="good" />
           {showBilled && (
-            <Progress label="billed" qty={billedQty} of={qty} tone={billedQty > receivedQty ? 'bad' : 'info'} />
+            <>
+              <Progress label="billed" qty={billedQty} of={qty} tone={billedQty > receivedQty ? 'bad' : 'info'} />
+              <Progress label="paid" qty={paidQty} of={qty} tone="good" />
+            </>
           )}
         </View>
       )}
@@ -62,7 +73,7 @@ const styles = StyleSheet.create({
   line: { gap: space.md, padding: space.lg },
   across: { flexDirection: 'row', gap: space.lg },
   words: { flex: 1 },
-  progress: { flex: 1, gap: space.xs },
+  progress: { flex: 1, justifyContent: 'space-between', gap: space.xs },
   track: { height: space.sm, borderRadius: radius.pill, overflow: 'hidden' },
   bar: { flex: 1, borderRadius: radius.pill },
 });

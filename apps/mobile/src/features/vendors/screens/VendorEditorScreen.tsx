@@ -13,6 +13,7 @@ import {
   SwitchField,
   TextField,
 } from '@/components';
+import { countries } from '@/features/company';
 import { useVendorQuery } from '@/data/endpoints/vendors';
 import { space } from '@/theme';
 import { BankChangeNotice } from '../components/BankChangeNotice';
@@ -52,6 +53,7 @@ function VendorEditor({ vendor }: { vendor?: Vendor }) {
           autoCorrect={false}
         />
         <TextField control={control} name="town" label="Town (optional)" autoCapitalize="words" />
+        <PickField control={control} name="country" label="Country (optional)" options={countries} />
         <PickField control={control} name="currency" label="Currency" options={currencies} />
         {vendor && (
           <SwitchField control={control} name="active" label="Active" hint="Only active vendors can get new POs." />

@@ -82,6 +82,17 @@ test('a change of bank details holds a scheduled transfer until it is confirmed 
   });
 });
 
+test('a PO line shows what has been paid of it', async () => {
+  const order = await firm.order(vendor, [[10, 5]]);
+  await firm.receive(order, 6);
+  invoice = await firm.approved(vendor, [[4, 5]], { order });
+  await firm.approved(vendor, [[2, 5]], { order });
+  await pay(20, { method: 'manual' });
+  expect((await firm.clerk.get(`/purchase-orders/${order.id}`)).lines).toMatchObject([
+    { receivedQty: 6, billedQty: 6, paidQty: 4 },
+  ]);
+});
+
 test('a run is all or none', async () => {
   const payments = [firm.paymentBody([invoice], 60), firm.paymentBody([invoice], 60)];
   const { body } = await firm.payer.try('POST', '/payment-runs', { payments, pin: PIN });
