@@ -16,6 +16,7 @@ import { orderApproval, orderRoutes } from '#features/purchase-orders';
 import { receiptRoutes } from '#features/receipts';
 import { sourceAccountRoutes } from '#features/source-accounts';
 import { staffBankRoutes } from '#features/staff-banks';
+import { cardRoutes } from '#features/cards';
 import { ticketRoutes } from '#features/tickets';
 import { vendorRoutes } from '#features/vendors';
 import { createServer } from '#platform/http/server';
@@ -47,6 +48,7 @@ const routes = [
   paymentRoutes,
   bankFileRoutes,
   ticketRoutes,
+  cardRoutes,
 ].flat();
 
 export const sweeps: Sweep[] = [chaseApprovals, sendDuePayments];

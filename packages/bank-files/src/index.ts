@@ -3,3 +3,5 @@ export { writePain001 } from './pain001.ts';
 export { type Answer, type BankReport, UnreadableReport } from './report.ts';
 export { readBankReport } from './read-report.ts';
 export type { Transfer, TransferFile } from './transfer-file.ts';
+export { readStatement } from './statements/read-statement.ts';
+export { UnreadableStatement } from './statements/statement.ts';

@@ -19,3 +19,4 @@ export * from './allocation.ts';
 export * from './payments.ts';
 export * from './tickets.ts';
 export * from './portal.ts';
+export * from './cards.ts';

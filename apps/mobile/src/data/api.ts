@@ -19,6 +19,7 @@ export const api = createApi({
     'Vendor',
     'Expense',
     'Receipt',
+    'Card',
     'Waiting',
     'Dashboard',
     'Alert',

@@ -35,6 +35,16 @@ export async function deleteReceipt(tx: Tx, id: string) {
       `This receipt is attached to ${linkedType === 'expense' ? 'an expense' : 'a PO'}. Detach it there first.`,
     );
   }
+  const charge = await tx.db
+    .selectFrom('cardTransactions')
+    .select('merchant')
+    .where('receiptId', '=', id)
+    .executeTakeFirst();
+  if (charge)
+    throw broken(
+      'receipt_linked',
+      `This receipt is paired with a card transaction at ${charge.merchant}. Unpair it in Cards first.`,
+    );
   await tx.db.deleteFrom('receipts').where('id', '=', id).execute();
   await record(tx, id, 'Deleted');
   return {};

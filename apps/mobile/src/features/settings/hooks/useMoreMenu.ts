@@ -4,6 +4,7 @@ import Banknote from 'lucide-react-native/icons/banknote';
 import Bell from 'lucide-react-native/icons/bell';
 import Building from 'lucide-react-native/icons/building';
 import CalendarClock from 'lucide-react-native/icons/calendar-clock';
+import CreditCard from 'lucide-react-native/icons/credit-card';
 import FileText from 'lucide-react-native/icons/file-text';
 import Inbox from 'lucide-react-native/icons/inbox';
 import KeyRound from 'lucide-react-native/icons/key-round';
@@ -60,6 +61,13 @@ export function useMoreMenu() {
           shown: can(user.role, 'books'),
         },
         { title: 'Expenses', note: 'Claims made from receipts', icon: Wallet, href: '/expenses', shown: true },
+        {
+          title: 'Cards',
+          note: 'Pair statements with receipts',
+          icon: CreditCard,
+          href: '/cards',
+          shown: can(user.role, 'books'),
+        },
         { title: 'Alerts', note: 'What happened, and what needs you', icon: Bell, href: '/alerts', shown: true },
       ],
     },

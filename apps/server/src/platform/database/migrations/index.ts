@@ -3,6 +3,7 @@ import { firstTables } from './001-first-tables.ts';
 import { paymentTables } from './002-payments.ts';
 import { ticketTables } from './003-tickets.ts';
 import { portalTables } from './004-portal.ts';
+import { cardTables } from './005-cards.ts';
 import { type Engine, script } from './script.ts';
 
 /** A released migration is never edited. Add the next one. */
@@ -11,4 +12,5 @@ export const migrationsFor = (engine: Engine): Record<string, Migration> => ({
   '002-payments': script(engine, paymentTables),
   '003-tickets': script(engine, ticketTables),
   '004-portal': script(engine, portalTables),
+  '005-cards': script(engine, cardTables),
 });

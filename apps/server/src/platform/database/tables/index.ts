@@ -1,4 +1,5 @@
 import type { CompanyRow, OneTimeLinkRow, RefreshTokenRow, SessionRow, SignInFailureRow, UserRow } from './accounts.ts';
+import type { CardHabitRow, CardTransactionRow } from './cards.ts';
 import type { ApprovalRow, AssignmentRow, CreditRow, InvoiceRow } from './invoices.ts';
 import type { ExpenseRow, GoodsReceiptRow, OrderRow, ReceiptRow, VendorRow } from './ordering.ts';
 import type {
@@ -54,6 +55,8 @@ export interface CompanyTables extends UserTables {
   allocations: AllocationRow;
   bankFiles: BankFileRow;
   standIns: StandInRow;
+  cardTransactions: CardTransactionRow;
+  cardHabits: CardHabitRow;
   tickets: TicketRow;
 }
 

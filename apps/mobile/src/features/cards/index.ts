@@ -1,0 +1,3 @@
+export { CardEntryScreen } from './screens/CardEntryScreen';
+export { CardsScreen } from './screens/CardsScreen';
+export { StatementScreen } from './screens/StatementScreen';

@@ -1,0 +1,46 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import { cardEntryBody, type CardEntry } from '@payables/domain';
+import { useEffect } from 'react';
+import { useForm } from 'react-hook-form';
+import { Button, Card, DateField, LeaveGuard, NumberField, Page, TextField } from '@/components';
+import { showFailure, useMe } from '@/data';
+import { useEnterChargeMutation } from '@/data/endpoints/cards';
+import { goBack } from '@/navigation';
+
+export function CardEntryScreen() {
+  const { company } = useMe();
+  const [enter, { isLoading, isSuccess }] = useEnterChargeMutation();
+  const { control, handleSubmit, setError, formState } = useForm<CardEntry>({
+    resolver: zodResolver(cardEntryBody),
+    defaultValues: { cardLast4: '', merchant: '', date: company.today },
+  });
+  // Leaves only after a render without the guard on unsaved changes.
+  useEffect(() => {
+    if (isSuccess) goBack();
+  }, [isSuccess]);
+  const save = handleSubmit(async (entry) => {
+    const { error } = await enter(entry);
+    if (error) showFailure(error, setError);
+  });
+  return (
+    <Page
+      title="New transaction"
+      nav="close"
+      footer={<Button label="Save" size="footer" loading={isLoading} onPress={save} />}
+    >
+      <Card variant="form">
+        <TextField
+          control={control}
+          name="cardLast4"
+          label="Last 4 digits of the card"
+          keyboardType="number-pad"
+          maxLength={4}
+        />
+        <TextField control={control} name="merchant" label="Merchant" />
+        <NumberField control={control} name="amount" label={`Amount in ${company.baseCurrency}`} />
+        <DateField control={control} name="date" label="Date" />
+      </Card>
+      <LeaveGuard when={formState.isDirty && !isSuccess} />
+    </Page>
+  );
+}

@@ -1,0 +1,96 @@
+import { readStatement, UnreadableStatement } from '@payables/bank-files';
+import { foldText, MAX_TOTAL, statementFields, type StatementResult, toAmount } from '@payables/domain';
+import type { FastifyRequest } from 'fastify';
+import { audit } from '#platform/audit';
+import { fromJson, toJson } from '#platform/database/json';
+import type { CardTransactionRow } from '#platform/database/tables/cards';
+import { broken, Refusal } from '#platform/errors';
+import { uploadedForm } from '#platform/http/upload';
+import { newId } from '#platform/ids';
+import type { Scope } from '#platform/scope';
+import type { Tx } from '#platform/write';
+import { newTransaction } from './transactions.ts';
+
+const PREVIEW_ROWS = 10;
+const INSERT_ROWS = 1000;
+
+export async function receiveStatement({ db }: Scope, request: FastifyRequest) {
+  const { bytes, fields } = await uploadedForm(request);
+  const { data, error } = statementFields.safeParse(fields);
+  if (error)
+    throw new Refusal(
+      422,
+      error.issues.map(({ message, path }) => ({ code: 'invalid', message, field: path.join('.') })),
+    );
+  const { cardLast4, ...answers } = data;
+  const habit = await db
+    .selectFrom('cardHabits')
+    .select('choices')
+    .where('cardLast4', '=', cardLast4)
+    .executeTakeFirst();
+  const choices = { ...(habit && fromJson(habit.choices)), ...answers };
+  try {
+    return { cardLast4, choices, ...readStatement(bytes, choices) };
+  } catch (cause) {
+    if (!(cause instanceof UnreadableStatement)) throw cause;
+    throw broken(cause.choice ? 'ambiguous' : 'unreadable', cause.message, cause.choice ?? 'file');
+  }
+}
+
+type Received = Awaited<ReturnType<typeof receiveStatement>>;
+
+const likeness = (row: Pick<CardTransactionRow, 'date' | 'amount' | 'merchant'>) =>
+  `${row.date} ${row.amount} ${foldText(row.merchant)}`;
+
+/** Each stored transaction accounts for one equal row, so two equal charges on a day are both kept, once. */
+export async function planImport(scope: Scope, { cardLast4, rows, leftOut, spending }: Received) {
+  const huge = rows.find(({ amount }) => Math.abs(amount) > MAX_TOTAL);
+  if (huge) throw broken('unreadable', `The amount at ${huge.merchant} on ${huge.date} is too large.`, 'file');
+  const stored = await scope.db
+    .selectFrom('cardTransactions')
+    .select(['date', 'amount', 'merchant'])
+    .where('cardLast4', '=', cardLast4)
+    .execute();
+  const counts = new Map<string, number>();
+  for (const key of stored.map(likeness)) counts.set(key, (counts.get(key) ?? 0) + 1);
+  const fresh = rows
+    .map((row) => newTransaction(scope, { ...row, cardLast4 }, 'file'))
+    .filter((row) => {
+      const key = likeness(row);
+      const left = counts.get(key) ?? 0;
+      counts.set(key, left - 1);
+      return left <= 0;
+    });
+  const firstRows = fresh.slice(0, PREVIEW_ROWS).map((row) => ({ ...row, amount: toAmount(row.amount, row.currency) }));
+  const result: StatementResult = {
+    imported: fresh.length,
+    skipped: rows.length - fresh.length,
+    leftOut,
+    firstRows,
+    spending,
+  };
+  return { fresh, result };
+}
+
+export async function importStatement(tx: Tx, received: Received) {
+  const { cardLast4, choices } = received;
+  const { fresh, result } = await planImport(tx, received);
+  for (let from = 0; from < fresh.length; from += INSERT_ROWS) {
+    await tx.db
+      .insertInto('cardTransactions')
+      .values(fresh.slice(from, from + INSERT_ROWS))
+      .execute();
+  }
+  await tx.db.deleteFrom('cardHabits').where('cardLast4', '=', cardLast4).execute();
+  await tx.db
+    .insertInto('cardHabits')
+    .values({ id: newId(), cardLast4, choices: toJson(choices) })
+    .execute();
+  await audit(tx, {
+    refType: 'card',
+    refId: cardLast4,
+    action: 'card.imported',
+    summary: `Imported a statement for card ${cardLast4}: ${fresh.length} new`,
+  });
+  return result;
+}

@@ -1,0 +1,110 @@
+import {
+  type CardEntry,
+  type cardQuery,
+  type CardTransaction,
+  pairScore,
+  SUGGESTED_SCORE,
+  toAmount,
+} from '@payables/domain';
+import type * as z from 'zod';
+import { enteredMoney } from '#platform/amounts';
+import { audit } from '#platform/audit';
+import { readPage } from '#platform/database/listing';
+import type { CardTransactionRow } from '#platform/database/tables/cards';
+import { broken, notFound } from '#platform/errors';
+import { newId } from '#platform/ids';
+import type { Scope } from '#platform/scope';
+import type { Tx } from '#platform/write';
+
+const MAX_CANDIDATES = 100;
+
+const present = (row: CardTransactionRow): CardTransaction => ({
+  ...row,
+  amount: toAmount(row.amount, row.currency),
+  reconciled: row.receiptId !== null,
+});
+
+const load = ({ db }: Scope, id: string) =>
+  db
+    .selectFrom('cardTransactions')
+    .selectAll()
+    .where('id', '=', id)
+    .executeTakeFirstOrThrow(() => notFound('card transaction'));
+
+const record = (tx: Tx, row: CardTransactionRow, verb: 'Entered' | 'Paired' | 'Unpaired' | 'Deleted') =>
+  audit(tx, {
+    refType: 'card_transaction',
+    refId: row.id,
+    action: `card_transaction.${verb.toLowerCase()}`,
+    summary: `${verb} a card transaction at ${row.merchant}`,
+  });
+
+export function newTransaction({ company }: Scope, entry: CardEntry, field: string): CardTransactionRow {
+  const currency = company.baseCurrency;
+  return { ...entry, id: newId(), currency, amount: enteredMoney(entry.amount, currency, field), receiptId: null };
+}
+
+export async function listTransactions({ db }: Scope, { filter, ...page }: z.infer<typeof cardQuery>) {
+  const all = db.selectFrom('cardTransactions').selectAll();
+  const chosen = filter ? all.where('receiptId', filter === 'paired' ? 'is not' : 'is', null) : all;
+  const { items, nextCursor } = await readPage(chosen, page, ['date', 'id'], 'desc');
+  return { items: items.map(present), nextCursor };
+}
+
+export async function enterTransaction(tx: Tx, entry: CardEntry) {
+  const row = newTransaction(tx, entry, 'amount');
+  await tx.db.insertInto('cardTransactions').values(row).execute();
+  await record(tx, row, 'Entered');
+  return present(row);
+}
+
+export async function deleteTransaction(tx: Tx, id: string) {
+  await record(tx, await load(tx, id), 'Deleted');
+  await tx.db.deleteFrom('cardTransactions').where('id', '=', id).execute();
+  return {};
+}
+
+/** A colleague's receipt is offered only once they have marked it paid by card or attached it to something. */
+const offeredReceipts = ({ db, user }: Scope) =>
+  db
+    .selectFrom('receipts')
+    .leftJoin('cardTransactions', 'cardTransactions.receiptId', 'receipts.id')
+    .select([
+      'receipts.id',
+      'receipts.merchant',
+      'receipts.amount',
+      'receipts.date',
+      'cardTransactions.id as pairedWith',
+    ])
+    .where((is) => is.or([is('userId', '=', user.id), is('paidByCard', '=', 1), is('linkedId', 'is not', null)]));
+
+export async function listCandidates(scope: Scope, id: string) {
+  const charge = present(await load(scope, id));
+  const free = await offeredReceipts(scope)
+    .where('cardTransactions.id', 'is', null)
+    .orderBy('receipts.id', 'desc')
+    .execute();
+  const ranked = free
+    .map((receipt) => ({ receipt, score: pairScore(charge, receipt) }))
+    .sort((a, b) => b.score - a.score);
+  return {
+    items: ranked
+      .slice(0, MAX_CANDIDATES)
+      .map(({ receipt, score }) => ({ ...receipt, suggested: score >= SUGGESTED_SCORE })),
+  };
+}
+
+/** Null unpairs. */
+export async function setReceipt(tx: Tx, id: string, receiptId: string | null) {
+  const row = await load(tx, id);
+  if (row.receiptId === receiptId) return present(row);
+  if (receiptId) {
+    const receipt = await offeredReceipts(tx).where('receipts.id', '=', receiptId).executeTakeFirst();
+    if (!receipt) throw broken('unknown_receipt', 'This receipt was not found.', 'receiptId');
+    if (row.receiptId || receipt.pairedWith)
+      throw broken('already_paired', 'One of these is already paired. Unpair it first.');
+  }
+  await tx.db.updateTable('cardTransactions').set({ receiptId }).where('id', '=', id).execute();
+  await record(tx, row, receiptId ? 'Paired' : 'Unpaired');
+  return present({ ...row, receiptId });
+}

@@ -1,0 +1,82 @@
+import type { StatementChoices } from '@payables/domain';
+import { parse } from 'csv-parse/sync';
+import { amountFrom, hasDecimalComma, isAmount, spendingSign } from './amounts.ts';
+import { findColumns } from './columns.ts';
+import { dayFrom, isDate, isDayFirst } from './dates.ts';
+import { limitRows, type Statement, tidyMerchant, UnreadableStatement } from './statement.ts';
+
+const isEntry = (cells: string[]) => cells.some(isDate) && cells.some(isAmount);
+
+function split(text: string, delimiter: string, to?: number) {
+  const options = {
+    delimiter,
+    to,
+    record_delimiter: ['\r\n', '\n', '\r'],
+    relax_column_count: true,
+    relax_quotes: true,
+  };
+  return parse(text, options).map((cells) => cells.map((cell) => cell.trim()));
+}
+
+function readTable(text: string) {
+  const entriesWith = (delimiter: string) => {
+    try {
+      return split(text, delimiter, 60).filter(isEntry).length;
+    } catch {
+      return 0;
+    }
+  };
+  const [delimiter = ','] = [';', '\t', '|', ','].sort((a, b) => entriesWith(b) - entriesWith(a));
+  try {
+    return split(text, delimiter);
+  } catch {
+    throw new UnreadableStatement('A quotation mark in this file is never closed. Export it again.');
+  }
+}
+
+export function readCsv(text: string, choices: StatementChoices): Statement {
+  const table = readTable(text);
+  const filled = (cells: string[]) => cells.filter(Boolean).length;
+  const start = table.findIndex((cells) => filled(cells) >= 3 && isEntry(cells));
+  if (start < 0)
+    throw new UnreadableStatement(
+      'No rows with a date, a description and an amount were found. Choose a CSV or OFX statement.',
+    );
+  const headerAt = table.slice(0, start).findLastIndex((cells) => filled(cells) >= 3 && !cells.some(isDate));
+  const body = table
+    .map((cells, index) => ({ cells, row: index + 1 }))
+    .slice(headerAt + 1)
+    .filter(({ cells }) => filled(cells) > 0);
+  limitRows(body.length);
+  const at = findColumns(table[headerAt] ?? [], table.slice(start, start + 500).filter(isEntry));
+  const cellsIn = (...places: number[]) =>
+    body.flatMap(({ cells }) => places.map((place) => cells[place] ?? '')).filter(Boolean);
+  const dayFirst = isDayFirst(cellsIn(at.date), choices.dateOrder);
+  const isSplit = at.amount < 0;
+  const comma = hasDecimalComma(isSplit ? cellsIn(at.debit, at.credit) : cellsIn(at.amount), choices.decimalMark);
+  const figure = (cell = '') => amountFrom(cell, comma) ?? NaN;
+  // A bank may write a whole column negative; a figure against its column's sign is a reversal.
+  const usualSign = (place: number) =>
+    Math.sign(cellsIn(place).reduce((sum, cell) => sum + (Math.sign(figure(cell)) || 0), 0)) || 1;
+  const [debitSign, creditSign] = [usualSign(at.debit), usualSign(at.credit)];
+  const amountOf = (cells: string[]) => {
+    if (!isSplit) return figure(cells[at.amount]);
+    const [debit, credit] = [cells[at.debit], cells[at.credit]];
+    return debit || credit ? debitSign * figure(debit || '0') - creditSign * figure(credit || '0') : NaN;
+  };
+
+  const leftOut: Statement['leftOut'] = [];
+  const entries = body.flatMap(({ cells, row }) => {
+    const [date, amount] = [dayFrom(cells[at.date] ?? '', dayFirst), amountOf(cells)];
+    if (date && !Number.isNaN(amount)) return [{ cells, date, amount }];
+    leftOut.push({ row, text: tidyMerchant(cells.join(' ')) });
+    return [];
+  });
+  const isLabelled = !isSplit && at.direction >= 0 && entries.every(({ amount }) => amount >= 0);
+  const spending = isSplit || isLabelled ? undefined : (choices.spending ?? spendingSign(entries));
+  const rows = entries.map(({ cells, date, amount }) => {
+    const flips = isLabelled ? /^c/i.test(cells[at.direction] ?? '') : spending === 'negative';
+    return { date, merchant: tidyMerchant(cells[at.merchant] ?? ''), amount: flips ? 0 - amount : amount };
+  });
+  return { rows, leftOut, spending };
+}

@@ -1,0 +1,81 @@
+import * as z from 'zod';
+import { daysBetween } from './dates.ts';
+import { dayText, foldText, idText, nameText, pageQuery, signedAmount } from './fields.ts';
+
+export const MAX_STATEMENT_ROWS = 50_000;
+export const cardDigits = z.string('Enter the last 4 digits.').regex(/^\d{4}$/, 'Enter the last 4 digits.');
+
+/** POST /card-transactions. The amount is positive for money spent. */
+export const cardEntryBody = z.object({
+  cardLast4: cardDigits,
+  date: dayText,
+  merchant: nameText,
+  amount: signedAmount,
+});
+export type CardEntry = z.infer<typeof cardEntryBody>;
+
+export const cardTransactionSchema = z.object({
+  id: z.string(),
+  cardLast4: z.string(),
+  date: z.string(),
+  merchant: z.string(),
+  amount: z.number(),
+  currency: z.string(),
+  receiptId: z.string().nullable(),
+  reconciled: z.boolean(),
+});
+export type CardTransaction = z.infer<typeof cardTransactionSchema>;
+export const cardQuery = pageQuery.extend({ filter: z.enum(['unpaired', 'paired']).optional() });
+
+/** What a person tells us where a statement cannot. */
+export const statementChoices = z.object({
+  dateOrder: z.enum(['day_first', 'month_first']).optional(),
+  decimalMark: z.enum(['point', 'comma']).optional(),
+  spending: z.enum(['positive', 'negative']).optional(),
+});
+export type StatementChoices = z.infer<typeof statementChoices>;
+
+/** POST /card-transactions/import and /preview: the multipart fields that come before `file`. */
+export const statementFields = statementChoices.extend({ cardLast4: cardDigits });
+export type StatementFields = z.infer<typeof statementFields>;
+
+const statementRow = z.object({ date: z.string(), merchant: z.string(), amount: z.number() });
+export type StatementRow = z.infer<typeof statementRow>;
+
+export const statementResultSchema = z.object({
+  imported: z.number(),
+  /** Rows that the card already has. */
+  skipped: z.number(),
+  leftOut: z.array(z.object({ row: z.number(), text: z.string() })),
+  firstRows: z.array(statementRow),
+  /** Absent where the file labels charges and credits itself. */
+  spending: statementChoices.shape.spending,
+});
+export type StatementResult = z.infer<typeof statementResultSchema>;
+
+/** POST /card-transactions/:id/pair */
+export const pairBody = z.object({ receiptId: idText });
+
+export const pairCandidateSchema = z.object({
+  id: z.string(),
+  merchant: z.string().nullable(),
+  amount: z.number().nullable(),
+  date: z.string().nullable(),
+  suggested: z.boolean(),
+});
+export type PairCandidate = z.infer<typeof pairCandidateSchema>;
+
+const POSTING_DAYS = 5;
+const TIP_SHARE = 0.25;
+export const SUGGESTED_SCORE = 4;
+
+/** An equal amount is suggested when the date or merchant agrees; an amount with a tip on it needs both. */
+export function pairScore(charge: StatementRow, receipt: Pick<PairCandidate, 'merchant' | 'amount' | 'date'>) {
+  const extra = receipt.amount ? Math.abs(charge.amount) / receipt.amount - 1 : Infinity;
+  const gap = receipt.date ? Math.abs(daysBetween(receipt.date, charge.date)) : Infinity;
+  const words = foldText(receipt.merchant ?? '').match(/\p{L}{4,}/gu) ?? [];
+  const forAmount = extra === 0 ? 3 : extra > 0 && extra <= TIP_SHARE ? 1 : 0;
+  const forDate = gap <= POSTING_DAYS ? 2 - gap / (2 * POSTING_DAYS) : 0;
+  const forMerchant = words.some((word) => foldText(charge.merchant).includes(word)) ? 1.5 : 0;
+  return forAmount + forDate + forMerchant;
+}
