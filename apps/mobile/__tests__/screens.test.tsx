@@ -60,13 +60,13 @@ test('a clerk signs in after a wrong password, and opens each tab', async () => 
   }
 });
 
-test('an approver approves a matched invoice', async () => {
+test('an approver approves a matched invoice, and is shown the next one that waits', async () => {
   await openApp('approver');
   const id = await firstOf('/invoices?q=BH-88611');
   act(() => router.push(`/invoice/${id}`));
   await sees(/Soft-close hinge/);
   await press('Approve');
-  await sees(/Approved/);
+  await sees(/Tempered door pane/);
   expect(await request({ url: `/invoices/${id}` })).toMatchObject({ status: 'approved' });
 });
 
