@@ -149,6 +149,15 @@ export const overrideFor = (match: MatchResult): Override =>
     ),
   );
 
+/** What is left of an override. It does not outlive what it covered: an exception that comes back is a new one. */
+export const narrowOverride = (match: MatchResult, override: Override): Override =>
+  Object.fromEntries(
+    Object.entries(overrideFor(match)).flatMap(([exception, atStake]) => {
+      const covered = override[exception];
+      return covered === undefined ? [] : [[exception, Math.min(covered, atStake)]];
+    }),
+  );
+
 /** An override goes on covering an exception that shrinks, but not one that grows or is new. */
 export const needsOverride = (match: MatchResult, override: Override) =>
   Object.entries(overrideFor(match)).some(([exception, atStake]) => atStake > (override[exception] ?? -1));

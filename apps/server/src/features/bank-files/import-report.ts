@@ -60,7 +60,8 @@ export async function importReport(tx: Tx, report: BankReport) {
         });
         continue;
       }
-      const id = `bank:${answer.outcome}`;
+      // A return on a statement is news even after a status report has said the same.
+      const id = `${report.accounts.length > 0 ? 'statement' : 'status'}:${answer.outcome}`;
       const { status } = await hearAnswer(tx, payment, { ...answer, id });
       matched.push({ paymentId: payment.id, payeeName: payment.payeeName, status, isNew: !hasEvent(payment, id) });
     }

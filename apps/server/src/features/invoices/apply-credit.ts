@@ -17,6 +17,7 @@ export async function applyCredit(tx: Tx, id: string, creditNoteId: string, ente
     throw broken('currency_mismatch', `This credit note is in ${note.currency}.`, 'creditNoteId');
   if (!isApproved(invoice) || !isApproved(note))
     throw broken('not_approved', 'Both the invoice and the credit note must be approved.');
+  if (invoice.disputed) throw broken('on_hold', 'A payment of this invoice is in doubt. Resolve it first.');
   const amount = enteredMoney(entered, invoice.currency, 'amount');
   const available = subtractMoney(invoice.balance, invoice.reserved);
   const most = available < note.balance ? available : note.balance;

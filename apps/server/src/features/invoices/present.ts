@@ -53,7 +53,7 @@ async function creditsOf({ db }: Scope, row: InvoiceRow) {
     .innerJoin('invoices', 'invoices.id', `credits.${other}`)
     .select(['invoices.id as invoiceId', 'number', 'amount', 'at'])
     .where(`credits.${own}`, '=', row.id)
-    .orderBy('credits.id')
+    .orderBy('at')
     .execute();
   return credits.map((credit) => ({
     ...credit,

@@ -1,4 +1,4 @@
-import { addQuantities, exceptionsOf, isLive, type MatchResult, needsOverride } from '@payables/domain';
+import { addQuantities, exceptionsOf, isLive, type MatchResult, narrowOverride, needsOverride } from '@payables/domain';
 import { alertDeciders } from '#features/approvals';
 import { audit } from '#platform/audit';
 import { fromJson, toJson } from '#platform/database/json';
@@ -60,8 +60,7 @@ async function storeMatch(tx: CompanyTx, invoice: InvoiceRow, match: MatchResult
   // A decision made on the old exceptions must not go through.
   const isNews = !isCause && isLive(invoice.status) && told(before) !== told(match);
   const version = invoice.version + (isNews ? 1 : 0);
-  // An override does not outlive what it covered: the same exception coming back is a new one.
-  const override = match.status === 'matched' ? toJson({}) : invoice.override;
+  const override = toJson(narrowOverride(match, fromJson(invoice.override)));
   await tx.db
     .updateTable('invoices')
     .set({ ...columns, version, override })
@@ -72,7 +71,7 @@ async function storeMatch(tx: CompanyTx, invoice: InvoiceRow, match: MatchResult
   const summary = match.status === 'matched' ? 'The exceptions cleared' : `The match changed: ${told(match)}`;
   await audit(tx, { refType: 'invoice', refId: invoice.id, action: 'invoice.rematched', summary });
   if (match.status === 'matched') return alertDeciders(tx, invoice.id, 'match.cleared', 'Exception cleared');
-  if (needsOverride(match, fromJson(override)) && !needsOverride(before, fromJson(override))) {
+  if (needsOverride(match, fromJson(override)) && !needsOverride(before, fromJson(invoice.override))) {
     await alertDeciders(
       tx,
       invoice.id,

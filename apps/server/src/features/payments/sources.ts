@@ -9,10 +9,12 @@ import {
   subtractMoney,
   sumMoney,
 } from '@payables/domain';
+import { sql } from 'kysely';
 import { isHeld } from '#features/approvals';
 import { balanceColumns, invoiceApproval, isApproved } from '#features/invoices';
 import { fromJson, toFlag } from '#platform/database/json';
 import type { ExpenseRow, InvoiceRow, PaymentRow, StoredBank } from '#platform/database/tables/index';
+import { oldestFirst } from '#platform/ids';
 import type { CompanyScope } from '#platform/scope';
 import type { CompanyTx } from '#platform/write';
 
@@ -94,6 +96,29 @@ const inDoubt = (label: string) => ({
   message: `A failed payment of ${label} was later reported as paid. Resolve that payment first.`,
 });
 
+/** A voided invoice may have been entered again, so a payment in doubt on it holds all of that vendor's invoices. */
+async function doubtOnVoided({ db }: CompanyScope, vendorId: string) {
+  const doubted = await db
+    .selectFrom('payments')
+    .select('id')
+    .where('payeeId', '=', vendorId)
+    .where('disputed', '=', sql.lit(1))
+    .execute();
+  if (doubted.length === 0) return null;
+  const voided = await db
+    .selectFrom('allocations')
+    .innerJoin('invoices', 'invoices.id', 'allocations.sourceId')
+    .select('label')
+    .where(
+      'paymentId',
+      'in',
+      doubted.map(({ id }) => id),
+    )
+    .where('status', '=', 'void')
+    .executeTakeFirst();
+  return voided ? inDoubt(voided.label) : null;
+}
+
 export async function invoiceSource(scope: CompanyScope, row: InvoiceRow): Promise<Source> {
   const { id, currency } = row;
   const label = row.number ?? 'This draft';
@@ -101,7 +126,7 @@ export async function invoiceSource(scope: CompanyScope, row: InvoiceRow): Promi
   const available = atLeastZero(subtractMoney(row.balance, row.reserved));
   const held = isHeld(invoiceApproval, row)
     ? { code: 'on_hold', message: `${label} has a new exception, which must clear or be overridden.` }
-    : null;
+    : await doubtOnVoided(scope, payee.id);
   return {
     id,
     type: 'invoice',
@@ -147,7 +172,7 @@ export async function findSource(scope: CompanyScope, id: string) {
 }
 
 export const allocationsOf = ({ db }: CompanyScope, paymentIds: string[]) =>
-  db.selectFrom('allocations').selectAll().where('paymentId', 'in', paymentIds).orderBy('id').execute();
+  db.selectFrom('allocations').selectAll().where('paymentId', 'in', paymentIds).execute().then(oldestFirst);
 
 /** Works each source's balance and status out afresh from all its payments, so the order of events cannot matter. */
 export async function settleSources(tx: CompanyTx, paymentId: string) {

@@ -3,6 +3,7 @@ import type * as z from 'zod';
 import { readPage } from '#platform/database/listing';
 import type { ReceiptRow } from '#platform/database/tables/index';
 import { notFound } from '#platform/errors';
+import { oldestFirst } from '#platform/ids';
 import type { Scope } from '#platform/scope';
 
 export const presentReceipt = ({ linkedType, linkedId, ...row }: ReceiptRow): Receipt => ({
@@ -28,5 +29,5 @@ export async function listReceipts({ db, user }: Scope, { filter, ...page }: z.i
 
 export const receiptsLinkedTo = async ({ db }: Scope, recordIds: string[]) =>
   recordIds.length > 0
-    ? db.selectFrom('receipts').selectAll().where('linkedId', 'in', recordIds).orderBy('id').execute()
+    ? db.selectFrom('receipts').selectAll().where('linkedId', 'in', recordIds).execute().then(oldestFirst)
     : [];

@@ -103,6 +103,20 @@ test('bulk approval takes the clean items and explains the others', async () => 
   ]);
 });
 
+test('an item refused late in a bulk approval is left as it was', async () => {
+  const order = await firm.order(vendor, [[10, 5]]);
+  await firm.clerk.patch(`/purchase-orders/${order.id}`, {
+    version: order.version,
+    lines: [{ ...order.lines[0], qty: 5 }],
+  });
+  const { id, version } = await firm.clerk.post(`/purchase-orders/${order.id}/submit`);
+  await firm.submitted(vendor, [[8, 5]], { order });
+  const { results } = await firm.approver.post('/approvals/approve', {
+    items: [{ id, version, kind: 'purchase_order' }],
+  });
+  expect([results[0].approved, (await firm.clerk.get(`/purchase-orders/${id}`)).status]).toEqual([false, 'pending']);
+});
+
 test('a foreign item needs a rate, and one far from the last is flagged', async () => {
   const abroad = await firm.vendor({ currency: 'EUR' });
   const { id } = await firm.draft(abroad, [[1, 10]]);

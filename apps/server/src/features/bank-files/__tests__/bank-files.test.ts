@@ -77,3 +77,18 @@ test('paid after a rejected file holds the invoice until the payer resolves it',
   await firm.payer.post(`/payments/${payment.id}/resolve`, { outcome: 'paid', note: 'On the statement', pin: PIN });
   expect(await firm.reread(invoice)).toMatchObject({ status: 'paid', onHold: false });
 });
+
+test('a late debit for a voided invoice holds the one that replaced it', async () => {
+  const { firm, invoice, payment, report } = await sepa();
+  await firm.payer.post(`/payments/${payment.id}/resolve`, {
+    outcome: 'failed',
+    note: 'Not on the statement',
+    pin: PIN,
+  });
+  await firm.payer.post(`/invoices/${invoice.id}/void`, { reason: 'Entering it again' });
+  const again = await firm.approved({ id: invoice.vendorId, currency: 'EUR' }, [[1, 120.5]], {
+    number: invoice.number,
+  });
+  await report(debit(OWN_IBAN, payment.providerRef, 120.5));
+  expect((await firm.payer.try('POST', '/payments', firm.paymentBody([again], 120.5))).codes).toEqual(['on_hold']);
+});

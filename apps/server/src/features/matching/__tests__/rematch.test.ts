@@ -38,6 +38,16 @@ test('a return after approval holds the invoice until it is overridden', async (
   expect((await firm.reread(invoice)).onHold).toBe(true);
 });
 
+test('an overridden exception that clears and comes back holds the invoice', async () => {
+  const order = await firm.order(vendor, [[10, 20]]);
+  const { id, version } = await firm.submitted(vendor, [[10, 25]], { order });
+  await firm.approver.post(`/invoices/${id}/approve`, { version, overrideReason: 'Agreed by phone' });
+  await firm.receive(order, 10);
+  expect((await firm.reread({ id })).onHold).toBe(false);
+  await firm.receive(order, -10);
+  expect((await firm.reread({ id })).onHold).toBe(true);
+});
+
 test('voiding an invoice frees its goods for the next', async () => {
   const order = await firm.order(vendor, [[5, 20]]);
   await firm.receive(order, 5);

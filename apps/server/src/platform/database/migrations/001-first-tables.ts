@@ -103,7 +103,9 @@ const invoices = [
   'create index invoicesByOrder on invoices (companyId, poId, id) where poId is not null',
   'create index invoicesByImage on invoices (companyId, imageHash) where imageHash is not null',
   "create index invoicesByStake on invoices (companyId, stakeOrder, id, status) where matchStatus = 'exception'",
+  "create index exceptionsByStatus on invoices (companyId, status, baseBalance) where matchStatus = 'exception'",
   'create index invoicesByDueDate on invoices (companyId, dueDate, id, status, baseBalance, owed) where owed = 1',
+  'create index owedByDay on invoices (companyId, dueDate, status, baseBalance) where owed = 1',
   owned(
     'credits',
     `invoiceId text not null, creditNoteId text not null, amount bigint not null, at text not null,

@@ -25,6 +25,7 @@ export const paymentTables = [
   ),
   'create index paymentsByStatus on payments (companyId, status, id)',
   'create index paymentsByAccount on payments (companyId, sourceAccountId, sentAt)',
+  'create index paymentsInDoubt on payments (companyId, payeeId) where disputed = 1',
   'create index paymentsByFile on payments (companyId, bankFileId)',
   "create index paymentsAtStandIn on payments (companyId, rail) where rail = 'stand_in' and status = 'processing' and answered = 0",
   owned(
