@@ -1,4 +1,4 @@
-import type { Approvable } from '@payables/domain';
+import type { Approvable, Warning } from '@payables/domain';
 import { Button, Notice } from '@/components';
 import { openRecord } from '@/navigation';
 
@@ -10,18 +10,22 @@ export function ApprovalNotices({ item }: { item: Approvable }) {
       {last?.decision === 'rejected' && item.actions.includes('submit') && (
         <Notice tone="bad" title={`${last.userName} sent this back`} message={last.reason ?? ''} />
       )}
-      {item.warnings.map(({ message, invoiceId }, position) => (
-        <Notice key={position} tone="waiting" message={message}>
-          {!!invoiceId && (
-            <Button
-              label="Open the other invoice"
-              variant="outlined"
-              size="small"
-              onPress={() => openRecord('invoice', invoiceId)}
-            />
-          )}
-        </Notice>
-      ))}
+      <Warnings warnings={item.warnings} />
     </>
   );
+}
+
+export function Warnings({ warnings }: { warnings: Warning[] }) {
+  return warnings.map(({ message, invoiceId }, position) => (
+    <Notice key={position} tone="waiting" message={message}>
+      {!!invoiceId && (
+        <Button
+          label="Open the other invoice"
+          variant="outlined"
+          size="small"
+          onPress={() => openRecord('invoice', invoiceId)}
+        />
+      )}
+    </Notice>
+  ));
 }

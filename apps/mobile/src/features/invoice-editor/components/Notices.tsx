@@ -1,7 +1,7 @@
 import ScanText from 'lucide-react-native/icons/scan-text';
 
 import { Button, Notice } from '@/components';
-import { openRecord } from '@/navigation';
+import { Warnings } from '@/features/approvals';
 
 import { PRINTED_FIELDS, type PrintedField } from '../documentReading';
 import type { InvoiceEditor } from '../hooks/useInvoiceEditor';
@@ -36,18 +36,7 @@ export function CheckNotices({ editor: { check, duplicate } }: { editor: Invoice
   return (
     <>
       {duplicate && <Notice tone="bad" title="Already entered" message={duplicate.message} />}
-      {check?.warnings.map(({ code, message, invoiceId }) => (
-        <Notice key={`${code} ${invoiceId}`} tone="waiting" message={message}>
-          {!!invoiceId && (
-            <Button
-              label="Open the other invoice"
-              variant="outlined"
-              size="small"
-              onPress={() => openRecord('invoice', invoiceId)}
-            />
-          )}
-        </Notice>
-      ))}
+      {check && <Warnings warnings={check.warnings} />}
     </>
   );
 }
