@@ -1,11 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import type { Page } from '@playwright/test';
-import { expect, PASSWORD, signIn, tab, test } from './support/index.ts';
-
-const field = (page: Page, name: string) => page.getByRole('textbox', { name, exact: true });
-const press = (page: Page, name: string | RegExp) => page.getByRole('button', { name, exact: true }).click();
-const shown = (page: Page, text: string | RegExp) =>
-  expect(page.getByText(text).filter({ visible: true }).first()).toBeVisible();
+import { expect, field, PASSWORD, press, see, signIn, tab, test } from './support/index.ts';
 
 async function openFromMore(page: Page, entry: string) {
   await tab(page, 'More').click();
@@ -35,14 +30,14 @@ test('acceptance 1: a new company starts with zero totals and first steps', asyn
   await press(page, 'Create account');
 
   await press(page, 'Create company');
-  await shown(page, 'Fill this in.');
+  await see(page, 'Fill this in.');
   await field(page, 'Company name').fill('Finch Ceramics');
   await press(page, 'Create company');
 
-  await shown(page, '$0.00');
-  await shown(page, 'Add your first invoice');
+  await see(page, '$0.00');
+  await see(page, 'Add your first invoice');
   await page.reload();
-  await shown(page, 'Add your first invoice');
+  await see(page, 'Add your first invoice');
 });
 
 test('an invite link admits one person, with the role and limit given', async ({ page, firm }) => {
@@ -57,18 +52,18 @@ test('an invite link admits one person, with the role and limit given', async ({
 
   await page.goto(link);
   await press(page, 'Sign out and continue');
-  await shown(page, 'Join Tern Joinery');
+  await see(page, 'Join Tern Joinery');
   await field(page, 'Your name').fill('Ivo Invitee');
   await field(page, 'Password').fill(PASSWORD);
   await press(page, 'Create account');
   await tab(page, 'More').click();
-  await shown(page, 'Approver · Approves up to $750.00');
+  await see(page, 'Approver · Approves up to $750.00');
   await expect(page.getByText('Approval rules')).toBeHidden();
 
   await press(page, 'Sign out');
   await expect(field(page, 'Email')).toBeVisible();
   await page.goto(link);
-  await shown(page, 'This link has ended');
+  await see(page, 'This link has ended');
 });
 
 test('a stand-in gets the approvals of someone who is away', async ({ page, firm }) => {
@@ -77,12 +72,12 @@ test('a stand-in gets the approvals of someone who is away', async ({ page, firm
   await openFromMore(page, 'Stand-in');
   await pick(page, 'Stand-in', 'Dee Deputy');
   await press(page, 'Save stand-in');
-  await shown(page, 'Dee Deputy stands in for you');
+  await see(page, 'Dee Deputy stands in for you');
 
   const vendor = await firm.vendor({ name: 'Alder Timber' });
   expect((await firm.submitted(vendor, [[1, 80]])).assignedTo).toContain(deputy.id);
   await press(page, "I'm back");
-  await shown(page, 'Welcome back');
+  await see(page, 'Welcome back');
   expect((await firm.submitted(vendor, [[1, 90]])).assignedTo).toEqual([firm.approver.id]);
 });
 
@@ -90,16 +85,16 @@ test('an admin tries a limit, saves it and finds it in the audit log', async ({ 
   await signIn(page, firm.admin);
   await openFromMore(page, 'Approval rules');
   await field(page, 'Try an amount (USD)').fill('600');
-  await shown(page, 'Abe Approver');
+  await see(page, 'Abe Approver');
   await field(page, 'Approver limit').fill('500');
   await expect(page.getByText('Abe Approver')).toBeHidden();
   await field(page, 'Second approver above').fill('100');
-  await shown(page, 'There is no second approver');
+  await see(page, 'There is no second approver');
   await field(page, 'Price tolerance (%)').fill('3.25');
   await press(page, 'Back');
   await press(page, 'Keep editing');
   await press(page, 'Save rules');
-  await shown(page, 'Rules saved');
+  await see(page, 'Rules saved');
 
   await field(page, 'Second approver above').fill('');
   await press(page, 'Save rules');
@@ -110,7 +105,7 @@ test('an admin tries a limit, saves it and finds it in the audit log', async ({ 
   await press(page, 'Back');
   await press(page, /^Audit log/);
   await page.getByRole('searchbox').fill('Ada');
-  await shown(page, /→ 3\.25/);
+  await see(page, /→ 3\.25/);
 });
 
 test('an admin lifts a personal limit, hands out a reset link and deactivates', async ({ page, browser, firm }) => {
@@ -131,7 +126,7 @@ test('an admin lifts a personal limit, hands out a reset link and deactivates', 
 
   await press(page, 'Deactivate');
   await press(page, 'Deactivate now');
-  await shown(page, 'is deactivated and cannot sign in');
+  await see(page, 'is deactivated and cannot sign in');
   await theirs.reload();
   await field(theirs, 'Email').fill(person.email);
   await field(theirs, 'Password').fill('another-long-password');
@@ -149,7 +144,7 @@ test('a wrong current password is shown at its field and keeps the session', asy
   await expect(field(page, 'Current password')).toHaveAttribute('aria-invalid', 'true');
   await field(page, 'Current password').fill(PASSWORD);
   await press(page, 'Change password');
-  await shown(page, 'Password changed');
+  await see(page, 'Password changed');
   await signIn(page, { email: firm.clerk.email, password: 'another-long-password' });
 });
 
@@ -165,10 +160,10 @@ test('two tabs outlive an expired token together, go offline, and sign out toget
     localStorage.setItem('payables.credentials', JSON.stringify({ ...stored, accessToken: 'expired' }));
   });
   await Promise.all([page.reload(), other.goto('/')]);
-  for (const open of [page, other]) await shown(open, 'Add your first invoice');
+  for (const open of [page, other]) await see(open, 'Add your first invoice');
 
   await context.setOffline(true);
-  await shown(page, "You're offline");
+  await see(page, "You're offline");
   await context.setOffline(false);
   await expect(page.getByText("You're offline")).toBeHidden();
 
@@ -182,7 +177,7 @@ test('the server address is checked before it is kept', async ({ page, baseURL }
   await press(page, /^Server:/);
   await field(page, 'Server address').fill(`${baseURL}/elsewhere`);
   await press(page, 'Connect');
-  await shown(page, 'No Payables server answers');
+  await see(page, 'No Payables server answers');
   await field(page, 'Server address').fill(`${baseURL}/`);
   await press(page, 'Connect');
   await press(page, 'Clerk');

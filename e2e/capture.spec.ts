@@ -1,5 +1,5 @@
 import type { Page } from '@playwright/test';
-import { expect, signIn, tab, test } from './support/index.ts';
+import { expect, field, inView, see, signIn, tab, test } from './support/index.ts';
 import { invoicePicture, type PrintedLine } from './support/invoice-picture.ts';
 
 const VENDOR = 'Alder Creek Timber';
@@ -10,8 +10,6 @@ const LINES: PrintedLine[] = [
 const printed = { vendor: VENDOR, number: 'AC-2041', lines: LINES, tax: 20.08 };
 
 const button = (page: Page, name: string | RegExp) => page.getByRole('button', { name, exact: true });
-const field = (page: Page, name: string) => page.getByRole('textbox', { name, exact: true });
-const shown = (page: Page, text: string | RegExp) => page.getByText(text).filter({ visible: true }).first();
 
 async function openCapture(page: Page) {
   await tab(page, 'Invoices').click();
@@ -32,7 +30,7 @@ test('a picture of an invoice is read, matched and approved with nothing typed',
   await signIn(page, firm.clerk);
   await openCapture(page);
   await choosePhoto(page, picture);
-  await expect(shown(page, `Matches ${order.number}`)).toBeVisible({ timeout: 30_000 });
+  await expect(inView(page, `Matches ${order.number}`)).toBeVisible({ timeout: 30_000 });
   await expect(field(page, 'Invoice number')).toHaveValue('AC-2041');
   await button(page, 'Submit').click();
   await expect(button(page, 'Recall')).toBeVisible();
@@ -54,7 +52,7 @@ test('with the camera denied, capture explains, links to settings and offers pho
   await expect(page.getByRole('heading', { name: 'Camera access is off' })).toBeVisible();
   await expect(button(page, 'Choose from photos')).toBeVisible();
   await button(page, 'Open settings').click();
-  await expect(shown(page, 'Allow the camera in your browser')).toBeVisible();
+  await see(page, 'Allow the camera in your browser');
 });
 
 test('camera pages survive a failed upload and a failed reading', async ({ page, firm }) => {
@@ -66,7 +64,7 @@ test('camera pages survive a failed upload and a failed reading', async ({ page,
 
   for (const step of ['Take photo', 'Retake', 'Take photo', 'Add page', 'Take photo', 'Use 2 pages', 'Try again'])
     await button(page, step).click();
-  await expect(shown(page, 'This document was not read')).toBeVisible();
+  await see(page, 'This document was not read');
   await expect(field(page, 'Invoice number')).toHaveValue('');
 
   await button(page, 'Close').click();
@@ -117,16 +115,16 @@ test('typing by hand shows the match live, and a duplicate before submit', async
   await button(page, 'Type it in').click();
 
   await button(page, 'Submit').click();
-  await expect(shown(page, 'Enter the invoice number.')).toBeVisible();
+  await see(page, 'Enter the invoice number.');
   await button(page, /^Vendor:/).click();
   await page.getByRole('dialog').getByText(VENDOR).click();
   await button(page, /^Purchase order:/).click();
   await page.getByRole('dialog').getByText(order.number).click();
   await expect(field(page, 'Quantity')).toHaveValue('6');
   await field(page, 'Quantity').fill('8');
-  await expect(shown(page, /8 billed, 6 received/)).toBeVisible();
+  await see(page, /8 billed, 6 received/);
   await field(page, 'Invoice number').fill('inv7');
-  await expect(shown(page, 'Already entered')).toBeVisible();
+  await see(page, 'Already entered');
   await expect(page.getByText('Enter the invoice number.')).toBeHidden();
 });
 
@@ -156,5 +154,5 @@ test('a receipt is saved at once, then edited and deleted', async ({ page, firm 
   await button(page, /Corner Cafe.*12\.40/).click();
   await button(page, 'Delete receipt').click();
   await button(page, 'Delete').click();
-  await expect(shown(page, 'No receipts yet')).toBeVisible();
+  await see(page, 'No receipts yet');
 });

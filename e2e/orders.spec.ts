@@ -1,10 +1,5 @@
 import type { Page } from '@playwright/test';
-import { expect, signIn, tab, test } from './support/index.ts';
-
-const field = (within: Pick<Page, 'getByRole'>, name: string) => within.getByRole('textbox', { name, exact: true });
-const press = (page: Page, name: string | RegExp) => page.getByRole('button', { name, exact: true }).click();
-const shown = (page: Page, text: string | RegExp) =>
-  expect(page.getByText(text, { exact: true }).filter({ visible: true }).first()).toBeVisible();
+import { expect, field, press, see, signIn, tab, test } from './support/index.ts';
 
 async function fillLine(page: Page, line: number, [desc, qty, price]: [string, string, string]) {
   const fields = page.getByRole('group', { name: `Line ${line}` });
@@ -31,7 +26,7 @@ test('acceptance 2: a clerk raises a PO of 35.50, and an approver approves it', 
   await expect(page.getByLabel('Total $35.50')).toBeVisible();
   await press(page, 'Submit PO');
   await expect(page.getByRole('button', { name: 'Recall' })).toBeVisible();
-  await shown(page, 'Awaiting approval');
+  await see(page, 'Awaiting approval');
 
   await signIn(page, firm.approver);
   await openFirstOrder(page);
@@ -49,24 +44,24 @@ test('an employee receives part, then the rest, then returns some', async ({ pag
   await press(page, 'Receive goods');
   await field(page, 'Oak boards').fill('11');
   await press(page, 'Record delivery');
-  await shown(page, /^Only 10 of 10 still to come/);
+  await see(page, /^Only 10 of 10 still to come/);
   await field(page, 'Oak boards').fill('6');
   await press(page, 'Record delivery');
-  await shown(page, '6 of 10 received');
+  await see(page, '6 of 10 received');
 
   await press(page, 'Receive goods');
   await press(page, 'Receive all');
   await expect(field(page, 'Oak boards')).toHaveValue('4');
   await press(page, 'Record delivery');
-  await shown(page, '10 of 10 received');
+  await see(page, '10 of 10 received');
 
   await press(page, 'Return goods');
   await field(page, 'Oak boards').fill('2');
   await press(page, 'Record return');
-  await shown(page, 'Say why the goods go back.');
+  await see(page, 'Say why the goods go back.');
   await field(page, 'Reason').fill('Warped');
   await press(page, 'Record return');
-  await shown(page, '8 of 10 received');
+  await see(page, '8 of 10 received');
 });
 
 test('a revision keeps what has arrived, and needs approval again', async ({ page, firm }) => {
@@ -76,11 +71,11 @@ test('a revision keeps what has arrived, and needs approval again', async ({ pag
   await press(page, 'Revise');
   await field(page, 'Quantity').fill('5');
   await press(page, 'Submit PO');
-  await shown(page, /^Keep at least 6/);
+  await see(page, /^Keep at least 6/);
   await field(page, 'Quantity').fill('6');
   await press(page, 'Submit PO');
-  await shown(page, 'Revision 2');
-  await shown(page, '6 of 6 received');
+  await see(page, 'Revision 2');
+  await see(page, '6 of 6 received');
 });
 
 test('new bank details take effect once a second person confirms them', async ({ page, firm }) => {
@@ -92,14 +87,14 @@ test('new bank details take effect once a second person confirms them', async ({
   await field(page, 'Routing number or BIC').fill('021000021');
   await field(page, 'Account number or IBAN').fill('9081726354');
   await press(page, 'Save vendor');
-  await shown(page, 'New bank details wait for a second person');
+  await see(page, 'New bank details wait for a second person');
 
   await signIn(page, firm.approver);
   await page.goto(`/vendor/edit?id=${vendor.id}`);
   await press(page, 'Confirm bank details');
   await field(page, 'How did you check them?').fill('Called the number on the contract');
   await press(page, 'Confirm');
-  await shown(page, 'Bank details confirmed');
+  await see(page, 'Bank details confirmed');
   await expect(page.getByText('•••• 3857')).toHaveCount(0);
-  await shown(page, '•••• 6354');
+  await see(page, '•••• 6354');
 });

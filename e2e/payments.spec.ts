@@ -1,9 +1,8 @@
 import type { Page } from '@playwright/test';
-import { expect, daysAfter, type Firm, PASSWORD, signIn, test } from './support/index.ts';
+import { daysAfter, expect, type Firm, PASSWORD, see, signIn, test } from './support/index.ts';
 
 const PIN = '482913';
 const button = (page: Page, name: string) => page.getByRole('button', { name, exact: true });
-const shown = (page: Page, text: string) => page.getByText(text, { exact: true }).filter({ visible: true }).first();
 
 async function enterPin(page: Page, pin = PIN) {
   for (const digit of pin) await button(page, digit).click();
@@ -19,7 +18,7 @@ async function reachPinPad(page: Page, firm: Firm, account: object = { rail: 'st
   await page.goto(`/invoice/${invoice.id}`);
   await button(page, 'Schedule payment').click();
   await button(page, 'Review 1 payment · $500.00').click();
-  await expect(shown(page, '$1,500.00')).toBeVisible();
+  await see(page, '$1,500.00');
   await button(page, 'Confirm with PIN').click();
   return invoice;
 }
@@ -30,21 +29,21 @@ test('a transfer for today goes from processing to paid, and so does its invoice
   await enterPin(page, '000000');
   await expect(page.getByRole('alert').filter({ hasText: 'PIN' })).toBeVisible();
   await enterPin(page);
-  await expect(shown(page, 'Processing')).toBeVisible();
-  await expect(shown(page, 'Paid')).toBeVisible();
+  await see(page, 'Processing');
+  await see(page, 'Paid');
   await page.getByRole('button', { name: invoice.number }).click();
-  await expect(shown(page, 'Payment paid')).toBeVisible();
-  await expect(shown(page, 'Paid')).toBeVisible();
+  await see(page, 'Payment paid');
+  await see(page, 'Paid');
 });
 
 test('a failed transfer reopens its invoice and alerts the payer', async ({ page, firm }) => {
   await firm.payer.put('/demo/provider', { outcome: 'fail' });
   const invoice = await reachPinPad(page, firm);
   await enterPin(page);
-  await expect(shown(page, 'Failed')).toBeVisible();
+  await see(page, 'Failed');
   await expect(button(page, 'Pay again')).toBeVisible();
   await page.getByRole('button', { name: invoice.number }).click();
-  await expect(shown(page, 'Approved')).toBeVisible();
+  await see(page, 'Approved');
   await page.goto('/alerts');
   await page.getByText('Payment failed').first().click();
   await expect(button(page, 'Pay again')).toBeVisible();
@@ -74,7 +73,7 @@ test("a transfer goes into a bank file, and the bank's report marks it paid", as
   const chooser = page.waitForEvent('filechooser');
   await button(page, 'Import a bank report').click();
   await (await chooser).setFiles({ name: 'report.xml', mimeType: 'text/xml', buffer: Buffer.from(report) });
-  await expect(shown(page, '1 matched, 0 not matched.')).toBeVisible();
+  await see(page, '1 matched, 0 not matched.');
   expect((await firm.reread(invoice)).status).toBe('paid');
 });
 
@@ -108,14 +107,14 @@ test('a change of bank details holds a reimbursement until it is confirmed and r
   await button(page, 'Update balance').click();
   await field('Balance today').fill('900');
   await button(page, 'Save amount').click();
-  await expect(shown(page, '$900.00')).toBeVisible();
+  await see(page, '$900.00');
   await button(page, 'Back').click();
   await page.getByRole('radio', { name: 'A date' }).click();
   await page.getByLabel('Pay date').fill(daysAfter(firm.today, 3));
   await button(page, 'Review 1 payment · $40.00').click();
   await button(page, 'Confirm with PIN').click();
   await enterPin(page);
-  await expect(shown(page, 'Scheduled')).toBeVisible();
+  await see(page, 'Scheduled');
 
   await clerk.put('/me/bank', { password: PASSWORD, bankCode: '021000021', accountNumber: '33334444' });
   await button(page, 'Open bank details').click();
@@ -137,6 +136,6 @@ test("the payer's word settles a transfer that the bank never answers", async ({
   await page.getByRole('textbox', { name: 'How you know' }).fill('On the statement');
   await button(page, 'Confirm with PIN').click();
   await enterPin(page);
-  await expect(shown(page, 'Paid')).toBeVisible();
+  await see(page, 'Paid');
   expect((await firm.reread(invoice)).status).toBe('paid');
 });

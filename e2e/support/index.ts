@@ -1,7 +1,11 @@
 // What browser journeys share. Set the scene through the API with `firm`, then do the part under test on the screen.
 import { test as base, expect, type Page } from '@playwright/test';
 import { Firm, PASSWORD } from '../../apps/server/test/firm.ts';
+import { field, press, tab } from './screen.ts';
 
+export * from './own-server.ts';
+export * from './screen.ts';
+export * from '../../apps/server/test/mailbox.ts';
 export * from '../../apps/server/test/firm.ts';
 export { expect };
 
@@ -10,19 +14,17 @@ export const test = base.extend<{ firm: Firm }>({
   firm: async ({ baseURL }, provide) => provide(await Firm.open(baseURL)),
 });
 
-export const tab = (page: Page, name: string) => page.getByRole('tab', { name });
-
 /** Signs in through the screen, in place of whoever was signed in, and waits for the tabs. */
-export async function signIn(page: Page, { email, password = PASSWORD }: { email: string; password?: string }) {
+export async function signIn(page: Page, { email, password = PASSWORD, url = '' }) {
   if (page.url() !== 'about:blank') {
     // On a page without the app, which would store its session again.
-    await page.goto('/api/health');
+    await page.goto(`${url}/api/health`);
     await page.evaluate(() => [localStorage, sessionStorage].forEach((storage) => storage.clear()));
   }
-  await page.goto('/sign-in');
-  await page.getByRole('textbox', { name: 'Email', exact: true }).fill(email);
-  await page.getByRole('textbox', { name: 'Password', exact: true }).fill(password);
-  await page.getByRole('button', { name: 'Sign in', exact: true }).click();
+  await page.goto(`${url}/sign-in`);
+  await field(page, 'Email').fill(email);
+  await field(page, 'Password').fill(password);
+  await press(page, 'Sign in');
   await expect(tab(page, 'More')).toBeVisible();
 }
 

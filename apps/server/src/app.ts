@@ -1,7 +1,7 @@
 // Joins the features into one server.
 import { accountRoutes, payingRoutes, serverInfoRoute } from '#features/accounts';
 import { activityRoutes } from '#features/activity';
-import { approvalRoutes, chaseApprovals } from '#features/approvals';
+import { approvalRoutes } from '#features/approvals';
 import { bankFileRoutes } from '#features/bank-files';
 import { captureRoutes } from '#features/capture';
 import { companyRoutes } from '#features/companies';
@@ -11,7 +11,7 @@ import { goodsReceiptRoutes } from '#features/goods-receipts';
 import { invoiceApproval, invoiceRoutes } from '#features/invoices';
 import { mediaRoutes } from '#features/media';
 import { notificationRoutes } from '#features/notifications';
-import { paymentRoutes, sendDuePayments } from '#features/payments';
+import { paymentRoutes } from '#features/payments';
 import { orderApproval, orderRoutes } from '#features/purchase-orders';
 import { receiptRoutes } from '#features/receipts';
 import { sourceAccountRoutes } from '#features/source-accounts';
@@ -21,7 +21,7 @@ import { ticketRoutes } from '#features/tickets';
 import { vendorRoutes } from '#features/vendors';
 import { createServer } from '#platform/http/server';
 import type { Services } from '#platform/services';
-import type { Sweep } from '#platform/sweeps';
+import { sweeps } from './background.ts';
 import { DEMO_ACCOUNTS, demoRoutes } from './demo/index.ts';
 import { portalPages } from './portal/index.ts';
 
@@ -50,8 +50,6 @@ const routes = [
   ticketRoutes,
   cardRoutes,
 ].flat();
-
-export const sweeps: Sweep[] = [chaseApprovals, sendDuePayments];
 
 export async function createApp(services: Services, webFolder?: string) {
   const byMode = services.settings.isDemo

@@ -2,8 +2,8 @@ import { fileURLToPath } from 'node:url';
 import { firstAccountLink } from '#features/accounts';
 import { openServices } from '#platform/services';
 import { type Mode, readSettings } from '#platform/settings';
-import { startSweeps } from '#platform/sweeps';
-import { createApp, sweeps } from './app.ts';
+import { createApp } from './app.ts';
+import { startBackgroundWork } from './background.ts';
 import { seedDemo } from './demo/index.ts';
 
 const USAGE = `Usage: payables start | demo
@@ -11,7 +11,7 @@ const USAGE = `Usage: payables start | demo
   start   serve real data
   demo    serve a sample company
 
-Settings: PORT, HOST, DATA_DIR, DATABASE_URL, PUBLIC_URL, OPEN_SIGN_UP, LOG_LEVEL`;
+Settings: PORT, HOST, DATA_DIR, DATABASE_URL, PUBLIC_URL, SMTP_URL, MAIL_FROM, OPEN_SIGN_UP, LOG_LEVEL`;
 
 async function serve(mode: Mode) {
   const settings = readSettings(mode, process.env);
@@ -19,13 +19,13 @@ async function serve(mode: Mode) {
   const app = await createApp(services, fileURLToPath(new URL('web', import.meta.url)));
   if (settings.isDemo) await seedDemo(app, services);
   await app.listen({ port: settings.port, host: settings.host });
-  const stopSweeps = startSweeps(services, sweeps, (error) =>
-    app.log.error({ stack: (error as Error).stack }, 'sweep failed'),
+  const stopWork = startBackgroundWork(services, (error) =>
+    app.log.error({ stack: (error as Error).stack }, 'background work failed'),
   );
 
   for (const signal of ['SIGINT', 'SIGTERM']) {
     process.once(signal, async () => {
-      await Promise.all([app.close(), stopSweeps()]);
+      await Promise.all([app.close(), stopWork()]);
       await services.close();
     });
   }

@@ -4,12 +4,15 @@ import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import pg from 'pg';
 import { afterAll, beforeAll } from 'vitest';
+import { sendWaitingMail } from '#platform/mail/send';
 import { openServices } from '#platform/services';
 import { readSettings } from '#platform/settings';
 import { writeUnattended } from '#platform/write';
-import { createApp, sweeps } from '../src/app.ts';
+import { createApp } from '../src/app.ts';
+import { enclosures, sweeps } from '../src/background.ts';
 
 export * from './firm.ts';
+export * from './mailbox.ts';
 
 export const PIXEL = Buffer.from(
   'iVBORw0KGgoAAAANSUhEUgAAAAIAAAACAQAAAABazTCJAAAADElEQVQI12M4wHAAAAMEAYHFO6KpAAAAAElFTkSuQmCC',
@@ -42,6 +45,8 @@ export function useServer(variables = {}) {
   };
   const server = {
     restart: () => stop().then(start),
+    /** Sends the mail that is due, as the running server does each second. */
+    sendMail: () => sendWaitingMail(server.services, enclosures),
     /** Moves the real clock, which sessions follow too. */
     passMs: (ms) => (aheadMs += ms),
     /** Moves one company's business clock and runs what falls due. */

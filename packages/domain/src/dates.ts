@@ -6,6 +6,12 @@ export const DAY_MS = 86_400_000;
 export const addDays = (day: Day, days: number): Day =>
   new Date(Date.parse(day) + days * DAY_MS).toISOString().slice(0, 10);
 
+export const DAY_MINUTES = 1440;
+
+/** An instant, ISO 8601 in UTC, so many minutes after another. */
+export const addMinutes = (instant: string | Date, minutes: number) =>
+  new Date(new Date(instant).getTime() + minutes * 60_000).toISOString();
+
 export const daysBetween = (from: Day, to: Day) => (Date.parse(to) - Date.parse(from)) / DAY_MS;
 
 const calendars = new Map<string, Intl.DateTimeFormat>();

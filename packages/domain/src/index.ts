@@ -8,6 +8,7 @@ export * from './expenses.ts';
 export * from './fields.ts';
 export * from './invoice-rules.ts';
 export * from './invoices.ts';
+export * from './mail.ts';
 export * from './match.ts';
 export * from './money.ts';
 export * from './order-rules.ts';

@@ -48,3 +48,13 @@ export function openScope<User extends Member | null>(
   };
   return { ...scope, user };
 }
+
+/** A scope for reading, outside any transaction. */
+export async function readScope<User extends Member | null>(services: Services, companyId: string, user: User) {
+  const company = await services.db
+    .selectFrom('companies')
+    .selectAll()
+    .where('id', '=', companyId)
+    .executeTakeFirstOrThrow();
+  return openScope(services, services.db, company, user);
+}

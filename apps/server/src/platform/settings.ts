@@ -9,6 +9,8 @@ const environment = z.object({
   DATA_DIR: z.string().optional(),
   DATABASE_URL: z.url({ protocol: /^postgres(ql)?$/, error: 'must start with postgres://' }).optional(),
   PUBLIC_URL: z.url({ protocol: /^https?$/, error: 'must start with http:// or https://' }).optional(),
+  SMTP_URL: z.url({ protocol: /^smtps?$/, error: 'must start with smtp:// or smtps://' }).optional(),
+  MAIL_FROM: z.email('must be an email address').optional(),
   OPEN_SIGN_UP: z.stringbool('must be true or false').default(false),
   LOG_LEVEL: z.enum(['silent', 'error', 'warn', 'info']).default('warn'),
 });
@@ -20,15 +22,18 @@ export function readSettings(mode: Mode, variables: NodeJS.ProcessEnv) {
   if (!parsed.success) {
     throw new Error(parsed.error.issues.map(({ path, message }) => `Setting ${path.join()}: ${message}`).join('\n'));
   }
-  const { PORT, HOST, DATA_DIR, DATABASE_URL, PUBLIC_URL, OPEN_SIGN_UP, LOG_LEVEL } = parsed.data;
+  const { PORT, HOST, DATA_DIR, DATABASE_URL, PUBLIC_URL, SMTP_URL, MAIL_FROM, OPEN_SIGN_UP, LOG_LEVEL } = parsed.data;
   const isDemo = mode === 'demo';
+  const publicUrl = (PUBLIC_URL ?? `http://${HOST === '0.0.0.0' ? '127.0.0.1' : HOST}:${PORT}`).replace(/\/+$/, '');
   return {
     isDemo,
     port: PORT,
     host: HOST,
     dataDir: resolve(DATA_DIR ?? (isDemo ? 'demo-data' : 'data')),
     databaseUrl: DATABASE_URL,
-    publicUrl: (PUBLIC_URL ?? `http://${HOST === '0.0.0.0' ? '127.0.0.1' : HOST}:${PORT}`).replace(/\/+$/, ''),
+    publicUrl,
+    smtpUrl: SMTP_URL,
+    mailFrom: MAIL_FROM ?? `payables@${PUBLIC_URL ? new URL(PUBLIC_URL).hostname : 'localhost.localdomain'}`,
     signUpOpen: isDemo || OPEN_SIGN_UP,
     logLevel: LOG_LEVEL,
   };

@@ -1,5 +1,5 @@
 // Links that work once: a server's first account, invites and password resets. Only their hashes are stored.
-import { DAY_MS, type Invitation, type OneTimeLink } from '@payables/domain';
+import { addMinutes, DAY_MINUTES, type Invitation, type OneTimeLink } from '@payables/domain';
 import type { Database } from '#platform/database/open';
 import type { OneTimeLinkRow } from '#platform/database/tables/index';
 import { broken } from '#platform/errors';
@@ -20,7 +20,7 @@ const PURPOSES: Record<Purpose, { screen: Screen; lastsDays: number }> = {
 function newLink({ clock, settings }: Pick<Services, 'clock' | 'settings'>, purpose: Purpose) {
   const { screen, lastsDays } = PURPOSES[purpose];
   const token = newToken();
-  const expiresAt = new Date(clock().getTime() + lastsDays * DAY_MS).toISOString();
+  const expiresAt = addMinutes(clock(), lastsDays * DAY_MINUTES);
   const link: OneTimeLink = { token, expiresAt, url: `${settings.publicUrl}/${screen}?token=${token}` };
   return { link, row: { hash: sha256(token), purpose, expiresAt } };
 }

@@ -1,5 +1,6 @@
 // Hashing is slow on purpose, so call these outside any transaction.
 import { hash, verify } from '@node-rs/argon2';
+import { addMinutes } from '@payables/domain';
 import { broken, Refusal } from '#platform/errors';
 import type { Services } from '#platform/services';
 
@@ -20,7 +21,7 @@ export async function hashNewPassword(password: string) {
 /** Counts a guess before it is checked, so that guesses made in parallel count too. */
 async function countGuess({ db, clock }: Services, email: string) {
   const now = clock();
-  const forgottenBefore = new Date(now.getTime() - LOCK_MINUTES * 60_000).toISOString();
+  const forgottenBefore = addMinutes(now, -LOCK_MINUTES);
   await db.deleteFrom('signInFailures').where('lastAt', '<', forgottenBefore).execute();
   const counted = await db
     .insertInto('signInFailures')

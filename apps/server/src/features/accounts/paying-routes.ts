@@ -4,7 +4,8 @@ import { hashPin, readPinState, setPin } from '#features/pins';
 import { enterOwnBank } from '#features/staff-banks';
 import { broken } from '#platform/errors';
 import { authorize, type Caller } from '#platform/http/authenticate';
-import { personal, query, readScope, type Route } from '#platform/http/route';
+import { personal, query, type Route } from '#platform/http/route';
+import { readScope } from '#platform/scope';
 import type { Services } from '#platform/services';
 import { write } from '#platform/write';
 import { checkPassword } from './passwords.ts';
@@ -32,7 +33,7 @@ export const payingRoutes: Route[] = [
     response: pinStateSchema,
     async run({ services, caller }, { body }) {
       const user = await reauthorize(services, caller, body.password);
-      const pinHash = await hashPin(await readScope(services, user), body.pin);
+      const pinHash = await hashPin(await readScope(services, user.companyId, user), body.pin);
       return write(services, user, null, (tx) => setPin(tx, pinHash));
     },
   }),

@@ -1,5 +1,5 @@
 // A session is one family of tokens: each refresh token works once and gives the next pair. Only hashes are stored.
-import { DAY_MS, type Session } from '@payables/domain';
+import { addMinutes, DAY_MINUTES, type Session } from '@payables/domain';
 import type { CompanyDb } from '#platform/database/company-scope';
 import type { Database } from '#platform/database/open';
 import type { UserRow } from '#platform/database/tables/index';
@@ -9,14 +9,14 @@ import { newToken, sha256 } from '#platform/secrets';
 import type { Services } from '#platform/services';
 import { readUser, toUser } from './queries.ts';
 
-const ACCESS_MS = 15 * 60_000;
-const REFRESH_MS = 30 * DAY_MS;
+const ACCESS_MINUTES = 15;
+const REFRESH_MINUTES = 30 * DAY_MINUTES;
 
-const fromNow = ({ clock }: Services, ms: number) => new Date(clock().getTime() + ms).toISOString();
+const fromNow = ({ clock }: Services, minutes: number) => addMinutes(clock(), minutes);
 
 const accessColumns = (services: Services, token: string) => ({
   accessHash: sha256(token),
-  accessExpiresAt: fromNow(services, ACCESS_MS),
+  accessExpiresAt: fromNow(services, ACCESS_MINUTES),
 });
 
 const storeRefreshToken = (services: Services, trx: Database, sessionId: string, token: string) =>
@@ -25,7 +25,7 @@ const storeRefreshToken = (services: Services, trx: Database, sessionId: string,
     .values({
       hash: sha256(token),
       sessionId,
-      expiresAt: fromNow(services, REFRESH_MS),
+      expiresAt: fromNow(services, REFRESH_MINUTES),
       usedAt: null,
       attemptHash: null,
     })
@@ -42,7 +42,7 @@ export async function startSession(services: Services, trx: Database, user: User
   await trx
     .deleteFrom('sessions')
     .where('userId', '=', user.id)
-    .where('accessExpiresAt', '<', fromNow(services, -REFRESH_MS))
+    .where('accessExpiresAt', '<', fromNow(services, -REFRESH_MINUTES))
     .execute();
   await trx
     .insertInto('sessions')

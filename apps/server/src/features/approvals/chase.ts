@@ -1,10 +1,10 @@
-import { DAY_MS, ESCALATE_AFTER_DAYS, REMIND_AFTER_DAYS } from '@payables/domain';
+import { addMinutes, DAY_MINUTES, DAY_MS, ESCALATE_AFTER_DAYS, REMIND_AFTER_DAYS } from '@payables/domain';
 import { fromJson } from '#platform/database/json';
 import { notify } from '#platform/notify';
 import type { CompanyTx } from '#platform/write';
 import { aboutItem, approversOf, handTo, holdersFor, reroutePending } from './assign.ts';
 
-export const daysAfter = (instant: string, days: number) => new Date(Date.parse(instant) + days * DAY_MS).toISOString();
+export const daysAfter = (instant: string, days: number) => addMinutes(instant, days * DAY_MINUTES);
 
 /** Ends absences that are over, reminds holders every two days, and adds the next higher limit every four. */
 export async function chaseApprovals(tx: CompanyTx) {

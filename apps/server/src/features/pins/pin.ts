@@ -1,5 +1,5 @@
 import { hash, verify } from '@node-rs/argon2';
-import { DAY_MS, PIN_LOCK_MINUTES, PIN_TRIES, type PinState, type Reason } from '@payables/domain';
+import { addMinutes, DAY_MINUTES, PIN_LOCK_MINUTES, PIN_TRIES, type PinState, type Reason } from '@payables/domain';
 import { audit } from '#platform/audit';
 import type { PinRow } from '#platform/database/tables/index';
 import { broken, refuseIfAny } from '#platform/errors';
@@ -27,7 +27,6 @@ async function storePin(tx: Tx, changes: Partial<PinRow>) {
 
 /** A million PINs are soon tried against a stolen database, so the hash also depends on the server's key. */
 const keyed = ({ services, user }: Scope, pin: string) => services.secrets.sign(`${user.id} ${pin}`);
-const later = ({ now }: Scope, ms: number) => new Date(Date.parse(now) + ms).toISOString();
 
 export async function readPinState(scope: Scope): Promise<PinState> {
   const { hash: stored, misses, lockedUntil } = await loadPin(scope);
@@ -53,7 +52,8 @@ export async function setPin(tx: Tx, pinHash: string) {
 }
 
 /** Whoever held a reset link may not be the user, so paying waits a day. */
-export const suspendPin = (tx: Tx) => storePin(tx, { hash: null, misses: 0, lockedUntil: later(tx, DAY_MS) });
+export const suspendPin = (tx: Tx) =>
+  storePin(tx, { hash: null, misses: 0, lockedUntil: addMinutes(tx.now, DAY_MINUTES) });
 
 function lockedFor({ now }: Scope, until: string): Reason {
   const minutes = Math.ceil((Date.parse(until) - Date.parse(now)) / 60_000);
@@ -82,7 +82,7 @@ async function judgeGuess(tx: Tx, isRight: boolean): Promise<Reason[]> {
     await storePin(tx, { misses: misses + 1 });
     return [{ ...wrong, message: `Wrong PIN. ${left} ${left === 1 ? 'try' : 'tries'} left.` }];
   }
-  const until = later(tx, PIN_LOCK_MINUTES * 60_000);
+  const until = addMinutes(tx.now, PIN_LOCK_MINUTES);
   await storePin(tx, { misses: 0, lockedUntil: until });
   const about = { refType: 'user', refId: tx.user.id };
   const summary = `${PIN_TRIES} wrong PINs were entered for ${tx.user.name}`;

@@ -1,4 +1,4 @@
-import { DAY_MS, deliveryStatus, isOpenOrder, PORTAL_LINK_DAYS } from '@payables/domain';
+import { addMinutes, DAY_MINUTES, deliveryStatus, isOpenOrder, PORTAL_LINK_DAYS } from '@payables/domain';
 import { audit } from '#platform/audit';
 import { broken } from '#platform/errors';
 import { newId } from '#platform/ids';
@@ -25,7 +25,7 @@ export async function sendOrder(tx: Tx, id: string) {
       revision: order.revision,
       sentBy: tx.user.id,
       sentAt: tx.now,
-      expiresAt: new Date(Date.parse(tx.now) + PORTAL_LINK_DAYS * DAY_MS).toISOString(),
+      expiresAt: addMinutes(tx.now, PORTAL_LINK_DAYS * DAY_MINUTES),
       // The vendor agreed to this same revision, unless the link was revoked for being in the wrong hands.
       acknowledgement: previous && !previous.endedAt ? previous.acknowledgement : null,
     })

@@ -4,7 +4,7 @@ import type { FastifyInstance, FastifyReply, FastifyRequest } from 'fastify';
 import * as z from 'zod';
 import type { Database } from '../database/open.ts';
 import { broken, notFound } from '../errors.ts';
-import { type Member, openScope, type Scope } from '../scope.ts';
+import { type Member, readScope, type Scope } from '../scope.ts';
 import type { Services } from '../services.ts';
 import { type Attempt, earlierAnswer, once, type Tx, write } from '../write.ts';
 import { authenticate, authorize, type Caller } from './authenticate.ts';
@@ -78,14 +78,7 @@ function define<Path extends string, Query, Body, Answer, Who>(
 const memberWith = (permission: Permission) => async (services: Services, request: FastifyRequest) =>
   authorize(await authenticate(services, request), permission);
 
-export async function readScope(services: Services, user: Member): Promise<Scope> {
-  const company = await services.db
-    .selectFrom('companies')
-    .selectAll()
-    .where('id', '=', user.companyId)
-    .executeTakeFirstOrThrow();
-  return openScope(services, services.db, company, user);
-}
+const scopeOf = (services: Services, user: Member): Promise<Scope> => readScope(services, user.companyId, user);
 
 function attemptOf({ secrets }: Services, userId: string, request: FastifyRequest, content: unknown): Attempt | null {
   const key = request.headers['idempotency-key'];
@@ -107,7 +100,7 @@ export const query = <Path extends string, Query, Body, Answer>(
   },
 ) =>
   define({ method: 'GET', ...route }, memberWith(route.access), async (services, user, input) =>
-    route.run(await readScope(services, user), input),
+    route.run(await scopeOf(services, user), input),
   );
 
 type StoredFile = { bytes: Uint8Array; mediaType: string };
@@ -127,7 +120,7 @@ export const download = <Path extends string, Query>(
   },
 ) =>
   define({ method: 'GET', ...route }, memberWith(route.access), async (services, user, input, reply) =>
-    sendFile(reply, await route.run(await readScope(services, user), input)),
+    sendFile(reply, await route.run(await scopeOf(services, user), input)),
   );
 
 /** Answers with a file for anyone who is signed in, so `run` must check that the caller may have it. */
@@ -160,10 +153,10 @@ export const command = <Path extends string, Query, Body, Answer, Prepared = und
   },
 ) =>
   define(route, memberWith(route.access), async (services, user, input) => {
-    const prepared = (route.prepare && (await route.prepare(await readScope(services, user), input))) as Prepared;
+    const prepared = (route.prepare && (await route.prepare(await scopeOf(services, user), input))) as Prepared;
     const attempt = attemptOf(services, user.id, input.request, prepared ?? input.body);
     if (route.guard && !(attempt && (await earlierAnswer(services.db, attempt)))) {
-      await route.guard(await readScope(services, user), input.body, (work) => write(services, user, null, work));
+      await route.guard(await scopeOf(services, user), input.body, (work) => write(services, user, null, work));
     }
     return write(services, user, attempt, (tx) => route.run(tx, input, prepared));
   });

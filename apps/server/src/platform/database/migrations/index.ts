@@ -4,6 +4,7 @@ import { paymentTables } from './002-payments.ts';
 import { ticketTables } from './003-tickets.ts';
 import { portalTables } from './004-portal.ts';
 import { cardTables } from './005-cards.ts';
+import { mailTables } from './006-mail.ts';
 import { type Engine, script } from './script.ts';
 
 /** A released migration is never edited. Add the next one. */
@@ -13,4 +14,5 @@ export const migrationsFor = (engine: Engine): Record<string, Migration> => ({
   '003-tickets': script(engine, ticketTables),
   '004-portal': script(engine, portalTables),
   '005-cards': script(engine, cardTables),
+  '006-mail': script(engine, mailTables),
 });

@@ -1,6 +1,7 @@
 import type { CompanyRow, OneTimeLinkRow, RefreshTokenRow, SessionRow, SignInFailureRow, UserRow } from './accounts.ts';
 import type { CardHabitRow, CardTransactionRow } from './cards.ts';
 import type { ApprovalRow, AssignmentRow, CreditRow, InvoiceRow } from './invoices.ts';
+import type { MailRow } from './mail.ts';
 import type { ExpenseRow, GoodsReceiptRow, OrderRow, ReceiptRow, VendorRow } from './ordering.ts';
 import type {
   AllocationRow,
@@ -37,6 +38,7 @@ export interface CompanyTables extends UserTables {
   oneTimeLinks: Omit<OneTimeLinkRow, 'companyId'>;
   auditLog: AuditRow;
   notifications: NotificationRow;
+  mail: MailRow;
   media: MediaRow;
   vendors: VendorRow;
   purchaseOrders: OrderRow;
@@ -71,6 +73,8 @@ export interface AllTables extends UserTables {
   portalLinks: { id: string; companyId: string };
   /** The operator answers every company's. */
   tickets: TicketRow & { companyId: string };
+  /** One sender serves every company. */
+  mail: MailRow & { companyId: string };
   /** Only to find the companies that have work waiting. */
   payments: { companyId: string };
 }

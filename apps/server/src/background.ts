@@ -1,0 +1,23 @@
+// The work that no request asks for.
+import { chaseApprovals } from '#features/approvals';
+import { sendDuePayments } from '#features/payments';
+import { type Enclosures, sendWaitingMail } from '#platform/mail/send';
+import { repeat } from '#platform/repeat';
+import type { Services } from '#platform/services';
+import { type Sweep, sweepAll } from '#platform/sweeps';
+
+const SWEEP_EVERY_MS = 5 * 60_000;
+const MAIL_EVERY_MS = 1000;
+
+export const sweeps: Sweep[] = [chaseApprovals, sendDuePayments];
+
+export const enclosures: Enclosures = {};
+
+/** The function returned stops it all, once the work in hand is done. */
+export function startBackgroundWork(services: Services, report: (error: unknown) => void) {
+  const stops = [
+    repeat(SWEEP_EVERY_MS, () => sweepAll(services, sweeps, report), report),
+    repeat(MAIL_EVERY_MS, () => sendWaitingMail(services, enclosures, report), report),
+  ];
+  return () => Promise.all(stops.map((stop) => stop()));
+}
