@@ -1,1 +1,2 @@
+export { extractInvoice } from './extract-invoice.ts';
 export { captureRoutes } from './routes.ts';
