@@ -1,11 +1,11 @@
 import type { InvoiceReading } from '@payables/domain';
-import type { Scope } from '#platform/scope';
+import type { CompanyScope } from '#platform/scope';
 import { findVendor } from './find-vendor.ts';
 import { linkLines } from './link-lines.ts';
 import { findOrder } from './orders.ts';
 
 /** Reads an invoice, then ties it to what the company knows: its vendor, its PO and the PO's lines. */
-export async function extractInvoice(scope: Scope, bytes: Uint8Array): Promise<InvoiceReading> {
+export async function extractInvoice(scope: CompanyScope, bytes: Uint8Array): Promise<InvoiceReading> {
   const { db, company, today, services } = scope;
   const vendors = await db.selectFrom('vendors').select(['id', 'name', 'currency']).where('active', '=', 1).execute();
   const reading = await services.reader.readInvoice(bytes, {

@@ -1,7 +1,7 @@
 import type { InvoiceReading, OrderStatus } from '@payables/domain';
 import { fromJson } from '#platform/database/json';
 import type { OrderRow } from '#platform/database/tables/index';
-import type { Scope } from '#platform/scope';
+import type { CompanyScope } from '#platform/scope';
 import { type CandidateOrder, findOrderByLines, printedSequence } from './find-order.ts';
 
 const FINISHED: OrderStatus[] = ['closed', 'cancelled'];
@@ -14,7 +14,7 @@ function asOpen({ id, number, vendorId, currency, status, approvedLines, billed 
 }
 
 /** The open PO that an invoice bills: the one whose number it prints, or else the one that its lines fit. */
-export async function findOrder({ db }: Scope, reading: InvoiceReading, vendorId: string | undefined) {
+export async function findOrder({ db }: CompanyScope, reading: InvoiceReading, vendorId: string | undefined) {
   const { lines = [], poNumber, currency, evidence } = reading;
   const orders = db.selectFrom('purchaseOrders').selectAll();
   const sequence = printedSequence(poNumber);
