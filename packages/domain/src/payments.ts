@@ -24,6 +24,11 @@ export const PIN_LOCK_MINUTES = 15;
 /** How early a scheduled transfer may enter a bank file. */
 export const BANK_NOTICE_DAYS = 5;
 export const MAX_RUN = 500;
+/** How long after its pay date a transfer may go unanswered before the payers are told. */
+export const ANSWER_DAYS = 3;
+/** Due but not with the bank; with the bank but unanswered; failed and not paid again. */
+export const PAYMENT_ATTENTIONS = ['unsent', 'unanswered', 'failed'] as const;
+export type PaymentAttention = (typeof PAYMENT_ATTENTIONS)[number];
 
 const pin = z.string('Enter your PIN.').regex(/^\d{6}$/, 'A PIN has six digits.');
 const password = z.string('Enter your password.').min(1, 'Enter your password.').max(200);
@@ -137,7 +142,11 @@ export const resolveBody = z.object({ outcome: z.enum(['paid', 'failed']), note:
 export const paymentQuery = pageQuery.extend({
   status: commaList(PAYMENT_STATUSES).optional(),
   sourceId: idText.optional(),
+  attention: z.enum(PAYMENT_ATTENTIONS).optional(),
+  /** Part of the payee's name. */
+  q: shortText.optional(),
 });
+export type PaymentFilter = Omit<z.infer<typeof paymentQuery>, 'limit' | 'cursor'>;
 
 export const paymentEventSchema = z.object({ id: z.string(), type: z.string(), at: z.string(), summary: z.string() });
 export type PaymentEvent = z.infer<typeof paymentEventSchema>;

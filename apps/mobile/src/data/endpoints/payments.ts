@@ -3,6 +3,7 @@ import type {
   BankReportResult,
   Payable,
   Payment,
+  PaymentAttention,
   PaymentOrder,
   PaymentStatus,
   PinState,
@@ -26,7 +27,7 @@ import { request } from '../request';
 /** What changes when money moves. */
 export const MONEY_TAGS = ['Payment', 'Invoice', 'Expense', 'Dashboard', 'Activity', 'Alert'] as const;
 
-export type PaymentFilters = { status?: PaymentStatus; sourceId?: string };
+export type PaymentFilters = { status?: PaymentStatus; sourceId?: string; attention?: PaymentAttention; q?: string };
 
 async function readAll<Item>(url: string): Promise<Item[]> {
   const items: Item[] = [];

@@ -1,6 +1,7 @@
 // Turns what a payer ticked into the payments of one run.
 import {
   type Day,
+  dayText,
   fitsCurrency,
   NO_MONEY,
   type Payable,
@@ -14,8 +15,10 @@ import {
 import { formatAmount } from '@/format';
 
 export interface RunTerms {
-  timing: 'today' | 'due' | 'discount' | 'date';
+  timing: 'today' | 'due' | 'discount' | 'date' | 'plan';
   date: Day;
+  /** The day that the cash plan gave each invoice. */
+  plan: Record<string, Day>;
   sourceAccountId: string;
   method: PaymentOrder['method'];
   chequeNumber: string;
@@ -36,16 +39,31 @@ export interface PlannedPayment {
   labels: string;
 }
 
+/** Reads a link's `<id>:<YYYY-MM-DD>,…`. */
+export const readPlan = (text = ''): RunTerms['plan'] =>
+  Object.fromEntries(
+    text.split(',').flatMap((entry) => {
+      const [id, day] = entry.split(':');
+      return id && day && dayText.safeParse(day).success ? [[id, day]] : [];
+    }),
+  );
+
 export const addUp = (amounts: number[], currency: string) =>
   toAmount(sumMoney(amounts.map((amount) => toMoney(amount, currency))), currency);
 export const isWeekend = (day: Day) => [0, 6].includes(new Date(day).getUTCDay());
 export const openDiscount = ({ discount }: Payable, on: Day) => (discount && on <= discount.until ? discount : null);
 
-function payDateOf(payable: Payable, { timing, date }: RunTerms, today: Day): Day {
+function payDateOf(payable: Payable, { timing, date, plan }: RunTerms, today: Day): Day {
   const { dueDate } = payable;
   const until = openDiscount(payable, today)?.until ?? dueDate;
   // Waiting for the last discount day must not make a bill late.
-  const wanted = { today, date, due: dueDate, discount: until < dueDate ? until : dueDate }[timing];
+  const wanted = {
+    today,
+    date,
+    plan: plan[payable.id] ?? dueDate,
+    due: dueDate,
+    discount: until < dueDate ? until : dueDate,
+  }[timing];
   return wanted > today ? wanted : today;
 }
 

@@ -80,6 +80,7 @@ export async function createPayment(tx: Tx, order: PaymentOrder) {
         sourceId: debt.id,
         sourceType: debt.type,
         label: debt.label,
+        discountUntil: share.discount > 0 ? debt.discount?.until : null,
       })),
     )
     .execute();

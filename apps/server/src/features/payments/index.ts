@@ -1,3 +1,4 @@
+export { sumPayments } from './filter-payments.ts';
 export { presentPayment, presentPayments, scheduledTotals } from './queries.ts';
 export { hasEvent, hearAnswer, loadPayment, recordEvent } from './record-event.ts';
 export { paymentRoutes } from './routes.ts';

@@ -1,4 +1,5 @@
 import {
+  ANSWER_DAYS,
   can,
   daysBetween,
   type Money,
@@ -15,11 +16,10 @@ import { fromJson } from '#platform/database/json';
 import { readPage } from '#platform/database/listing';
 import type { PaymentRow } from '#platform/database/tables/index';
 import type { Scope } from '#platform/scope';
+import { filterPayments, sumPayments } from './filter-payments.ts';
 import { holdOn, isUnsent } from './send-payment.ts';
 import { allocationsOf, expenseSource, invoiceSource, ownClaim, type Source, transferObstacle } from './sources.ts';
 import { isResolvable } from './steer-payment.ts';
-
-const ANSWER_DAYS = 3;
 
 async function attentionFor(scope: Scope, row: PaymentRow): Promise<Reason | null> {
   if (row.disputed)
@@ -81,28 +81,12 @@ export async function presentPayments(scope: Scope, rows: PaymentRow[]): Promise
 export const presentPayment = async (scope: Scope, row: PaymentRow) =>
   (await presentPayments(scope, [row]))[0] as Payment;
 
-export async function listPayments(scope: Scope, { status, sourceId, ...page }: z.infer<typeof paymentQuery>) {
-  let rows = scope.db.selectFrom('payments').selectAll();
-  if (status) rows = rows.where('status', 'in', status);
-  if (sourceId)
-    rows = rows.where(
-      'id',
-      'in',
-      scope.db.selectFrom('allocations').select('paymentId').where('sourceId', '=', sourceId),
-    );
-  const { items, nextCursor } = await readPage(rows, page, ['id'], 'desc');
+export async function listPayments(scope: Scope, query: z.infer<typeof paymentQuery>) {
+  const { items, nextCursor } = await readPage((await filterPayments(scope, query)).rows, query, ['id'], 'desc');
   return { items: await presentPayments(scope, items), nextCursor };
 }
 
-export const scheduledTotals = ({ db }: Scope) =>
-  db
-    .selectFrom('payments')
-    .select(({ fn, lit }) => [
-      fn.countAll<number>().as('count'),
-      fn.coalesce(fn.sum<Money>('baseAmount'), lit(0 as Money)).as('amount'),
-    ])
-    .where('status', '=', 'scheduled')
-    .executeTakeFirstOrThrow();
+export const scheduledTotals = (scope: Scope) => sumPayments(scope, { status: ['scheduled'] });
 
 const asPayable = (
   scope: Scope,

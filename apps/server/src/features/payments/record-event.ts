@@ -80,6 +80,7 @@ export async function hearAnswer(
     return record(payment.status === 'paid' ? `Returned: ${reason}` : reason, {
       status: 'failed',
       failureReason: reason,
+      failedAt: tx.now,
       paidOn: null,
     });
   }

@@ -50,7 +50,10 @@ export async function resolvePayment(tx: Tx, id: string, outcome: 'paid' | 'fail
   }
   if (outcome === 'failed' && !payment.disputed)
     await alertPayers(tx, payment, 'payment.failed', 'Payment failed', note);
-  const result = outcome === 'paid' ? { paidOn: tx.today, failureReason: null } : { paidOn: null, failureReason: note };
+  const result =
+    outcome === 'paid'
+      ? { paidOn: tx.today, failureReason: null }
+      : { paidOn: null, failureReason: note, failedAt: payment.failedAt ?? tx.now };
   const event = { type: `payment.${outcome}`, summary: `Marked as ${outcome} by ${tx.user.name}: ${note}` };
   return recordEvent(tx, payment, event, { ...result, status: outcome, disputed: 0, sentAt: payment.sentAt ?? tx.now });
 }

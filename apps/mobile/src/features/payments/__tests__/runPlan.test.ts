@@ -5,6 +5,7 @@ const today = '2027-03-01';
 const terms: RunTerms = {
   timing: 'today',
   date: today,
+  plan: {},
   sourceAccountId: 'a',
   method: 'transfer',
   chequeNumber: '',

@@ -15,6 +15,7 @@ import type { RunTerms } from '../runPlan';
 import { METHOD_NAMES } from '../wording';
 
 const TIMINGS: Choice<RunTerms['timing']>[] = [
+  { value: 'plan', label: 'As planned' },
   { value: 'today', label: 'Today' },
   { value: 'due', label: 'Due date' },
   { value: 'date', label: 'A date' },
@@ -58,7 +59,10 @@ export function RunTermsCard({ run }: { run: Scheduler }) {
       <FieldFrame label="When">
         <Chips
           label="When"
-          options={TIMINGS.filter(({ value }) => hasDiscounts || value !== 'discount')}
+          options={TIMINGS.filter(
+            ({ value }) =>
+              (hasDiscounts || value !== 'discount') && (Object.keys(terms.plan).length > 0 || value !== 'plan'),
+          )}
           value={terms.timing}
           onChange={(timing) => setValue('timing', timing)}
         />

@@ -32,13 +32,15 @@ export function useScheduler(
   payables: Payable[],
   accounts: [SourceAccount, ...SourceAccount[]],
   preselected: string[],
+  plan: RunTerms['plan'],
 ) {
   const { today, baseCurrency } = useMe().company;
   const [payRun] = usePayRunMutation();
   const wantedCurrency = payables.find(({ id }) => preselected.includes(id))?.currency ?? baseCurrency;
   const usual = accounts.find(({ currency }) => currency === wantedCurrency) ?? accounts[0];
   const defaults: RunTerms = {
-    timing: 'today',
+    timing: Object.keys(plan).length > 0 ? 'plan' : 'today',
+    plan,
     date: today,
     sourceAccountId: usual.id,
     method: 'transfer',
@@ -46,7 +48,7 @@ export function useScheduler(
     takeDiscounts: true,
   };
   const form = useForm({ defaultValues: defaults });
-  const entered = { ...defaults, ...useWatch({ control: form.control }) };
+  const entered = { ...defaults, ...useWatch({ control: form.control }), plan };
   const account = accounts.find(({ id }) => id === entered.sourceAccountId) ?? usual;
   const terms: RunTerms = account.rail === 'manual' ? { ...entered, method: 'manual' } : entered;
 

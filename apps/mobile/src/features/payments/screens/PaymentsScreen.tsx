@@ -1,4 +1,4 @@
-import { can, PAYMENT_STATUSES, type Payment } from '@payables/domain';
+import { can, PAYMENT_ATTENTIONS, PAYMENT_STATUSES, type Payment } from '@payables/domain';
 import { router, useLocalSearchParams } from 'expo-router';
 import Banknote from 'lucide-react-native/icons/banknote';
 import { Chips, Fab, Page, PagedList, RecordCard } from '@/components';
@@ -15,9 +15,13 @@ const FILTERS = [
 ];
 
 export function PaymentsScreen() {
-  const params = useLocalSearchParams<{ status?: string }>();
+  const params = useLocalSearchParams<{ status?: string; attention?: string }>();
   const status = PAYMENT_STATUSES.find((known) => known === params.status);
-  const query = usePaymentsInfiniteQuery({ status }, { pollingInterval: POLL_MS, skipPollingIfUnfocused: true });
+  const attention = PAYMENT_ATTENTIONS.find((known) => known === params.attention);
+  const query = usePaymentsInfiniteQuery(
+    { status, attention },
+    { pollingInterval: POLL_MS, skipPollingIfUnfocused: true },
+  );
   const pays = can(useMe().user.role, 'treasury');
   return (
     <Page
@@ -28,7 +32,7 @@ export function PaymentsScreen() {
           label="Status"
           options={FILTERS}
           value={status}
-          onChange={(next) => router.setParams({ status: next })}
+          onChange={(next) => router.setParams({ status: next, attention: undefined })}
         />
       }
       fab={pays && <Fab label="Pay bills" onPress={() => router.push('/pay')} />}

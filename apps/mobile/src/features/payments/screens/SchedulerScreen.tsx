@@ -11,22 +11,25 @@ import { PayeeGroup } from '../components/PayeeGroup';
 import { ReviewSheet } from '../components/ReviewSheet';
 import { RunTermsCard } from '../components/RunTermsCard';
 import { useScheduler, type PayeeRows } from '../hooks/useScheduler';
-import { partProblem, type RunLine } from '../runPlan';
+import { partProblem, readPlan, type RunLine, type RunTerms } from '../runPlan';
 
 const TITLE = 'Pay bills';
 
 export function SchedulerScreen() {
-  const { sourceId } = useLocalSearchParams<{ sourceId?: string }>();
+  const link = useLocalSearchParams<{ sourceId?: string; sourceIds?: string; plan?: string }>();
+  const plan = readPlan(link.plan);
+  const preselected = (link.sourceIds ?? link.sourceId)?.split(',') ?? Object.keys(plan);
   const payables = usePayablesQuery();
   const accounts = useSourceAccountsQuery();
   const [first, ...others] = accounts.data ?? [];
   if (payables.data && first) {
     return (
       <Run
-        key={sourceId}
+        key={link.plan ?? preselected.join()}
+        plan={plan}
         payables={payables.data}
         accounts={[first, ...others]}
-        preselected={sourceId?.split(',') ?? []}
+        preselected={preselected}
         refetch={payables.refetch}
       />
     );
@@ -55,11 +58,12 @@ interface RunProps {
   payables: Payable[];
   accounts: [SourceAccount, ...SourceAccount[]];
   preselected: string[];
+  plan: RunTerms['plan'];
   refetch: () => unknown;
 }
 
-function Run({ payables, accounts, preselected, refetch }: RunProps) {
-  const run = useScheduler(payables, accounts, preselected);
+function Run({ payables, accounts, preselected, plan, refetch }: RunProps) {
+  const run = useScheduler(payables, accounts, preselected, plan);
   const [editing, setEditing] = useState<RunLine>();
   const { review, tickedCount, dueSoonCount } = run;
   const hasPayables = payables.length > 0;

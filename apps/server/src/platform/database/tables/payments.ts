@@ -54,6 +54,9 @@ export interface PaymentRow {
   /** Reported paid after it had failed, and not yet settled by a payer. */
   disputed: Flag;
   failureReason: string | null;
+  failedAt: string | null;
+  /** The day on which the payers were last reminded of it. */
+  chasedOn: string | null;
   events: Json<PaymentEvent[]>;
   createdBy: string;
   createdAt: string;
@@ -67,6 +70,8 @@ export interface AllocationRow {
   label: string;
   amount: Money;
   discount: Money;
+  /** The last day on which the money may leave and still earn the discount. */
+  discountUntil: string | null;
 }
 
 export interface BankFileRow {
