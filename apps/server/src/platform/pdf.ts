@@ -1,0 +1,2 @@
+export type { BusinessDocument } from './pdf/document.ts';
+export { renderPdf } from './pdf/render.ts';

@@ -1,0 +1,47 @@
+import type { Column } from './document.ts';
+import { type Box, contentWidth, INK, MARGIN, measure, put, roomFor, rule, type Sheet } from './sheet.ts';
+
+const HEADER = 24;
+const PAD = 6;
+/** A taller row starts where it is and runs on, rather than leave most of a page empty. */
+const KEPT_WHOLE = 160;
+
+function cellBoxes(sheet: Sheet, columns: Column[]): Box[] {
+  const rest = columns.reduce((left, { width = 0 }) => left - width, contentWidth(sheet));
+  let x = MARGIN;
+  return columns.map(({ width = rest, align }) => {
+    x += width;
+    return { x: x - width + PAD, width: width - 2 * PAD, align };
+  });
+}
+
+/** Draws the rows from `top` down, with the header on each page that they reach. Answers where they end. */
+export function drawTable(sheet: Sheet, columns: Column[], rows: string[][], top: number) {
+  const boxes = cellBoxes(sheet, columns);
+  const flowing = columns.findIndex(({ width }) => width === undefined);
+  const lastPage = () => sheet.bufferedPageRange().count - 1;
+  function drawHeader(y: number) {
+    sheet.roundedRect(MARGIN, y, contentWidth(sheet), HEADER, PAD).fill(INK.band);
+    boxes.forEach((box, at) => put(sheet, 'label', columns[at]?.label ?? '', y + PAD, box));
+  }
+
+  let y = roomFor(sheet, top, HEADER + KEPT_WHOLE);
+  const firstPage = lastPage();
+  drawHeader(y);
+  y += HEADER;
+  for (const row of rows) {
+    const cells = boxes.map((box, at) => ({ box, text: row[at] ?? '' }));
+    const height = Math.max(...cells.map(({ box, text }) => measure(sheet, 'body', text, box.width)));
+    const start = roomFor(sheet, y, Math.min(height, KEPT_WHOLE) + 2 * PAD) + PAD;
+    const page = lastPage();
+    const inOrder = [...cells.filter((_, at) => at !== flowing), ...cells.filter((_, at) => at === flowing)];
+    for (const { box, text } of inOrder) put(sheet, 'body', text, start, box);
+    y = (lastPage() === page ? start + height : sheet.y) + PAD;
+    rule(sheet, y);
+  }
+  for (let page = firstPage + 1; page <= lastPage(); page++) {
+    sheet.switchToPage(page);
+    drawHeader(sheet.page.margins.top - HEADER);
+  }
+  return y;
+}
