@@ -3,6 +3,7 @@ export { Card } from './basics/Card';
 export { Chips, type Choice } from './basics/Chips';
 export { Copy } from './basics/Copy';
 export { Disc } from './basics/Disc';
+export { DraftButtons } from './basics/DraftButtons';
 export { Fab } from './basics/Fab';
 export type { IconType } from './basics/icon';
 export { LinkCard } from './basics/LinkCard';

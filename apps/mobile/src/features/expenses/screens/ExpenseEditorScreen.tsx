@@ -3,9 +3,9 @@ import { useLocalSearchParams } from 'expo-router';
 import { Controller } from 'react-hook-form';
 import { StyleSheet, View } from 'react-native';
 import {
-  Button,
   Card,
   DateField,
+  DraftButtons,
   FieldFrame,
   LeaveGuard,
   Loaded,
@@ -43,25 +43,12 @@ function ExpenseForm({ expense }: { expense?: Expense }) {
       title={expense ? 'Edit expense' : 'New expense'}
       nav="close"
       footer={
-        <View style={styles.buttons}>
-          <Button
-            label="Save draft"
-            variant="outlined"
-            size="footer"
-            loading={running === 'draft'}
-            disabled={!!running}
-            onPress={editor.saveDraft}
-            style={styles.button}
-          />
-          <Button
-            label="Submit for approval"
-            size="footer"
-            loading={running === 'submit'}
-            disabled={!!running}
-            onPress={editor.submit}
-            style={styles.button}
-          />
-        </View>
+        <DraftButtons
+          submitLabel="Submit for approval"
+          running={running}
+          onSaveDraft={editor.saveDraft}
+          onSubmit={editor.submit}
+        />
       }
     >
       <ReceiptStrip recordId={expense?.id} chosenIds={editor.receiptIds} onToggle={editor.toggleReceipt} />
@@ -92,8 +79,6 @@ function ExpenseForm({ expense }: { expense?: Expense }) {
 
 const styles = StyleSheet.create({
   across: { flexDirection: 'row', gap: space.sm },
-  buttons: { flexDirection: 'row', flexWrap: 'wrap', gap: space.sm },
-  button: { flexGrow: 1 },
   wide: { flex: 3 },
   narrow: { flex: 2 },
 });

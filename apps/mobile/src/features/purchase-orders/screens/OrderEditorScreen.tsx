@@ -3,7 +3,18 @@ import { useLocalSearchParams } from 'expo-router';
 import Plus from 'lucide-react-native/icons/plus';
 import { useWatch, type Control } from 'react-hook-form';
 import { StyleSheet, View } from 'react-native';
-import { Button, Card, DateField, LeaveGuard, Notice, NumberField, Page, PickField, TotalBar } from '@/components';
+import {
+  Button,
+  Card,
+  DateField,
+  DraftButtons,
+  LeaveGuard,
+  Notice,
+  NumberField,
+  Page,
+  PickField,
+  TotalBar,
+} from '@/components';
 import { ReceiptStrip } from '@/features/receipts';
 import { VendorField } from '@/features/vendors';
 import { space } from '@/theme';
@@ -35,24 +46,7 @@ function OrderEditor({ order }: { order?: PurchaseOrder }) {
   const footer = (
     <>
       <RunningTotal control={control} currency={currency} />
-      <View style={styles.across}>
-        <Button
-          label="Save draft"
-          variant="outlined"
-          size="footer"
-          loading={running === 'draft'}
-          disabled={!!running}
-          onPress={editor.saveDraft}
-        />
-        <Button
-          label="Submit PO"
-          size="footer"
-          loading={running === 'submit'}
-          disabled={!!running}
-          onPress={editor.submit}
-          style={styles.wide}
-        />
-      </View>
+      <DraftButtons submitLabel="Submit PO" running={running} onSaveDraft={editor.saveDraft} onSubmit={editor.submit} />
     </>
   );
   return (
