@@ -8,6 +8,7 @@ import { companyRoutes } from '#features/companies';
 import { dashboardRoutes } from '#features/dashboard';
 import { expenseApproval, expenseRoutes } from '#features/expenses';
 import { goodsReceiptRoutes } from '#features/goods-receipts';
+import { intakeRoutes } from '#features/intake';
 import { invoiceApproval, invoiceRoutes } from '#features/invoices';
 import { mediaRoutes } from '#features/media';
 import { notificationRoutes } from '#features/notifications';
@@ -36,6 +37,7 @@ const routes = [
   mediaRoutes,
   captureRoutes,
   invoiceRoutes,
+  intakeRoutes,
   receiptRoutes,
   expenseRoutes,
   approvalRoutes(itemTypes),

@@ -1,5 +1,6 @@
 // The work that no request asks for.
 import { chaseApprovals } from '#features/approvals';
+import { readNextArrival } from '#features/intake';
 import { sendDuePayments } from '#features/payments';
 import { type Enclosures, sendWaitingMail } from '#platform/mail/send';
 import { repeat } from '#platform/repeat';
@@ -8,6 +9,7 @@ import { type Sweep, sweepAll } from '#platform/sweeps';
 
 const SWEEP_EVERY_MS = 5 * 60_000;
 const MAIL_EVERY_MS = 1000;
+const READ_EVERY_MS = 500;
 
 export const sweeps: Sweep[] = [chaseApprovals, sendDuePayments];
 
@@ -18,6 +20,7 @@ export function startBackgroundWork(services: Services, report: (error: unknown)
   const stops = [
     repeat(SWEEP_EVERY_MS, () => sweepAll(services, sweeps, report), report),
     repeat(MAIL_EVERY_MS, () => sendWaitingMail(services, enclosures, report), report),
+    repeat(READ_EVERY_MS, () => readNextArrival(services), report),
   ];
   return () => Promise.all(stops.map((stop) => stop()));
 }

@@ -4,6 +4,7 @@ import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import pg from 'pg';
 import { afterAll, beforeAll } from 'vitest';
+import { readNextArrival } from '#features/intake';
 import { sendWaitingMail } from '#platform/mail/send';
 import { openServices } from '#platform/services';
 import { readSettings } from '#platform/settings';
@@ -47,6 +48,10 @@ export function useServer(variables = {}) {
     restart: () => stop().then(start),
     /** Sends the mail that is due, as the running server does each second. */
     sendMail: () => sendWaitingMail(server.services, enclosures),
+    /** Reads the arrived drafts that are due, as the running server does. */
+    async readArrivals() {
+      while (await readNextArrival(server.services));
+    },
     /** Moves the real clock, which sessions follow too. */
     passMs: (ms) => (aheadMs += ms),
     /** Moves one company's business clock and runs what falls due. */

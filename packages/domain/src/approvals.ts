@@ -43,7 +43,8 @@ export type Warning = z.infer<typeof warningSchema>;
 export const approvableSchema = z.object({
   id: z.string(),
   version: z.number(),
-  createdBy: z.string(),
+  /** Null for an invoice that arrived by itself. */
+  createdBy: z.string().nullable(),
   createdAt: z.string(),
   approvals: z.array(trailEntrySchema),
   assignedTo: z.array(z.string()),

@@ -21,3 +21,4 @@ export * from './payments.ts';
 export * from './tickets.ts';
 export * from './portal.ts';
 export * from './cards.ts';
+export * from './intake.ts';

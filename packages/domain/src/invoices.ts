@@ -18,6 +18,7 @@ import {
   shortText,
   versionNumber,
 } from './fields.ts';
+import { arrivalSchema } from './intake.ts';
 
 export const INVOICE_STATUSES = [
   'draft',
@@ -71,7 +72,7 @@ export const invoiceBody = z
 export type InvoiceBody = z.infer<typeof invoiceBody>;
 /** PATCH /invoices/:id */
 export const invoicePatch = invoiceBody.extend({ version: versionNumber });
-/** POST /invoices/:id/credits */
+/** POST /invoices/:id/credits. POST /invoices/:id/credits/:creditId/undo `{reason}` takes one back. */
 export const creditBody = z.object({ creditNoteId: idText, amount: amountFigure.positive('Enter an amount above 0.') });
 
 /** GET /invoices. Newest first; with `owed` by due date; with `matchStatus=exception` by money at stake, then age. */
@@ -155,7 +156,11 @@ export const invoiceSchema = approvableSchema.extend({
   baseBalance: z.number(),
   available: z.number(),
   /** Credit applied to this invoice, or from this credit note. `invoiceId` is the other document. */
-  credits: z.array(z.object({ invoiceId: z.string(), number: z.string(), amount: z.number(), at: z.string() })),
+  credits: z.array(
+    z.object({ id: z.string(), invoiceId: z.string(), number: z.string(), amount: z.number(), at: z.string() }),
+  ),
+  /** Null for an invoice that a person entered. */
+  arrival: arrivalSchema.nullable(),
 });
 export type Invoice = z.infer<typeof invoiceSchema>;
 

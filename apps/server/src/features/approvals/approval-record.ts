@@ -17,13 +17,13 @@ export const pendingItem = (approval: ApprovalRow): PendingItem => ({
 });
 
 /** Call on creating an item. */
-export async function openApproval({ db, user }: Tx, kind: ItemKind, id: string) {
+export async function openApproval({ db, user }: CompanyTx, kind: ItemKind, id: string) {
   await db
     .insertInto('approvals')
     .values({
       id,
       kind,
-      authors: toJson([user.id]),
+      authors: toJson(user ? [user.id] : []),
       trail: toJson([]),
       approvedBy: toJson([]),
       assignedTo: toJson([]),

@@ -32,6 +32,8 @@ async function followStatus(tx: Tx, row: InvoiceRow) {
       override: toJson({}),
     });
   }
+  if (row.createdBy === null)
+    await tx.db.updateTable('arrivals').set({ toReview: 0 }).where('id', '=', row.id).execute();
   if (row.poId) await rematchOrder(tx, row.poId, row.id);
 }
 

@@ -7,11 +7,11 @@ import { fromJson, toJson } from '#platform/database/json';
 import type { InvoiceRow, OrderRow } from '#platform/database/tables/index';
 import { broken } from '#platform/errors';
 import { newId } from '#platform/ids';
-import type { Scope } from '#platform/scope';
+import type { CompanyScope } from '#platform/scope';
 import { findOrder, findVendor } from './load.ts';
 
 /** A keyed fingerprint, so that accounts can be compared without storing the number. */
-export const accountPrint = ({ services }: Scope, account: string) =>
+export const accountPrint = ({ services }: CompanyScope, account: string) =>
   services.secrets.sign(account.replace(/[\s-]/g, '').toUpperCase());
 
 function asBody(row: InvoiceRow, edit: InvoiceBody): InvoiceBody {
@@ -28,7 +28,7 @@ function asBody(row: InvoiceRow, edit: InvoiceBody): InvoiceBody {
 }
 
 /** The row that `edit` makes of `stored`, or of nothing, with its defaults filled in and its match run. Stores nothing. */
-export async function composeDraft(scope: Scope, edit: InvoiceBody, stored?: InvoiceRow): Promise<InvoiceRow> {
+export async function composeDraft(scope: CompanyScope, edit: InvoiceBody, stored?: InvoiceRow): Promise<InvoiceRow> {
   const body = { ...(stored && asBody(stored, edit)), ...edit };
   const { vendorId = null, poId = null, imageId = null, issueDate = null, extraImageIds = [] } = body;
   const [vendor, order] = [await findVendor(scope, vendorId), await findOrder(scope, poId)];
@@ -53,7 +53,7 @@ export async function composeDraft(scope: Scope, edit: InvoiceBody, stored?: Inv
     id: stored?.id ?? newId(),
     status: stored?.status ?? 'draft',
     version: (stored?.version ?? 0) + 1,
-    createdBy: stored?.createdBy ?? scope.user.id,
+    createdBy: stored ? stored.createdBy : (scope.user?.id ?? null),
     createdAt: stored?.createdAt ?? scope.now,
     submission: stored?.submission ?? null,
     number: body.number || null,
@@ -77,7 +77,7 @@ export async function composeDraft(scope: Scope, edit: InvoiceBody, stored?: Inv
 
 /** A line's account code defaults from its PO line, or else from the vendor's last invoice. */
 async function composeLines(
-  scope: Scope,
+  scope: CompanyScope,
   { lines = [], vendorId }: InvoiceBody,
   order?: OrderRow,
   stored?: InvoiceRow,
@@ -100,7 +100,7 @@ async function composeLines(
   }));
 }
 
-async function lastInvoicedLines({ db }: Scope, vendorId: string) {
+async function lastInvoicedLines({ db }: CompanyScope, vendorId: string) {
   const last = await db
     .selectFrom('invoices')
     .select('lines')

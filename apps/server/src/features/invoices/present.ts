@@ -51,8 +51,9 @@ async function creditsOf({ db }: Scope, row: InvoiceRow) {
   const credits = await db
     .selectFrom('credits')
     .innerJoin('invoices', 'invoices.id', `credits.${other}`)
-    .select(['invoices.id as invoiceId', 'number', 'amount', 'at'])
+    .select(['credits.id', 'invoices.id as invoiceId', 'number', 'amount', 'at'])
     .where(`credits.${own}`, '=', row.id)
+    .where('undoneAt', 'is', null)
     .orderBy('at')
     .execute();
   return credits.map((credit) => ({
@@ -60,6 +61,13 @@ async function creditsOf({ db }: Scope, row: InvoiceRow) {
     number: credit.number ?? '',
     amount: toAmount(credit.amount, row.currency),
   }));
+}
+
+async function arrivalsOf({ db }: Scope, rows: InvoiceRow[]) {
+  const ids = rows.filter(({ createdBy }) => createdBy === null).map(({ id }) => id);
+  const columns = ['id', 'source', 'sender', 'fileName', 'state', 'failure', 'toReview'] as const;
+  const found = ids.length > 0 ? await db.selectFrom('arrivals').select(columns).where('id', 'in', ids).execute() : [];
+  return new Map(found.map(({ id, toReview, ...arrival }) => [id, { ...arrival, toReview: toReview === 1 }]));
 }
 
 export async function presentInvoices(
@@ -77,6 +85,7 @@ export async function presentInvoices(
     'purchaseOrders',
     rows.map(({ poId }) => poId),
   );
+  const arrivals = await arrivalsOf(scope, rows);
   return Promise.all(
     (await withApprovals(scope, type, rows)).map(async ({ row, shared }) => {
       const { kind, vendorId, number, issueDate, dueDate, currency, fxRate, poId, imageId, status, matchStatus } = row;
@@ -112,6 +121,7 @@ export async function presentInvoices(
         baseBalance: toAmount(row.baseBalance, scope.company.baseCurrency),
         available: Math.max(0, toAmount(subtractMoney(row.balance, row.reserved), currency)),
         credits: await creditsOf(scope, row),
+        arrival: arrivals.get(row.id) ?? null,
         ...shared,
         actions: [...shared.actions, ...ownActions(scope, row, match)],
       };

@@ -10,8 +10,8 @@ import {
   reasonBody,
 } from '@payables/domain';
 import { command, nothing, query } from '#platform/http/route';
-import { applyCredit } from './apply-credit.ts';
 import { readInvoice } from './approval.ts';
+import { applyCredit, takeBackCredit } from './credits.ts';
 import { checkDraft, listInvoices } from './queries.ts';
 import { requestReceipt } from './request-receipt.ts';
 import { createDraft, deleteDraft, editDraft } from './save-draft.ts';
@@ -81,6 +81,14 @@ export const invoiceRoutes = [
     body: creditBody,
     run: (tx, { params: { id }, body }) =>
       applyCredit(tx, id, body.creditNoteId, body.amount).then(() => readInvoice(tx, id)),
+  }),
+  command({
+    ...invoice,
+    path: '/invoices/:id/credits/:creditId/undo',
+    summary: 'Take back a credit that was applied',
+    body: reasonBody,
+    run: (tx, { params: { id, creditId }, body }) =>
+      takeBackCredit(tx, id, creditId, body.reason).then(() => readInvoice(tx, id)),
   }),
   command({
     ...invoice,

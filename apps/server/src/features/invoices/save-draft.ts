@@ -4,14 +4,19 @@ import { audit, changesBetween } from '#platform/audit';
 import { fromJson } from '#platform/database/json';
 import type { InvoiceRow } from '#platform/database/tables/index';
 import { broken, requireVersion } from '#platform/errors';
-import type { Tx } from '#platform/write';
+import type { CompanyTx, Tx } from '#platform/write';
 import { composeDraft } from './compose-draft.ts';
 import { findOrder, findVendor, loadInvoice, nameOf, storeInvoice } from './load.ts';
 
-export async function createDraft(tx: Tx, body: InvoiceBody) {
+export async function insertDraft(tx: CompanyTx, body: InvoiceBody) {
   const row = await composeDraft(tx, body);
   await tx.db.insertInto('invoices').values(row).execute();
   await openApproval(tx, 'invoice', row.id);
+  return row;
+}
+
+export async function createDraft(tx: Tx, body: InvoiceBody) {
+  const row = await insertDraft(tx, body);
   await audit(tx, { refType: 'invoice', refId: row.id, action: 'invoice.created', summary: `Created ${nameOf(row)}` });
   return row.id;
 }

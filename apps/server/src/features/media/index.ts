@@ -1,2 +1,10 @@
 export { mediaRoutes } from './routes.ts';
-export { readUpload, requireUploads } from './uploads.ts';
+export {
+  acceptedType,
+  isEInvoice,
+  readUpload,
+  recordUpload,
+  requireUploads,
+  storeBytes,
+  type StoredBytes,
+} from './uploads.ts';

@@ -1,7 +1,7 @@
 import { mediaSchema } from '@payables/domain';
 import { command, download, query } from '#platform/http/route';
-import { newId } from '#platform/ids';
-import { loadUpload, readUpload, receiveUpload } from './uploads.ts';
+import { uploadedBytes } from '#platform/http/upload';
+import { loadUpload, readUpload, recordUpload, storeBytes } from './uploads.ts';
 
 export const mediaRoutes = [
   command({
@@ -10,14 +10,9 @@ export const mediaRoutes = [
     access: 'member',
     creates: true,
     response: mediaSchema,
-    prepare: (scope, { request }) => receiveUpload(scope, request),
-    async run({ db, user }, _input, upload) {
-      const fileKey = newId();
-      await db
-        .insertInto('media')
-        .values({ ...upload, id: fileKey, uploadedBy: user.id })
-        .execute();
-      return { fileKey, mediaType: upload.mediaType, size: upload.size };
+    prepare: async (scope, { request }) => storeBytes(scope, await uploadedBytes(request)),
+    async run(tx, _input, upload) {
+      return { fileKey: await recordUpload(tx, upload), mediaType: upload.mediaType, size: upload.size };
     },
   }),
   download({

@@ -193,7 +193,12 @@ export async function settleSources(tx: CompanyTx, paymentId: string) {
     }
     const row = await tx.db.selectFrom('invoices').selectAll().where('id', '=', sourceId).executeTakeFirstOrThrow();
     if (row.status === 'void') continue;
-    const credits = await tx.db.selectFrom('credits').select('amount').where('invoiceId', '=', sourceId).execute();
+    const credits = await tx.db
+      .selectFrom('credits')
+      .select('amount')
+      .where('invoiceId', '=', sourceId)
+      .where('undoneAt', 'is', null)
+      .execute();
     const balance = atLeastZero(subtractMoney(row.total, sumMoney([paid, ...credits.map(({ amount }) => amount)])));
     const status = statusByBalance(balance, reserved);
     const changes = {

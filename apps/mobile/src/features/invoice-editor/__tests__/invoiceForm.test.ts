@@ -1,6 +1,6 @@
-import { invoiceBody, type InvoiceReading } from '@payables/domain';
+import { invoiceBody, joinPages, type InvoiceReading } from '@payables/domain';
 
-import { joinPages, unsureFields } from '../documentReading';
+import { unsureFields } from '../documentReading';
 import { blankForm, blankLine, bodyOf, differenceOf, valuesFromReading } from '../invoiceForm';
 
 const start = blankForm('USD');

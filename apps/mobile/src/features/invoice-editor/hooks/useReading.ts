@@ -1,18 +1,16 @@
-import type { InvoiceReading } from '@payables/domain';
+import { foundNothing, joinPages, NOTHING_READ, type DocumentReading, type InvoiceReading } from '@payables/domain';
 import { useEffect, useEffectEvent, useState } from 'react';
 import type { UseFormReturn } from 'react-hook-form';
 
 import { toFailure } from '@/data';
 import { useReadInvoiceMutation } from '@/data/endpoints/capture';
 
-import { joinPages, type DocumentReading } from '../documentReading';
 import { valuesFromReading, type InvoiceForm } from '../invoiceForm';
 
 export type ReadingState =
   { step: 'none' } | { step: 'reading' } | { step: 'failed'; message: string } | ({ step: 'read' } & DocumentReading);
 
 const NO_ANSWER = 'The server did not answer in time.';
-const NOTHING_FOUND = 'No invoice details were found in it.';
 
 /** Reads freshly captured files once, and fills in whatever the person has not touched by then. */
 export function useReading(fileKeys: string[], form: UseFormReturn<InvoiceForm>, start: InvoiceForm) {
@@ -25,10 +23,9 @@ export function useReading(fileKeys: string[], form: UseFormReturn<InvoiceForm>,
       data ? [{ fileKey, reading: data }] : [],
     );
     const document = joinPages(pages);
-    const { number, total, vendorName, lines } = document.reading;
-    if (!number && !total && !vendorName && !lines?.length) {
+    if (foundNothing(document.reading)) {
       const failure = answers[0]?.error && toFailure(answers[0].error);
-      const message = !failure ? NOTHING_FOUND : failure.status === 0 ? NO_ANSWER : failure.message;
+      const message = !failure ? NOTHING_READ : failure.status === 0 ? NO_ANSWER : failure.message;
       return { step: 'failed', message };
     }
     const now = form.getValues();

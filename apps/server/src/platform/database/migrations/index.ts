@@ -6,6 +6,7 @@ import { portalTables } from './004-portal.ts';
 import { cardTables } from './005-cards.ts';
 import { mailTables } from './006-mail.ts';
 import { paymentFollowUp } from './009-payment-follow-up.ts';
+import { intakeTables } from './008-intake.ts';
 import { type Engine, script } from './script.ts';
 
 /** A released migration is never edited. Add the next one. */
@@ -17,4 +18,5 @@ export const migrationsFor = (engine: Engine): Record<string, Migration> => ({
   '005-cards': script(engine, cardTables),
   '006-mail': script(engine, mailTables),
   '009-payment-follow-up': script(engine, paymentFollowUp),
+  '008-intake': script(engine, intakeTables),
 });

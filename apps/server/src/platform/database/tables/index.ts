@@ -1,5 +1,6 @@
 import type { CompanyRow, OneTimeLinkRow, RefreshTokenRow, SessionRow, SignInFailureRow, UserRow } from './accounts.ts';
 import type { CardHabitRow, CardTransactionRow } from './cards.ts';
+import type { ArrivalRow, InboundMailRow, IntakeAddressRow, MailboxRow, MailedFileRow } from './intake.ts';
 import type { ApprovalRow, AssignmentRow, CreditRow, InvoiceRow } from './invoices.ts';
 import type { MailRow } from './mail.ts';
 import type { ExpenseRow, GoodsReceiptRow, OrderRow, ReceiptRow, VendorRow } from './ordering.ts';
@@ -48,6 +49,10 @@ export interface CompanyTables extends UserTables {
   expenses: ExpenseRow;
   invoices: InvoiceRow;
   credits: CreditRow;
+  arrivals: ArrivalRow;
+  intakeAddresses: IntakeAddressRow;
+  inboundMail: InboundMailRow;
+  mailedFiles: MailedFileRow;
   approvals: ApprovalRow;
   assignments: AssignmentRow;
   pins: PinRow;
@@ -69,6 +74,11 @@ export interface AllTables extends UserTables {
   users: UserRow;
   oneTimeLinks: OneTimeLinkRow;
   signInFailures: SignInFailureRow;
+  /** One reader and one mailbox serve every company. */
+  arrivals: ArrivalRow & { companyId: string };
+  intakeAddresses: IntakeAddressRow & { companyId: string };
+  inboundMail: InboundMailRow & { companyId: string };
+  mailboxes: MailboxRow;
   /** Only to find the company that a signed link belongs to. */
   portalLinks: { id: string; companyId: string };
   /** The operator answers every company's. */

@@ -53,6 +53,9 @@ export interface CreditRow {
   creditNoteId: string;
   amount: Money;
   at: string;
+  /** Set once it is taken back. It counts from `at` until then. */
+  undoneAt: string | null;
+  undoneReason: string | null;
 }
 
 export interface ApprovalRow {

@@ -35,11 +35,13 @@ export interface ItemRow<Status extends string> {
   currency: string;
   fxRate: number | null;
   total: Money;
-  createdBy: string;
+  /** Null for an invoice that arrived by itself. */
+  createdBy: string | null;
   createdAt: string;
 }
 
 export interface OrderRow extends ItemRow<OrderStatus> {
+  createdBy: string;
   sequence: number;
   number: string;
   revision: number;
@@ -79,6 +81,7 @@ export interface ReceiptRow {
 }
 
 export interface ExpenseRow extends ItemRow<ExpenseStatus> {
+  createdBy: string;
   category: string;
   date: string;
   paidBy: 'personal' | 'company_card';

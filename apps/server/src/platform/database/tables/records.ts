@@ -44,5 +44,6 @@ export interface MediaRow {
   sha256: string;
   mediaType: string;
   size: number;
-  uploadedBy: string;
+  /** Null for a file that came by mail or through the portal. */
+  uploadedBy: string | null;
 }
