@@ -20,8 +20,8 @@ describe('taking a credit back', () => {
     expect((await firm.clerk.try('POST', undo, { reason: 'Again' })).codes).toEqual(['already_undone']);
     expect((await firm.clerk.get(`/invoices/${note.id}/activity`)).items[0].summary).toContain('Wrong invoice');
 
-    await firm.openAccount();
-    await firm.payer.post('/payments', firm.paymentBody([invoice], 40));
+    await firm.openAccount({ rail: 'manual' });
+    await firm.payer.post('/payments', firm.paymentBody([invoice], 40, { method: 'manual', chequeNumber: '101' }));
     expect((await firm.reread(invoice)).available).toBe(60);
   });
 });

@@ -5,8 +5,8 @@ import { ticketTables } from './003-tickets.ts';
 import { portalTables } from './004-portal.ts';
 import { cardTables } from './005-cards.ts';
 import { mailTables } from './006-mail.ts';
-import { paymentFollowUp } from './009-payment-follow-up.ts';
 import { intakeTables } from './008-intake.ts';
+import { paymentFollowUp } from './009-payment-follow-up.ts';
 import { type Engine, script } from './script.ts';
 
 /** A released migration is never edited. Add the next one. */
@@ -17,6 +17,6 @@ export const migrationsFor = (engine: Engine): Record<string, Migration> => ({
   '004-portal': script(engine, portalTables),
   '005-cards': script(engine, cardTables),
   '006-mail': script(engine, mailTables),
-  '009-payment-follow-up': script(engine, paymentFollowUp),
   '008-intake': script(engine, intakeTables),
+  '009-payment-follow-up': script(engine, paymentFollowUp),
 });
