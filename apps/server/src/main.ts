@@ -1,48 +1,6 @@
-import { fileURLToPath } from 'node:url';
-import { firstAccountLink } from '#features/accounts';
-import { openServices } from '#platform/services';
-import { type Mode, readSettings } from '#platform/settings';
-import { createApp } from './app.ts';
-import { startBackgroundWork } from './background.ts';
-import { seedDemo } from './demo/index.ts';
+#!/usr/bin/env node
+import { runCommand } from './cli/index.ts';
 
-const USAGE = `Usage: payables start | demo
-
-  start   serve real data
-  demo    serve a sample company
-
-Settings: PORT, HOST, DATA_DIR, DATABASE_URL, PUBLIC_URL, SMTP_URL, MAIL_FROM, OPEN_SIGN_UP, LOG_LEVEL`;
-
-async function serve(mode: Mode) {
-  const settings = readSettings(mode, process.env);
-  const services = await openServices(settings);
-  const app = await createApp(services, fileURLToPath(new URL('web', import.meta.url)));
-  if (settings.isDemo) await seedDemo(app, services);
-  await app.listen({ port: settings.port, host: settings.host });
-  const stopWork = startBackgroundWork(services, (error) =>
-    app.log.error({ stack: (error as Error).stack }, 'background work failed'),
-  );
-
-  for (const signal of ['SIGINT', 'SIGTERM']) {
-    process.once(signal, async () => {
-      await Promise.all([app.close(), stopWork()]);
-      await services.close();
-    });
-  }
-
-  console.log(`\nPayables is ready at ${settings.publicUrl}, with its data in ${settings.dataDir}`);
-  const link = settings.isDemo ? null : await firstAccountLink(services);
-  if (link) console.log(`Create the first account here (the link works once):\n${link}`);
-  if (settings.isDemo) console.log('Open it and tap a role to sign in.');
-}
-
-const [, , task] = process.argv;
-if (task === 'start' || task === 'demo') {
-  await serve(task === 'demo' ? 'demo' : 'real').catch((error: Error) => {
-    console.error(error.message);
-    process.exit(1);
-  });
-} else {
-  console.log(USAGE);
-  process.exitCode = task === '--help' ? 0 : 1;
-}
+const code = await runCommand(process.argv.slice(2));
+// A server that failed to start may still hold a connection or a timer.
+if (code !== 0) process.exit(code);
