@@ -8,9 +8,8 @@ import { build, type Plugin } from 'esbuild';
 import type * as Embedded from './embedded-server.ts';
 import { type Plan, runCompany } from './run-company.ts';
 
-/** One change to the server's source, made in a temporary bundle only. `file` is from the project's root. */
+/** One change to the server's source, made in a temporary bundle only. */
 export interface Sabotage {
-  file: string;
   find: string | RegExp;
   replace: string;
 }
@@ -20,25 +19,28 @@ const QUICK_HASH = here('quick-hash.ts');
 const IN_MEMORY = existsSync('/dev/shm') ? '/dev/shm' : tmpdir();
 const FIRST_START = Date.parse('2027-01-01T00:00:00Z');
 
-export async function sabotagedSource({ file, find, replace }: Sabotage) {
-  const source = await readFile(here(`../../${file}`), 'utf8');
-  const changed = source.replace(find, replace);
-  if (changed === source)
-    throw new Error(`${file} no longer holds ${find}. Bring trials/simulation/faults.ts up to date.`);
-  return changed;
-}
-
-const resolver = (sabotage?: Sabotage): Plugin => ({
+const resolver: Plugin = {
   name: 'simulation',
-  setup(bundler) {
+  setup: (bundler) =>
     bundler.onResolve({ filter: /^[\w@]/ }, ({ path, importer }) => {
       if (path === '@node-rs/argon2' && importer !== QUICK_HASH) return { path: QUICK_HASH };
       return path.startsWith('@payables/') ? undefined : { path, external: true };
+    }),
+};
+
+const saboteur = ({ find, replace }: Sabotage): Plugin => ({
+  name: 'sabotage',
+  setup(bundler) {
+    let changedFiles = 0;
+    bundler.onLoad({ filter: /\.ts$/ }, async ({ path }) => {
+      const source = await readFile(path, 'utf8');
+      const contents = source.replace(find, replace);
+      if (contents !== source) changedFiles++;
+      return { contents, loader: 'ts' };
     });
-    if (!sabotage) return;
-    bundler.onLoad({ filter: /\.ts$/ }, async ({ path }) =>
-      path === here(`../../${sabotage.file}`) ? { contents: await sabotagedSource(sabotage), loader: 'ts' } : undefined,
-    );
+    bundler.onEnd(() => ({
+      errors: changedFiles > 0 ? [] : [{ text: `The server's source no longer holds ${find}` }],
+    }));
   },
 });
 
@@ -46,8 +48,13 @@ const resolver = (sabotage?: Sabotage): Plugin => ({
 export async function loadServer(sabotage?: Sabotage) {
   // From there the bundle finds the same npm packages as the server.
   const outfile = here(`../../apps/server/.cache/simulation-${randomUUID()}.js`);
-  const options = { bundle: true, platform: 'node', format: 'esm', logLevel: 'error' } as const;
-  await build({ ...options, outfile, entryPoints: [here('embedded-server.ts')], plugins: [resolver(sabotage)] });
+  const options = { bundle: true, platform: 'node', format: 'esm', logLevel: 'silent' } as const;
+  await build({
+    ...options,
+    outfile,
+    entryPoints: [here('embedded-server.ts')],
+    plugins: sabotage ? [resolver, saboteur(sabotage)] : [resolver],
+  });
   const loading: Promise<typeof Embedded> = import(pathToFileURL(outfile).href);
   const { openServer } = await loading.finally(() => rm(outfile));
 

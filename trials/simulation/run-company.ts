@@ -56,7 +56,7 @@ const insistSameAnswer = (step: Step, first: Reply, again: Reply) =>
   insist(
     again.ok && isDeepStrictEqual(first.json(), again.json()),
     'once',
-    () => `${step.name} was sent again under its key, and answered ${again.status} ${again.bytes}`,
+    () => `${step.name} was sent again under its key, and got another answer (${again.status})`,
   );
 
 async function perform(world: World, step: Step) {
@@ -104,6 +104,7 @@ export async function runCompany(transport: Transport, plan: Plan) {
     for (const result of results) record(...result);
     for (const [step, reply] of results) {
       for (const subject of step.about ?? []) world.touched.add(subject);
+      if (typeof step.alone === 'object' && 'bills' in step.alone) world.touched.add(step.alone);
       const answer = await answerTo(world, step, reply);
       if (answer) step.done?.(answer);
       if (reply.ok && !step.method && dice.chance(0.1)) acknowledged.push([step, reply]);

@@ -32,8 +32,11 @@ export interface World {
 export interface Move<Answer = never> extends Request {
   by: Person;
   about?: (Item | Payout)[];
-  /** Two moves whose order the books could not tell from their answers name the same thing here, and never race. */
-  alone?: string;
+  /**
+   * Two moves whose order the books could not tell from their answers name the same thing here, and never race.
+   * Naming an order also has all of its invoices read again.
+   */
+  alone?: Order | Person | Vendor | 'clock';
   /** An edit has no Idempotency-Key, so its repeat is refused as stale. This tells whether the first one arrived. */
   arrived?(record: Answer): boolean;
   done?(answer: Answer): void;

@@ -38,11 +38,10 @@ async function checkTouched(world: World) {
     checkPayout(world, payout, await read<Payment>(world, `/payments/${payout.id}`));
     for (const { debt } of payout.shares) touched.add(debt);
   }
-  // A set's loop also visits what is added during it.
   for (const item of touched) {
     if (item.kind === 'expense') checkClaim(item, await read<Expense>(world, item.path, item.owner));
-    if (item.kind === 'invoice' && item.order) touched.add(item.order);
-    if (item.kind === 'invoice' && !item.order) checkBill(item, await read<Invoice>(world, item.path));
+    if (item.kind === 'invoice' && !(item.order && touched.has(item.order)))
+      checkBill(item, await read<Invoice>(world, item.path));
     if (item.kind !== 'purchase_order') continue;
     checkOrder(item, await read<PurchaseOrder>(world, item.path));
     if (item.bills.length > 0)

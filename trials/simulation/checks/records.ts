@@ -29,7 +29,8 @@ function checkNotOverpaid(debt: Debt) {
 export function checkOrder(order: Order, seen: PurchaseOrder) {
   checkStage(order, seen);
   order.seen = seen;
-  insistEqual('books', `the total of ${order.name}`, cents(seen.total), order.total);
+  // Ending an order drops a revision that was still open.
+  if (order.stage !== 'ended') insistEqual('books', `the total of ${order.name}`, cents(seen.total), order.total);
   for (const { id, receivedQty } of seen.lines)
     insistEqual('books', `what ${order.name} has received`, receivedQty, order.received[id] ?? 0);
 }

@@ -135,7 +135,7 @@ export const changeLimit: Planner = (world) => {
     method: 'PATCH',
     path: `/users/${person.id}`,
     body: { approvalLimit: limit / 100 },
-    alone: person.name,
+    alone: person,
     done: () => (person.limit = limit),
   });
 };

@@ -98,7 +98,7 @@ export const changeBankDetails: Planner = (world) => {
     method: 'PATCH',
     path: `/vendors/${vendor.id}`,
     body: { accountNumber: account },
-    alone: vendor.id,
+    alone: vendor,
     done: () => (vendor.change = { account, by }),
   });
 };
@@ -113,7 +113,7 @@ export const confirmBankDetails: Planner = (world) => {
     path: `/vendors/${vendor.id}/bank-change/confirm`,
     body: { note: 'Rang the number on file' },
     about: unsentTo(world, vendor.id),
-    alone: vendor.id,
+    alone: vendor,
     done() {
       insist(by !== change.by, 'approval', () => `${by.name} confirmed their own change of bank details`);
       Object.assign(vendor, { account: change.account, change: null });

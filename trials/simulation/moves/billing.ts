@@ -1,7 +1,7 @@
 import type { Expense, Invoice } from '@payables/domain';
 import type { Dice } from '../dice.ts';
 import { type Bill, type Claim, daysAfter, isLive, type Line, linesTotal, type Order } from '../model.ts';
-import { sum, uncommitted, unpaid } from '../model.ts';
+import { cents, sum, uncommitted, unpaid } from '../model.ts';
 import { bookkeeper, move, type Planner, someone, treasurer } from '../world.ts';
 import { asSent, goodsOf, newDraft, newLine, newRate } from './drafting.ts';
 
@@ -106,6 +106,23 @@ export const applyCredit: Planner = (world) => {
     done() {
       bill.credited += amount;
       note.credited += amount;
+    },
+  });
+};
+
+export const takeBackCredit: Planner = (world) => {
+  const bill = world.dice.recent(world.bills.filter(({ isCredit, credited }) => !isCredit && credited > 0));
+  const credit = world.dice.any(bill?.seen.credits ?? []);
+  const note = world.bills.find(({ id }) => id === credit?.invoiceId);
+  if (!bill || !credit || !note) return;
+  return move({
+    by: treasurer(world),
+    path: `${bill.path}/credits/${credit.id}/undo`,
+    body: { reason: 'It was for another invoice' },
+    about: [bill, note],
+    done() {
+      bill.credited -= cents(credit.amount);
+      note.credited -= cents(credit.amount);
     },
   });
 };

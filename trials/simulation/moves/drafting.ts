@@ -25,4 +25,4 @@ export const newDraft = (owner: Person, collection: string, { id, version }: { i
 
 /** One change a turn to what an order has received or been billed, so that its state is either "before" or "after". */
 export const goodsOf = (item: Item) =>
-  item.kind === 'purchase_order' ? item.name : item.kind === 'invoice' ? item.order?.name : undefined;
+  item.kind === 'purchase_order' ? item : item.kind === 'invoice' ? item.order : undefined;

@@ -49,6 +49,7 @@ export const WEIGHTS: Record<MoveName, number> = {
   editInvoice: 3,
   voidInvoice: 3,
   applyCredit: 5,
+  takeBackCredit: 1,
   claimExpense: 2,
   submit: 38,
   recall: 2,
