@@ -2,6 +2,7 @@
 import { chaseApprovals } from '#features/approvals';
 import { readNextArrival } from '#features/intake';
 import { sendDuePayments } from '#features/payments';
+import { linkedPdf, remindBuyers } from '#features/purchase-orders';
 import { type Enclosures, sendWaitingMail } from '#platform/mail/send';
 import { repeat } from '#platform/repeat';
 import type { Services } from '#platform/services';
@@ -11,9 +12,9 @@ const SWEEP_EVERY_MS = 5 * 60_000;
 const MAIL_EVERY_MS = 1000;
 const READ_EVERY_MS = 500;
 
-export const sweeps: Sweep[] = [chaseApprovals, sendDuePayments];
+export const sweeps: Sweep[] = [chaseApprovals, sendDuePayments, remindBuyers];
 
-export const enclosures: Enclosures = {};
+export const enclosures: Enclosures = { purchaseOrder: linkedPdf };
 
 /** The function returned stops it all, once the work in hand is done. */
 export function startBackgroundWork(services: Services, report: (error: unknown) => void) {

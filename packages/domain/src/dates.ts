@@ -12,6 +12,10 @@ export const DAY_MINUTES = 1440;
 export const addMinutes = (instant: string | Date, minutes: number) =>
   new Date(new Date(instant).getTime() + minutes * 60_000).toISOString();
 
+/** A date inside a sentence, such as "Mar 4, 2027". */
+export const spellDay = (day: Day) =>
+  new Date(day).toLocaleDateString('en-US', { year: 'numeric', month: 'short', day: 'numeric', timeZone: 'UTC' });
+
 export const daysBetween = (from: Day, to: Day) => (Date.parse(to) - Date.parse(from)) / DAY_MS;
 
 const calendars = new Map<string, Intl.DateTimeFormat>();

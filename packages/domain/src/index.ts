@@ -11,6 +11,7 @@ export * from './invoices.ts';
 export * from './mail.ts';
 export * from './match.ts';
 export * from './money.ts';
+export * from './order-changes.ts';
 export * from './order-rules.ts';
 export * from './orders.ts';
 export * from './roles.ts';

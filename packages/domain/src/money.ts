@@ -62,8 +62,17 @@ export const linesTotal = (lines: readonly PricedLine[], currency: string) =>
 export const sumQty = (quantities: readonly number[]) =>
   quantities.reduce((sum, qty) => sum.plus(qty), new Big(0)).toNumber();
 
-/** A figure inside a sentence, such as "1,200.00 USD". */
-export function spellMoney(money: Money, currency: string) {
-  const [whole = '', fraction] = toAmount(money, currency).toFixed(minorDigits(currency)).split('.');
-  return `${whole.replace(/\B(?=(\d{3})+$)/g, ',')}${fraction ? `.${fraction}` : ''} ${currency}`;
+function grouped(figure: string) {
+  const [whole = '', fraction] = figure.split('.');
+  return `${whole.replace(/\B(?=(\d{3})+$)/g, ',')}${fraction ? `.${fraction}` : ''}`;
 }
+
+/** A figure inside a sentence, such as "1,200.00 USD". */
+export const spellMoney = (money: Money, currency: string) =>
+  `${grouped(toAmount(money, currency).toFixed(minorDigits(currency)))} ${currency}`;
+
+export const spellQty = (qty: number) => grouped(new Big(qty).toFixed());
+
+/** Without its currency. A price can have more decimals than an amount. */
+export const spellPrice = (price: number, currency: string) =>
+  fitsCurrency(price, currency) ? grouped(new Big(price).toFixed(minorDigits(currency))) : spellQty(price);

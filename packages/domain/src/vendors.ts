@@ -20,6 +20,11 @@ export const termsSchema = z.object({
 export type Terms = z.infer<typeof termsSchema>;
 export const DEFAULT_TERMS: Terms = { netDays: 30 };
 
+export function spellTerms({ netDays, discountPercent, discountDays }: Terms) {
+  const due = netDays === 0 ? 'on receipt' : `net ${netDays} days`;
+  return discountPercent && discountDays ? `${due}, or ${discountPercent}% off within ${discountDays} days` : due;
+}
+
 /** POST /vendors */
 export const vendorBody = z.object({
   name: nameText,

@@ -1,4 +1,4 @@
-import { html, Markup } from './html.ts';
+import { html, Markup, type Part } from './html.ts';
 import { STYLE } from './style.ts';
 import type { Visit } from './visit.ts';
 
@@ -19,20 +19,28 @@ export const frame = (title: string, content: Markup) =>
       </body>
     </html>`;
 
+export const masthead = ({ buyer }: Visit) =>
+  html`<p class="buyer"><span aria-hidden="true">${[...buyer.name][0]}</span>${buyer.name}</p>`;
+
 export const whomToAsk = ({ contact, buyer }: Visit) =>
   contact
     ? html`${contact.name} at ${buyer.name} (<a href="mailto:${contact.email}">${contact.email}</a>)`
     : html`your contact at ${buyer.name}`;
 
-const notice = (title: string, advice: Markup) =>
+export const plainPage = (title: string, advice: Part, visit?: Visit) =>
   frame(
     title,
-    html`<h1>${title}</h1>
+    html`${visit && masthead(visit)}
+      <h1>${title}</h1>
       <section><p>${advice}</p></section>`,
   );
 
 export const unknownPage = () =>
-  notice('This link does not work', html`Check that you copied the whole link, or ask its sender for a new one.`);
+  plainPage('This link does not work', 'Check that you copied the whole link, or ask its sender for a new one.');
 
 export const endedPage = (visit: Visit) =>
-  notice('This link has ended', html`It has expired or was withdrawn. Ask ${whomToAsk(visit)} for a new one.`);
+  plainPage(
+    'This link has ended',
+    html`It has expired, or was replaced or withdrawn. Look for a newer email, or ask ${whomToAsk(visit)}.`,
+    visit,
+  );

@@ -3,7 +3,7 @@ export class Markup {
   constructor(readonly source: string) {}
 }
 
-type Part = Markup | Markup[] | string | number | false | null | undefined;
+export type Part = Markup | Part[] | string | number | false | null | undefined;
 
 function spell(part: Part): string {
   if (part instanceof Markup) return part.source;
@@ -11,5 +11,6 @@ function spell(part: Part): string {
   return part === false ? '' : String(part ?? '').replace(/[&<>"']/g, (sign) => `&#${sign.charCodeAt(0)};`);
 }
 
+/** The template's own indentation is dropped, since it would be a third of the page. */
 export const html = (fixed: TemplateStringsArray, ...parts: Part[]) =>
-  new Markup(fixed.map((piece, index) => piece + spell(parts[index])).join(''));
+  new Markup(fixed.map((piece, index) => piece.replace(/\s*\n\s*/g, ' ') + spell(parts[index])).join(''));

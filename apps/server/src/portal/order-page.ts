@@ -1,120 +1,107 @@
-import { dayIn, type InvoiceStatus, linesTotal, minorDigits, type OrderLine, spellMoney } from '@payables/domain';
-import { linesInForce } from '#features/purchase-orders';
-import { fromJson } from '#platform/database/json';
-import { frame, whomToAsk } from './frame.ts';
+import { spellDay, spellMoney, spellTerms } from '@payables/domain';
+import { orderTitle } from '#features/purchase-orders';
+import { answerForms, answerNotices } from './answer-section.ts';
+import { frame, masthead, whomToAsk } from './frame.ts';
 import { html } from './html.ts';
+import { changesSection, linesSection } from './lines-section.ts';
+import { clipped, dayOf, fact, notice, type Refused } from './parts.ts';
+import type { Stage, VendorInvoice } from './vendor-invoices.ts';
 import type { Visit } from './visit.ts';
 
-/** A form that was refused, to be shown again with what was typed. */
-export interface Refusal {
-  field: 'name' | 'comment';
-  typed: string;
-  message: string;
-}
-
-const STAGES: Partial<Record<InvoiceStatus, { word: string; tone: string }>> = {
-  pending_approval: { word: 'Received', tone: 'grey' },
-  approved: { word: 'Approved', tone: 'good' },
-  scheduled: { word: 'Scheduled', tone: 'info' },
-  paid: { word: 'Paid', tone: 'good' },
+const STAGES: Record<Stage, { word: string; joint?: string; tone: string }> = {
+  received: { word: 'Received', joint: 'on', tone: 'grey' },
+  approved: { word: 'Approved', joint: 'on', tone: 'good' },
+  scheduled: { word: 'Scheduled', joint: 'for', tone: 'info' },
+  paid: { word: 'Paid', joint: 'on', tone: 'good' },
+  void: { word: 'Cancelled', tone: 'grey' },
 };
 
-const calendar = new Intl.DateTimeFormat('en-US', { dateStyle: 'medium', timeZone: 'UTC' });
-const spellDay = (day: string) => calendar.format(new Date(day));
-const dayOf = ({ buyer }: Visit, instant: string) => spellDay(dayIn(buyer.timeZone, new Date(instant)));
-
-const pair = (label: string, value: string) =>
-  html`<p class="pair"><span class="grey">${label}</span><span>${value}</span></p>`;
-
-function lineRow(line: OrderLine, currency: string) {
-  const digits = { minimumFractionDigits: minorDigits(currency), maximumFractionDigits: 6 };
-  return html`<div class="pair">
-    <p>${line.desc}<small>${line.qty} × ${line.unitPrice.toLocaleString('en-US', digits)}</small></p>
+function invoiceRow({ kind, number, stage, day, total, currency, paid, paidOn }: VendorInvoice) {
+  const { word, joint, tone } = STAGES[stage];
+  const partly = paidOn && paid < total && `${spellMoney(paid, currency)} paid by ${spellDay(paidOn)}`;
+  return html`<li class="pair">
     <p>
-      ${spellMoney(linesTotal([line], currency), currency)}
-      ${line.receivedQty > 0 && html`<small class="good">${`${line.receivedQty} of ${line.qty} received`}</small>`}
+      ${kind === 'credit_note' ? 'Credit note' : 'Invoice'} ${number ?? 'sent as a file'}
+      <small><b class="${tone}">${word}${day && ` ${joint} ${spellDay(day)}`}</b></small>
+      ${partly && html`<small>${partly}</small>`}
     </p>
-  </div>`;
+    <p>${total > 0 && spellMoney(total, currency)}</p>
+  </li>`;
 }
 
-function invoiceRow({ kind, number, status, total, currency }: Visit['invoices'][number]) {
-  // A credit note is never paid out.
-  const stage = STAGES[kind === 'credit_note' && status !== 'pending_approval' ? 'approved' : status];
-  return html`<div class="pair">
-    <p>${kind === 'credit_note' ? 'Credit note' : 'Invoice'} ${number}</p>
-    <p>${spellMoney(total, currency)}<small class="${stage?.tone}">${stage?.word}</small></p>
-  </div>`;
-}
+const invoicesSection = ({ invoices, awaitsAnswer }: Visit, path: string) =>
+  html`<section class="${invoices.length === 0 && 'screen'}">
+    <h2>Your invoices</h2>
+    ${
+      invoices.length > 0
+        ? html`<ul>
+            ${invoices.map(invoiceRow)}
+          </ul>`
+        : html`<p class="grey">Send your invoice here, then come back to see when it will be paid.</p>`
+    }
+    <a class="button screen ${awaitsAnswer && 'plain'}" href="${path}/invoice">Send an invoice</a>
+  </section>`;
 
-function standing(visit: Visit) {
-  const { acknowledgement, decline } = visit.link;
-  if (acknowledgement) {
-    const { name, at } = fromJson(acknowledgement);
-    return html`<section role="status">
-      <h2 class="good">Acknowledged</h2>
-      <p>By ${name} on ${dayOf(visit, at)}.</p>
-    </section>`;
-  }
-  if (!decline) return null;
-  const { comment, at } = fromJson(decline);
-  return html`<section role="status">
-    <h2 class="bad">Declined on ${dayOf(visit, at)}</h2>
-    <p>${comment}</p>
+export const extensionOf = (mediaType: string) => mediaType.split('/')[1] ?? 'bin';
+
+function filesSection({ files }: Visit, path: string) {
+  if (files.length === 0) return null;
+  const rows = files.map(({ id, merchant, mediaType, size }, index) => {
+    const name = merchant ? clipped(merchant, 60) : `Attachment ${index + 1}`;
+    const kind = `${extensionOf(mediaType).toUpperCase()}, ${Math.ceil(size / 1024)} kB`;
+    return html`<li class="pair"><a href="${path}/files/${id}">${name}</a><small>${kind}</small></li>`;
+  });
+  return html`<section>
+    <h2>Attachments</h2>
+    <ul class="files">
+      ${rows}
+    </ul>
   </section>`;
 }
 
-function answerForms({ link, buyer }: Visit, path: string, refusal?: Refusal) {
-  const [name, comment] = ['name', 'comment'].map((field) => (refusal?.field === field ? refusal : undefined));
-  const fault = (refused?: Refusal) => refused && html`<p class="bad" role="alert">${refused.message}</p>`;
-  const declining = html`<details ${comment && 'open'}>
-    <summary>Can’t supply this order?</summary>
-    <form method="post" action="${path}/decline">
-      <label for="comment">Tell ${buyer.name} why</label>
-      <textarea id="comment" name="comment" rows="3" maxlength="5000" required>${comment?.typed}</textarea>
-      ${fault(comment)}
-      <button class="bad">Decline order</button>
-    </form>
-  </details>`;
-  return html`<section class="answer">
-    <h2>Confirm this order</h2>
-    <form method="post" action="${path}/acknowledge">
-      <label for="name">Your name</label>
-      <input id="name" name="name" autocomplete="name" maxlength="200" required value="${name?.typed}" />
-      ${fault(name)}
-      <button>Acknowledge order</button>
-    </form>
-    ${!link.decline && declining}
-  </section>`;
-}
-
-export function orderPage(visit: Visit, path: string, refusal?: Refusal) {
-  const { order, link, buyer, invoices } = visit;
-  const title = order.revision > 1 ? `${order.number}, revision ${order.revision}` : order.number;
-  return frame(
-    `${title} from ${buyer.name}`,
-    html`<header>
-        <p class="grey">Purchase order from ${buyer.name}</p>
-        <h1>${title}</h1>
-      </header>
-      ${order.status === 'closed' && html`<section><p>This order is closed. Deliver nothing more on it.</p></section>`}
-      ${standing(visit)}
-      <section>
-        ${pair('To', visit.vendorName)} ${pair('Sent', dayOf(visit, link.sentAt))}
-        ${pair('Deliver by', spellDay(order.deliveryDate))}
-      </section>
-      <section>
-        <h2>Ordered</h2>
-        ${linesInForce(order).map((line) => lineRow(line, order.currency))}
-        <p class="pair total"><span>Total</span><span>${spellMoney(order.total, order.currency)}</span></p>
-      </section>
-      ${visit.awaitsAnswer && answerForms(visit, path, refusal)}
+const particulars = (visit: Visit) =>
+  html`<section>
+    <dl>
+      ${fact('Vendor', visit.vendorName)} ${fact('Deliver by', spellDay(visit.order.deliveryDate))}
+      ${fact('Deliver to', visit.order.deliveryAddress ?? visit.buyer.name)} ${fact('Payment', spellTerms(visit.terms))}
       ${
-        invoices.length > 0 &&
-        html`<section>
-          <h2>Your invoices</h2>
-          ${invoices.map(invoiceRow)}
-        </section>`
+        visit.order.vendorNote &&
+        html`<div class="wide">
+          <dt>Note</dt>
+          <dd class="typed">${visit.order.vendorNote}</dd>
+        </div>`
       }
+    </dl>
+  </section>`;
+
+interface View {
+  refused?: Refused;
+  /** Of a long order's lines. */
+  part?: number;
+  justInvoiced?: boolean;
+}
+
+export function orderPage(visit: Visit, path: string, { refused, part = 1, justInvoiced }: View = {}) {
+  const { order, link, buyer } = visit;
+  const invoices = invoicesSection(visit, path);
+  // Once there is an invoice, its payment is what the vendor comes back for.
+  const invoicesLead = visit.invoices.length > 0;
+  return frame(
+    `${orderTitle(order)} from ${buyer.name}`,
+    html`${masthead(visit)}
+      <header>
+        <p class="grey">Purchase order · sent ${dayOf(visit, link.sentAt)}</p>
+        <h1>${orderTitle(order)}</h1>
+        <p class="actions screen">
+          ${visit.awaitsAnswer && html`<a class="button" href="#answer">Respond</a>`}
+          <a class="button plain" href="${path}/pdf">Download PDF</a>
+        </p>
+      </header>
+      ${justInvoiced && invoicesLead && notice('good screen', 'Your invoice has arrived', `${buyer.name} will review it.`)}
+      ${order.status === 'closed' && notice('info', 'This order is closed', 'Deliver nothing more on it.')}
+      ${answerNotices(visit)} ${changesSection(visit)} ${invoicesLead && invoices} ${particulars(visit)}
+      ${linesSection(visit, path, part)} ${filesSection(visit, path)} ${answerForms(visit, path, refused)}
+      ${!invoicesLead && invoices}
       <footer>
         <small>
           Quote ${order.number} on your invoice. For questions, ask ${whomToAsk(visit)}. This link works until

@@ -1,37 +1,34 @@
-// The vendor's pages. The link is the only credential, and opening it changes nothing.
-import { createHash } from 'node:crypto';
+// The vendor's pages. The link is the only credential, and opening it changes no status.
 import { readFile } from 'node:fs/promises';
-import { acknowledgeForm, declineForm } from '@payables/domain';
-import type { FastifyInstance, FastifyReply } from 'fastify';
-import { signedLinkId } from '#features/purchase-orders';
-import { openScope } from '#platform/scope';
+import type { FastifyInstance, FastifyReply, FastifyRequest } from 'fastify';
+import { readUpload, storeBytes } from '#features/media';
+import { linkedPdf, signedLinkId } from '#features/purchase-orders';
+import { Refusal } from '#platform/errors';
+import { uploadedBytes } from '#platform/http/upload';
+import { type CompanyScope, openScope } from '#platform/scope';
 import type { Services } from '#platform/services';
-import { writeUnattended } from '#platform/write';
-import { acknowledge, decline } from './answer-order.ts';
-import { endedPage, unknownPage } from './frame.ts';
-import type { Markup } from './html.ts';
-import { orderPage } from './order-page.ts';
-import { FONT_FILES, STYLE } from './style.ts';
-import { readVisit } from './visit.ts';
+import { type CompanyTx, writeUnattended } from '#platform/write';
+import { acknowledge, decline, propose } from './answer-order.ts';
+import type { Typed } from './form.ts';
+import { endedPage, plainPage, unknownPage, whomToAsk } from './frame.ts';
+import { guardPortal, show } from './guards.ts';
+import { html } from './html.ts';
+import { invoicePage } from './invoice-page.ts';
+import { extensionOf, orderPage } from './order-page.ts';
+import { FONT_FILES } from './style.ts';
+import { requireRoom, takeFile, takeQuantities } from './take-invoice.ts';
+import { noteOpening, readVisit, type Visit } from './visit.ts';
 
-const styleHash = createHash('sha256').update(STYLE).digest('base64');
-const HEADERS = {
-  'content-security-policy': `default-src 'none'; style-src 'sha256-${styleHash}'; font-src 'self'; form-action 'self'; base-uri 'none'; frame-ancestors 'none'`,
-  'cache-control': 'no-store',
-  'referrer-policy': 'no-referrer',
-  'x-robots-tag': 'noindex',
-};
-const FORM_BYTES = 64 * 1024;
-const ANSWERS = [
-  { action: 'acknowledge', field: 'name', rule: acknowledgeForm.shape.name, record: acknowledge },
-  { action: 'decline', field: 'comment', rule: declineForm.shape.comment, record: decline },
-] as const;
+type ByToken = { Params: { token: string; id?: string }; Querystring: { part?: string; invoiced?: string } };
 
-type ByToken = { Params: { token: string }; Body: unknown };
-
-const pathOf = (token: string) => `/portal/${token}`;
-const show = (reply: FastifyReply, status: number, page: Markup) =>
-  reply.code(status).type('text/html; charset=utf-8').send(page.source);
+interface Call {
+  request: FastifyRequest<ByToken>;
+  reply: FastifyReply;
+  scope: CompanyScope;
+  visit: Visit;
+  /** Of the order's page. */
+  path: string;
+}
 
 async function findLink(services: Services, token: string) {
   const linkId = signedLinkId(services, token);
@@ -45,46 +42,96 @@ async function findLink(services: Services, token: string) {
   return company && { linkId, company };
 }
 
-function serveAnswers(portal: FastifyInstance, services: Services) {
-  for (const { action, field, rule, record } of ANSWERS) {
-    portal.post<ByToken>(`/:token/${action}`, async ({ params: { token }, body }, reply) => {
-      const found = await findLink(services, token);
-      if (!found) return show(reply, 404, unknownPage());
-      const typed = (body instanceof URLSearchParams && body.get(field)) || '';
-      const entry = rule.safeParse(typed);
-      const visit = await writeUnattended(services, found.company.id, async (tx) => {
-        const current = await readVisit(tx, found.linkId);
-        if (current.isLive && current.awaitsAnswer && entry.success) await record(tx, current, entry.data);
-        return current;
-      });
-      if (!visit.isLive) return show(reply, 410, endedPage(visit));
-      if (entry.success) return reply.redirect(pathOf(token), 303);
-      const message = entry.error.issues.map((issue) => issue.message).join(' ');
-      return show(reply, 422, orderPage(visit, pathOf(token), { field, typed, message }));
-    });
+/** Lets only a link that works through to `answer`. */
+const linked =
+  (services: Services, answer: (call: Call) => unknown) => async (request: Call['request'], reply: FastifyReply) => {
+    const { token } = request.params;
+    const found = await findLink(services, token);
+    if (!found) return show(reply, 404, unknownPage());
+    const scope = openScope(services, services.db, found.company, null);
+    const visit = await readVisit(scope, found.linkId);
+    if (!visit.isLive) return show(reply, 410, endedPage(visit));
+    return answer({ request, reply, scope, visit, path: `/portal/${token}` });
+  };
+
+const sendFile = (reply: FastifyReply, filename: string, mediaType: string, bytes: Uint8Array) =>
+  reply.type(mediaType).header('content-disposition', `attachment; filename="${filename}"`).send(bytes);
+
+function servePages(portal: FastifyInstance, services: Services) {
+  const get = (tail: string, answer: (call: Call) => unknown) =>
+    portal.get<ByToken>(`/:token${tail}`, linked(services, answer));
+
+  get('', async ({ request: { method, query }, reply, scope, visit, path }) => {
+    if (method === 'GET' && !visit.link.openedAt)
+      await writeUnattended(services, scope.company.id, (tx) => noteOpening(tx, visit));
+    return show(reply, 200, orderPage(visit, path, { part: Number(query.part ?? 1), justInvoiced: !!query.invoiced }));
+  });
+  get('/invoice', ({ reply, visit, path }) => show(reply, 200, invoicePage(visit, path)));
+  get('/pdf', async ({ reply, scope, visit }) => {
+    const { filename, content } = await linkedPdf(scope, visit.link.id);
+    return sendFile(reply, filename, 'application/pdf', content);
+  });
+  get('/files/:id', async ({ request, reply, scope, visit }) => {
+    const file = visit.files.find(({ id }) => id === request.params.id);
+    if (!file) return show(reply, 404, plainPage('This file is not shared', html`Ask ${whomToAsk(visit)}.`, visit));
+    const { bytes, mediaType } = await readUpload(scope, file.fileKey);
+    const filename = `${visit.order.number}-attachment-${visit.files.indexOf(file) + 1}.${extensionOf(mediaType)}`;
+    return sendFile(reply, filename, mediaType, bytes);
+  });
+}
+
+type Work = (tx: CompanyTx, visit: Visit, typed: Typed) => Promise<void>;
+
+/** Each form does its slow work first, and answers with what is left to do under the company's lock. */
+const FORMS: Record<string, (call: Call) => Work | Promise<Work>> = {
+  acknowledge: () => acknowledge,
+  decline: () => decline,
+  propose: () => propose,
+  invoice: () => takeQuantities,
+  async 'invoice-file'({ request, scope, visit }) {
+    const bytes = await uploadedBytes(request);
+    requireRoom(visit, 'file');
+    const file = await storeBytes(scope, bytes);
+    return (tx, current) => takeFile(tx, current, file);
+  },
+};
+
+function serveForms(portal: FastifyInstance, services: Services) {
+  for (const [action, prepare] of Object.entries(FORMS)) {
+    const isInvoice = action.startsWith('invoice');
+    const answer = async (call: Call) => {
+      const { request, reply, scope, visit, path } = call;
+      const typed = request.body instanceof URLSearchParams ? Object.fromEntries(request.body) : {};
+      try {
+        const work = await prepare(call);
+        const isLive = await writeUnattended(services, scope.company.id, async (tx) => {
+          const current = await readVisit(tx, visit.link.id);
+          if (current.isLive) await work(tx, current, typed);
+          return current.isLive;
+        });
+        return isLive
+          ? reply.redirect(isInvoice ? `${path}?invoiced=1` : path, 303)
+          : show(reply, 410, endedPage(visit));
+      } catch (error) {
+        if (!(error instanceof Refusal)) throw error;
+        const refused = { action, typed, reasons: error.reasons };
+        const page = isInvoice ? invoicePage(visit, path, refused) : orderPage(visit, path, { refused });
+        return show(reply, error.status, page);
+      }
+    };
+    portal.post<ByToken>(`/:token/${action}`, linked(services, answer));
   }
 }
 
 export const portalPages = (services: Services) => async (portal: FastifyInstance) => {
-  portal.addHook('onRequest', async (_request, reply) => void reply.headers(HEADERS));
-  portal.addContentTypeParser(
-    'application/x-www-form-urlencoded',
-    { parseAs: 'string', bodyLimit: FORM_BYTES },
-    (_request, body: string, done) => done(null, new URLSearchParams(body)),
-  );
-
+  await guardPortal(portal, services);
   for (const [name, file] of Object.entries(FONT_FILES)) {
     portal.get(`/fonts/${name}`, async (_request, reply) => {
       const bytes = await readFile(new URL(import.meta.resolve(file)));
       return reply.type('font/ttf').header('cache-control', 'public, max-age=604800').send(bytes);
     });
   }
-  portal.get<ByToken>('/:token', async ({ params: { token } }, reply) => {
-    const found = await findLink(services, token);
-    if (!found) return show(reply, 404, unknownPage());
-    const visit = await readVisit(openScope(services, services.db, found.company, null), found.linkId);
-    return visit.isLive ? show(reply, 200, orderPage(visit, pathOf(token))) : show(reply, 410, endedPage(visit));
-  });
-  serveAnswers(portal, services);
+  servePages(portal, services);
+  serveForms(portal, services);
   portal.all('/*', async (_request, reply) => show(reply, 404, unknownPage()));
 };

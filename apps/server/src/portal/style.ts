@@ -2,36 +2,57 @@
 export const FONT_FILES = {
   'serif.ttf': '@expo-google-fonts/dm-serif-display/400Regular/DMSerifDisplay_400Regular.ttf',
   'sans.ttf': '@expo-google-fonts/instrument-sans/400Regular/InstrumentSans_400Regular.ttf',
+  'strong.ttf': '@expo-google-fonts/instrument-sans/600SemiBold/InstrumentSans_600SemiBold.ttf',
 };
 
 export const STYLE = `
 @font-face { font-family: Heading; src: url(/portal/fonts/serif.ttf); font-display: swap }
 @font-face { font-family: Body; src: url(/portal/fonts/sans.ttf); font-display: swap }
-:root { --page: #F5F5FA; --card: #FFFFFF; --text: #1A1A1E; --grey: #636368; --good: #17704A; --bad: #BE2B2B; --info: #1F62B8 }
+@font-face { font-family: Body; src: url(/portal/fonts/strong.ttf); font-weight: 600; font-display: swap }
+:root { --page: #F5F5FA; --card: #FFFFFF; --text: #1A1A1E; --grey: #636368; --good: #17704A; --bad: #BE2B2B; --info: #1F62B8; --rule: #63636830 }
 @media screen and (prefers-color-scheme: dark) {
-  :root { color-scheme: dark; --page: #0A0A0C; --card: #1E1E26; --text: #F0ECE4; --grey: #9C98A6; --good: #7DD3A8; --bad: #F27878; --info: #5D9CEC }
+  :root { color-scheme: dark; --page: #0A0A0C; --card: #1E1E26; --text: #F0ECE4; --grey: #9C98A6; --good: #7DD3A8; --bad: #F27878; --info: #5D9CEC; --rule: #9C98A630 }
 }
-* { box-sizing: border-box; margin: 0 }
+* { box-sizing: border-box; margin: 0; padding: 0; min-width: 0 }
 body { background: var(--page); color: var(--text); font: 1rem/1.45 Body, system-ui, sans-serif; overflow-wrap: anywhere }
-main { display: grid; gap: 16px; max-width: 720px; margin: auto; padding: 32px 16px }
+main { display: grid; gap: 16px; max-width: 720px; margin: auto; padding: 24px 16px 40px }
 h1, h2 { font: 400 2rem/1.2 Heading, Georgia, serif }
 h2 { font-size: 1.25rem }
-section, form { display: grid; gap: 12px }
+section, form, fieldset, ul { display: grid; gap: 12px; list-style: none; border: 0 }
 section { background: var(--card); border-radius: 20px; padding: 20px }
 a { color: var(--good) }
-small { display: block; color: var(--grey); font-size: .875rem }
+small, dt, legend { display: block; color: var(--grey); font-size: .875rem }
+dl { display: grid; grid-template-columns: 1fr 1fr; gap: 16px }
+dd::first-letter { text-transform: uppercase }
+li + li { border-top: 1px solid var(--rule); padding-top: 12px }
+ins { color: var(--text); font-weight: 600; text-decoration: none }
+nav, .actions, .buyer { display: flex; align-items: center; gap: 12px }
+nav small, .actions a { flex: 1 }
+nav a, .back, .files a { display: inline-block; padding: 11px 0; font-weight: 600 }
+.files { gap: 0 } .files li { align-items: center; padding: 0 }
+.actions { margin-top: 16px; max-width: 400px }
+.buyer { margin-bottom: 8px; font-size: 1.125rem; font-weight: 600 }
+.buyer span { display: grid; flex: none; place-items: center; width: 40px; height: 40px; border-radius: 50%; background: #7DD3A8; color: #0A0A0C }
+.typed { white-space: pre-line } .wide { grid-column: 1 / -1 }
+.notice { gap: 2px; padding: 14px 20px; background: color-mix(in srgb, currentColor 9%, var(--card)) }
+.notice h2 { font: inherit; font-weight: 600 } .notice p { color: var(--text) }
 .pair { display: flex; justify-content: space-between; gap: 16px; break-inside: avoid }
-.pair > :last-child { flex: none; max-width: 60%; text-align: right; font-variant-numeric: tabular-nums }
-.total { border-top: 1px solid color-mix(in srgb, var(--grey) 30%, transparent); padding-top: 12px; font-size: 1.125rem; font-weight: 700 }
-.grey { color: var(--grey) } .good { color: var(--good) } .bad { color: var(--bad) } .info { color: var(--info) }
-input, textarea, button { width: 100%; min-height: 52px; padding: 12px 16px; font: inherit }
+.pair > :last-child { flex: none; max-width: 55%; text-align: right; font-variant-numeric: tabular-nums }
+.total { border-top: 1px solid var(--rule); padding-top: 12px; font-size: 1.125rem; font-weight: 600 }
+label { display: grid; gap: 6px; align-items: center } legend { padding: 8px 0 }
+input, textarea, button, .button { width: 100%; min-height: 52px; padding: 13px 16px; font: inherit }
 input, textarea { border: 1px solid var(--grey); border-radius: 20px; background: none; color: inherit }
-button { border: 0; border-radius: 26px; background: #7DD3A8; color: #0A0A0C; font-weight: 700; cursor: pointer }
-button.bad { border: 1px solid; background: none; color: var(--bad) }
-button:active, summary:active { opacity: .7 }
-summary { padding: 12px 0; color: var(--grey); cursor: pointer }
+.pair input { width: 112px } [aria-invalid] { border-color: var(--bad) }
+button, .button { border: 1px solid transparent; border-radius: 26px; background: #7DD3A8; color: #0A0A0C; font-weight: 600; text-align: center; text-decoration: none; cursor: pointer }
+.plain { border-color: var(--grey); background: none; color: var(--text) }
+::file-selector-button { margin-right: 12px; padding: 0; border: 0; background: none; color: var(--good); font: inherit; font-weight: 600 }
+:is(button, .button, summary):active { opacity: .7 }
+summary { padding: 11px 0; color: var(--grey); cursor: pointer } details form { padding-bottom: 12px }
+.grey { color: var(--grey) } .good { color: var(--good) } .bad { color: var(--bad) } .info { color: var(--info) }
 @media print {
-  body { background: none }
-  section { padding: 12px 0 }
-  .answer { display: none }
+  body { background: none; font-size: 10pt }
+  main { display: block; max-width: none; padding: 0 }
+  section, .notice { margin-top: 12px; padding: 12px 0 0; border-top: 1px solid var(--rule); border-radius: 0; background: none }
+  h2 { break-after: avoid } footer { margin-top: 24px }
+  .screen, .buyer span, nav a { display: none }
 }`;

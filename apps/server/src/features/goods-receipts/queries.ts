@@ -1,5 +1,6 @@
-import { can, type GoodsReceipt, type goodsReceiptQuery, OPEN_ORDER_STATUSES } from '@payables/domain';
+import { can, type GoodsReceipt, type goodsReceiptQuery } from '@payables/domain';
 import type * as z from 'zod';
+import { openForGoods } from '#features/purchase-orders';
 import { fromJson } from '#platform/database/json';
 import { readPage } from '#platform/database/listing';
 import type { GoodsReceiptRow } from '#platform/database/tables/index';
@@ -10,7 +11,7 @@ import type { Scope } from '#platform/scope';
 function visibleEntries({ db, user }: Scope) {
   const all = db.selectFrom('goodsReceipts').selectAll();
   if (can(user.role, 'books')) return all;
-  const openOrders = db.selectFrom('purchaseOrders').select('id').where('status', 'in', OPEN_ORDER_STATUSES);
+  const openOrders = db.selectFrom('purchaseOrders').select('id').where(openForGoods);
   return all.where((row) => row('receivedBy', '=', user.id).or('poId', 'in', openOrders));
 }
 

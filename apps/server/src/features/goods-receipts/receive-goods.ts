@@ -1,13 +1,15 @@
-import {
-  addQuantities,
-  deliveryStatus,
-  type GoodsReceiptBody,
-  goodsReceiptFaults,
-  isOpenOrder,
-} from '@payables/domain';
+import { addQuantities, type GoodsReceiptBody, goodsReceiptFaults } from '@payables/domain';
 import { rematchOrder } from '#features/matching';
 import { requireUploads } from '#features/media';
-import { latestLink, linesInForce, loadOrder } from '#features/purchase-orders';
+import {
+  awaitsRevision,
+  columnsInForce,
+  latestLink,
+  linesInForce,
+  loadOrder,
+  progressColumns,
+  takesGoods,
+} from '#features/purchase-orders';
 import { audit, changesBetween } from '#platform/audit';
 import { fromJson, toJson } from '#platform/database/json';
 import type { GoodsReceiptRow, OrderRow } from '#platform/database/tables/index';
@@ -16,8 +18,9 @@ import { newId } from '#platform/ids';
 import type { Tx } from '#platform/write';
 import { presentGoodsReceipt } from './queries.ts';
 
-function requireOpen({ status, number }: OrderRow) {
-  if (isOpenOrder(status)) return;
+function requireOpen(order: OrderRow) {
+  if (takesGoods(order)) return;
+  const { status, number } = order;
   throw status === 'closed' || status === 'cancelled'
     ? broken('already_ended', `${number} is ${status}, so nothing more can be received on it.`)
     : broken('not_approved', `${number} must be approved before goods can be received.`);
@@ -45,10 +48,11 @@ export async function receiveGoods(tx: Tx, body: GoodsReceiptBody) {
   };
   const after = { ...order, received: toJson(addQuantities(fromJson(order.received), lines)) };
   const wasSent = !!(await latestLink(tx, order));
+  const { status, awaitedBy } = progressColumns({ ...after, ...(await columnsInForce(tx, order)) }, wasSent);
   await tx.db.insertInto('goodsReceipts').values(entry).execute();
   await tx.db
     .updateTable('purchaseOrders')
-    .set({ received: after.received, status: deliveryStatus(linesInForce(after), wasSent) })
+    .set({ received: after.received, awaitedBy, status: awaitsRevision(order) ? order.status : status })
     .where('id', '=', order.id)
     .execute();
   const isReturn = lines.some(({ qty }) => qty < 0);

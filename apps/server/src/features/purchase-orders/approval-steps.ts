@@ -1,12 +1,13 @@
 // What a PO adds to the approval steps that it shares with invoices and expenses.
-import { deliveryStatus, revisionFaults } from '@payables/domain';
+import { revisionFaults } from '@payables/domain';
 import { rematchOrder } from '#features/matching';
 import { fromJson } from '#platform/database/json';
 import type { OrderRow } from '#platform/database/tables/index';
 import { refuseIfAny } from '#platform/errors';
 import type { Tx } from '#platform/write';
-import { linesInForce, withProgress } from './order-lines.ts';
+import { linesInForce, progressColumns } from './order-lines.ts';
 import { requireActiveVendor } from './order-vendor.ts';
+import { keepRevision } from './revisions.ts';
 
 /** Invoices keep arriving while a revision is open, so this is asked at each of its steps. */
 export const requireSoundRevision = (order: OrderRow) =>
@@ -22,8 +23,9 @@ export async function putInForce(tx: Tx, order: OrderRow) {
   requireSoundRevision(order);
   await tx.db
     .updateTable('purchaseOrders')
-    .set({ approvedLines: order.lines, status: deliveryStatus(withProgress(order, order.lines)) })
+    .set({ approvedLines: order.lines, ...progressColumns({ ...order, approvedLines: order.lines }) })
     .where('id', '=', order.id)
     .execute();
+  await keepRevision(tx, order);
   await rematchOrder(tx, order.id);
 }

@@ -10,6 +10,7 @@ import type { Tx } from '#platform/write';
 import { requireSoundRevision } from './approval-steps.ts';
 import { composeLines, orderTotal } from './order-lines.ts';
 import { requireActiveVendor, vendorNames } from './order-vendor.ts';
+import { endLinks } from './portal-links.ts';
 import { loadOrder, readOrder } from './queries.ts';
 
 type Patch = z.infer<typeof orderPatch>;
@@ -31,9 +32,11 @@ export async function editOrder(tx: Tx, id: string, patch: Patch) {
   if (isSame && attachments.join() === attached.join()) return readOrder(tx, id);
 
   const revision = order.revision + (revises ? 1 : 0);
+  const sharedIds = toJson(fromJson(order.sharedIds).filter((shared) => attachments.includes(shared)));
+  if (revises) await endLinks(tx, id);
   await tx.db
     .updateTable('purchaseOrders')
-    .set({ ...columns, status: 'draft', revision, version: order.version + 1 })
+    .set({ ...columns, sharedIds, status: 'draft', revision, version: order.version + 1 })
     .where('id', '=', id)
     .execute();
   await addAuthor(tx, id);
@@ -59,10 +62,13 @@ async function editedColumns(tx: Tx, order: OrderRow, patch: Patch) {
   const lines = patch.lines ? composeLines(patch.lines, fromJson(order.lines)) : fromJson(order.lines);
   // A rate belongs to the currency that it was entered for.
   const { fxRate = currency === order.currency ? order.fxRate : null } = patch;
+  const { deliveryAddress = order.deliveryAddress, vendorNote = order.vendorNote } = patch;
   return {
     vendorId,
     currency,
     deliveryDate,
+    deliveryAddress: deliveryAddress || null,
+    vendorNote: vendorNote || null,
     fxRate: rateFor(tx, currency, fxRate),
     lines: toJson(lines),
     total: orderTotal(lines, currency),
@@ -77,6 +83,8 @@ async function shown(tx: Tx, order: OrderRow, attachments: string[]) {
   return {
     Vendor: (await vendorNames(tx, [order.vendorId]))(order.vendorId),
     Delivery: order.deliveryDate,
+    Address: order.deliveryAddress,
+    Note: order.vendorNote,
     Rate: order.fxRate,
     ...Object.fromEntries(lines),
     Total: spellMoney(order.total, order.currency),

@@ -3,12 +3,13 @@ import { closeApproval } from '#features/approvals';
 import { rematchOrder } from '#features/matching';
 import { linkReceipts } from '#features/receipts';
 import { audit } from '#platform/audit';
-import { fromJson } from '#platform/database/json';
 import type { OrderRow } from '#platform/database/tables/index';
 import { broken } from '#platform/errors';
 import type { Tx } from '#platform/write';
-import { linesInForce, orderTotal } from './order-lines.ts';
+import { linesInForce } from './order-lines.ts';
+import { endLinks } from './portal-links.ts';
 import { loadOrder, readOrder } from './queries.ts';
+import { columnsInForce } from './revisions.ts';
 
 async function loadUnended(tx: Tx, id: string) {
   const order = await loadOrder(tx, id);
@@ -19,10 +20,10 @@ async function loadUnended(tx: Tx, id: string) {
 
 async function endOrder(tx: Tx, order: OrderRow, status: 'closed' | 'cancelled', reason: string) {
   // A revision that was never approved lapses.
-  const lines = order.approvedLines ?? order.lines;
+  const inForce = await columnsInForce(tx, order);
   await tx.db
     .updateTable('purchaseOrders')
-    .set({ status, version: order.version + 1, lines, total: orderTotal(fromJson(lines), order.currency) })
+    .set({ ...inForce, status, awaitedBy: null, version: order.version + 1 })
     .where('id', '=', order.id)
     .execute();
   await closeApproval(tx, order.id);
@@ -49,6 +50,7 @@ export async function cancelOrder(tx: Tx, id: string, reason: string) {
   if (linesInForce(order).some(hasActivity) || (await hasLiveInvoice(tx, id)))
     throw broken('has_activity', 'Something is already received or billed on this PO, so it cannot be cancelled.');
   await endOrder(tx, order, 'cancelled', reason);
+  await endLinks(tx, id);
   // Its receipts go back to the gallery, since a cancelled PO can no longer be edited to free them.
   await linkReceipts(tx, { type: 'purchase_order', id }, [], 'attachmentIds');
   await rematchOrder(tx, id);

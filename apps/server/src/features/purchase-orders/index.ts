@@ -1,4 +1,8 @@
-export { linesInForce } from './order-lines.ts';
-export { loadOrder, orderApproval } from './queries.ts';
-export { orderRoutes } from './routes.ts';
+export { linesInForce, progressColumns } from './order-lines.ts';
+export { paymentsOf } from './order-payments.ts';
+export { linkedPdf, orderTitle } from './order-pdf.ts';
 export { latestLink, linkState, signedLinkId } from './portal-links.ts';
+export { loadOrder, orderApproval, openForGoods } from './queries.ts';
+export { alertBuyers, remindBuyers } from './remind-buyers.ts';
+export { awaitsRevision, changesSince, columnsInForce, findRevision, takesGoods } from './revisions.ts';
+export { orderRoutes } from './routes.ts';

@@ -1,5 +1,6 @@
 import {
   addQuantities,
+  deliveryStatus,
   type OrderBody,
   type OrderedLine,
   type OrderLine,
@@ -35,6 +36,12 @@ export async function paidQuantities({ db }: Scope, orderIds: string[]) {
 
 /** The last approved revision, which deliveries and invoices count against. Empty until the first approval. */
 export const linesInForce = (order: OrderRow) => (order.approvedLines ? withProgress(order, order.approvedLines) : []);
+
+/** What follows from the goods that have arrived on an approved PO. */
+export function progressColumns(order: OrderRow, wasSent = false) {
+  const status = deliveryStatus(linesInForce(order), wasSent);
+  return { status, awaitedBy: status === 'received' ? null : order.deliveryDate };
+}
 
 /** A line keeps its id, since goods receipts and invoices point at it. */
 export function composeLines(entered: OrderBody['lines'], existing: readonly OrderedLine[] = []): OrderedLine[] {

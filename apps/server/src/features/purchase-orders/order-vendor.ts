@@ -1,5 +1,12 @@
 import { broken } from '#platform/errors';
-import type { Scope } from '#platform/scope';
+import type { CompanyScope, Scope } from '#platform/scope';
+
+export const loadVendor = ({ db }: CompanyScope, id: string) =>
+  db
+    .selectFrom('vendors')
+    .select(['name', 'email', 'town', 'country', 'terms'])
+    .where('id', '=', id)
+    .executeTakeFirstOrThrow();
 
 export async function requireActiveVendor({ db }: Scope, id: string) {
   const vendor = await db.selectFrom('vendors').select(['name', 'active']).where('id', '=', id).executeTakeFirst();

@@ -3,27 +3,33 @@ import {
   can,
   hasActivity,
   isOpenOrder,
-  OPEN_ORDER_STATUSES,
   type orderQuery,
   orderSchema,
   type PurchaseOrder,
   toAmount,
 } from '@payables/domain';
+import type { ExpressionBuilder } from 'kysely';
 import type * as z from 'zod';
 import { type ItemType, withApprovals } from '#features/approvals';
 import { receiptsLinkedTo } from '#features/receipts';
+import { fromJson } from '#platform/database/json';
 import { contains, readPage } from '#platform/database/listing';
-import type { OrderRow } from '#platform/database/tables/index';
+import type { CompanyTables, OrderRow } from '#platform/database/tables/index';
 import { notFound } from '#platform/errors';
 import type { Scope } from '#platform/scope';
 import { checkSubmit, putInForce } from './approval-steps.ts';
-import { linesInForce, paidQuantities, withProgress } from './order-lines.ts';
+import { linesInForce, paidQuantities, progressColumns, withProgress } from './order-lines.ts';
 import { vendorNames } from './order-vendor.ts';
 import { dispatches } from './portal-links.ts';
+import { awaitsRevision, changesSince, previousRevisions, revisionColumns, takesGoods } from './revisions.ts';
+
+/** `takesGoods`, as a condition. */
+export const openForGoods = (row: ExpressionBuilder<CompanyTables, 'purchaseOrders'>) =>
+  row('approvedLines', 'is not', null).and('status', 'not in', ['closed', 'cancelled']);
 
 function visibleOrders({ db, user }: Scope) {
   const all = db.selectFrom('purchaseOrders').selectAll();
-  return can(user.role, 'books') ? all : all.where('status', 'in', OPEN_ORDER_STATUSES);
+  return can(user.role, 'books') ? all : all.where(openForGoods);
 }
 
 export async function loadOrder(scope: Scope, id: string): Promise<OrderRow> {
@@ -33,14 +39,26 @@ export async function loadOrder(scope: Scope, id: string): Promise<OrderRow> {
 }
 
 function ownActions({ user }: Scope, order: OrderRow): Action[] {
-  const isOpen = isOpenOrder(order.status);
-  if (!can(user.role, 'books')) return isOpen ? ['receive'] : [];
+  const receiving: Action[] = takesGoods(order) ? ['receive'] : [];
+  if (!can(user.role, 'books')) return receiving;
   const ending = linesInForce(order).some(hasActivity) ? 'close' : 'cancel';
-  if (isOpen) return ['receive', 'send', 'edit', ending];
-  return order.status === 'draft' ? [ending] : [];
+  if (isOpenOrder(order.status)) return [...receiving, 'send', 'edit', ending];
+  return order.status === 'draft' ? [...receiving, ending] : receiving;
 }
 
-async function presentOrders(scope: Scope, orders: OrderRow[]): Promise<PurchaseOrder[]> {
+/** An employee only receives goods, so sees the revision in force and not one that waits. */
+async function asSeenBy(scope: Scope, orders: OrderRow[]) {
+  if (can(scope.user.role, 'books')) return orders;
+  const previousOf = await previousRevisions(scope, orders);
+  return orders.map((order) => {
+    const kept = awaitsRevision(order) && previousOf(order);
+    return kept ? { ...order, ...revisionColumns(order, kept), status: progressColumns(order).status } : order;
+  });
+}
+
+async function presentOrders(scope: Scope, stored: OrderRow[]): Promise<PurchaseOrder[]> {
+  const orders = await asSeenBy(scope, stored);
+  const previousOf = await previousRevisions(scope, orders);
   const ids = orders.map(({ id }) => id);
   const vendorIds = orders.map(({ vendorId }) => vendorId);
   const nameOf = await vendorNames(scope, vendorIds);
@@ -55,6 +73,9 @@ async function presentOrders(scope: Scope, orders: OrderRow[]): Promise<Purchase
     lines: withProgress(row, row.lines).map((line) => ({ ...line, paidQty: paid[line.id] ?? 0 })),
     total: toAmount(row.total, row.currency),
     attachmentIds: receipts.filter(({ linkedId }) => linkedId === row.id).map(({ id }) => id),
+    sharedAttachmentIds: fromJson(row.sharedIds),
+    changes: changesSince(previousOf(row), row),
+    linesInForce: awaitsRevision(row) ? linesInForce(row) : undefined,
     actions: [...shared.actions, ...ownActions(scope, row)],
   }));
 }
@@ -62,9 +83,15 @@ async function presentOrders(scope: Scope, orders: OrderRow[]): Promise<Purchase
 export const readOrder = async (scope: Scope, id: string) =>
   (await presentOrders(scope, [await loadOrder(scope, id)]))[0] as PurchaseOrder;
 
-export async function listOrders(scope: Scope, { status, vendorId, q, ...page }: z.infer<typeof orderQuery>) {
+export async function listOrders(scope: Scope, filters: z.infer<typeof orderQuery>) {
+  const { status, vendorId, delivery, q, ...page } = filters;
   let orders = visibleOrders(scope);
-  if (status) orders = orders.where('status', 'in', status);
+  // An employee is never shown a draft, so cannot find a PO by its waiting revision either.
+  const shown = can(scope.user.role, 'books') ? status : status?.filter(isOpenOrder);
+  if (shown?.length === 0) return { items: [], nextCursor: null };
+  if (shown) orders = orders.where('status', 'in', shown);
+  if (delivery) orders = orders.where('awaitedBy', 'is not', null);
+  if (delivery === 'late') orders = orders.where('awaitedBy', '<', scope.today);
   if (vendorId) orders = orders.where('vendorId', '=', vendorId);
   if (q) {
     const named = scope.db.selectFrom('vendors').select('id').where(contains('searchName', q));

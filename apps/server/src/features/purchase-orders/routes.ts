@@ -1,10 +1,27 @@
-import { orderBody, orderPatch, orderQuery, orderSchema, pageOf, reasonBody } from '@payables/domain';
-import { command, query } from '#platform/http/route';
+import {
+  orderBody,
+  orderPatch,
+  orderQuery,
+  orderSchema,
+  pageOf,
+  proposalAnswerBody,
+  reasonBody,
+  sharingBody,
+  suggestionQuery,
+  suggestionsSchema,
+  timelineSchema,
+} from '@payables/domain';
+import { command, download, query } from '#platform/http/route';
+import { answerProposal } from './answer-proposal.ts';
 import { createOrder } from './create-order.ts';
 import { editOrder } from './edit-order.ts';
 import { cancelOrder, closeOrder } from './end-order.ts';
-import { listOrders, readOrder } from './queries.ts';
+import { orderPdf } from './order-pdf.ts';
+import { listOrders, loadOrder, readOrder } from './queries.ts';
 import { revokeLink, sendOrder } from './send-order.ts';
+import { shareAttachment } from './share-attachment.ts';
+import { suggestFor } from './suggestions.ts';
+import { readTimeline } from './timeline.ts';
 
 export const orderRoutes = [
   query({
@@ -21,6 +38,30 @@ export const orderRoutes = [
     access: 'member',
     response: orderSchema,
     run: (scope, { params }) => readOrder(scope, params.id),
+  }),
+  query({
+    path: '/purchase-orders/suggestions',
+    summary: 'List what was last bought from a vendor, with the last delivery address',
+    access: 'books',
+    query: suggestionQuery,
+    response: suggestionsSchema,
+    run: (scope, input) => suggestFor(scope, input.query.vendorId),
+  }),
+  query({
+    path: '/purchase-orders/:id/timeline',
+    summary: "List a PO's milestones, from raising to payment",
+    access: 'books',
+    response: timelineSchema,
+    run: (scope, { params }) => readTimeline(scope, params.id),
+  }),
+  download({
+    path: '/purchase-orders/:id/pdf',
+    summary: 'Download a PO as a PDF, marked as a draft until it is approved',
+    access: 'books',
+    async run(scope, { params }) {
+      const { content } = await orderPdf(scope, await loadOrder(scope, params.id));
+      return { bytes: content, mediaType: 'application/pdf' };
+    },
   }),
   command({
     path: '/purchase-orders',
@@ -58,7 +99,7 @@ export const orderRoutes = [
   }),
   command({
     path: '/purchase-orders/:id/send',
-    summary: "Make the vendor's link to an approved PO, which ends any earlier link",
+    summary: "Make the vendor's link to an approved PO and email it, which ends any earlier link",
     access: 'books',
     response: orderSchema,
     run: (tx, { params }) => sendOrder(tx, params.id),
@@ -69,5 +110,22 @@ export const orderRoutes = [
     access: 'books',
     response: orderSchema,
     run: (tx, { params }) => revokeLink(tx, params.id),
+  }),
+  command({
+    path: '/purchase-orders/:id/proposal',
+    summary: 'Accept or refuse the delivery date that the vendor proposes',
+    access: 'books',
+    body: proposalAnswerBody,
+    response: orderSchema,
+    run: (tx, { params, body }) => answerProposal(tx, params.id, body),
+  }),
+  command({
+    method: 'PUT',
+    path: '/purchase-orders/:id/attachments/:receiptId',
+    summary: 'Share an attachment with the vendor, or make it private again',
+    access: 'books',
+    body: sharingBody,
+    response: orderSchema,
+    run: (tx, { params, body }) => shareAttachment(tx, params.id, params.receiptId, body.shared),
   }),
 ];

@@ -4,11 +4,10 @@ import { broken } from '#platform/errors';
 import { newId } from '#platform/ids';
 import type { Tx } from '#platform/write';
 import { linesInForce } from './order-lines.ts';
-import { latestLink, linkState } from './portal-links.ts';
+import { mailOrder } from './order-mail.ts';
+import { endLinks, latestLink, linkState } from './portal-links.ts';
 import { loadOrder, readOrder } from './queries.ts';
-
-const endLinks = ({ db, now }: Tx, poId: string) =>
-  db.updateTable('portalLinks').set({ endedAt: now }).where('poId', '=', poId).where('endedAt', 'is', null).execute();
+import { firstReminderAt } from './remind-buyers.ts';
 
 export async function sendOrder(tx: Tx, id: string) {
   const order = await loadOrder(tx, id);
@@ -16,18 +15,21 @@ export async function sendOrder(tx: Tx, id: string) {
     throw broken('already_ended', `This PO is ${order.status} and cannot be sent.`);
   if (!isOpenOrder(order.status)) throw broken('not_approved', 'A PO must be approved before it is sent.');
   const previous = await latestLink(tx, order);
+  // The vendor's answer to this same revision stands, unless the link was revoked for being in the wrong hands.
+  const answered = previous?.endedAt ? undefined : previous;
+  const link = { id: newId(), expiresAt: addMinutes(tx.now, PORTAL_LINK_DAYS * DAY_MINUTES) };
   await endLinks(tx, id);
   await tx.db
     .insertInto('portalLinks')
     .values({
-      id: newId(),
+      ...link,
       poId: id,
       revision: order.revision,
       sentBy: tx.user.id,
       sentAt: tx.now,
-      expiresAt: addMinutes(tx.now, PORTAL_LINK_DAYS * DAY_MINUTES),
-      // The vendor agreed to this same revision, unless the link was revoked for being in the wrong hands.
-      acknowledgement: previous && !previous.endedAt ? previous.acknowledgement : null,
+      chaseAt: firstReminderAt(tx.now),
+      acknowledgement: answered?.acknowledgement ?? null,
+      proposal: answered?.proposal ?? null,
     })
     .execute();
   await tx.db
@@ -35,6 +37,7 @@ export async function sendOrder(tx: Tx, id: string) {
     .set({ status: deliveryStatus(linesInForce(order), true) })
     .where('id', '=', id)
     .execute();
+  await mailOrder(tx, order, link);
   await audit(tx, {
     refType: 'purchase_order',
     refId: id,

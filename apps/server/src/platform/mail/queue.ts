@@ -37,6 +37,17 @@ export async function queueMail(
   return true;
 }
 
+/** Stops the mail about these records that has not gone yet. */
+export async function withdrawMail({ db }: CompanyTx, refIds: readonly string[]) {
+  if (refIds.length === 0) return;
+  await db
+    .updateTable('mail')
+    .set({ state: 'failed', lastError: 'It was withdrawn before it was sent.', nextTryAt: null, sealedLetter: null })
+    .where('refId', 'in', refIds)
+    .where('state', '=', 'waiting')
+    .execute();
+}
+
 /** The state of the newest mail of this type about each of these records, by record. */
 export async function mailAbout({ db }: CompanyScope, refType: string, refIds: readonly string[]) {
   if (refIds.length === 0) return new Map<string, MailState>();

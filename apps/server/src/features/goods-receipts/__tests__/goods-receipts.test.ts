@@ -46,10 +46,25 @@ test('two people cannot both receive the last of an order', async () => {
   expect((await reread(order)).lines[0].receivedQty).toBe(6);
 });
 
-test('nothing is received while a revision is unapproved', async () => {
+test('goods are received and returned against the last approved revision while a new one waits', async () => {
+  const employee = await firm.hire('employee');
   const order = await firm.order(vendor, [[10, 20]]);
-  await firm.clerk.patch(`/purchase-orders/${order.id}`, { version: order.version, deliveryDate: '2099-01-01' });
-  expect(await refusalOf(onFirstLine(order, 1))).toEqual(['not_approved']);
+  const path = `/purchase-orders/${order.id}`;
+  const lines = [{ ...order.lines[0], qty: 15 }];
+  await firm.clerk.patch(path, { version: order.version, deliveryDate: '2099-01-01', lines });
+  expect(await refusalOf(onFirstLine(order, 11))).toEqual(['over_receipt']);
+  await employee.post('/goods-receipts', onFirstLine(order, 10));
+  expect(await reread(order)).toMatchObject({ status: 'draft', awaitedBy: null, linesInForce: [{ qty: 10 }] });
+  await firm.receive(order, -1);
+  expect(await employee.get(path)).toMatchObject({
+    status: 'partially_received',
+    revision: 1,
+    awaitedBy: order.deliveryDate,
+    lines: [{ qty: 10, receivedQty: 9 }],
+    actions: ['receive'],
+  });
+  const { version } = await firm.clerk.post(`${path}/submit`);
+  expect(await firm.admin.post(`${path}/approve`, { version })).toMatchObject({ awaitedBy: '2099-01-01' });
 });
 
 test("an employee's delivery, with its photo, clears the invoice that came first", async () => {

@@ -7,6 +7,7 @@ import { cardTables } from './005-cards.ts';
 import { mailTables } from './006-mail.ts';
 import { intakeTables } from './008-intake.ts';
 import { paymentFollowUp } from './009-payment-follow-up.ts';
+import { orderingInDepth } from './010-ordering.ts';
 import { type Engine, script } from './script.ts';
 
 /** A released migration is never edited. Add the next one. */
@@ -19,4 +20,5 @@ export const migrationsFor = (engine: Engine): Record<string, Migration> => ({
   '006-mail': script(engine, mailTables),
   '008-intake': script(engine, intakeTables),
   '009-payment-follow-up': script(engine, paymentFollowUp),
+  '010-ordering': script(engine, orderingInDepth),
 });

@@ -3,7 +3,7 @@ import type { CardHabitRow, CardTransactionRow } from './cards.ts';
 import type { ArrivalRow, InboundMailRow, IntakeAddressRow, MailboxRow, MailedFileRow } from './intake.ts';
 import type { ApprovalRow, AssignmentRow, CreditRow, InvoiceRow } from './invoices.ts';
 import type { MailRow } from './mail.ts';
-import type { ExpenseRow, GoodsReceiptRow, OrderRow, ReceiptRow, VendorRow } from './ordering.ts';
+import type { ExpenseRow, GoodsReceiptRow, OrderRevisionRow, OrderRow, ReceiptRow, VendorRow } from './ordering.ts';
 import type {
   AllocationRow,
   BankFileRow,
@@ -43,6 +43,7 @@ export interface CompanyTables extends UserTables {
   media: MediaRow;
   vendors: VendorRow;
   purchaseOrders: OrderRow;
+  orderRevisions: OrderRevisionRow;
   goodsReceipts: GoodsReceiptRow;
   portalLinks: PortalLinkRow;
   receipts: ReceiptRow;

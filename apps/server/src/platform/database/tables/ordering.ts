@@ -47,6 +47,12 @@ export interface OrderRow extends ItemRow<OrderStatus> {
   revision: number;
   vendorId: string;
   deliveryDate: string;
+  /** The delivery date in force while goods are still to come. */
+  awaitedBy: string | null;
+  deliveryAddress: string | null;
+  vendorNote: string | null;
+  /** The attached receipts that the vendor can open. */
+  sharedIds: Json<string[]>;
   lines: Json<OrderedLine[]>;
   /** The last approved revision, which invoices match against. Null until the first approval. */
   approvedLines: Json<OrderedLine[]> | null;
@@ -54,6 +60,13 @@ export interface OrderRow extends ItemRow<OrderStatus> {
   received: Json<Quantities>;
   /** Kept by the match. */
   billed: Json<Quantities>;
+}
+
+/** A PO as it was approved. */
+export interface OrderRevisionRow extends Pick<OrderRow, 'deliveryDate' | 'deliveryAddress' | 'vendorNote' | 'lines'> {
+  id: string;
+  poId: string;
+  revision: number;
 }
 
 export interface GoodsReceiptRow {

@@ -1,4 +1,4 @@
-import type { Acknowledgement, Decline } from '@payables/domain';
+import type { Acknowledgement, Decline, Proposal } from '@payables/domain';
 import type { Json } from '../json.ts';
 
 /** One sending of one revision. The link itself is not stored: it is the id with its signature. */
@@ -13,4 +13,9 @@ export interface PortalLinkRow {
   endedAt: string | null;
   acknowledgement: Json<Acknowledgement> | null;
   decline: Json<Decline> | null;
+  proposal: Json<Proposal> | null;
+  /** The first time only. */
+  openedAt: string | null;
+  /** When the next reminder to the buyer may fall due. */
+  chaseAt: string | null;
 }
