@@ -35,6 +35,8 @@ export const invoiceReadingSchema = z
     poId: z.string(),
     iban: z.string(),
     pageCount: z.number(),
+    /** Pages of a long scan that there was no time for, from 1. Asking again reads on from there. */
+    unreadPages: z.array(z.number()),
     lines: z.array(
       z.object({ desc: z.string(), qty: z.number(), unitPrice: z.number(), poLineId: z.string().optional() }),
     ),

@@ -3,7 +3,8 @@ import { superviseChild } from './child.ts';
 import type { JobReply, JobRequest, Jobs } from './messages.ts';
 import { Unreadable } from './unreadable.ts';
 
-export type { InvoiceContext } from './invoice/index.ts';
+export type { InvoiceContext, InvoiceLine, Mention } from './invoice/index.ts';
+export type { DocumentReading } from './jobs.ts';
 export type { ReceiptContext } from './receipt/index.ts';
 export { Unreadable, type UnreadableReason } from './unreadable.ts';
 

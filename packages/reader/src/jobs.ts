@@ -1,10 +1,18 @@
 import type { InvoiceReading, ReceiptReading } from '@payables/domain';
 import { findEInvoice, layOut, parseEInvoice, toReading } from './einvoice/index.ts';
-import { withPdf } from './files/pdf.ts';
+import { withPdf, type Pdf } from './files/pdf.ts';
 import { decodePicture, toJpeg, type Raster } from './files/raster.ts';
-import { formatOf, scanFile, scanPdf } from './files/scan-file.ts';
+import { formatOf, scanFile } from './files/scan-file.ts';
+import { scanPdf } from './files/scan-pdf.ts';
 import { typeset } from './files/typeset.ts';
-import { readInvoice, type FieldEvidence, type InvoiceContext } from './invoice/index.ts';
+import { forInvoice, forReceipt } from './focus.ts';
+import {
+  readInvoice,
+  type FieldEvidence,
+  type InvoiceContext,
+  type InvoiceLine,
+  type Mention,
+} from './invoice/index.ts';
 import { scanPicture } from './ocr/scan-picture.ts';
 import { confirmWith } from './payment-code/confirm.ts';
 import { findPaymentCode, mayHavePaymentCode } from './payment-code/find.ts';
@@ -12,8 +20,15 @@ import { readReceipt, type ReceiptContext } from './receipt/index.ts';
 import type { Scan } from './scan.ts';
 import { Unreadable } from './unreadable.ts';
 
+/** An invoice as the document alone gives it, with what the server needs to hold it against what a company knows. */
+export interface DocumentReading extends InvoiceReading {
+  lines?: InvoiceLine[];
+  /** Absent for an e-invoice, whose fields are stated and not found. */
+  mentions?: Mention[];
+}
+
 /** Fields are found on levelled pages, but are shown on the picture as it was taken. */
-function onPicture(scans: Scan[], found: FieldEvidence): FieldEvidence {
+function onPicture<Found extends Pick<FieldEvidence, 'page' | 'box'>>(scans: Scan[], found: Found): Found {
   const scan = scans[(found.page ?? 0) - 1];
   if (!scan || !found.box) return found;
   const { x, y, width, height } = found.box;
@@ -32,10 +47,33 @@ function readScans<Reading extends { evidence: Record<string, FieldEvidence> }>(
 }
 
 async function readPrint(scans: Scan[], draw: (index: number) => Promise<Raster>, context: InvoiceContext) {
-  const reading = { ...readScans(scans, (pages) => readInvoice(pages, context)), pageCount: scans.length };
+  const { mentions, ...fields } = readScans(scans, (pages) => readInvoice(pages, context));
+  const reading = { ...fields, pageCount: scans.length };
   const slip = scans.findLastIndex(({ page }) => mayHavePaymentCode(page));
   const code = slip < 0 ? undefined : await findPaymentCode(await draw(slip));
-  return code ? confirmWith(code, reading) : reading;
+  return {
+    ...(code ? confirmWith(code, reading) : reading),
+    mentions: mentions.map((mention) => onPicture(scans, mention)),
+  };
+}
+
+async function readPrintedPdf(pdf: Pdf, bytes: Uint8Array, context: InvoiceContext, turnMs?: number) {
+  const { scans, unreadPages } = await scanPdf(pdf, bytes, {
+    ...forInvoice(context),
+    turnMs,
+    isComplete(pages) {
+      // A page's own subtotal adds up too. Only the invoice's total has tax on it.
+      const { evidence, tax = 0 } = readInvoice(pages, context);
+      return Boolean(evidence.lines?.sure && evidence.tax?.sure) && tax > 0;
+    },
+  });
+  const reading = await readPrint(scans, pdf.render, context);
+  if (unreadPages.length === 0) return reading;
+  const doubted = (['lines', 'tax', 'total'] as const).map((field) => [
+    field,
+    { ...reading.evidence[field], sure: false },
+  ]);
+  return { ...reading, unreadPages, evidence: { ...reading.evidence, ...Object.fromEntries(doubted) } };
 }
 
 async function drawPage(bytes: Uint8Array, index: number): Promise<Raster | undefined> {
@@ -53,7 +91,8 @@ async function drawPage(bytes: Uint8Array, index: number): Promise<Raster | unde
 
 /** The work that the reader's process does. */
 export const jobs = {
-  async readInvoice(bytes: Uint8Array, context: InvoiceContext): Promise<InvoiceReading> {
+  /** A long scan takes several turns. Where the answer has `unreadPages`, ask again to read on. */
+  async readInvoice(bytes: Uint8Array, context: InvoiceContext, turnMs?: number): Promise<DocumentReading> {
     switch (await formatOf(bytes)) {
       case 'xml': {
         const stated = parseEInvoice(bytes);
@@ -64,17 +103,17 @@ export const jobs = {
           const stated = findEInvoice(pdf.attachments());
           return stated
             ? { ...toReading(stated), pageCount: pdf.pageCount }
-            : readPrint(await scanPdf(pdf), pdf.render, context);
+            : readPrintedPdf(pdf, bytes, context, turnMs);
         });
       case 'picture': {
         const picture = await decodePicture(bytes);
-        return readPrint([await scanPicture(picture)], async () => picture, context);
+        return readPrint([await scanPicture(picture, forInvoice(context))], async () => picture, context);
       }
     }
   },
 
   async readReceipt(bytes: Uint8Array, context: ReceiptContext): Promise<ReceiptReading> {
-    return readScans(await scanFile(bytes), (pages) => readReceipt(pages, context));
+    return readScans(await scanFile(bytes, forReceipt(context)), (pages) => readReceipt(pages, context));
   },
 
   /** A page, counted from 1, as a JPEG. */

@@ -9,6 +9,8 @@ export interface Box {
 export interface Word {
   text: string;
   box: Box;
+  /** From 0 to 1: how certain OCR was of the word's weakest letter or digit. Absent for a text layer. */
+  clarity?: number;
 }
 
 /** One upright, deskewed page: words of a printed line share their `y`. */

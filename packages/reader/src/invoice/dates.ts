@@ -10,7 +10,7 @@ import {
   type FoundDate,
 } from '../values/index.ts';
 import { findLabelled, type ValueReader } from './labelled.ts';
-import { cellAbove, cellBefore, placeOf, type Place, type Sheet } from './layout.ts';
+import { cellAbove, cellBefore, isClear, placeOf, type Place, type Sheet } from './layout.ts';
 import type { Finding, InvoiceContext } from './types.ts';
 import { DATE_LABELS, PAYMENT_DAYS } from './vocabulary.ts';
 
@@ -47,6 +47,18 @@ function findUnlabelled(sheet: Sheet, due?: PlacedDate): PlacedDate | undefined 
   const free = all.filter(({ place }) => !samePlace(place, due?.place));
   const best = free.find(({ isOther }) => !isOther) ?? free[0];
   return best && { ...best, trusted: false };
+}
+
+/** "Please pay by …". Of several deadlines the earlier ones earn a discount, and the last is the due date. */
+function findDeadline(sheet: Sheet): PlacedDate | undefined {
+  const deadlines = sheet.cells.flatMap((cell) => {
+    const sentence = `${cellAbove(sheet, cell, 1.8)?.folded ?? ''} ${cell.folded}`;
+    if (!DATE_LABELS.payment.test(sentence)) return [];
+    return findDates(cell.text)
+      .filter(({ start }) => DATE_LABELS.deadline.test(sentence.slice(0, sentence.length - cell.folded.length + start)))
+      .map((value) => ({ value, place: placeOf(cell, value.start, value.end), trusted: false }));
+  });
+  return deadlines.toSorted((a, b) => a.value.dayFirst.localeCompare(b.value.dayFirst)).at(-1);
 }
 
 /** The days allowed for payment. Days that earn an early-payment discount are not the term. */
@@ -95,7 +107,9 @@ export function readDates(
   sheet: Sheet,
   context: InvoiceContext,
 ): { issueDate?: Finding<string>; dueDate?: Finding<string> } {
-  const due = firstOf(findLabelled(sheet, DATE_LABELS.due, readDate));
+  const stated = findLabelled(sheet, DATE_LABELS.due, readDate);
+  const isDiscounted = stated.some(({ label }) => /skonto|discount|escompte|\d ?%/.test(label.folded));
+  const due = isDiscounted ? (findDeadline(sheet) ?? firstOf(stated)) : (firstOf(stated) ?? findDeadline(sheet));
   const labelled = (label: RegExp) =>
     findLabelled(sheet, label, readDate).filter(({ place }) => !samePlace(place, due?.place));
   const bare = labelled(DATE_LABELS.bare);
@@ -113,7 +127,11 @@ export function readDates(
     date && {
       value: date.value[order],
       place: date.place,
-      sure: date.trusted && inSequence && (sure || date.value.dayFirst === date.value.monthFirst),
+      sure:
+        date.trusted &&
+        inSequence &&
+        isClear(sheet, date.place) &&
+        (sure || date.value.dayFirst === date.value.monthFirst),
     };
 
   const issueDate = finding(issue);

@@ -62,7 +62,7 @@ function figuresOfRow(sheet: Sheet, row: Row): Figure[] {
         ...place,
         cell,
         standsAlone,
-        label: own,
+        label: own || (headedRole && heading?.folded) || '',
         role: role ?? headedRole,
         headed: !role && Boolean(headedRole),
       };

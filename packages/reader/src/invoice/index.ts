@@ -1,16 +1,19 @@
 import type { Page } from '../page.ts';
 import { detectCurrency } from '../values/index.ts';
-import { findTableHead } from './columns.ts';
+import { findTableHead, type TableHead } from './columns.ts';
 import { readDates } from './dates.ts';
+import { evidenceOf } from './evidence.ts';
 import { findFigures, isMoney, type Figure } from './figures.ts';
-import { findItems } from './items.ts';
+import { findItems, type Item } from './items.ts';
 import { enclose, layOut, type Sheet } from './layout.ts';
+import { findMentions } from './mentions.ts';
 import { readIban, readNumber, readPoNumber } from './references.ts';
 import { settleTotals, type Totals } from './totals.ts';
 import type { FieldEvidence, Finding, InvoiceContext, InvoiceFields, InvoiceReading } from './types.ts';
 import { readVendor } from './vendor.ts';
 import { CREDIT_TITLE } from './vocabulary.ts';
 
+export type { Mention } from './mentions.ts';
 export type { FieldEvidence, InvoiceContext, InvoiceLine, InvoiceReading } from './types.ts';
 
 type Findings = { [Field in keyof InvoiceFields]?: Finding<InvoiceFields[Field]> };
@@ -23,21 +26,12 @@ function isPrintedNegative(figures: Figure[]): boolean {
   return totals.length > 0 && totals.filter(({ value }) => value < 0).length * 2 > totals.length;
 }
 
-function readTotals(sheet: Sheet, figures: Figure[][]): Totals {
-  const items = findItems(sheet, figures, findTableHead(sheet, figures));
-  const itemRows = new Set(items.filter(({ proven }) => proven).map(({ row }) => row.index));
-  return settleTotals(figures.filter((_, row) => !itemRows.has(row)).flat(), items);
-}
+const provenRows = (items: Item[]) => new Set(items.filter(({ proven }) => proven).map(({ row }) => row.index));
 
-function evidenceOf(sheet: Sheet, { sure, place }: Omit<Finding<unknown>, 'value'>): FieldEvidence {
-  const page = place && sheet.pages[place.page];
-  if (!place || !page) return { sure };
-  const { x, y, width, height } = place.box;
-  return {
-    sure,
-    page: place.page + 1,
-    box: { x: x / page.width, y: y / page.height, width: width / page.width, height: height / page.height },
-  };
+function readTotals(sheet: Sheet, figures: Figure[][], head?: TableHead): Totals {
+  const items = findItems(sheet, figures, head);
+  const itemRows = provenRows(items);
+  return settleTotals(figures.filter((_, row) => !itemRows.has(row)).flat(), items);
 }
 
 function linesEvidence(sheet: Sheet, { items, balanced }: Totals): FieldEvidence {
@@ -51,19 +45,23 @@ export function readInvoice(pages: Page[], context: InvoiceContext): InvoiceRead
   const sheet = layOut(pages);
   const printed = findFigures(sheet);
   const negative = isPrintedNegative(printed.flat());
+  const head = findTableHead(sheet, printed);
   const totals = readTotals(
     sheet,
     negative ? printed.map((row) => row.map((figure) => ({ ...figure, value: Math.abs(figure.value) }))) : printed,
+    head,
   );
   const currency = detectCurrency(sheet.text, context.country);
+  const itemRows = provenRows(totals.items);
+  const number = readNumber(sheet);
   const findings: Findings = {
-    vendorName: readVendor(sheet, context),
-    number: readNumber(sheet),
+    vendorName: readVendor(sheet, context, new Set([...itemRows, head?.row.index ?? -1])),
+    number,
     ...readDates(sheet, context),
     currency: currency && { value: currency.code, sure: currency.sure, place: totals.total?.place },
     tax: totals.tax,
     total: totals.total,
-    poNumber: readPoNumber(sheet),
+    poNumber: readPoNumber(sheet, number?.value),
     iban: readIban(sheet),
   };
 
@@ -73,7 +71,11 @@ export function readInvoice(pages: Page[], context: InvoiceContext): InvoiceRead
   return {
     kind: isCredit ? 'credit_note' : 'invoice',
     ...Object.fromEntries(found.map(([field, { value }]) => [field, value])),
-    lines: [...totals.items.map(({ desc, qty, unitPrice }) => ({ desc, qty, unitPrice })), ...totals.adjustments],
+    lines: [
+      ...totals.items.map(({ desc, qty, unitPrice, guessed }) => ({ desc, qty, unitPrice, guessed })),
+      ...totals.adjustments,
+    ],
+    mentions: findMentions(sheet, printed, itemRows),
     evidence: {
       ...Object.fromEntries(found.map(([field, finding]) => [field, evidenceOf(sheet, finding)])),
       lines: linesEvidence(sheet, totals),

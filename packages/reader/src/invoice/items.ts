@@ -1,6 +1,6 @@
 import { roundCents } from '../values/index.ts';
 import { columnAt, type TableHead } from './columns.ts';
-import { isMoney, sameMoney, type Figure } from './figures.ts';
+import { isMoney, sameMoney, type Figure, type Role } from './figures.ts';
 import { cellAbove, cellBelow, centre, overlap, type Cell, type Row, type Sheet } from './layout.ts';
 import type { InvoiceLine } from './types.ts';
 
@@ -16,7 +16,9 @@ export interface Item extends InvoiceLine {
   indent: number;
 }
 
-type Pricing = Pick<Item, 'qty' | 'unitPrice' | 'amount' | 'proven'> & { used: Figure[] };
+type Pricing = Pick<Item, 'qty' | 'unitPrice' | 'amount' | 'proven' | 'guessed'> & { used: Figure[] };
+
+const SUMS: (Role | undefined)[] = ['net', 'tax', 'total', 'gross', 'due'];
 
 const perUnit = (amount: number, qty: number) => Math.round((amount / qty) * 1e4) / 1e4;
 
@@ -27,6 +29,7 @@ function findProduct(figures: Figure[], head?: TableHead): Pricing | undefined {
   let best: (Pricing & { score: number }) | undefined;
   for (const [at, amount] of numbers.entries()) {
     if (!amount.standsAlone && !isMoney(amount)) continue;
+    if (amount.value === 0 && numbers.slice(at).some((later) => isMoney(later) && later.value !== 0)) continue;
     const earlier = numbers.slice(0, at);
     for (const [qty, price] of earlier.flatMap((a) => earlier.filter((b) => b !== a).map((b) => [a, b] as const))) {
       if (qty.hasCurrency || qty.value === 0 || !(price.standsAlone || isMoney(price))) continue;
@@ -35,11 +38,13 @@ function findProduct(figures: Figure[], head?: TableHead): Pricing | undefined {
       const cuts = figures
         .filter((cut) => ![qty, price, amount].includes(cut) && cut.box.x > price.box.x)
         .map(({ value }) => Math.abs(value));
-      if (
-        !exact &&
-        !cuts.some((cut) => sameMoney(full * (1 - cut / 100), printed, 0.0101) || sameMoney(full - cut, printed))
-      )
-        continue;
+      const gives = (value: number) => sameMoney(value, printed, 0.0101);
+      const isCut = cuts.some(
+        (cut) => gives(full * (1 - cut / 100)) || gives(full - cut) || (cut >= 100 && gives(full / cut)),
+      );
+      // The last column may hold the line with its tax, which is no part of the price.
+      const isTaxed = !exact && !isCut && isMoney(price) && cuts.some((tax) => tax < full * 0.3 && gives(full + tax));
+      if (!exact && !isCut && !isTaxed) continue;
       const score =
         3 * Number(columns.get(qty) === 'qty') +
         2 * Number(columns.get(price) === 'price') +
@@ -52,8 +57,11 @@ function findProduct(figures: Figure[], head?: TableHead): Pricing | undefined {
         0.01 * numbers.indexOf(qty);
       if (best && best.score >= score) continue;
       const count = Math.abs(qty.value);
-      const unitPrice = exact ? Math.abs(price.value) * (amount.value < 0 ? -1 : 1) : perUnit(amount.value, count);
-      best = { qty: count, unitPrice, amount: amount.value, proven: true, used: [qty, price, amount], score };
+      const sign = amount.value < 0 ? -1 : 1;
+      const unitPrice = exact || isTaxed ? Math.abs(price.value) * sign : perUnit(amount.value, count);
+      const net = isTaxed ? roundCents(full * sign) : amount.value;
+      const guessed = columns.get(qty) !== 'qty' && columns.get(price) !== 'price' && isMoney(qty) === isMoney(price);
+      best = { qty: count, unitPrice, amount: net, proven: true, guessed, used: [qty, price, amount], score };
     }
   }
   return best;
@@ -83,7 +91,7 @@ function inferPricing(sheet: Sheet, row: Row, figures: Figure[], head?: TableHea
       used: [price, last, ...(qty ? [qty] : [])],
     };
   }
-  if (!qty) return { qty: 1, unitPrice: amount, amount, proven: false, used: [last] };
+  if (!qty) return { qty: 1, unitPrice: amount, amount, proven: false, guessed: true, used: [last] };
   const units = Math.abs(qty.value);
   const isPriceOnly =
     !price && columnAt(head, last.box) === 'price' && head?.columns.some(({ role }) => role === 'amount');
@@ -112,10 +120,20 @@ function describe(sheet: Sheet, row: Row, used: Figure[], head?: TableHead): { d
     : { desc: '', indent: row.box.x };
 }
 
+/** Sums set side by side under headings, or beside a tax table, whose numbers may multiply out by chance. */
+function isRowOfSums(row: Row, figures: Figure[], head?: TableHead): boolean {
+  const headed = figures.filter((figure) => figure.headed && SUMS.includes(figure.role));
+  if (new Set(headed.map(({ role }) => role)).size > 1 && row.index > (head?.row.index ?? 0) + 1) return true;
+  const labelAt = row.cells.findIndex(({ folded }) => /[a-z]{3}/.test(folded));
+  const before = figures.filter((figure) => isMoney(figure) && row.cells.indexOf(figure.cell) < labelAt);
+  return before.length > 1 && SUMS.includes(figures.at(-1)?.role);
+}
+
 /** Every row under the table's heading that is priced and is no sum. */
 export function findItems(sheet: Sheet, figures: Figure[][], head?: TableHead): Item[] {
   return sheet.rows.slice(head ? head.row.index + 1 : 0).flatMap((row) => {
     const numbers = figures[row.index] ?? [];
+    if (isRowOfSums(row, numbers, head)) return [];
     const product = findProduct(numbers, head);
     const pricing = product ?? inferPricing(sheet, row, numbers, head);
     if (!pricing) return [];
@@ -125,7 +143,10 @@ export function findItems(sheet: Sheet, figures: Figure[][], head?: TableHead): 
     const multiplies = product !== undefined && priced.amount !== 0;
     const isSum = role === 'net' || role === 'total' || role === 'gross' || role === 'due';
     const isCharge = role === 'freight' || role === 'discount';
-    if (isSum && !multiplies && desc.split(' ').length < 5) return [];
+    // Goods whose name holds a word such as "total" still have a price under the price heading.
+    const hasPrice = numbers.some((figure) => isMoney(figure) && columnAt(head, figure.box) === 'price');
+    const mayBeGoods = desc.split(' ').length >= 5 || (hasPrice && priced.proven && /^\S+ \S+ /.test(desc));
+    if (isSum && !multiplies && !mayBeGoods) return [];
     const isPriced = multiplies || (priced.proven && priced.amount !== 0 && (isCharge || priced.qty === 1));
     const doubtful = role ? !isPriced : (!desc && !multiplies) || (!priced.proven && priced.amount === 0);
     return [{ ...priced, proven: priced.proven && !doubtful, desc, indent, row, doubtful }];

@@ -1,5 +1,6 @@
 import type { Box, Page, Word } from '../page.ts';
-import { detectDecimalMark, fold, type DecimalMark } from '../values/index.ts';
+import { detectDecimalMark, fold, isPartOfDate, type DecimalMark } from '../values/index.ts';
+import { mendLabels } from './spelling.ts';
 
 export interface Place {
   /** Index into the document's pages. */
@@ -52,12 +53,16 @@ const mendZeros = (text: string) =>
   /^[$€£]?[\dOo,.]*[\dOo][.,][\dOo]{2}€?$/.test(text) && /\d/.test(text) ? text.replace(/o/gi, '0') : text;
 
 /** In line heights. Letter-spaced headings leave wider gaps than the numbers of neighbouring columns may. */
-const widestSpace = (before: Word, after: Word) => (/\d/.test(before.text + after.text) ? 0.7 : 1);
+function widestSpace(before: Word, after: Word): number {
+  const pair = `${before.text} ${after.text}`;
+  if (isPartOfDate(pair)) return 1.3;
+  return /\d/.test(pair) ? 0.7 : 1;
+}
 
 function groupPhrases(page: Page): Word[][] {
   const phrases: Word[][] = [];
-  const words = page.words.map(({ text, box }) => ({
-    box,
+  const words = page.words.map(({ text, ...word }) => ({
+    ...word,
     text: mendZeros(
       text
         .normalize('NFKC')
@@ -102,7 +107,8 @@ export function layOut(pages: Page[]): Sheet {
   const grouped = pages.flatMap((page, index) => {
     const cells = groupPhrases(page).map((words): Cell => {
       const text = words.map((word) => word.text).join(' ');
-      return { text, folded: fold(text), words, box: enclose(words.map((word) => word.box)), page: index, row: 0 };
+      const folded = page.source === 'ocr' ? mendLabels(fold(text)) : fold(text);
+      return { text, folded, words, box: enclose(words.map((word) => word.box)), page: index, row: 0 };
     });
     return groupRows(cells);
   });
@@ -128,6 +134,21 @@ export function placeOf(cell: Cell, start: number, end: number): Place {
   });
   return { page: cell.page, box: words.length ? enclose(words.map((word) => word.box)) : cell.box };
 }
+
+/** A place in fractions of its page. */
+export function shareOf({ pages }: Sheet, { page, box }: Place): Box {
+  const { width = 1, height = 1 } = pages[page] ?? {};
+  return { x: box.x / width, y: box.y / height, width: box.width / width, height: box.height / height };
+}
+
+/** Below this, OCR is too often wrong about a letter for the word to be trusted unchecked. */
+const CLEAR = 0.9;
+
+/** Whether OCR was certain of every letter in a place. True of a text layer. */
+export const isClear = ({ pages }: Sheet, { page, box }: Place): boolean =>
+  (pages[page]?.words ?? []).every(
+    (word) => (word.clarity ?? 1) >= CLEAR || overlap(word.box, box) <= 0 || drift(word.box, box) > 0.4,
+  );
 
 /** The next cell of the row that is more than a colon. */
 export function cellAfter(sheet: Sheet, cell: Cell): Cell | undefined {

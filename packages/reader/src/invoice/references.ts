@@ -1,9 +1,12 @@
 import { isValidIBAN } from 'ibantools';
 import { findDates, squash } from '../values/index.ts';
 import { findLabelled, type Labelled, type ValueReader } from './labelled.ts';
-import type { Sheet } from './layout.ts';
+import { isClear, type Sheet } from './layout.ts';
 import type { Finding } from './types.ts';
-import { NUMBER_LABELS, ORDER_LABELS } from './vocabulary.ts';
+import { CREDIT_TITLE, NUMBER_LABELS, ORDER_LABELS } from './vocabulary.ts';
+
+const CREDIT_LABEL = /credit|gutschrift|korrektur|storno|avoir|rectificativa|abono/;
+const DATE_HEAD = /^(?:date|datum|fecha|data)/;
 
 const REFERENCE =
   /^((?:[\s:.#°-]|n[or°](?![a-z]))*)((?:[A-Z]{2,4} (?=\d{3}))?[a-z\d](?:[\w/.-]| (?=[-/]\d)|(?<=[-/]) (?=\d))*)(.*)/i;
@@ -31,39 +34,68 @@ function settle(sheet: Sheet, found: Labelled<string>[], trusted: boolean): Find
   const value = sheet.scanned ? mendDigits(best.value) : best.value;
   const agreed = found.every((other) => squash(other.value) === squash(best.value));
   const mayBeMisread =
-    sheet.scanned && (value !== best.value || /[OIl]\d|\d[OIl]|[A-Z]0[A-Z]|[a-z]/.test(value.replace(/^PO/, '')));
+    sheet.scanned &&
+    (value !== best.value ||
+      !isClear(sheet, best.place) ||
+      /[OIl]\d|\d[OIl]|[A-Z]0[A-Z]|[a-z]/.test(value.replace(/^PO/, '')));
   return { value, place: best.place, sure: trusted && agreed && !mayBeMisread && value.length > 2 };
 }
+
+const leadOf = ({ label }: Labelled<string>, pattern: RegExp) => label.folded.slice(0, label.folded.search(pattern));
 
 export function readNumber(sheet: Sheet): Finding<string> | undefined {
   const find = (label: RegExp) => findLabelled(sheet, label, readReference);
   // A sentence that names an invoice is usually about another one, such as the one that is credited.
-  const named = find(NUMBER_LABELS.named).filter(({ label }) => label.folded.search(NUMBER_LABELS.named) < 12);
+  const named = find(NUMBER_LABELS.named).filter((found) => {
+    const lead = leadOf(found, NUMBER_LABELS.named);
+    return lead.length < 12 && !NUMBER_LABELS.another.test(lead);
+  });
   const titled = find(NUMBER_LABELS.titled).filter(({ position }) => position !== 'below');
   const titledInline = titled.filter(({ position }) => position === 'inline');
-  const bare = find(NUMBER_LABELS.bare).filter(({ position, label }) => position !== 'below' && label.page === 0);
+  const ofCredit = [...named, ...titledInline].filter(({ label }) => CREDIT_LABEL.test(label.folded));
+  const bare = find(NUMBER_LABELS.bare).filter(({ label }) => label.page === 0);
+  // Over a column of the item table, the same word heads line numbers or article codes.
+  const amongFacts = bare.filter(({ label }) =>
+    sheet.rows[label.row]?.cells.some(({ folded }) => DATE_HEAD.test(folded)),
+  );
+  const isCredit = sheet.cells.some(({ folded }) => CREDIT_TITLE.test(folded));
   return (
-    settle(sheet, named, true) ??
+    settle(sheet, ofCredit, true) ??
+    settle(sheet, named, !isCredit || bare.length === 0) ??
     settle(sheet, titledInline.slice(0, 1), true) ??
     settle(sheet, titled, false) ??
-    settle(sheet, bare, false) ??
+    settle(
+      sheet,
+      bare.filter(({ position }) => position !== 'below'),
+      false,
+    ) ??
+    settle(
+      sheet,
+      amongFacts.filter(({ value }) => value.length > 2),
+      false,
+    ) ??
+    settle(sheet, find(NUMBER_LABELS.standIn), false) ??
     settle(sheet, find(NUMBER_LABELS.titled), false)
   );
 }
 
-export function readPoNumber(sheet: Sheet): Finding<string> | undefined {
+/** `number` is the invoice's own, which a bare "Reference" may also label. */
+export function readPoNumber(sheet: Sheet, number?: string): Finding<string> | undefined {
   const find = (label: RegExp) =>
     findLabelled(sheet, label, readReference).filter(
       (found) => !/box/.test(found.label.folded) && found.value.length > 1,
     );
   // In "PO-3333" the label is a part of the number.
   const whole = find(ORDER_LABELS.buyers).map((found) => {
-    const joined =
-      found.position === 'inline' &&
-      found.label.words.find(({ text }) => /^p[o0][-_/]?\d/i.test(text) && text.includes(found.value));
-    return joined ? { ...found, value: joined.text.replace(/[.,;]$/, '') } : found;
+    const joined = found.position === 'inline' && /(?<![a-z])p[o0][-_/]?\d[\w/-]*/i.exec(found.label.text)?.[0];
+    return joined && joined.endsWith(found.value) ? { ...found, value: joined } : found;
   });
-  return settle(sheet, whole, true) ?? settle(sheet, find(ORDER_LABELS.anyones), false);
+  const bare = find(ORDER_LABELS.bare).filter(
+    ({ value, label }) =>
+      value !== number &&
+      !sheet.rows[label.row]?.cells.some(({ folded }) => /descr|design|bezeich|omschr/.test(folded)),
+  );
+  return settle(sheet, whole, true) ?? settle(sheet, find(ORDER_LABELS.anyones), false) ?? settle(sheet, bare, false);
 }
 
 /** Only an IBAN whose check digits hold is offered. */

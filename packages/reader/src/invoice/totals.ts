@@ -42,8 +42,12 @@ const labelWeight = (total: Figure) =>
   (TOTAL_WEIGHTS[total.role ?? 'other'] ?? 0) - Number(total.headed) - Number(!isMoney(total));
 
 function chargesOf(money: Figure[]): InvoiceLine[] {
+  // A heading names a charge in a row of sums, but a column in the item table.
+  const isAmongSums = ({ cell }: Figure) =>
+    money.some((other) => other.cell.row === cell.row && other.headed && other.role === 'net');
   return money
-    .filter(({ role, value, headed }) => (role === 'freight' || role === 'discount') && value !== 0 && !headed)
+    .filter(({ role, value }) => (role === 'freight' || role === 'discount') && value !== 0)
+    .filter((figure) => !figure.headed || isAmongSums(figure))
     .filter(
       (figure, at, all) => all.findIndex(({ value, role }) => value === figure.value && role === figure.role) === at,
     )

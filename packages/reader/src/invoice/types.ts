@@ -1,5 +1,6 @@
 import type { Box } from '../page.ts';
 import type { Place } from './layout.ts';
+import type { Mention } from './mentions.ts';
 
 export interface InvoiceContext {
   companyName: string;
@@ -12,6 +13,8 @@ export interface InvoiceLine {
   desc: string;
   qty: number;
   unitPrice: number;
+  /** The amount was read, but no quantity for certain: none was found, or nothing tells it from the price. */
+  guessed?: boolean;
 }
 
 export interface InvoiceFields {
@@ -37,6 +40,7 @@ export interface FieldEvidence {
 export interface InvoiceReading extends Partial<InvoiceFields> {
   kind: 'invoice' | 'credit_note';
   lines: InvoiceLine[];
+  mentions: Mention[];
   evidence: Partial<Record<keyof InvoiceFields | 'lines', FieldEvidence>>;
 }
 

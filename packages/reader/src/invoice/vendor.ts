@@ -1,8 +1,8 @@
 import { distance } from 'fastest-levenshtein';
 import { findDates, fold, squash } from '../values/index.ts';
-import { cellAbove, cellAfter, cellBelow, placeOf, type Cell, type Place, type Sheet } from './layout.ts';
+import { cellAbove, cellAfter, cellBelow, isClear, placeOf, type Cell, type Place, type Sheet } from './layout.ts';
 import type { Finding, InvoiceContext } from './types.ts';
-import { BUYER_LABEL, LEGAL_FORM, NOT_A_NAME, PAYEE_LABEL, SELLER_LABEL, STREET } from './vocabulary.ts';
+import { BUYER_LABEL, LEGAL_FORM, NOT_A_NAME, PAYEE_LABEL, SELLER_LABEL, STREET, TITLE } from './vocabulary.ts';
 
 interface Candidate {
   name: string;
@@ -36,13 +36,19 @@ function candidateOf(cell: Cell): Candidate | undefined {
   const name =
     cell.text
       .slice(start)
-      .split(/\s*[·•|]\s*|(?:,| -) (?=[^,]*\d)/)[0]
+      .split(/\s*[·•|]\s*|(?:,| -) (?=[^,]*\d)|\s?-\s?(?=\d+,? \p{L})/u)[0]
       ?.trim() ?? '';
   const folded = fold(name);
   const hasForm = LEGAL_FORM.test(folded);
   const looksRight =
     /^[^:@]*[a-z]{3}[^:@]*$/.test(folded) && !/\d{3}|www|http|[$€£%!?]/.test(folded) && name.split(' ').length <= 7;
-  if (!looksRight || NOT_A_NAME.test(folded) || findDates(name).length || (STREET.test(folded) && !hasForm))
+  const isLabel = NOT_A_NAME.test(cell.folded.slice(start, start + name.length)) && !(hasForm && !TITLE.test(folded));
+  if (
+    !looksRight ||
+    isLabel ||
+    findDates(cell.text).some((date) => date.start < start + name.length) ||
+    (STREET.test(folded) && !hasForm)
+  )
     return undefined;
   return { name, stem: stemOf(name), cell, place: placeOf(cell, start, start + name.length) };
 }
@@ -117,14 +123,28 @@ function scorer(sheet: Sheet, context: InvoiceContext, candidates: Candidate[]):
   };
 }
 
+/** A vendor of the company whose name stands inside a longer line, such as a footer or a sentence of thanks. */
+function mentions(sheet: Sheet, { vendorNames }: InvoiceContext): Candidate[] {
+  const text = squash(sheet.text);
+  return vendorNames.flatMap((name) => {
+    const stem = stemOf(name);
+    const cell =
+      stem.length >= 8 && text.includes(stem) && sheet.cells.find((each) => squash(each.text).includes(stem));
+    return cell ? [{ name, stem, cell, place: cell }] : [];
+  });
+}
+
 /** Weighs every name on the document as the seller's. */
-export function readVendor(sheet: Sheet, context: InvoiceContext): Finding<string> | undefined {
+export function readVendor(sheet: Sheet, context: InvoiceContext, tableRows: Set<number>): Finding<string> | undefined {
   const lastPage = sheet.pages.length - 1;
   const candidates = sheet.cells
-    .filter(({ page }) => page === 0 || page === lastPage)
+    .filter(({ page, row }) => (page === 0 || page === lastPage) && !tableRows.has(row))
     .flatMap((cell) => candidateOf(cell) ?? []);
   const scoreOf = scorer(sheet, context, candidates);
-  const ranked = candidates
+  const mentioned = mentions(sheet, context).filter(
+    ({ stem }) => !candidates.some((other) => other.stem.includes(stem)),
+  );
+  const ranked = [...candidates, ...mentioned]
     .map((candidate) => ({ ...candidate, score: scoreOf(candidate) }))
     .sort((a, b) => b.score - a.score);
   const [best] = ranked;
@@ -132,9 +152,12 @@ export function readVendor(sheet: Sheet, context: InvoiceContext): Finding<strin
 
   const rival = ranked.find(({ stem }) => !stem.includes(best.stem) && !best.stem.includes(stem));
   const known = context.vendorNames.find((name) => alike(stemOf(name), best.stem));
-  // One misread letter spoils a name, so a scan has to spell it the same way twice.
-  const isSpeltRight = !sheet.scanned || known !== undefined || squash(sheet.text).split(best.stem).length > 2;
+  // One misread letter spoils a name, so an unclear one has to be spelt the same way twice.
+  const isSpeltRight =
+    known !== undefined || isClear(sheet, best.place) || squash(sheet.text).split(best.stem).length > 2;
   const isWhole = !/^\p{Ll}/u.test(best.name);
-  const sure = isSpeltRight && isWhole && best.score >= SURE_SCORE && best.score - (rival?.score ?? 0) >= SURE_LEAD;
+  const isMention = mentioned.some(({ stem }) => stem === best.stem);
+  const sure =
+    isSpeltRight && isWhole && !isMention && best.score >= SURE_SCORE && best.score - (rival?.score ?? 0) >= SURE_LEAD;
   return { value: known ?? best.name.replace(/\bl(?=[nm][a-z])/g, 'I'), place: best.place, sure };
 }

@@ -10,8 +10,8 @@ const opening = (...phrases: string[]) => new RegExp(`^[^a-z]*${anyOf(...phrases
 
 const NO = '(?:number|nummer|numero|num|nbr|no|nr|nro|n°|n|id|#)';
 const CREDIT =
-  'credit (?:note|memo|invoice)|gutschrifts?|rechnungskorrektur|stornorechnung|(?:facture d )?avoir|note de credit|nota (?:de|di) (?:credito|abono)|factura rectificativa|credit (?:nota|factuur)';
-const INVOICE = `(?:${CREDIT}|[il1]nvoice|rechnungs?|facture|factura|factuur|fattura)`;
+  '(?:tax )?credit (?:note|memo(?:randum)?|invoice|advice)|adjustment note|gutschrifts?|rechnungskorrektur|(?:storno|korrektur)rechnung|(?:facture d )?avoir|note de credit|nota (?:de |di )?(?:credito|abono|accredito)|factura (?:rectificativa|de abono)|credit (?:nota|factuur)';
+const INVOICE = `(?:${CREDIT}|[il1]nvoice|rechnungs?|facture|factura|factuur|fattura|parcella|honorarnote|note d honoraires|declaratie)`;
 const OF = '(?:(?:de la|de|di|del|della|du|d|of) )?';
 const ORDER =
   '(?:bon de commande|commande|pedido|orden de compra|ordine(?: d acquisto)?|bestell(?:ung)?|auftrags?|bestelling|order)';
@@ -21,42 +21,59 @@ export const TITLE = wording(INVOICE);
 
 export const NUMBER_LABELS = {
   named: wording(
-    `(?:${INVOICE}|inv|bill|document|beleg) ${NO}`,
-    `${NO} ${OF}(?:${INVOICE}|documento?)`,
-    `${INVOICE} ref(?:erence)?`,
+    `(?:${INVOICE}|inv|bill|credit|doc(?:ument)?|beleg|re|rg|rechn|fact|nota) ${NO}`,
+    `${NO} ${OF}(?:${INVOICE}|doc(?:umento?)?|fact|fatt|fra|piece)`,
+    `${INVOICE} (?:ref(?:erence)?|code|serial ${NO})`,
+    `ref(?:erence)? ${OF}facture`,
   ),
-  titled: new RegExp(`^${anyOf(`(?:(?:tax|vat|sales|commercial) )?${INVOICE}`)}`),
+  /** Documents that serve as an invoice under another name. */
+  standIn: wording(`(?:receipt|statement|billing|transaction|quittungs?|recibo) ${NO}`),
+  /** What stands before the number of another invoice, such as the one that is credited. */
+  another: new RegExp(
+    `(?<![a-z])${anyOf('orig(?:inal)?|previous|last|related|against|for|applie[sd] to|ref(?:erence)? to|zur?|ursprungs?|ursprungliche|bezug|sur|annule|rectifica(?: a)?|rif|betreft|oorspronkelijke?')}[^a-z]*(?:la |the )?$`,
+  ),
+  titled: new RegExp(
+    `^${anyOf(`(?:(?:tax|vat|gst|sales|commercial|service|customer|pro forma|final|schluss|abschlags|teil) )?${INVOICE}`)}`,
+  ),
   bare: new RegExp(`^${anyOf(NO, 'ref(?:erence|erencia|erentie|erenz)?')}(?![a-z])`),
 };
 
 export const ORDER_LABELS = {
   buyers: wording(
     `(?:p [o0]|purchase order|inkooporder|orden de compra|bon de commande|ordine d acquisto)(?: (?:${NO}|ref(?:erence)?))?`,
-    `(?:your|customer|buyer s?|ihre|votre|su|uw|vostro|vs) (?:${NO} ${OF})?${ORDER}(?: (?:${NO}|ref(?:erence)?))?`,
+    `(?:your|cust(?:omer)?|client|buyer s?|ihre?|kunden|votre|v/|su|s/|uw|vostro|vs) (?:${NO} ${OF})?${ORDER}(?: (?:${NO}|ref(?:erence)?))?`,
     `bestell (?:ung )?${NO}`,
   ),
   anyones: wording(
     `${ORDER} (?:${NO}|ref(?:erence)?)`,
     `(?:${NO}|ref) ${OF}${ORDER}`,
-    '(?:your|customer|client|votre|su|uw|ihre|vostro) (?:ref|reference|referencia|referentie|referenz|riferimento)',
+    '(?:your|cust(?:omer)?|client|buyer|votre|vos|v/|su|s/|uw|ihre?|vostro|vs) (?:ref|references?|referencia|referentie|referenz|rif|riferimento|kenmerk|zeichen)',
     'ref(?:erence)? client',
-    'commande|pedido|ordine|bestellung',
+    'commande|pedido|ordine|bestellung|bestelbon',
   ),
+  bare: new RegExp(`^${anyOf('ref(?:erence|erencia|erentie|erenz)?|order')}(?![a-z])`),
 };
 
 export const DATE_LABELS = {
   issue: wording(
-    `(?:${INVOICE}|inv|issue|bill|billing|document|beleg|ausstellungs) (?:date|datum)`,
-    `(?:date|fecha|data|datum) ${OF}(?:${INVOICE}|issued?|facturation|facturacion|emission|emision|emissione|expedicion|documento)`,
-    'issued(?: on)?|tax point',
+    `(?:${INVOICE}|inv|issued?|issuing|bill|billing|statement|credit|tax|doc(?:ument)?|beleg|ausstellungs|re|rg|nota) (?:date|datum)`,
+    `(?:date|fecha|data|datum) ${OF}(?:${INVOICE}|issued?|facturation|facturacion|emission|emision|emissione|expedicion|doc(?:umento?)?)`,
+    'issued(?: on)?|invoiced on|tax point|date issued|emise le|ausgestellt am|emessa il',
   ),
   bare: opening('dated?|datum|fecha|data|created(?: on)?'),
   due: wording(
-    '(?:payment )?due(?: (?:date|on|by))?|date due|pay(?:able|ment)? (?:by|before)',
+    '(?:payment )?due(?: (?:date|on|by))?|date due|pay(?:able|ment)? (?:by|before|until|date|deadline)',
     'falligkeit(?:sdatum)?|fallig(?: am| bis)?|(?:zahlbar|betrag) bis(?: spatestens)?(?: zum)?|zahlungsziel|zahlungstermin',
     '(?:date )?(?:d )?echeance(?: [a-z]{2} paiement)?|date limite(?: de (?:paiement|reglement))?|(?:payer|regler|payable) avant le',
-    '(?:fecha )?(?:de )?vencimiento|vence|fecha (?:limite )?de pago',
+    '(?:fecha )?(?:de )?(?:vencimientos?|vto)|vence|fecha (?:limite )?de pago',
     'verval (?:datum|dag)|(?:uiterste )?betaaldatum|te betalen voor|(?:data )?(?:di )?scadenz[ae]',
+  ),
+  /** What leads up to the due date in a sentence. */
+  deadline: new RegExp(
+    `(?<![a-z])${anyOf('by|before|until|later than|due(?: on)?|bis(?: spatestens)?(?: zum)?|spatestens(?: am| zum)?|(?:avant|tard|echeance) le|(?:antes del?|hasta el)|voor|uiterlijk(?: op)?|entro(?: il)?')}[^a-z\\d]*$`,
+  ),
+  payment: fragment(
+    'pay|due|remit|zahl|uberweis|abzug|netto|regle|paie|pag[oaue]|betal|betaal|over te|voldoen|bonific',
   ),
   other: fragment(
     'order|ship|deliver|period|service|liefer|leistung|bestel|livraison|commande|entrega|pedido|lever|consegna|ordine|paid|start|print',
@@ -64,24 +81,24 @@ export const DATE_LABELS = {
 };
 
 export const PAYMENT_DAYS = fragment(
-  'net (\\d{1,3})(?![\\d.,])',
-  '(?:within|due in|terms:?|innerhalb(?: von)?|binnen|sous|entro|plazo de|a) (\\d{1,3}) (?:days|tage|jours|dias|dagen|giorni)',
+  'net (\\d{1,3})(?!\\d|[.,]\\d)',
+  '(?:within|due in|terms:?|zahlungsziel:?|termijn:?|innerhalb(?: von)?|binnen|sous|entro|plazo de|a) (\\d{1,3}) (?:days|tage|jours|dias|dagen|giorni)',
 );
 
 const TAX =
-  '(?:tax(?:es)?|vat|[ghpq]st|[cis]gst|mwst|ust|mehrwertsteuer|umsatzsteuer|steuer(?:betrag)?|t v a|i v a|impuestos?|btw|(?:omzet)?belasting|impost[ae])';
+  '(?:tax(?:es)?|vat|[ghpq]st|(?:[cis]|ut)gst|tps|tvq|igic|mwst|ust|mehrwertsteuer|umsatzsteuer|steuer(?:betrag)?|t v a|i v a|impuestos?|btw|(?:omzet)?belasting|impost[ae])';
 const TOTAL =
-  '(?:tota+le?|gesamt(?:betrag|summe|preis)?|(?:end)?summe|rechnungs(?:betrag|summe)|endbetrag|factuurbedrag|totaalbedrag|invoice (?:amount|value))';
+  '(?:tota+le?|gesamt(?:betrag|summe|preis)?|(?:end)?summe|(?:rechnungs|gutschrifts?)(?:end)?(?:betrag|summe|total|wert)|endbetrag|(?:factuur|eind)(?:bedrag|totaal)|totaalbedrag|invoice (?:amount|value)|(?:current|new) charges)';
 const FREIGHT =
-  'shipping|freight|delivery|postage|carriage|handling|packaging|surcharge|round(?:ing| off)|verpackung|s ?& ?h|versand(?:kosten)?|fracht(?:kosten)?|porto?|livraison|envio|portes|transporte?|verzend(?:ing|kosten)|spedizione|trasporto';
-const DISCOUNT = 'discounts?|rabatt|nachlass|remise|descuento|korting|sconto';
+  'shipping|freight|delivery|postage|carriage|handling|packaging|surcharge|round(?:ing| off)|verpackung|s ?& ?h|versand(?:kosten)?|fracht(?:kosten)?|porto?|livraison|envio|portes|transporte?|verzend(?:ing|kosten)|spedizione|trasporto|imballo|bollo|incasso|emballage|vracht(?:kosten)?|(?:administratie|order|transport)kosten|(?:service|admin|processing) (?:fee|charge)|insurance|[a-z]*zuschlag|arrondi|afronding|rundung|arrotondament[oi]';
+const DISCOUNT = 'discounts?|rabatt|nachlass|remise|descuento|dto|korting|sconto|coupon|rebate';
 
 /** What a figure outside the item table is. The first match counts. */
 export const FIGURE_LABELS = [
   [
     'other',
     fragment(
-      'previous|prior bal|forward|carried|ubertrag|anterior|precedente?|vorige?|weight|gewicht|poids|total (?:qty|quantity|items|hours)',
+      'previous|prior bal|past due|overdue|capital|kapital|indemnite|forward|carried|ubertrag|anterior|precedente?|vorige?|weight|gewicht|poids|total (?:qty|quantity|items|hours)',
       `${TAX} (?:${NO}|idnr|reg[a-z]*|code)(?![a-z])`,
     ),
   ],
@@ -101,12 +118,13 @@ export const FIGURE_LABELS = [
   [
     'net',
     wording(
-      'sub s?tota+le?|sous total|zwischensumme|(?:total )?(?:base )?imponib(?:i)?le|untaxed|taxable',
-      `(?:excl[a-z]*|ex|before|ohne|sin|hors|zonder) ${TAX}`,
-      `(?:${TOTAL} |montant )?(?:h t|nett?o(?:betrag|summe)?|net(?! (?:a|to) pay|\\s*\\d))`,
+      'sub s?tota+le?|sous total|zwischen(?:summe|total)|(?:totale? )?(?:base )?imponib(?:i)?le|untaxed|taxable',
+      'merchandise|(?:netto)?warenwert|goods (?:total|value)|totale merce|total bruto|positionssumme',
+      `(?:${TOTAL} )?(?:ex[ck]l[a-z]*|ex|before|ohne|sin|hors|zonder) ${TAX}`,
+      `(?:${TOTAL} |montant )?(?:h t|nett?o(?:betrag|summe)?|net(?! (?:a|to) (?:pay|regl)|\\s*\\d))(?! (?:a|da) pagare)`,
     ),
   ],
-  ['tax', wording(`(?:sales |${TOTAL} |montant )?${TAX}(?: (?:amount|total|bedrag|betrag))?`)],
+  ['tax', wording(`(?:sales |${TOTAL} |montant |cuota |importe |zzgl )?${TAX}(?: (?:amount|total|bedrag|betrag))?`)],
   [
     'paid',
     wording(
@@ -116,7 +134,7 @@ export const FIGURE_LABELS = [
   [
     'due',
     wording(
-      '(?:amount|balance|total|payment) (?:due|payable|to pay)|balance|zahlbetrag|zu zahlen(?:der)?|(?:net )?a payer|a pagar|te betalen|da pagare|saldo|solde',
+      '(?:amount|balance|total|payment) (?:due|payable|to pay)|balance|zahlbetrag|zu zahlen(?:der)?|(?:net )?a (?:payer|regler)|a pagar|te (?:betalen|voldoen)|d?a pagare|please pay|saldo|solde',
     ),
   ],
   ['freight', wording(FREIGHT)],
@@ -125,9 +143,28 @@ export const FIGURE_LABELS = [
 ] as const;
 
 export const COLUMN_HEADS = [
-  ['price', fragment('price|rate|unit cost|preis|prix|precio|prijs|prezzo|tarie?f|unitari|^p u(?![a-z])')],
-  ['qty', fragment('qty|quant|hours|hrs|units|menge|anzahl|qte|qta|cant|aantal|hoeveelheid|unidades')],
-  ['amount', fragment('amount|tota+l|worth|value|betrag|gesamt|summe|montant|import[eo]|bedrag')],
+  [
+    'amount',
+    fragment('(?:total|line|ext[a-z]*|gesamt|^g) (?:price|preis|cost)|(?:prix|precio|prezzo) total|totaalprijs'),
+  ],
+  [
+    'price',
+    fragment(
+      'price|rate|unit cost|^cost$|^each$|preis|ansatz|prix|precio|prijs|prezzo|tarie?f|unitari|unitaire|^p u(?![a-z])',
+    ),
+  ],
+  [
+    'qty',
+    fragment(
+      'qty|quant|hours|hrs|units|menge|anzahl|qte|q ta(?![a-z])|cant|aantal|hoeveelheid|unidades|^uds|^shipped|^stunden|^uren|^anz(?![a-z])',
+    ),
+  ],
+  [
+    'amount',
+    fragment(
+      'amount|amt|extension|extended|^nett?o?$|tota+l|worth|value|betrag|gesamt|summe|montant|import[eo]|bedrag',
+    ),
+  ],
   [
     'desc',
     fragment(
@@ -147,13 +184,14 @@ export const BUYER_LABEL = opening(
   '(?:(?:bill|billed|invoice|invoiced|ship|shipped|sold|deliver|issued) )?t[o0](?: address)?|(?:customer|client|buyer)(?: (?:name|details))?|(?:invoice|bill) for|consignee|importer|recipient|attn|attention',
   '(?:billing|shipping|delivery|service|invoice) address|kunde|(?:rechnungs)?empfanger|(?:rechnungs|liefer)(?:adresse|anschrift)|(?:rechnung )?an',
   '(?:facturer?|factura|facturar|enviar|expedier|livrer|fatturare) a|adresse de (?:facturation|livraison)|destinataire|cliente|destinatario',
-  'klant|(?:factuur |verzenden )?(?:aan|naar)|(?:factuur|aflever)adres|spett(?:abile| le)?|cessionario',
+  'a l attention de|datos del cliente|facturado a|facture a|intestatario|prepared for|t a v|klant|(?:factuur |verzenden )?(?:aan|naar)|(?:factuur|aflever)adres|spett(?:abile| le)?|cessionario',
 );
 export const LEGAL_FORM = new RegExp(
-  `(?:(?<![a-z])${anyOf('co|ag|kg|ug|ohg|e k|s a|s a s|s l|s l u|s p a|b v|n v|v o f|l p|snc|company|group')}|${anyOf('inc|llc|llp|ltd|limited|corp|corporation|plc|gmbh|sarl|eurl|s r l')})\\.?$`,
+  `(?:(?<![a-z])${anyOf('co|ag|kg|ug|ohg|e k|s a|s a s|s l|s l u|s p a|b v|n v|v o f|l p|s n c|s a u|sasu|oy|ab|a/s|aps|company|group')}|${anyOf('inc|llc|llp|ltd|limited|corp|corporation|plc|gmbh|sarl|eurl|s r l')})\\.?$`,
 );
 export const NOT_A_NAME = wording(
-  `${INVOICE}|${TOTAL}|date|datum|fecha|page|seite|pagina|logo|original|copy|draft|paid|thank[a-z]*|terms|payment|description|amount|quantity|balance|due|summary|notes?`,
+  `(?:tax )?${INVOICE}(?: (?:date|datum|${NO}))?|${TOTAL}|dated?|datum|fecha|page|seite|pagina|logo|original|copy|draft|paid|thank[a-z]*|terms|payment|description|amount|quantity|balance|due|summary|notes?`,
+  '(?:bill|ship|sold) to|(?:bank|account|company|contact) (?:details|information|info)|reference|signature|statement',
   'tel|phone|fax|e mail|iban|bic|swift|address|number|united states|united kingdom|usa|deutschland|france|espana|nederland|italia',
 );
 export const STREET = fragment(

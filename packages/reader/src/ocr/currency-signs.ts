@@ -7,6 +7,7 @@ import type { TextRun, Token } from './recognise.ts';
 import { cutStrip } from './strip.ts';
 
 const AMOUNT = /\d[.,]\d\d(?!\d|[.,/-]\d)/;
+const OTHER_CURRENCY = /\$|(?<![A-Z])(?:RM|CHF)(?![A-Z])/;
 /** Amounts tried before deciding that a page has no euro or pound sign. */
 const PROBES = 5;
 const MAX_REREADS = 40;
@@ -69,8 +70,8 @@ export function withSigns(tokens: Token[], secondReading: string): Token[] {
 /** PP-OCR has no € or £, so amounts are read again by Tesseract, which has. */
 export async function restoreCurrencySigns(raster: Raster, runs: TextRun[]): Promise<TextRun[]> {
   const amounts = runs.filter(({ tokens }) => tokens.some(({ text }) => AMOUNT.test(text)));
-  const inDollars = amounts.filter(({ tokens }) => tokens.some(({ text }) => text.includes('$')));
-  if (inDollars.length > 1) return runs;
+  const marked = runs.filter(({ tokens }) => tokens.some(({ text }) => OTHER_CURRENCY.test(text)));
+  if (marked.length > 1) return runs;
 
   const value = ({ tokens }: TextRun) => Number(digitsOf(tokens.findLast(({ text }) => AMOUNT.test(text))?.text ?? ''));
   const largestFirst = amounts

@@ -10,10 +10,20 @@ export interface Token {
   text: string;
   from: number;
   to: number;
+  clarity: number;
+}
+
+/** A letter or a space, and where it starts and ends in pixels from the middle of its strip. */
+export interface Letter {
+  text: string;
+  certainty: number;
+  from: number;
+  to: number;
 }
 
 export interface TextRun {
   strip: Strip;
+  letters: Letter[];
   tokens: Token[];
   confidence: number;
 }
@@ -30,7 +40,12 @@ function mendAmounts(tokens: Token[]): Token[] {
       /\d(?:[.,] | [.,])\d\d[^\d.,/:-]?$/.test(`${last.text} ${token.text}`) &&
       token.text.length <= 4
     ) {
-      mended[mended.length - 1] = { text: last.text + token.text, from: last.from, to: token.to };
+      mended[mended.length - 1] = {
+        ...last,
+        text: last.text + token.text,
+        to: token.to,
+        clarity: Math.min(last.clarity, token.clarity),
+      };
     } else {
       mended.push(token);
     }
@@ -38,36 +53,54 @@ function mendAmounts(tokens: Token[]): Token[] {
   return mended;
 }
 
-export async function recognise(raster: Raster, strip: Strip): Promise<TextRun> {
+/** The letters and spaces of a strip. */
+export async function readLetters(raster: Raster, strip: Strip): Promise<Letter[]> {
   const alphabet = await loadAlphabet();
   const { scores, shape } = await runRecogniser(cutStrip(raster, strip));
   const [, steps = 0, classes = 0] = shape;
-  const tokens: Token[] = [];
-  let token: Token | undefined;
+  const letters: Letter[] = [];
+  const along = (step: number) => (Math.min(steps, Math.max(0, step)) / steps - 0.5) * strip.length;
   let previous = '';
-  let [letters, certainty] = [0, 0];
 
   for (let step = 0; step < steps; step++) {
     const row = scores.subarray(step * classes, (step + 1) * classes);
     const space = row[classes - 1] ?? 0;
-    let [letter, best] = ['', Math.max(row[0] ?? 0, space)];
+    let [text, certainty] = ['', Math.max(row[0] ?? 0, space)];
     for (const entry of alphabet) {
       const score = row[entry.index] ?? 0;
-      if (score > best) [letter, best] = [entry.letter, score];
+      if (score > certainty) [text, certainty] = [entry.letter, score];
     }
-    if (letter && letter !== previous) {
-      if (!token) tokens.push((token = { text: '', from: Math.max(0, step - 0.7) / steps, to: 0 }));
-      token.text += letter;
-      token.to = Math.min(steps, step + 1.9) / steps;
-      letters += 1;
-      certainty += best;
-    } else if (!letter && space > SPACE_THRESHOLD) {
-      token = undefined;
-    }
-    previous = letter;
+    const last = letters.at(-1);
+    const place = { from: along(step - 0.7), to: along(step + 1.9) };
+    // A letter that spans two steps is as certain as the better of them.
+    if (text && text === previous && last) last.certainty = Math.max(last.certainty, certainty);
+    else if (text) letters.push({ text, certainty, ...place });
+    else if (space > SPACE_THRESHOLD && last && last.text !== ' ')
+      letters.push({ text: ' ', certainty: 0.5, ...place });
+    previous = text;
   }
-  return { strip, tokens: mendAmounts(tokens), confidence: letters ? certainty / letters : 0 };
+  return letters;
 }
+
+export function toRun(strip: Strip, letters: Letter[]): TextRun {
+  const tokens: Token[] = [];
+  let token: Token | undefined;
+  for (const { text, certainty, from, to } of letters) {
+    if (text === ' ') {
+      token = undefined;
+      continue;
+    }
+    if (!token) tokens.push((token = { text: '', from: from / strip.length + 0.5, to: 0, clarity: 1 }));
+    token.text += text;
+    token.to = to / strip.length + 0.5;
+    if (/[a-z\d]/i.test(text)) token.clarity = Math.min(token.clarity, certainty);
+  }
+  const printed = letters.filter(({ text }) => text !== ' ');
+  const confidence = printed.reduce((sum, { certainty }) => sum + certainty / printed.length, 0);
+  return { strip, letters, tokens: mendAmounts(tokens), confidence };
+}
+
+export const recognise = async (raster: Raster, strip: Strip) => toRun(strip, await readLetters(raster, strip));
 
 /** Asks the orientation model about the longest lines, then lets the recogniser settle a doubt. */
 export async function isUpsideDown(raster: Raster, strips: Strip[]): Promise<boolean> {

@@ -1,26 +1,30 @@
 import { boxAround, cornersOf, type Point } from '../boxes.ts';
 import { edit, toRaster, type Raster } from '../files/raster.ts';
-import type { Word } from '../page.ts';
+import type { Box, Page, Word } from '../page.ts';
 import type { Scan } from '../scan.ts';
+import { findDates, mayBeDate } from '../values/index.ts';
 import { restoreCurrencySigns } from './currency-signs.ts';
 import { detectText } from './detect.ts';
 import { level, type Levelling } from './level.ts';
+import { lookAgain } from './look-again.ts';
 import { isUpsideDown, recognise, type TextRun } from './recognise.ts';
 import { pointAlong } from './strip.ts';
 
-const DETECTION_PIXELS = 1_500_000;
+/** How many pixels text is looked for in. A till roll has half the letters to a line that a page has. */
+const DETECTION_PIXELS = { page: 1_500_000, tillRoll: 1_100_000 };
+const MOST_REREADS = 9;
 const MIN_CONFIDENCE = 0.55;
 /** A strip is taller than its letters, by the margin that the recogniser wants. */
 const LETTER_HEIGHT = 0.8;
 
 /** Turns a sideways or upside-down picture by quarters, since detection is best on level text. */
-async function standUpright(picture: Raster) {
-  const found = await detectText(picture, DETECTION_PIXELS);
+async function standUpright(picture: Raster, pixels: number) {
+  const found = await detectText(picture, pixels);
   const reading = found.angle + ((await isUpsideDown(picture, found.strips)) ? Math.PI : 0);
   const quarters = (4 - Math.round(reading / (Math.PI / 2))) % 4;
   if (quarters === 0) return { raster: picture, quarters, ...found };
   const raster = await toRaster(edit(picture).rotate(quarters * 90));
-  return { raster, quarters, ...(await detectText(raster, DETECTION_PIXELS)) };
+  return { raster, quarters, ...(await detectText(raster, pixels)) };
 }
 
 function turnBack(share: Point, quarters: number): Point {
@@ -30,14 +34,34 @@ function turnBack(share: Point, quarters: number): Point {
 function wordsOf({ strip, tokens }: TextRun, { toPage }: Levelling): Word[] {
   const height = strip.thickness * LETTER_HEIGHT;
   const y = toPage(strip).y - height / 2;
-  return tokens.map(({ text, from, to }) => {
+  return tokens.map(({ text, from, to, clarity }) => {
     const x = toPage(pointAlong(strip, from)).x;
-    return { text, box: { x, y, width: toPage(pointAlong(strip, to)).x - x, height } };
+    return { text, clarity, box: { x, y, width: toPage(pointAlong(strip, to)).x - x, height } };
   });
 }
 
-export async function scanPicture(picture: Raster): Promise<Scan> {
-  const { raster, quarters, strips, angle } = await standUpright(picture);
+export interface ScanOptions {
+  paper?: keyof typeof DETECTION_PIXELS;
+  /** Given a first reading of the page, the places that are worth reading again, in fractions of the page. */
+  focus?: (page: Page) => Box[];
+}
+
+/** The runs in the given places, and those that may be a date, which one dropped digit hides from a first reading. */
+function worthRereading(runs: TextRun[], places: Box[], { width, height }: Raster, levelling: Levelling): TextRun[] {
+  const isInFocus = (run: TextRun) =>
+    wordsOf(run, levelling).some(({ box }) => {
+      const [x, y] = [(box.x + box.width / 2) / width, (box.y + box.height / 2) / height];
+      return places.some((at) => x > at.x && x < at.x + at.width && y > at.y && y < at.y + at.height);
+    });
+  const isBrokenDate = ({ tokens }: TextRun) => {
+    const text = tokens.map((token) => token.text).join(' ');
+    return tokens.length <= 6 && mayBeDate(text) && findDates(text).length === 0;
+  };
+  return [...new Set([...runs.filter(isInFocus), ...runs.filter(isBrokenDate).slice(0, 3)])].slice(0, MOST_REREADS);
+}
+
+export async function scanPicture(picture: Raster, { paper = 'page', focus }: ScanOptions = {}): Promise<Scan> {
+  const { raster, quarters, strips, angle } = await standUpright(picture, DETECTION_PIXELS[paper]);
   const runs: TextRun[] = [];
   for (const strip of strips) {
     const run = await recognise(raster, strip);
@@ -49,9 +73,16 @@ export async function scanPicture(picture: Raster): Promise<Scan> {
     runs.map((run) => run.strip),
     angle,
   );
-  const words = (await restoreCurrencySigns(raster, runs)).flatMap((run) => wordsOf(run, levelling));
+  const pageOf = (read: TextRun[]): Page => ({
+    width,
+    height,
+    words: read.flatMap((run) => wordsOf(run, levelling)),
+    source: 'ocr',
+  });
+  for (const run of focus ? worthRereading(runs, focus(pageOf(runs)), raster, levelling) : [])
+    runs[runs.indexOf(run)] = await lookAgain(raster, run);
   return {
-    page: { width, height, words, source: 'ocr' },
+    page: pageOf(await restoreCurrencySigns(raster, runs)),
     locate: (box) =>
       boxAround(
         cornersOf(box)

@@ -7,22 +7,25 @@ type Role = 'ignored' | 'change' | 'rounding' | 'subtotal' | 'final' | 'tax' | '
 /** Tried in order against a row's letters, without spaces, since OCR places those badly. */
 const LABELS: [Role, RegExp][] = [
   ['ignored', /saving|saved|points|reward|suggest|total(?:qty|quant|item|disc)|^discount/],
-  ['change', /change|ruckgeld|zuruck|rendu|cambio|resto$|wisselgeld/],
-  ['cash', /tender|received|acc.pted/],
+  ['change', /change|ruckgeld|zuruck|rendu|cambio|devolucion|resto$|wisselgeld|terug/],
+  ['cash', /tender|received|acc.pted|entregado|contante|^geg/],
   ['subtotal', /sub.?tota|soustotal|zwischensumme|excl|totalht|netto|before/],
   [
     'final',
-    /grandtotal|nett?(?:total|amt|amount)|payable|topay|(?:total|amount|amt|balance)due|^due|rounded|after(?:round|adj)|totalround|zuzahlen|apayer|apagar|tebetalen|ttc|complessivo/,
+    /grandtotal|nett?(?:total|amt|amount)|payable|topay|(?:total|amount|amt|balance)due|^due|rounded|after(?:round|adj)|totalround|zuzahlen|apayer|aregler|apagar|tebetalen|ttc|complessivo/,
   ],
   ['rounding', /round|arrondi|afronding/],
   ['tax', /^(?!.*(?:incl|with)).*(?:tax|gst|vat|mwst|tva|btw|\biva)|^(?:gst|vat|tax).*incl|includes/],
   ['tip', /^tip|gratuity|trinkgeld|pourboire|propina/],
   ['total', /t[oa]ta[l1ia]|summe|gesamt|betrag|montant|importe|a[mn]ount|amt|balance/],
   ['cash', /cash(?!ier)|paid|payment|^bar|gegeben|especes|efectivo|contant/],
-  ['card', /visa|master|amex|card|credit|debit|karte|carte|tarjeta|^cb|^pin/],
+  [
+    'card',
+    /visa|master|amex|card|credit|debit|karte|carte|tarjeta|^cb|^pin|contactless|maestro|bancomat|eftpos|elettronico|^sale$/,
+  ],
 ];
 const WEIGHTS: Partial<Record<Role, number>> = { final: 5, total: 3.5, card: 2.5, cash: 1, subtotal: 1, rounding: 0.5 };
-const FIGURE = /(?<![\d.,/:])(\d{1,3}(?:[.,]\d{3})+|\d{0,6})(?:[.,] ?| [.,])(\d\d)(?![\d/:]|[.,-]\d| ?%)/g;
+const FIGURE = /(?<![\d.,/:])(\d{1,3}(?:[.,]\d{3})+|\d{0,6})(?:[.,] ?| [.,] ?)(\d\d)(?![\d/:]|[.,-]\d| ?%)/g;
 /** Cash rounding moves a total by at most this many cents. */
 const MAX_ROUNDING = 5;
 
@@ -114,6 +117,12 @@ export function readAmount(sheet: Sheet): Finding<number> | undefined {
 
   const [winner, runnerUp] = ranked;
   if (!winner) return undefined;
+  // Where the total has faded, the subtotal and the tax under it still give it.
+  const tax = entries.find(
+    ({ role, row }) => role === 'tax' && row.index > winner.best.row.index && row.index <= winner.best.row.index + 3,
+  );
+  if (winner.best.role === 'subtotal' && tax && winner.score < 5)
+    return { value: (winner.cents + tax.cents) / 100, sure: false };
   // A tip is often added in pen, which is read badly.
   const hasOpenTip = sheet.rows.some((row) => roleOf(row) === 'tip') && !tipped.includes(winner.cents);
   const sure = winner.isChecked && !hasOpenTip && winner.score - (runnerUp?.score ?? 0) >= 2;

@@ -1,20 +1,31 @@
-import type { Sheet } from '../invoice/layout.ts';
+import { isClear, placeOf, type Row, type Sheet } from '../invoice/layout.ts';
 import type { Finding } from '../invoice/types.ts';
 import { daysBetween, findDates, fold, hasUsAddress, orderOfCountry, provenOrder } from '../values/index.ts';
 import type { ReceiptContext } from './index.ts';
 
 const OTHER_OCCASION = /expir|valid|until|before|return|since|gultig|jusqu|hasta/;
-/** A misread digit of the year gives a valid date, so an old one is sure only if printed twice. */
+/** A misread digit of the year gives a valid date, so an old one is sure only if printed twice, or clearly and in full. */
 const RECENT_DAYS = 180;
 const OLDEST_DAYS = 25 * 365;
 
+/** A date may be spread over several cells of its row. */
+function placeIn(row: Row) {
+  const cell = row.cells.find(({ text }) => findDates(text).length > 0);
+  const [date] = findDates(cell?.text ?? '');
+  return cell && date ? placeOf(cell, date.start, date.end) : row;
+}
+
 /** The day of the sale: the date that stands by a time or a label, or is printed most often. */
-export function readDate(sheet: Sheet, { country, today }: ReceiptContext): Finding<string> | undefined {
+export function readDate(
+  sheet: Sheet,
+  { country, today }: ReceiptContext,
+  currency?: string,
+): Finding<string> | undefined {
   const printed = sheet.rows.flatMap((row) => findDates(row.text).map((date) => ({ date, row })));
   const proven = provenOrder(printed.map(({ date }) => date));
   const local = hasUsAddress(sheet.text)
     ? 'monthFirst'
-    : sheet.decimalMark === ',' || /£|\bVAT\b/.test(sheet.text)
+    : sheet.decimalMark === ',' || /\bVAT\b/.test(sheet.text) || (currency && !['USD', 'CAD'].includes(currency))
       ? 'dayFirst'
       : undefined;
   const home = orderOfCountry(country);
@@ -27,7 +38,7 @@ export function readDate(sheet: Sheet, { country, today }: ReceiptContext): Find
     const weight =
       1 + Number(/\d:\d\d/.test(text)) + Number(/dat[eau]|fecha/.test(text)) - 3 * Number(OTHER_OCCASION.test(text));
     const settled = date.dayFirst === date.monthFirst || proven !== undefined || local === home;
-    return [{ value, weight, settled, place: row }];
+    return [{ value, weight, settled, hasFullYear: text.includes(value.slice(0, 4)), place: placeIn(row) }];
   });
   const support = (value: string) =>
     candidates.reduce((sum, other) => sum + (other.value === value ? other.weight : 0), 0);
@@ -35,6 +46,8 @@ export function readDate(sheet: Sheet, { country, today }: ReceiptContext): Find
   if (!best) return undefined;
   const unopposed = candidates.every(({ value, weight }) => value === best.value || weight < 0);
   const isLikely =
-    daysBetween(best.value, today) <= RECENT_DAYS || candidates.filter(({ value }) => value === best.value).length > 1;
+    daysBetween(best.value, today) <= RECENT_DAYS ||
+    (best.hasFullYear && isClear(sheet, best.place)) ||
+    candidates.filter(({ value }) => value === best.value).length > 1;
   return { value: best.value, sure: best.settled && unopposed && isLikely, place: best.place };
 }

@@ -1,6 +1,6 @@
 import type { ReceiptReading } from '@payables/domain';
-import { layOut, type Sheet } from '../invoice/layout.ts';
-import type { Finding } from '../invoice/types.ts';
+import { evidenceOf } from '../invoice/evidence.ts';
+import { layOut } from '../invoice/layout.ts';
 import type { Page } from '../page.ts';
 import { detectCurrency } from '../values/index.ts';
 import { readAmount } from './amount.ts';
@@ -12,21 +12,13 @@ export interface ReceiptContext {
   today: string;
 }
 
-function evidenceOf({ pages }: Sheet, { sure, place }: Finding<unknown>) {
-  const page = place && pages[place.page];
-  if (!place || !page) return { sure };
-  const { x, y, width, height } = place.box;
-  const box = { x: x / page.width, y: y / page.height, width: width / page.width, height: height / page.height };
-  return { sure, page: place.page + 1, box };
-}
-
 /** Reads a till receipt from the words on its pages. A field that was not found is left out. */
 export function readReceipt(pages: Page[], context: ReceiptContext): ReceiptReading {
   const sheet = layOut(pages);
   const detected = detectCurrency(sheet.text, context.country);
   const findings = Object.entries({
     merchant: readMerchant(sheet),
-    date: readDate(sheet, context),
+    date: readDate(sheet, context, detected?.sure ? detected.code : undefined),
     amount: readAmount(sheet),
     currency: detected && { value: detected.code, sure: detected.sure },
   }).flatMap(([field, finding]) => (finding ? [{ field, finding }] : []));

@@ -1,48 +1,58 @@
 import { distance } from 'fastest-levenshtein';
-import type { Row, Sheet } from '../invoice/layout.ts';
+import { enclose, isClear, type Row, type Sheet } from '../invoice/layout.ts';
 import type { Finding } from '../invoice/types.ts';
+import { TITLE } from '../invoice/vocabulary.ts';
 import { fold, squash } from '../values/index.ts';
+import { ADDRESS, GREETING, LABEL, LEGAL_FORM, NOTICE, REGISTRATION, TRADE } from './vocabulary.ts';
 
-const HEAD_ROWS = 8;
-const LEGAL_FORM =
-  /\b(?:sdn\.? ?bhd|bhd|s\/?b|ltd|limited|llc|inc|gmbh|plc|sarl|sas|s\.?r\.?l|s\.p\.a|b\.v|s\.[al]\.)(?![a-z])\.?/;
-const NOT_A_NAME =
-  /thank|shopping (?:with|at)|welcome$|please|receipt|invoice|cash ?(?:sale|bill)|^cash$|\bcopy\b|feedback|goods sold|duplicate|customer|\b(?:tel|fax|phone|date|table|order|server|cashier|total|reg)\b|www|http|@|rechnung|quittung|bienvenue$|merci|danke|gracias|\d[.,:]\d\d/;
-const ADDRESS =
-  /^(?:no|lot|unit|level)\b.{0,3}\d|\d{5}|^\d+.*\b(?:st|street|ave|avenue|rd|road|blvd|drive|rue|calle)\b|\b(?:jalan|jln|suite)\b|stra.{1,2}e ?\d/;
+const HEAD_ROWS = 12;
+const SURE_SCORE = 6;
+const SURE_LEAD = 3;
 
-/** A row without the registration or branch number that often follows the name. */
+/** A name, on one row or several. */
+interface Candidate {
+  name: string;
+  first: Row;
+  last: Row;
+}
+
+/** A row without its greeting, and without the registration number or branch that often follows the name. */
 function nameIn({ text }: Row): string {
-  const name = text
-    .replace(/\s+/g, ' ')
-    .replace(/^welcome to /i, '')
-    .replace(/\s*(?:\([^)]*\d{3}|#\s?\d|\b\d{5,}).*$/, '')
+  const line = text.replace(/\s+/g, ' ');
+  const name = line
+    .slice(GREETING.exec(fold(line))?.[0].length)
+    .replace(/\s*(?:\([^)]*\d{3}|#\s?\d|\b\d{5,}|\b(?:store|no\.?) \d+$).*$/i, '')
     .replace(/^(?:[^\p{L}\d]+|\d\s)|[^\p{L}\d.)]+$/gu, '')
     // A zero between letters is a misread O.
     .replace(/(?<=[A-Z])0(?!\d)|(?<!\d)0(?=[A-Z]{2})/g, 'O');
   const form = LEGAL_FORM.exec(fold(name));
-  return form ? name.slice(0, form.index + form[0].length) : name;
+  if (!form) return name;
+  return name.slice(0, form.index + form[0].length).replace(/S[DO]N(\W{0,2})[BHR8][HN]D/i, (read, gap: string) => {
+    return read === read.toUpperCase() ? `SDN${gap}BHD` : `Sdn${gap}Bhd`;
+  });
 }
+
+const hasForm = (name: string) => LEGAL_FORM.test(fold(name));
 
 function isName(row: Row): boolean {
   const name = fold(nameIn(row));
   const letters = name.replace(/[^a-z]/g, '').length;
-  return letters >= 3 && letters > name.length / 2 && !NOT_A_NAME.test(name) && !ADDRESS.test(name);
+  if (letters < 2 || letters <= name.length / 2 || (letters < 3 && row.index > 0)) return false;
+  return hasForm(name) || !(NOTICE.test(squash(name)) || LABEL.test(name) || ADDRESS.test(name));
 }
 
 const letterHeight = ({ cells }: Row) => Math.max(...cells.map(({ box }) => box.height));
 
-/** A logo or a long name may run over several rows of like height. */
-function withFollowingRows(row: Row, head: Row[]): string {
-  const name = nameIn(row);
-  const next = head[row.index + 1];
-  if (!next || !isName(next)) return name;
-  const rest = nameIn(next);
-  const isLike = Math.abs(Math.log(letterHeight(next) / letterHeight(row))) < 0.3;
-  const runsOn =
-    /(?:&|\band)$/i.test(row.text) ||
-    (isLike && !/[ .]/.test(name) && !rest.includes(' ') && squash(rest) !== squash(name));
-  return runsOn ? `${name} ${rest}` : name;
+/** A logo or a long name may run over two rows. */
+function candidateAt(first: Row, next?: Row): Candidate {
+  const name = nameIn(first);
+  const rest = next && isName(next) && !hasForm(name) ? nameIn(next) : '';
+  if (!next || !rest) return { name, first, last: first };
+  const isLike = Math.abs(Math.log(letterHeight(next) / letterHeight(first))) < 0.3;
+  const isTail = (LEGAL_FORM.exec(fold(rest))?.index ?? Infinity) < 6 || /^(?:&|enterprise$|trading$)/i.test(rest);
+  const isStacked = isLike && !/[ .]/.test(name) && !rest.includes(' ') && squash(rest) !== squash(name);
+  const runsOn = isTail || isStacked || /(?:&|\band)$/i.test(first.text);
+  return runsOn ? { name: `${name} ${rest}`, first, last: next } : { name, first, last: first };
 }
 
 /** A logo is read worse than plain print, so a word that recurs almost alike further down is spelled as it is there. */
@@ -54,21 +64,53 @@ function respell(name: string, below: Row[]): string {
   });
 }
 
-/** The company's registered name where the head of the receipt has one, else its first name-like row. */
-export function readMerchant(sheet: Sheet): Finding<string> | undefined {
-  const head = sheet.rows.slice(0, HEAD_ROWS);
-  const names = head.filter(isName);
-  const registered = names.find((row) => LEGAL_FORM.test(fold(nameIn(row))));
-  const row = registered ?? names[0];
-  if (!row) return undefined;
+function scoreOf(sheet: Sheet, { name, first, last }: Candidate, rank: number, usualHeight: number): number {
+  const [stem, below] = [squash(name), fold(sheet.rows[last.index + 1]?.text ?? '')];
+  const elsewhere = sheet.rows.filter(({ index }) => index < first.index || index > last.index);
+  const above = sheet.rows
+    .slice(0, first.index)
+    .map(({ text }) => fold(text))
+    .filter((text) => /[a-z]{3}/.test(text));
+  const clues: [boolean, number][] = [
+    [hasForm(name), 7],
+    [rank === 0, 3],
+    [rank === 1, 1],
+    [TRADE.test(stem), 1.5],
+    [REGISTRATION.test(below) || REGISTRATION.test(fold(last.text)), 2.5],
+    [ADDRESS.test(below) && !REGISTRATION.test(below), 1.5],
+    [letterHeight(first) > 1.3 * usualHeight, 1.5],
+    [stem.length > 3 && elsewhere.some(({ text }) => squash(text).includes(stem)), 1.5],
+    [!hasForm(name) && above.some((text) => ADDRESS.test(text)), -3],
+    // Under the seller's address and the title comes the customer.
+    [above.some((text, at) => TITLE.test(text) && above.slice(0, at).some((line) => ADDRESS.test(line))), -7],
+    // Notes in pen and the remains of a logo.
+    [name === name.toLowerCase(), -2.5],
+    [stem.length < 4, -1.5],
+    [name.split(' ').length > 6, -1.5],
+  ];
+  return clues.reduce((sum, [holds, weight]) => sum + (holds ? weight : 0), 0);
+}
 
-  let value = registered ? nameIn(row) : withFollowingRows(row, head);
-  const above = head[row.index - 1];
-  const formAt = LEGAL_FORM.exec(fold(value))?.index;
-  if (above && isName(above) && formAt !== undefined && formAt < 6) value = `${nameIn(above)} ${value}`;
-  // Names have no check but a second printing: one misread letter would otherwise pass as sure.
-  const repeated = sheet.rows.some((other) => other !== row && squash(other.text).endsWith(squash(value)));
+/** Weighs the names at the head of a receipt. A registered name counts for more than a logo, which is read worse. */
+export function readMerchant(sheet: Sheet): Finding<string> | undefined {
   const usualHeight = sheet.rows.map(letterHeight).sort((a, b) => a - b)[sheet.rows.length >> 1] ?? 0;
-  if (letterHeight(row) > usualHeight * 1.5) value = respell(value, sheet.rows.slice(row.index + 1));
-  return { value, sure: repeated && squash(value).length >= 8 && row === names[0], place: row };
+  const ranked = sheet.rows
+    .slice(0, HEAD_ROWS)
+    .filter(isName)
+    .map((row) => candidateAt(row, sheet.rows[row.index + 1]))
+    .filter(({ first }, at, all) => all[at - 1]?.last !== first)
+    .map((candidate, rank) => ({ ...candidate, rank, score: scoreOf(sheet, candidate, rank, usualHeight) }))
+    .sort((a, b) => b.score - a.score);
+  const [best] = ranked;
+  if (!best) return undefined;
+
+  const { name, first, last, score, rank } = best;
+  const rival = ranked.find((other) => squash(other.name) !== squash(name));
+  const isLogo = letterHeight(first) > usualHeight * 1.5;
+  const value = isLogo ? respell(name, sheet.rows.slice(last.index + 1)) : name;
+  const isRepeated = sheet.rows.some((other) => other !== first && squash(other.text).endsWith(squash(value)));
+  // Names have no check but a clear print or a second one: one misread letter would otherwise pass as sure.
+  const isSpeltRight = isRepeated || (isClear(sheet, first) && isClear(sheet, last));
+  const sure = isSpeltRight && rank === 0 && score >= SURE_SCORE && score - (rival?.score ?? 0) >= SURE_LEAD;
+  return { value, sure, place: { page: first.page, box: enclose([first.box, last.box]) } };
 }

@@ -26,7 +26,7 @@ const US_ADDRESS = new RegExp(String.raw`(?<![A-Z])(?:${STATES})[,. ]{0,2}\d{5}(
 /** Marks of the issuer's country, the most telling first. */
 const PLACES: [RegExp, string][] = [
   [/\bGSTIN\b/i, 'INR'],
-  [/\bABN\b/, 'AUD'],
+  [/\bABN(?![A-Z]| AMRO)|\b(?:NSW|VIC|QLD) \d{4}\b/, 'AUD'],
   [/\b[HQ]ST\b|\b[A-Z]\d[A-Z] \d[A-Z]\d\b/, 'CAD'],
   [/\bCHE-?\d{3}/, 'CHF'],
   [US_ADDRESS, 'USD'],
@@ -35,6 +35,9 @@ const PLACES: [RegExp, string][] = [
   [/\bAustralia\b/i, 'AUD'],
   [/\bCanada\b/i, 'CAD'],
   [/\bIndia\b/i, 'INR'],
+  [/\bNew ?Zealand\b/i, 'NZD'],
+  [/\bSingapore\b/i, 'SGD'],
+  [/\bMalaysia\b|\bSdn\W*Bhd\b/i, 'MYR'],
 ];
 
 const EURO_COUNTRIES = 'AT BE BG CY DE EE ES FI FR GR HR IE IT LT LU LV MT NL PT SI SK'.split(' ');

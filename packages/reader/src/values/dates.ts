@@ -25,9 +25,10 @@ const MONTHS = [
   'december dec dezember dez decembre diciembre dicembre dic',
 ].map((names) => names.split(' '));
 
-const MONTH = `(?<month>${MONTHS.flat()
+const MONTH_NAMES = MONTHS.flat()
   .sort((a, b) => b.length - a.length)
-  .join('|')})`;
+  .join('|');
+const MONTH = `(?<month>${MONTH_NAMES})`;
 const DAY = String.raw`(?<day>\d{1,2})(?:st|nd|rd|th|er|°)?`;
 // OCR often joins the time to the year, so a year may be followed by digits only if they are a time.
 const YEAR = String.raw`(?<year>(?:19|20)\d{2}|\d{2}(?![:.,]\d))(?=\D|$|\d{1,2}:\d{2})`;
@@ -73,6 +74,20 @@ export function findDates(text: string): FoundDate[] {
   }
   return found.sort((a, b) => a.start - b.start);
 }
+
+const DATE_REMAINS = new RegExp(
+  String.raw`(?<![a-z])(?:${MONTH_NAMES})(?![a-z]).{0,3}\d|(?<![\d-])\d{1,4}[/-](?:19|20)\d\d(?![\d/-])|\d\d/\d\d.?\d\d`,
+);
+
+const DATE_PART = new RegExp(
+  String.raw`^(?:\d\d?\.? (?:${MONTH_NAMES})\W?|(?:${MONTH_NAMES})\W? \d[\d,]*|\d\d?, 20\d\d)$`,
+);
+
+/** Whether two words belong to one date whose month is spelt out. */
+export const isPartOfDate = (pair: string): boolean => DATE_PART.test(fold(pair));
+
+/** Whether a text holds a date, or what OCR may have left of one. */
+export const mayBeDate = (text: string): boolean => DATE_REMAINS.test(fold(text));
 
 /** The order that a document's dates prove, unless they prove none or contradict each other. */
 export function provenOrder(dates: FoundDate[]): DateOrder | undefined {

@@ -1,10 +1,10 @@
 import type { OrderedLine, Quantities } from '@payables/domain';
+import type { InvoiceLine } from '@payables/reader';
 import { likeness, skeleton } from './likeness.ts';
 
-export interface ReadLine {
-  desc: string;
-  qty: number;
-  unitPrice: number;
+export interface ReadLine extends InvoiceLine {
+  /** The PO line's description that people have linked this wording to before. */
+  means?: string;
 }
 
 export interface OrderLines {
@@ -20,13 +20,22 @@ function wordingFit(billed: string, ordered: string): number {
   return Math.max(likeness(billed, ordered), short.length >= 4 && long.includes(short) ? 0.75 : 0);
 }
 
+/** Where the quantity was a guess, the PO's price settles it. A quantity that was read stands, so no variance is hidden. */
+export function asOrdered(line: ReadLine, { unitPrice, qty: orderedQty }: OrderedLine): ReadLine {
+  const amount = line.qty * line.unitPrice;
+  const qty = line.qty === unitPrice ? line.unitPrice : Math.round(amount / unitPrice);
+  const fits = line.guessed && qty > 0 && qty <= orderedQty && Math.abs(qty * unitPrice - amount) < 0.005;
+  return fits ? { ...line, qty, unitPrice } : line;
+}
+
 function fitOf(line: ReadLine, ordered: OrderedLine, billedQty = 0): number {
   // A discount often repeats the name of its item, but bills none of it.
   if (line.unitPrice < 0) return 0;
   const priceGap = Math.abs(line.unitPrice - ordered.unitPrice);
   const price = priceGap === 0 ? 0.4 : priceGap <= ordered.unitPrice * 0.1 ? 0.15 : 0;
   const quantity = line.qty === ordered.qty || line.qty === ordered.qty - billedQty ? 0.15 : 0;
-  return wordingFit(line.desc, ordered.desc) + price + quantity;
+  // What a person linked outweighs any likeness.
+  return (line.means === ordered.desc ? 1.5 : wordingFit(line.desc, ordered.desc)) + price + quantity;
 }
 
 /** For each line, the PO line that it bills. The best pairs are settled first. */

@@ -1,4 +1,5 @@
-import type { InvoiceReading, OrderStatus } from '@payables/domain';
+import type { OrderStatus } from '@payables/domain';
+import type { DocumentReading } from '@payables/reader';
 import { fromJson } from '#platform/database/json';
 import type { OrderRow } from '#platform/database/tables/index';
 import type { CompanyScope } from '#platform/scope';
@@ -14,8 +15,8 @@ function asOpen({ id, number, vendorId, currency, status, approvedLines, billed 
 }
 
 /** The open PO that an invoice bills: the one whose number it prints, or else the one that its lines fit. */
-export async function findOrder({ db }: CompanyScope, reading: InvoiceReading, vendorId: string | undefined) {
-  const { lines = [], poNumber, currency, evidence } = reading;
+export async function findOrder({ db }: CompanyScope, reading: DocumentReading, vendorId: string | undefined) {
+  const { lines = [], poNumber, currency, evidence, mentions = [] } = reading;
   const orders = db.selectFrom('purchaseOrders').selectAll();
   const sequence = printedSequence(poNumber);
   const named = sequence === undefined ? undefined : await orders.where('sequence', '=', sequence).executeTakeFirst();
@@ -38,9 +39,12 @@ export async function findOrder({ db }: CompanyScope, reading: InvoiceReading, v
     .limit(MAX_CANDIDATES)
     .execute();
   const oldestFirst = rows.flatMap(asOpen).reverse();
-  const found = findOrderByLines(
-    lines,
-    oldestFirst.filter((order) => !evidence.currency?.sure || order.currency === currency),
-  );
+  const possible = oldestFirst.filter((order) => !evidence.currency?.sure || order.currency === currency);
+  // The number of an open order counts under any label, but not as bare digits, which could be anything.
+  for (const { value, page, box } of mentions.filter(({ value }) => /^p[o0]/i.test(value))) {
+    const order = possible.find(({ number }) => printedSequence(number) === printedSequence(value));
+    if (order) return { order, evidence: { sure: false, page, box } };
+  }
+  const found = findOrderByLines(lines, possible);
   return found && { order: found.order, evidence: { ...evidence.lines, sure: found.sure } };
 }

@@ -1,5 +1,6 @@
 import { invoiceNumberKey, invoiceSchema, isLive, NO_MONEY, needsOverride, overrideFor } from '@payables/domain';
 import { baseTotal, currentWarnings, isEditable, type ItemType } from '#features/approvals';
+import { learnFromInvoice } from '#features/capture';
 import { rematchOrder } from '#features/matching';
 import { fromJson, toFlag, toJson } from '#platform/database/json';
 import type { InvoiceRow } from '#platform/database/tables/index';
@@ -51,7 +52,10 @@ export const invoiceApproval: ItemType<InvoiceRow> = {
     title: (await findVendor(scope, row.vendorId))?.name ?? 'No vendor',
     subtitle: `${row.kind === 'invoice' ? 'Invoice' : 'Credit note'} ${row.number ?? ''}`,
   }),
-  checkSubmit: async (tx, row) => refuseIfAny(await submitBlockers(tx, row)),
+  async checkSubmit(tx, row) {
+    refuseIfAny(await submitBlockers(tx, row));
+    await learnFromInvoice(tx, row);
+  },
   warnings: invoiceWarnings,
   afterChange: followStatus,
   exceptions: {

@@ -1,3 +1,4 @@
+import { dice } from '../../__tests__/forms/dice.ts';
 import type { Page } from '../../page.ts';
 import { addDays, roundCents } from '../../values/index.ts';
 import type { InvoiceFields, InvoiceLine } from '../types.ts';
@@ -21,17 +22,6 @@ export interface Generated {
   kind: 'invoice' | 'credit_note';
   fields: Omit<InvoiceFields, 'iban'>;
   lines: Omit<InvoiceLine, 'desc'>[];
-}
-
-function dice(seed: number) {
-  let state = Math.imul(seed, 0x9e3779b1);
-  const next = () => (state = (Math.imul(state ^ (state >>> 15), 1664525) + 1013904223) >>> 0) / 2 ** 32;
-  const between = (low: number, high: number) => low + Math.floor(next() * (high - low + 1));
-  return {
-    between,
-    chance: (share: number) => next() < share,
-    pick: <T>(list: readonly T[]) => list[between(0, list.length - 1)] as T,
-  };
 }
 
 /** The same seed always gives the same invoice, in one of many languages, layouts and number styles. */

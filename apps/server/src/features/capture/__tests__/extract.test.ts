@@ -1,23 +1,13 @@
-import PDFDocument from 'pdfkit';
+import sharp from 'sharp';
 import { beforeAll, describe, expect, it } from 'vitest';
 import { Firm, useServer } from '#testing';
+import { print } from './print.ts';
 
 const server = useServer();
 let firm: Firm;
 beforeAll(async () => {
   firm = await Firm.open(server.url);
 });
-
-async function print(rows: string[][], options: PDFKit.PDFDocumentOptions = {}) {
-  const pdf = new PDFDocument(options);
-  rows.forEach((cells, row) =>
-    cells.forEach((cell, column) => pdf.text(cell, [50, 290, 360, 470][column], 50 + row * 24, { lineBreak: false })),
-  );
-  pdf.end();
-  const chunks: Buffer[] = [];
-  for await (const chunk of pdf) chunks.push(chunk as Buffer);
-  return Buffer.concat(chunks);
-}
 
 const invoiceFrom = (vendor: string, poNumber: string) => [
   [vendor],
@@ -72,10 +62,82 @@ describe('reading an invoice', { timeout: 60_000 }, () => {
     expect([reading.vendorId, reading.poId]).toEqual([vendor.id, undefined]);
   });
 
-  it('says why a file cannot be read', async () => {
-    const fileKey = await firm.clerk.upload(await print([['Private']], { userPassword: 'secret' }));
-    const reply = await firm.clerk.try('POST', '/invoices/extract', { fileKey });
-    expect([reply.status, reply.codes]).toEqual([422, ['file_encrypted']]);
+  it("finds an open order's number beside the vendor’s own", async () => {
+    const vendor = await firm.vendor({ name: 'Curlew Veneers Ltd' });
+    await firm.order(vendor, TIMBER);
+    const order = await firm.order(vendor, TIMBER);
+    const rows = invoiceFrom(vendor.name, 'WEB/5521').with(5, [`Job ticket ${order.number}`]);
+    expect(await extract(rows)).toMatchObject({ poId: order.id, evidence: { poId: { sure: false } } });
+  });
+
+  it("takes a quantity that is not printed from the PO's price, but never one that is", async () => {
+    const vendor = await firm.vendor({ name: 'Dunlin Dowels Ltd' });
+    const order = await firm.order(vendor, TIMBER);
+    const rows = invoiceFrom(vendor.name, order.number)
+      .with(7, ['Wood glue', '', '', '$26.00'])
+      .with(8, ['Oak plank, planed', '5', '$28.00', '$140.00']);
+    expect(await extract(rows)).toMatchObject({
+      lines: [
+        { qty: 4, unitPrice: 6.5 },
+        { qty: 5, unitPrice: 28 },
+      ],
+      evidence: { lines: { sure: false } },
+    });
+  });
+
+  it('finds a known vendor that is named only inside a sentence', async () => {
+    const vendor = await firm.vendor({ name: 'Whimbrel Woodworks' });
+    const rows = [...invoiceFrom('', ''), [], ['Thank you for buying from Whimbrel Woodworks this year!']];
+    expect(await extract(rows)).toMatchObject({ vendorId: vendor.id, evidence: { vendorId: { sure: false } } });
+  });
+
+  it.each<[string, RegExp, () => Promise<Buffer>]>([
+    ['file_damaged', /damaged/, async () => (await print([['Cut short']])).subarray(0, 200)],
+    ['file_encrypted', /password/, () => print([['Private']], { userPassword: 'secret' })],
+    [
+      'file_too_many_pages',
+      /50 pages/,
+      () =>
+        print(
+          Array.from({ length: 51 }, () => []),
+          {},
+          1,
+        ),
+    ],
+    [
+      'file_too_many_pixels',
+      /60 megapixels/,
+      () =>
+        sharp({ create: { width: 8000, height: 8000, channels: 3, background: 'white' } })
+          .png({ compressionLevel: 1 })
+          .toBuffer(),
+    ],
+  ])('answers %s with a message that says so', async (code, message, make) => {
+    const reply = await firm.clerk.try('POST', '/invoices/extract', { fileKey: await firm.clerk.upload(await make()) });
+    expect([reply.status, reply.body.reasons]).toMatchObject([
+      422,
+      [{ code, message: expect.stringMatching(message) }],
+    ]);
+  });
+
+  it('queues thirty uploads, gives each its own answer, and serves others meanwhile', async () => {
+    const numbers = Array.from({ length: 30 }, (_, index) => `Q-${100 + index}`);
+    const files = await Promise.all(
+      numbers.map((number) => print(invoiceFrom('Avocet Ltd', '').with(1, [`Invoice number: ${number}`]))),
+    );
+    const fileKeys = await Promise.all(files.map((file) => firm.clerk.upload(file)));
+    // A picture at the head of the queue keeps the reader busy for seconds.
+    const picture = await firm.clerk.upload(await firm.clerk.get(`/media/${fileKeys[0]}/pages/1`));
+    let answered = 0;
+    const readings = [picture, ...fileKeys].map((fileKey) =>
+      firm.clerk.post('/invoices/extract', { fileKey }).finally(() => answered++),
+    );
+
+    const vendor = await firm.vendor();
+    expect(await firm.clerk.get(`/vendors/${vendor.id}`)).toMatchObject({ name: vendor.name });
+    expect(answered).toBeLessThan(readings.length);
+    const [, ...texts] = await Promise.allSettled(readings);
+    expect(texts).toMatchObject(numbers.map((number) => ({ value: { number } })));
   });
 });
 

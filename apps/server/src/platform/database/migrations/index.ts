@@ -5,6 +5,7 @@ import { ticketTables } from './003-tickets.ts';
 import { portalTables } from './004-portal.ts';
 import { cardTables } from './005-cards.ts';
 import { mailTables } from './006-mail.ts';
+import { readingTables } from './007-reading.ts';
 import { intakeTables } from './008-intake.ts';
 import { paymentFollowUp } from './009-payment-follow-up.ts';
 import { orderingInDepth } from './010-ordering.ts';
@@ -18,6 +19,7 @@ export const migrationsFor = (engine: Engine): Record<string, Migration> => ({
   '004-portal': script(engine, portalTables),
   '005-cards': script(engine, cardTables),
   '006-mail': script(engine, mailTables),
+  '007-reading': script(engine, readingTables),
   '008-intake': script(engine, intakeTables),
   '009-payment-follow-up': script(engine, paymentFollowUp),
   '010-ordering': script(engine, orderingInDepth),

@@ -14,6 +14,7 @@ import type {
   StandInRow,
 } from './payments.ts';
 import type { PortalLinkRow } from './portal.ts';
+import type { ReadingRow, VendorAliasRow, VendorLessonsRow } from './reading.ts';
 import type { AuditRow, IdempotencyRow, InstallationRow, MediaRow, NotificationRow } from './records.ts';
 import type { TicketRow } from './tickets.ts';
 
@@ -21,6 +22,7 @@ export type * from './accounts.ts';
 export type * from './invoices.ts';
 export type * from './ordering.ts';
 export type * from './payments.ts';
+export type * from './reading.ts';
 export type * from './records.ts';
 export type * from './tickets.ts';
 
@@ -49,6 +51,9 @@ export interface CompanyTables extends UserTables {
   receipts: ReceiptRow;
   expenses: ExpenseRow;
   invoices: InvoiceRow;
+  readings: ReadingRow;
+  vendorLessons: VendorLessonsRow;
+  vendorAliases: VendorAliasRow;
   credits: CreditRow;
   arrivals: ArrivalRow;
   intakeAddresses: IntakeAddressRow;
