@@ -72,7 +72,7 @@ test('a stand-in gets the approvals of someone who is away', async ({ page, firm
   await openFromMore(page, 'Stand-in');
   await pick(page, 'Stand-in', 'Dee Deputy');
   await press(page, 'Save stand-in');
-  await see(page, 'Dee Deputy stands in for you');
+  await see(page, /Dee Deputy stands in for you/);
 
   const vendor = await firm.vendor({ name: 'Alder Timber' });
   expect((await firm.submitted(vendor, [[1, 80]])).assignedTo).toContain(deputy.id);
@@ -126,7 +126,7 @@ test('an admin lifts a personal limit, hands out a reset link and deactivates', 
 
   await press(page, 'Deactivate');
   await press(page, 'Deactivate now');
-  await see(page, 'is deactivated and cannot sign in');
+  await see(page, /is deactivated and cannot sign in/);
   await theirs.reload();
   await field(theirs, 'Email').fill(person.email);
   await field(theirs, 'Password').fill('another-long-password');
@@ -177,7 +177,7 @@ test('the server address is checked before it is kept', async ({ page, baseURL }
   await press(page, /^Server:/);
   await field(page, 'Server address').fill(`${baseURL}/elsewhere`);
   await press(page, 'Connect');
-  await see(page, 'No Payables server answers');
+  await see(page, /No Payables server answers/);
   await field(page, 'Server address').fill(`${baseURL}/`);
   await press(page, 'Connect');
   await press(page, 'Clerk');

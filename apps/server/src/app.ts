@@ -15,6 +15,7 @@ import { notificationRoutes } from '#features/notifications';
 import { paymentRoutes } from '#features/payments';
 import { orderApproval, orderRoutes } from '#features/purchase-orders';
 import { receiptRoutes } from '#features/receipts';
+import { reportRoutes } from '#features/reports';
 import { sourceAccountRoutes } from '#features/source-accounts';
 import { staffBankRoutes } from '#features/staff-banks';
 import { cardRoutes } from '#features/cards';
@@ -43,6 +44,7 @@ const routes = [
   approvalRoutes(itemTypes),
   activityRoutes(itemTypes),
   notificationRoutes,
+  reportRoutes,
   dashboardRoutes,
   payingRoutes,
   staffBankRoutes,

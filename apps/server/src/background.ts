@@ -1,6 +1,7 @@
 // The work that no request asks for.
 import { chaseApprovals } from '#features/approvals';
 import { readNextArrival } from '#features/intake';
+import { bringForward } from '#features/ledger';
 import { sendDuePayments } from '#features/payments';
 import { linkedPdf, remindBuyers } from '#features/purchase-orders';
 import { type Enclosures, sendWaitingMail } from '#platform/mail/send';
@@ -12,7 +13,7 @@ const SWEEP_EVERY_MS = 5 * 60_000;
 const MAIL_EVERY_MS = 1000;
 const READ_EVERY_MS = 500;
 
-export const sweeps: Sweep[] = [chaseApprovals, sendDuePayments, remindBuyers];
+export const sweeps: Sweep[] = [bringForward, chaseApprovals, sendDuePayments, remindBuyers];
 
 export const enclosures: Enclosures = { purchaseOrder: linkedPdf };
 

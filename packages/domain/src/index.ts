@@ -23,3 +23,4 @@ export * from './tickets.ts';
 export * from './portal.ts';
 export * from './cards.ts';
 export * from './intake.ts';
+export * from './reports.ts';

@@ -1,6 +1,7 @@
 import { invoiceNumberKey, invoiceSchema, isLive, NO_MONEY, needsOverride, overrideFor } from '@payables/domain';
 import { baseTotal, currentWarnings, isEditable, type ItemType } from '#features/approvals';
 import { learnFromInvoice } from '#features/capture';
+import { postInvoice } from '#features/ledger';
 import { rematchOrder } from '#features/matching';
 import { fromJson, toFlag, toJson } from '#platform/database/json';
 import type { InvoiceRow } from '#platform/database/tables/index';
@@ -35,6 +36,7 @@ async function followStatus(tx: Tx, row: InvoiceRow) {
   }
   if (row.createdBy === null)
     await tx.db.updateTable('arrivals').set({ toReview: 0 }).where('id', '=', row.id).execute();
+  if (row.status !== 'approved' || row.kind === 'credit_note') await postInvoice(tx, row);
   if (row.poId) await rematchOrder(tx, row.poId, row.id);
 }
 

@@ -1,4 +1,5 @@
 import { type Money, spellMoney, statusByBalance, subtractMoney, sumMoney } from '@payables/domain';
+import { postInvoice } from '#features/ledger';
 import { enteredMoney } from '#platform/amounts';
 import { audit } from '#platform/audit';
 import type { InvoiceRow } from '#platform/database/tables/index';
@@ -18,6 +19,7 @@ async function storeBalance(tx: Tx, row: InvoiceRow, balance: Money, entry: { ac
     status,
     version: row.version + 1,
   });
+  await postInvoice(tx, row);
   await audit(tx, { ...entry, refType: 'invoice', refId: row.id });
 }
 

@@ -1,5 +1,6 @@
 import { addQuantities, exceptionsOf, isLive, type MatchResult, narrowOverride, needsOverride } from '@payables/domain';
 import { alertDeciders } from '#features/approvals';
+import { postAccrual } from '#features/ledger';
 import { audit } from '#platform/audit';
 import { fromJson, toJson } from '#platform/database/json';
 import type { InvoiceRow } from '#platform/database/tables/index';
@@ -34,6 +35,7 @@ export async function rematchOrder(tx: CompanyTx, poId: string, causeId?: string
       .set({ billed: toJson(billed) })
       .where('id', '=', poId)
       .execute();
+  await postAccrual(tx, { ...order, billed: toJson(billed) });
 }
 
 /** Call after the price tolerance has changed. */

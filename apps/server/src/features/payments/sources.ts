@@ -12,6 +12,7 @@ import {
 import { sql } from 'kysely';
 import { isHeld } from '#features/approvals';
 import { balanceColumns, invoiceApproval, isApproved } from '#features/invoices';
+import { postInvoice } from '#features/ledger';
 import { fromJson, toFlag } from '#platform/database/json';
 import type { ExpenseRow, InvoiceRow, PaymentRow, StoredBank } from '#platform/database/tables/index';
 import { oldestFirst } from '#platform/ids';
@@ -192,6 +193,7 @@ export async function settleSources(tx: CompanyTx, paymentId: string) {
       continue;
     }
     const row = await tx.db.selectFrom('invoices').selectAll().where('id', '=', sourceId).executeTakeFirstOrThrow();
+    await postInvoice(tx, row);
     if (row.status === 'void') continue;
     const credits = await tx.db
       .selectFrom('credits')

@@ -1,4 +1,5 @@
 // The kinds of route. Each declares who may call it and its schemas, which also make the OpenAPI document.
+import type { Readable } from 'node:stream';
 import { errorSchema, idText, type Permission } from '@payables/domain';
 import type { FastifyInstance, FastifyReply, FastifyRequest } from 'fastify';
 import * as z from 'zod';
@@ -103,7 +104,7 @@ export const query = <Path extends string, Query, Body, Answer>(
     route.run(await scopeOf(services, user), input),
   );
 
-type StoredFile = { bytes: Uint8Array; mediaType: string };
+type StoredFile = { bytes: Uint8Array | Readable; mediaType: string };
 
 /** Sends a file in a way that no browser will run as a page. */
 const sendFile = (reply: FastifyReply, { bytes, mediaType }: StoredFile) =>

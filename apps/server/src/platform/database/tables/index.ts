@@ -2,6 +2,7 @@ import type { CompanyRow, OneTimeLinkRow, RefreshTokenRow, SessionRow, SignInFai
 import type { CardHabitRow, CardTransactionRow } from './cards.ts';
 import type { ArrivalRow, InboundMailRow, IntakeAddressRow, MailboxRow, MailedFileRow } from './intake.ts';
 import type { ApprovalRow, AssignmentRow, CreditRow, InvoiceRow } from './invoices.ts';
+import type { AccrualRow, LedgerRow, UnpostedRow } from './ledger.ts';
 import type { MailRow } from './mail.ts';
 import type { ExpenseRow, GoodsReceiptRow, OrderRevisionRow, OrderRow, ReceiptRow, VendorRow } from './ordering.ts';
 import type {
@@ -55,6 +56,9 @@ export interface CompanyTables extends UserTables {
   vendorLessons: VendorLessonsRow;
   vendorAliases: VendorAliasRow;
   credits: CreditRow;
+  ledger: LedgerRow;
+  accruals: AccrualRow;
+  unposted: UnpostedRow;
   arrivals: ArrivalRow;
   intakeAddresses: IntakeAddressRow;
   inboundMail: InboundMailRow;

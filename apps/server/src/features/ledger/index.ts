@@ -1,0 +1,3 @@
+export { bringForward } from './bring-forward.ts';
+export { postAccrual } from './post-accrual.ts';
+export { postInvoice } from './post-invoice.ts';
