@@ -4,6 +4,7 @@ import { Firm, PASSWORD } from '../../apps/server/test/firm.ts';
 import { field, press, tab } from './screen.ts';
 
 export * from './own-server.ts';
+export * from './paying.ts';
 export * from './screen.ts';
 export * from '../../apps/server/test/mailbox.ts';
 export * from '../../apps/server/test/firm.ts';

@@ -2,7 +2,7 @@
 import { chaseApprovals } from '#features/approvals';
 import { readNextArrival } from '#features/intake';
 import { bringForward } from '#features/ledger';
-import { sendDuePayments } from '#features/payments';
+import { chasePayments, encloseRemittance, sendDuePayments } from '#features/payments';
 import { linkedPdf, remindBuyers } from '#features/purchase-orders';
 import { type Enclosures, sendWaitingMail } from '#platform/mail/send';
 import { repeat } from '#platform/repeat';
@@ -13,9 +13,9 @@ const SWEEP_EVERY_MS = 5 * 60_000;
 const MAIL_EVERY_MS = 1000;
 const READ_EVERY_MS = 500;
 
-export const sweeps: Sweep[] = [bringForward, chaseApprovals, sendDuePayments, remindBuyers];
+export const sweeps: Sweep[] = [bringForward, chaseApprovals, sendDuePayments, chasePayments, remindBuyers];
 
-export const enclosures: Enclosures = { purchaseOrder: linkedPdf };
+export const enclosures: Enclosures = { purchaseOrder: linkedPdf, remittance: encloseRemittance };
 
 /** The function returned stops it all, once the work in hand is done. */
 export function startBackgroundWork(services: Services, report: (error: unknown) => void) {

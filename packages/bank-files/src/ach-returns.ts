@@ -19,5 +19,12 @@ export function readAchReturns(text: string): BankReport {
       },
     ];
   });
-  return { accounts: [], answers };
+  // A type 98 addenda is a notification of change: the payment went through, but the next one may not.
+  const remarks = records
+    .filter((record) => record.startsWith('798'))
+    .map((record) => ({
+      reference: record.slice(6, 21),
+      why: `The payee's bank asks for corrected account details (${record.slice(3, 6)}). Check them with the payee.`,
+    }));
+  return { accounts: [], answers, remarks };
 }

@@ -15,10 +15,16 @@ export interface Debt {
   discount: Discount | null;
 }
 
+/** What `percent` takes off, unless that would leave nothing to pay. */
+export function discountOf(percent: number, available: Money, currency: string): Money {
+  const amount = toMoney(new Big(toAmount(available, currency)).times(percent).div(100), currency);
+  return amount < available ? amount : NO_MONEY;
+}
+
 export function earlyDiscount(terms: Terms, issueDate: Day, available: Money, currency: string): Discount | null {
   if (!terms.discountPercent || terms.discountDays === undefined) return null;
-  const amount = toMoney(new Big(toAmount(available, currency)).times(terms.discountPercent).div(100), currency);
-  return amount > 0 && amount < available ? { amount, until: addDays(issueDate, terms.discountDays) } : null;
+  const amount = discountOf(terms.discountPercent, available, currency);
+  return amount > 0 ? { amount, until: addDays(issueDate, terms.discountDays) } : null;
 }
 
 const savingOn = ({ discount }: Debt, payDate: Day | null) =>

@@ -1,6 +1,7 @@
 export * from './accounts.ts';
 export * from './activity.ts';
 export * from './approvals.ts';
+export * from './bank-files.ts';
 export * from './capture.ts';
 export * from './dashboard.ts';
 export * from './dates.ts';

@@ -13,6 +13,8 @@ import {
   shortText,
   signedAmount,
 } from './fields.ts';
+import { creditBody } from './invoices.ts';
+import { mailStateSchema } from './mail.ts';
 
 export const PAYMENT_STATUSES = ['scheduled', 'processing', 'paid', 'failed', 'cancelled'] as const;
 export type PaymentStatus = (typeof PAYMENT_STATUSES)[number];
@@ -24,6 +26,8 @@ export const PIN_LOCK_MINUTES = 15;
 /** How early a scheduled transfer may enter a bank file. */
 export const BANK_NOTICE_DAYS = 5;
 export const MAX_RUN = 500;
+/** How many invoices or expenses one payment can cover. */
+export const MAX_SOURCES = 200;
 /** How long after its pay date a transfer may go unanswered before the payers are told. */
 export const ANSWER_DAYS = 3;
 /** Due but not with the bank; with the bank but unanswered; failed and not paid again. */
@@ -45,7 +49,7 @@ export const pinStateSchema = z.object({
 });
 export type PinState = z.infer<typeof pinStateSchema>;
 
-/** PUT /me/bank. Also GET /me/bank, GET /users/:id/bank and POST /users/:id/bank-change/confirm `{note, requestedAt?}`. */
+/** PUT /me/bank. Also GET /me/bank, GET /users/:id/bank and POST /users/:id/bank-change/{confirm,decline} `{note, requestedAt?}`. */
 export const staffBankBody = z.object({ password, bankCode: shortText.nullish(), accountNumber: nameText });
 export const staffBankSchema = z.object({
   userId: z.string(),
@@ -59,6 +63,7 @@ export const staffBankSchema = z.object({
       accountNumber: z.string(),
       requestedAt: z.string(),
       canConfirm: z.boolean(),
+      canDecline: z.boolean(),
     })
     .nullable(),
 });
@@ -94,6 +99,8 @@ export const sourceAccountSchema = z.object({
 });
 export type SourceAccount = z.infer<typeof sourceAccountSchema>;
 
+const offer = z.object({ amount: z.number(), percent: z.number(), until: z.string() });
+
 /** GET /payables: approved invoices by due date; the first page also has the approved personal expenses. */
 export const payableSchema = z.object({
   id: z.string(),
@@ -108,7 +115,13 @@ export const payableSchema = z.object({
   dueDate: z.string(),
   available: z.number(),
   /** What paying in full by `until` saves. */
-  discount: z.object({ amount: z.number(), until: z.string() }).nullable(),
+  discount: offer.nullable(),
+  /** A discount whose last day has passed. Only a manual payment made by then can still claim it. */
+  pastDiscount: offer.nullable(),
+  /** The vendor's approved credit notes in this currency, oldest first. */
+  creditNotes: z.array(z.object({ id: z.string(), label: z.string(), available: z.number() })),
+  /** The kinds of source account whose transfers reach the payee. */
+  rails: z.array(z.enum(RAILS)),
   /** Why it cannot be paid at all. */
   obstacle: reasonSchema.nullable(),
   /** Why it cannot be paid by transfer. */
@@ -118,7 +131,7 @@ export type Payable = z.infer<typeof payableSchema>;
 export const payablePage = pageOf(payableSchema);
 
 export const paymentOrderSchema = z.object({
-  sourceIds: z.array(idText).min(1, 'Choose what to pay.').max(200),
+  sourceIds: z.array(idText).min(1, 'Choose what to pay.').max(MAX_SOURCES),
   /** The cash sent, after any discount. */
   amount: amountFigure.positive('Enter an amount above 0.'),
   method,
@@ -133,7 +146,21 @@ export type PaymentOrder = z.infer<typeof paymentOrderSchema>;
 /** POST /payments */
 export const paymentBody = paymentOrderSchema.extend({ pin });
 /** POST /payment-runs → `{payments}`, all or none. A refusal's fields start with `payments.<index>`. */
-export const paymentRunBody = z.object({ payments: z.array(paymentOrderSchema).min(1).max(MAX_RUN), pin });
+export const paymentRunBody = z
+  .object({
+    payments: z.array(paymentOrderSchema).max(MAX_RUN),
+    /** Applied before the payments. */
+    credits: z
+      .array(creditBody.extend({ invoiceId: idText }))
+      .max(MAX_RUN)
+      .optional(),
+    pin,
+  })
+  .refine(({ payments, credits }) => payments.length > 0 || !!credits?.length, {
+    path: ['payments'],
+    message: 'Choose what to pay.',
+  });
+export type PaymentRun = Omit<z.infer<typeof paymentRunBody>, 'pin'>;
 /** POST /payments/:id/release. POST /payments/:id/cancel takes `{reason}`. */
 export const releaseBody = z.object({ pin });
 /** POST /payments/:id/resolve */
@@ -148,6 +175,13 @@ export const paymentQuery = pageQuery.extend({
 });
 export type PaymentFilter = Omit<z.infer<typeof paymentQuery>, 'limit' | 'cursor'>;
 
+/** GET /payments/attention, in the base currency */
+export const attentionSchema = z.record(
+  z.enum(PAYMENT_ATTENTIONS),
+  z.object({ count: z.number(), amount: z.number() }),
+);
+export type AttentionTotals = z.infer<typeof attentionSchema>;
+
 export const paymentEventSchema = z.object({ id: z.string(), type: z.string(), at: z.string(), summary: z.string() });
 export type PaymentEvent = z.infer<typeof paymentEventSchema>;
 
@@ -159,7 +193,14 @@ export const paymentSchema = z.object({
   payeeAccount: z.string().nullable(),
   sourceIds: z.array(z.string()),
   allocations: z.array(
-    z.object({ sourceId: z.string(), sourceType, label: z.string(), amount: z.number(), discount: z.number() }),
+    z.object({
+      sourceId: z.string(),
+      sourceType,
+      label: z.string(),
+      amount: z.number(),
+      discount: z.number(),
+      discountUntil: z.string().nullable(),
+    }),
   ),
   amount: z.number(),
   baseAmount: z.number(),
@@ -175,36 +216,23 @@ export const paymentSchema = z.object({
   failureReason: z.string().nullable(),
   /** What the payer must see to: `bank_change_pending`, `needs_release`, `on_hold`, `needs_bank_file`, `no_answer` or `paid_after_failed`. */
   attention: reasonSchema.nullable(),
+  /** The discounts whose last day passed while this transfer waited. Sending it leaves that much to pay. */
+  lapsedDiscount: z.number(),
   events: z.array(paymentEventSchema),
-  actions: z.array(z.enum(['cancel', 'release', 'resolve'])),
+  actions: z.array(z.enum(['cancel', 'release', 'resolve', 'pay_again'])),
   createdAt: z.string(),
 });
 export type Payment = z.infer<typeof paymentSchema>;
 export const paymentRunSchema = z.object({ payments: z.array(paymentSchema) });
 
-/** POST /bank-files. GET /bank-files lists them, and GET /bank-files/:id/content downloads one. */
-export const bankFileBody = z.object({ sourceAccountId: idText, pin, through: dayText.optional() });
-/** GET /bank-files/preview → `{payments}`: what a file made now would hold. */
-export const bankFileQuery = bankFileBody.omit({ pin: true });
-export const bankFileSchema = z.object({
-  id: z.string(),
-  sourceAccountId: z.string(),
+/** GET /payments/:id/remittance; POST emails it again. GET /payments/:id/remittance/pdf is the advice itself. */
+export const remittanceSchema = z.object({
   fileName: z.string(),
-  paymentIds: z.array(z.string()),
-  total: z.number(),
-  currency: z.string(),
-  createdAt: z.string(),
+  /** Where it would be emailed. Null without a mail server or an address. */
+  emailTo: z.string().nullable(),
+  mail: mailStateSchema.nullable(),
 });
-export type BankFile = z.infer<typeof bankFileSchema>;
-
-/** POST /bank-reports (multipart `file`) */
-export const bankReportSchema = z.object({
-  matched: z.array(
-    z.object({ paymentId: z.string(), payeeName: z.string(), status: z.enum(PAYMENT_STATUSES), isNew: z.boolean() }),
-  ),
-  unmatched: z.array(z.object({ reference: z.string(), why: z.string() })),
-});
-export type BankReportResult = z.infer<typeof bankReportSchema>;
+export type Remittance = z.infer<typeof remittanceSchema>;
 
 /** GET and PUT /demo/provider */
 export const standInSchema = z.object({ outcome: z.enum(['succeed', 'fail', 'silent']) });

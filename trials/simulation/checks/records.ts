@@ -1,6 +1,17 @@
 // One record as the server shows it, against the books.
 import type { Expense, Invoice, Payment, PurchaseOrder } from '@payables/domain';
-import { aheadOn, type Bill, cents, type Claim, type Debt, isLive, isUncovered, type Item } from '../model.ts';
+import {
+  aheadOn,
+  type Bill,
+  cents,
+  daysAfter,
+  DISCOUNT_DAYS,
+  type Claim,
+  type Debt,
+  isLive,
+  isUncovered,
+  type Item,
+} from '../model.ts';
 import { type Order, type Payout, sum, uncommitted, unpaid } from '../model.ts';
 import { insist, insistEqual, type World } from '../world.ts';
 
@@ -73,6 +84,11 @@ function noteDeparture(world: World, payout: Payout) {
   if (seen.providerRef && account.rail === 'stand_in') {
     const transfer = { reference: seen.providerRef, account, amount: cents(seen.amount), state: 'received' } as const;
     world.bank.transfers.set(seen.providerRef, transfer);
+  }
+  for (const share of payout.isManual ? [] : payout.shares) {
+    // A discount is earned by the day on which the transfer leaves.
+    if (share.debt.kind === 'invoice' && world.today > daysAfter(share.debt.issueDate, DISCOUNT_DAYS))
+      share.discount = 0;
   }
   const payeeAccount = world.bank.transfers.get(seen.providerRef ?? '')?.payeeAccount;
   for (const { debt } of payout.shares) {

@@ -1,12 +1,15 @@
 import type {
+  Activity,
+  AttentionTotals,
   BankFile,
   BankReportResult,
   Payable,
   Payment,
   PaymentAttention,
-  PaymentOrder,
+  PaymentRun,
   PaymentStatus,
   PinState,
+  Remittance,
   SourceAccount,
   SourceAccountBody,
   StaffBank,
@@ -71,7 +74,12 @@ export const {
   useSetPinMutation,
   useStaffBankQuery,
   useSetMyBankMutation,
-  useConfirmStaffBankMutation,
+  useSettleStaffBankMutation,
+  useBankHistoryInfiniteQuery,
+  usePaymentAttentionQuery,
+  useRemittanceQuery,
+  useSendRemittanceMutation,
+  useAdvanceClockMutation,
   useStandInBankQuery,
   useSetStandInBankMutation,
 } = api.injectEndpoints({
@@ -86,7 +94,19 @@ export const {
       providesTags: ['Payment'],
     }),
     payment: build.query<Payment, string>({ query: (id) => `/payments/${id}`, providesTags: ['Payment'] }),
-    payRun: build.mutation<{ payments: Payment[] }, { payments: PaymentOrder[]; pin: string }>({
+    paymentAttention: build.query<AttentionTotals, void>({
+      query: () => '/payments/attention',
+      providesTags: ['Payment'],
+    }),
+    remittance: build.query<Remittance, string>({
+      query: (id) => `/payments/${id}/remittance`,
+      providesTags: ['Payment'],
+    }),
+    sendRemittance: build.mutation<Remittance, string>({
+      query: (id) => ({ url: `/payments/${id}/remittance`, method: 'POST' }),
+      invalidatesTags: ['Payment'],
+    }),
+    payRun: build.mutation<{ payments: Payment[] }, PaymentRun & { pin: string }>({
       query: (body) => ({ url: '/payment-runs', method: 'POST', body }),
       invalidatesTags: MONEY_TAGS,
     }),
@@ -143,9 +163,21 @@ export const {
       query: (body) => ({ url: '/me/bank', method: 'PUT', body }),
       invalidatesTags: ['Payment'],
     }),
-    confirmStaffBank: build.mutation<StaffBank, { id: string; note: string; requestedAt: string }>({
-      query: ({ id, ...body }) => ({ url: `/users/${id}/bank-change/confirm`, method: 'POST', body }),
+    settleStaffBank: build.mutation<
+      StaffBank,
+      { id: string; decision: 'confirm' | 'decline'; note: string; requestedAt: string }
+    >({
+      query: ({ id, decision, ...body }) => ({ url: `/users/${id}/bank-change/${decision}`, method: 'POST', body }),
       invalidatesTags: ['Payment'],
+    }),
+    /** The argument is the holder's path: `/vendors/7`, `/users/7` or `/me`. */
+    bankHistory: build.infiniteQuery<ListPage<Activity>, string, Cursor>({
+      ...paged<string>((holder) => ({ url: `${holder}/bank-history` })),
+      providesTags: ['Payment', 'Vendor'],
+    }),
+    advanceClock: build.mutation<{ today: string }, number>({
+      query: (advanceDays) => ({ url: '/demo/clock', method: 'POST', body: { advanceDays } }),
+      invalidatesTags: [...MONEY_TAGS, 'Me', 'Company', 'Pin', 'Waiting', 'Order'],
     }),
     standInBank: build.query<{ outcome: StandInOutcome }, void>({
       query: () => '/demo/provider',

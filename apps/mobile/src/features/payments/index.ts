@@ -1,5 +1,6 @@
 export { SourcePayments } from './components/SourcePayments';
 export { BankFilesScreen } from './screens/BankFilesScreen';
+export { DemoSettingsScreen } from './screens/DemoSettingsScreen';
 export { PaymentScreen } from './screens/PaymentScreen';
 export { PaymentsScreen } from './screens/PaymentsScreen';
 export { PinScreen } from './screens/PinScreen';

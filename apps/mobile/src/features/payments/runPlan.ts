@@ -1,13 +1,14 @@
-// Turns what a payer ticked into the payments of one run.
+// Turns what a payer ticked into the credits and payments of one run.
 import {
   type Day,
   dayText,
+  discountOf,
   fitsCurrency,
-  NO_MONEY,
+  MAX_SOURCES,
   type Payable,
   type PaymentOrder,
   type Reason,
-  subtractMoney,
+  type SourceAccount,
   sumMoney,
   toAmount,
   toMoney,
@@ -15,12 +16,15 @@ import {
 import { formatAmount } from '@/format';
 
 export interface RunTerms {
-  timing: 'today' | 'due' | 'discount' | 'date' | 'plan';
+  /** `earlier` records a manual payment that was already made, on `paidOn`. */
+  timing: 'today' | 'due' | 'discount' | 'date' | 'plan' | 'earlier';
   date: Day;
+  paidOn: Day;
   /** The day that the cash plan gave each invoice. */
   plan: Record<string, Day>;
   sourceAccountId: string;
   method: PaymentOrder['method'];
+  /** The first of the run's cheques. */
   chequeNumber: string;
   takeDiscounts: boolean;
 }
@@ -29,6 +33,7 @@ export interface RunLine {
   payable: Payable;
   payDate: Day;
   amount: number;
+  credit: number;
   saving: number;
   isPart: boolean;
 }
@@ -51,38 +56,56 @@ export const readPlan = (text = ''): RunTerms['plan'] =>
 export const addUp = (amounts: number[], currency: string) =>
   toAmount(sumMoney(amounts.map((amount) => toMoney(amount, currency))), currency);
 export const isWeekend = (day: Day) => [0, 6].includes(new Date(day).getUTCDay());
-export const openDiscount = ({ discount }: Payable, on: Day) => (discount && on <= discount.until ? discount : null);
+
+export function openDiscount({ discount, pastDiscount }: Payable, on: Day) {
+  const offer = discount ?? pastDiscount;
+  return offer && on <= offer.until ? offer : null;
+}
 
 function payDateOf(payable: Payable, { timing, date, plan }: RunTerms, today: Day): Day {
-  const { dueDate } = payable;
+  const { id, dueDate } = payable;
   const until = openDiscount(payable, today)?.until ?? dueDate;
   // Waiting for the last discount day must not make a bill late.
-  const wanted = {
-    today,
-    date,
-    plan: plan[payable.id] ?? dueDate,
-    due: dueDate,
-    discount: until < dueDate ? until : dueDate,
-  }[timing];
+  const discount = until < dueDate ? until : dueDate;
+  const wanted = { today, earlier: today, date, plan: plan[id] ?? dueDate, due: dueDate, discount }[timing];
   return wanted > today ? wanted : today;
 }
 
-/** A discount is earned only by paying in full. */
-export function lineOf(payable: Payable, terms: RunTerms, today: Day, part?: number): RunLine {
+/** A discount is earned only by paying in full, and is taken on what credits leave. */
+export function lineOf(payable: Payable, terms: RunTerms, today: Day, part?: number, credit = 0): RunLine {
   const { available, currency } = payable;
   const payDate = payDateOf(payable, terms, today);
-  if (part !== undefined && part < available) return { payable, payDate, amount: part, saving: NO_MONEY, isPart: true };
-  const saving = (terms.takeDiscounts && openDiscount(payable, payDate)?.amount) || 0;
-  const amount = toAmount(subtractMoney(toMoney(available, currency), toMoney(saving, currency)), currency);
-  return { payable, payDate, amount, saving, isPart: false };
+  if (part !== undefined && part < available)
+    return { payable, payDate, amount: part, credit: 0, saving: 0, isPart: true };
+  const open = addUp([available, -credit], currency);
+  const offer = terms.takeDiscounts && openDiscount(payable, terms.timing === 'earlier' ? terms.paidOn : payDate);
+  const saving = offer ? toAmount(discountOf(offer.percent, toMoney(open, currency), currency), currency) : 0;
+  return { payable, payDate, amount: addUp([open, -saving], currency), credit, saving, isPart: false };
 }
 
-export function obstacleOf(payable: Payable, method: RunTerms['method'], accountCurrency?: string): Reason | null {
+/** Spends each vendor's credit notes, except those `kept`, on the payables in the order given. */
+export function spreadCredits(payables: Payable[], kept: ReadonlySet<string>) {
+  const spent = new Map<string, number>();
+  return payables.flatMap(({ id, available, currency, creditNotes }) => {
+    let open = available;
+    return creditNotes.flatMap((note) => {
+      const before = spent.get(note.id) ?? 0;
+      const amount = kept.has(note.id) ? 0 : Math.min(open, addUp([note.available, -before], currency));
+      if (amount <= 0) return [];
+      open = addUp([open, -amount], currency);
+      spent.set(note.id, addUp([before, amount], currency));
+      return [{ invoiceId: id, creditNoteId: note.id, amount }];
+    });
+  });
+}
+
+export function obstacleOf(payable: Payable, method: RunTerms['method'], account: SourceAccount): Reason | null {
   if (payable.obstacle) return payable.obstacle;
-  if (accountCurrency && payable.currency !== accountCurrency) {
-    return { code: 'currency_mismatch', message: `Pay this from an account in ${payable.currency}.` };
-  }
-  return method === 'transfer' ? payable.transferObstacle : null;
+  if (payable.currency !== account.currency)
+    return { code: 'currency_mismatch', message: `Needs an account in ${payable.currency}.` };
+  if (method === 'manual') return null;
+  if (payable.transferObstacle || payable.rails.includes(account.rail)) return payable.transferObstacle;
+  return { code: 'wrong_rail', message: `A transfer from ${account.name} cannot reach this account.` };
 }
 
 export function partProblem({ available, currency }: Payable, part?: number): string | undefined {
@@ -91,22 +114,31 @@ export function partProblem({ available, currency }: Payable, part?: number): st
   return fitsCurrency(part, currency) ? undefined : `That has too many decimals for ${currency}.`;
 }
 
-export function groupBy<Item>(items: Item[], keyOf: (item: Item) => string): [Item, ...Item[]][] {
+export function groupBy<Item>(items: Item[], keyOf: (item: Item, index: number) => string): [Item, ...Item[]][] {
   const groups = new Map<string, [Item, ...Item[]]>();
-  for (const item of items) {
-    const group = groups.get(keyOf(item));
+  items.forEach((item, index) => {
+    const group = groups.get(keyOf(item, index));
     if (group) group.push(item);
-    else groups.set(keyOf(item), [item]);
-  }
+    else groups.set(keyOf(item, index), [item]);
+  });
   return [...groups.values()];
 }
 
+/** The number so many cheques after `first`: 0099 is followed by 0100. */
+function chequeAfter(first: string, count: number) {
+  if (count === 0) return first || undefined;
+  const digits = /\d{1,15}$/.exec(first)?.[0];
+  return digits && first.slice(0, -digits.length) + String(Number(digits) + count).padStart(digits.length, '0');
+}
+
 /** One payment for each payee and day. A part amount goes alone, since the server fills the earliest due first. */
-export function planPayments(lines: RunLine[], { method, sourceAccountId, chequeNumber }: RunTerms): PlannedPayment[] {
-  const groups = groupBy(lines, ({ payable, payDate, isPart }) =>
-    isPart ? payable.id : `${payable.payeeId} ${payDate}`,
-  );
-  return groups.map((group) => {
+export function planPayments(lines: RunLine[], terms: RunTerms): PlannedPayment[] {
+  const { method, sourceAccountId, chequeNumber, timing, paidOn } = terms;
+  const groups = groupBy(
+    lines.filter(({ amount }) => amount > 0),
+    ({ payable, payDate, isPart }) => (isPart ? payable.id : `${payable.payeeId} ${payDate}`),
+  ).flatMap((group) => groupBy(group, (_, index) => String(Math.floor(index / MAX_SOURCES))));
+  return groups.map((group, index) => {
     const [{ payable, payDate }] = group;
     return {
       payee: payable,
@@ -118,7 +150,8 @@ export function planPayments(lines: RunLine[], { method, sourceAccountId, cheque
           payable.currency,
         ),
         takeDiscount: group.some(({ saving }) => saving > 0),
-        chequeNumber: (method === 'manual' && groups.length === 1 && chequeNumber.trim()) || undefined,
+        chequeNumber: method === 'manual' ? chequeAfter(chequeNumber.trim(), index) : undefined,
+        paidOn: timing === 'earlier' ? paidOn : undefined,
         method,
         payDate,
         sourceAccountId,

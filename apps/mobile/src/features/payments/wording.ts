@@ -1,5 +1,6 @@
-import type { Payment, PaymentStatus, Rail } from '@payables/domain';
+import type { Payment, PaymentAttention, PaymentOrder, PaymentStatus, Rail } from '@payables/domain';
 import type { PillProps } from '@/components';
+import { openRecord } from '@/navigation';
 
 export const STATUS_PILLS: Record<PaymentStatus, PillProps> = {
   scheduled: { label: 'Scheduled', tone: 'info' },
@@ -18,11 +19,30 @@ export const RAIL_NAMES: Record<Rail, string> = {
 
 export const METHOD_NAMES = { transfer: 'Bank transfer', manual: 'Cheque or manual' } as const;
 
+export const ATTENTION_NAMES: Record<PaymentAttention, string> = {
+  unsent: 'Not sent yet',
+  unanswered: 'No answer',
+  failed: 'Failed, still owed',
+};
+
+export const wayOf = ({ method, chequeNumber }: Pick<PaymentOrder, 'method' | 'chequeNumber'>) =>
+  chequeNumber ? `Cheque ${chequeNumber}` : METHOD_NAMES[method];
+
+export const openBankDetails = ({ payeeType, payeeId }: Pick<Payment, 'payeeType' | 'payeeId'>) =>
+  openRecord(payeeType === 'vendor' ? 'vendor' : 'staff_bank', payeeId);
+
 export const isLive = ({ status }: Payment) => status === 'scheduled' || status === 'processing';
 export const labelsOf = ({ allocations }: Payment) => allocations.map(({ label }) => label).join(', ');
 
-export function pillsOf({ status, attention }: Payment): PillProps[] {
-  if (!attention) return [STATUS_PILLS[status]];
-  const isRoutine = attention.code === 'needs_bank_file';
-  return [STATUS_PILLS[status], isRoutine ? { label: 'Needs a bank file' } : { label: 'Needs attention', tone: 'bad' }];
+const ATTENTION_PILLS: Record<string, PillProps | undefined> = {
+  needs_bank_file: { label: 'Needs a bank file', tone: 'info' },
+  no_answer: { label: ATTENTION_NAMES.unanswered, tone: 'bad' },
+  paid_after_failed: { label: 'In doubt', tone: 'bad' },
+};
+
+export function pillsOf({ status, attention, lapsedDiscount }: Payment): PillProps[] {
+  const pills = [STATUS_PILLS[status]];
+  if (attention) pills.push(ATTENTION_PILLS[attention.code] ?? { label: 'Held', tone: 'bad' });
+  if (lapsedDiscount > 0) pills.push({ label: 'Discount missed', tone: 'waiting' });
+  return pills;
 }

@@ -25,6 +25,7 @@ export const ROUTES = {
     'source-accounts',
     'staff-bank',
     'settings/pin',
+    'settings/demo',
     'receipt/[id]',
     'tickets',
     'ticket/[id]',

@@ -1,34 +1,17 @@
 import { type Transfer, writeNacha, writePain001 } from '@payables/bank-files';
-import { addDays, BANK_NOTICE_DAYS, type BankFile, type Day, spellMoney, sumMoney, toAmount } from '@payables/domain';
-import { allocationsOf, holdOn, loadPayee, recordEvent } from '#features/payments';
+import { addDays, BANK_NOTICE_DAYS, type Day, spellMoney, sumMoney } from '@payables/domain';
+import { allocationsOf, dropLapsedDiscounts, holdOn, loadPayee, recordEvent } from '#features/payments';
 import { loadSourceAccount } from '#features/source-accounts';
 import { audit } from '#platform/audit';
 import { fromJson, type Json, toJson } from '#platform/database/json';
-import type { BankFileRow, PaymentRow, StoredBank } from '#platform/database/tables/index';
+import type { PaymentRow, StoredBank } from '#platform/database/tables/index';
 import { broken } from '#platform/errors';
 import { newId } from '#platform/ids';
 import type { Scope } from '#platform/scope';
 import type { Tx } from '#platform/write';
+import { presentBankFile } from './present.ts';
 
 const MAX_ACH_TOTAL = 999_999_999_999;
-
-export const presentBankFile = ({
-  id,
-  sourceAccountId,
-  fileName,
-  paymentIds,
-  total,
-  currency,
-  createdAt,
-}: Omit<BankFileRow, 'sealedContent'>): BankFile => ({
-  id,
-  sourceAccountId,
-  fileName,
-  currency,
-  createdAt,
-  paymentIds: fromJson(paymentIds),
-  total: toAmount(total, currency),
-});
 
 /** The account's transfers that are in no file yet, checked once more, in the order of a file's batches. */
 export async function readyToFile(scope: Scope, sourceAccountId: string, through: Day = scope.today) {
@@ -118,8 +101,19 @@ export async function exportBankFile(tx: Tx, sourceAccountId: string, through?: 
     .values({ ...file, sealedContent: tx.services.secrets.seal(content) })
     .execute();
   for (const [index, payment] of payments.entries()) {
-    const changes = { bankFileId: id, providerRef: transfers[index]?.reference, payDate: bankDate(tx, payment) };
-    await recordEvent(tx, payment, { type: 'payment.exported', summary: `Put in ${file.fileName}` }, changes);
+    const changes = {
+      bankFileId: id,
+      providerRef: transfers[index]?.reference,
+      payDate: bankDate(tx, payment),
+      sentAt: payment.status === 'processing' ? tx.now : null,
+      chasedOn: null,
+    };
+    await recordEvent(
+      tx,
+      await dropLapsedDiscounts(tx, payment),
+      { type: 'payment.exported', summary: `Put in ${file.fileName}` },
+      changes,
+    );
   }
   await audit(tx, {
     refType: 'bank_file',
@@ -127,5 +121,5 @@ export async function exportBankFile(tx: Tx, sourceAccountId: string, through?: 
     action: 'bank_file.exported',
     summary: `Exported ${file.fileName}, for ${spellMoney(total, currency)}`,
   });
-  return presentBankFile(file);
+  return presentBankFile(tx, file);
 }

@@ -43,11 +43,17 @@ function paymentsNamed({ db }: Tx, { about, reference }: Answer) {
 
 export async function importReport(tx: Tx, report: BankReport) {
   await requireOwnAccount(tx, report);
-  const { matched, unmatched }: BankReportResult = { matched: [], unmatched: [] };
+  const { matched, unmatched }: BankReportResult = { matched: [], unmatched: [...report.remarks] };
   const answeredFor = new Set<string>();
   for (const answer of report.answers) {
     const { about, reference, amount } = answer;
     const payments = await paymentsNamed(tx, answer);
+    // Our ids are never used twice, so the bank has the first upload. Calling that failed would have it paid again.
+    if (answer.isRepeat && payments.length > 0) {
+      unmatched.push({ reference, why: `The bank refused a second copy of this ${about}. The first copy stands.` });
+      for (const { id } of payments) answeredFor.add(id);
+      continue;
+    }
     if (payments.length === 0) unmatched.push({ reference, why: `None of your bank files has this ${about}.` });
     // What is said of a batch or file covers only the payments that nothing more exact was said of.
     for (const payment of payments.filter(({ id }) => about === 'payment' || !answeredFor.has(id))) {
@@ -57,6 +63,13 @@ export async function importReport(tx: Tx, report: BankReport) {
         unmatched.push({
           reference,
           why: `The bank says ${amount}, but the payment to ${payment.payeeName} was ${sent}.`,
+        });
+        continue;
+      }
+      if (about !== 'payment' && answer.outcome === 'failed' && hasEvent(payment, 'statement:paid')) {
+        unmatched.push({
+          reference,
+          why: `The bank refused this ${about}, but your statement shows the payment to ${payment.payeeName} as paid.`,
         });
         continue;
       }

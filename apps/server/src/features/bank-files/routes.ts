@@ -12,8 +12,9 @@ import { requirePin } from '#features/pins';
 import { readPage } from '#platform/database/listing';
 import { notFound } from '#platform/errors';
 import { command, download, query } from '#platform/http/route';
-import { exportBankFile, presentBankFile, readyToFile } from './export-file.ts';
+import { exportBankFile, readyToFile } from './export-file.ts';
 import { importReport, receiveReport } from './import-report.ts';
+import { presentBankFile } from './present.ts';
 
 const access = 'treasury';
 
@@ -24,12 +25,12 @@ export const bankFileRoutes = [
     access,
     query: pageQuery,
     response: pageOf(bankFileSchema),
-    async run({ db }, { query }) {
-      const files = db
+    async run(scope, { query }) {
+      const files = scope.db
         .selectFrom('bankFiles')
         .select(['id', 'sourceAccountId', 'messageId', 'fileName', 'paymentIds', 'total', 'currency', 'createdAt']);
       const { items, nextCursor } = await readPage(files, query, ['id'], 'desc');
-      return { items: items.map(presentBankFile), nextCursor };
+      return { items: await Promise.all(items.map((file) => presentBankFile(scope, file))), nextCursor };
     },
   }),
   query({

@@ -4,23 +4,22 @@ import {
   convertMoney,
   type Money,
   type PaymentOrder,
-  type Rail,
+  type PaymentRun,
   spellMoney,
   sumMoney,
 } from '@payables/domain';
-import { loadSourceAccount, railReaches } from '#features/source-accounts';
+import { applyCredit } from '#features/invoices';
+import { loadSourceAccount } from '#features/source-accounts';
 import { enteredMoney } from '#platform/amounts';
 import { toJson } from '#platform/database/json';
 import type { SourceAccountRow } from '#platform/database/tables/index';
 import { broken, notFound, Refusal, refuseIfAny } from '#platform/errors';
 import { newId } from '#platform/ids';
 import type { Tx } from '#platform/write';
+import { PROVIDERS } from './providers.ts';
 import { recordEvent } from './record-event.ts';
 import { sendIfDue } from './send-payment.ts';
 import { findSource, ownClaim, type Payee, type Source, transferObstacle } from './sources.ts';
-
-/** The largest amount that each file format can carry, in minor units. */
-const MOST_BY_RAIL: Partial<Record<Rail, number>> = { nacha: 9_999_999_999, pain001: 99_999_999_999 };
 
 export async function createPayment(tx: Tx, order: PaymentOrder) {
   const { method, payDate } = order;
@@ -65,6 +64,8 @@ export async function createPayment(tx: Tx, order: PaymentOrder) {
       answered: 0,
       disputed: 0,
       events: toJson([]),
+      // Whoever makes a payment for today is told on the screen what it still needs.
+      chasedOn: tx.today,
       createdBy: tx.user.id,
       createdAt: tx.now,
     })
@@ -113,32 +114,31 @@ async function requireSources(tx: Tx, ids: string[], currency: string) {
 export function requireReachable(tx: Tx, { rail, name, currency }: SourceAccountRow, payee: Payee, amount: Money) {
   const obstacle = transferObstacle(payee);
   if (obstacle) throw new Refusal(422, [obstacle]);
-  if (!payee.bank || !railReaches(tx, rail, payee.bank)) {
+  const provider = PROVIDERS[rail];
+  if (!payee.bank || !provider?.reaches(tx, payee.bank)) {
     throw broken('wrong_rail', `${name} cannot send a transfer to the account of ${payee.name}.`, 'sourceAccountId');
   }
-  const most = MOST_BY_RAIL[rail];
+  const most = provider.limit;
   if (most && amount > most)
-    throw broken(
-      'too_large',
-      `One transfer from ${name} carries at most ${spellMoney(most as Money, currency)}.`,
-      'amount',
-    );
+    throw broken('too_large', `One transfer from ${name} carries at most ${spellMoney(most, currency)}.`, 'amount');
   return toJson(payee.bank);
 }
 
-/** All or none: a refusal names the payment at fault and rolls the whole run back. */
-export async function createRun(tx: Tx, orders: PaymentOrder[]) {
+/** Makes a refusal's fields start with the place of the entry at fault. */
+const at = (place: string, field: string) => (error: unknown) => {
+  if (!(error instanceof Refusal)) throw error;
+  throw new Refusal(
+    error.status,
+    error.reasons.map((reason) => ({ ...reason, field: `${place}.${reason.field ?? field}` })),
+  );
+};
+
+/** All or none: a refusal names the credit or payment at fault and rolls the whole run back. */
+export async function createRun(tx: Tx, { credits = [], payments: orders }: PaymentRun) {
+  for (const [index, { invoiceId, creditNoteId, amount }] of credits.entries())
+    await applyCredit(tx, invoiceId, creditNoteId, amount).catch(at(`credits.${index}`, 'invoiceId'));
   const payments = [];
-  for (const [index, order] of orders.entries()) {
-    try {
-      payments.push(await createPayment(tx, order));
-    } catch (error) {
-      if (!(error instanceof Refusal)) throw error;
-      throw new Refusal(
-        error.status,
-        error.reasons.map((reason) => ({ ...reason, field: `payments.${index}.${reason.field ?? 'sourceIds'}` })),
-      );
-    }
-  }
+  for (const [index, order] of orders.entries())
+    payments.push(await createPayment(tx, order).catch(at(`payments.${index}`, 'sourceIds')));
   return payments;
 }

@@ -1,24 +1,25 @@
 import {
   ANSWER_DAYS,
+  type AttentionTotals,
   can,
   daysBetween,
   type Money,
-  type PageQuery,
-  type Payable,
   type Payment,
+  type PaymentAttention,
   type paymentQuery,
   type Reason,
+  sumMoney,
   toAmount,
 } from '@payables/domain';
 import type * as z from 'zod';
-import { filterInvoices } from '#features/invoices';
 import { fromJson } from '#platform/database/json';
 import { readPage } from '#platform/database/listing';
 import type { PaymentRow } from '#platform/database/tables/index';
 import type { Scope } from '#platform/scope';
-import { filterPayments, sumPayments } from './filter-payments.ts';
+import { filterPayments, needingAttention, sumPayments } from './filter-payments.ts';
+import { lapsedBy } from './lapsed-discounts.ts';
 import { holdOn, isUnsent } from './send-payment.ts';
-import { allocationsOf, expenseSource, invoiceSource, ownClaim, type Source, transferObstacle } from './sources.ts';
+import { allocationsOf, ownClaim } from './sources.ts';
 import { isResolvable } from './steer-payment.ts';
 
 async function attentionFor(scope: Scope, row: PaymentRow): Promise<Reason | null> {
@@ -50,16 +51,24 @@ export async function presentPayments(scope: Scope, rows: PaymentRow[]): Promise
           rows.map(({ id }) => id),
         )
       : [];
+  const failedIds = rows.filter(({ status, disputed }) => status === 'failed' && !disputed).map(({ id }) => id);
+  const unpaid =
+    failedIds.length > 0
+      ? await needingAttention(scope, 'failed').select('id').where('id', 'in', failedIds).execute()
+      : [];
   return Promise.all(
     rows.map(async (row) => {
       const shown = (money: Money) => toAmount(money, row.currency);
       const own = allocations.filter(({ paymentId }) => paymentId === row.id);
       const attention = await attentionFor(scope, row);
+      const isOthers = !ownClaim(scope, row.payeeId);
       const offered = {
         cancel: isUnsent(row),
-        release: attention?.code === 'needs_release',
-        resolve: isResolvable(row),
+        release: isOthers && attention?.code === 'needs_release',
+        resolve: isOthers && isResolvable(row),
+        pay_again: isOthers && unpaid.some(({ id }) => id === row.id),
       };
+      const lapsed = row.method === 'transfer' && isUnsent(row) ? lapsedBy(scope.today, own) : [];
       const { bank, ...open } = row;
       return {
         ...open,
@@ -69,8 +78,9 @@ export async function presentPayments(scope: Scope, rows: PaymentRow[]): Promise
         baseAmount: toAmount(row.baseAmount, scope.company.baseCurrency),
         sourceIds: own.map(({ sourceId }) => sourceId),
         allocations: own.map((share) => ({ ...share, amount: shown(share.amount), discount: shown(share.discount) })),
+        lapsedDiscount: shown(sumMoney(lapsed.map(({ discount }) => discount))),
         events: fromJson(row.events),
-        actions: (['cancel', 'release', 'resolve'] as const).filter(
+        actions: (['cancel', 'release', 'resolve', 'pay_again'] as const).filter(
           (action) => offered[action] && can(scope.user.role, 'treasury'),
         ),
       };
@@ -88,45 +98,10 @@ export async function listPayments(scope: Scope, query: z.infer<typeof paymentQu
 
 export const scheduledTotals = (scope: Scope) => sumPayments(scope, { status: ['scheduled'] });
 
-const asPayable = (
-  scope: Scope,
-  { id, type, label, payee, currency, dueDate, available, discount, obstacle }: Source,
-): Payable => ({
-  id,
-  label,
-  currency,
-  dueDate,
-  sourceType: type,
-  payeeType: payee.type,
-  payeeId: payee.id,
-  payeeName: payee.name,
-  payeeAccount: payee.bank?.maskedAccount ?? null,
-  available: toAmount(available, currency),
-  discount:
-    discount && discount.until >= scope.today ? { ...discount, amount: toAmount(discount.amount, currency) } : null,
-  obstacle: obstacle ?? ownClaim(scope, payee.id),
-  transferObstacle: transferObstacle(payee),
-});
-
-export async function listPayables(scope: Scope, page: PageQuery) {
-  const invoices = await readPage(
-    filterInvoices(scope, { owed: 'true', status: ['approved'] }).selectAll(),
-    page,
-    ['dueDate', 'id'],
-    'asc',
-  );
-  const claims = scope.db
-    .selectFrom('expenses')
-    .selectAll()
-    .where('status', '=', 'approved')
-    .where('paidBy', '=', 'personal');
-  const expenses = page.cursor ? [] : await claims.orderBy('date').execute();
-  const sources = await Promise.all([
-    ...invoices.items.map((row) => invoiceSource(scope, row)),
-    ...expenses.map((row) => expenseSource(scope, row)),
-  ]);
-  return {
-    items: sources.filter(({ available }) => available > 0).map((source) => asPayable(scope, source)),
-    nextCursor: invoices.nextCursor,
+export async function readAttention(scope: Scope): Promise<AttentionTotals> {
+  const totalOf = async (attention: PaymentAttention) => {
+    const { count, amount } = await sumPayments(scope, { attention });
+    return { count, amount: toAmount(amount, scope.company.baseCurrency) };
   };
+  return { unsent: await totalOf('unsent'), unanswered: await totalOf('unanswered'), failed: await totalOf('failed') };
 }

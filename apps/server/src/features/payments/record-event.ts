@@ -1,4 +1,4 @@
-import { type PaymentEvent, spellMoney } from '@payables/domain';
+import { dayIn, type Day, type PaymentEvent, spellMoney } from '@payables/domain';
 import { audit } from '#platform/audit';
 import { fromJson, toJson } from '#platform/database/json';
 import type { PaymentRow } from '#platform/database/tables/index';
@@ -7,6 +7,7 @@ import { newId } from '#platform/ids';
 import { notify, peopleWho } from '#platform/notify';
 import type { CompanyScope } from '#platform/scope';
 import type { CompanyTx } from '#platform/write';
+import { mailRemittance } from './remittance-mail.ts';
 import { settleSources } from './sources.ts';
 
 export const loadPayment = ({ db }: CompanyScope, id: string) =>
@@ -40,7 +41,9 @@ export async function recordEvent(
     summary: `${describe(payment)}: ${event.summary}`,
   });
   if (changes.status || changes.disputed !== undefined) await settleSources(tx, payment.id);
-  return { ...payment, ...changes, events };
+  const changed = { ...payment, ...changes, events };
+  if (changed.status === 'paid' && payment.status !== 'paid') await mailRemittance(tx, changed);
+  return changed;
 }
 
 /** News from the bank is news to whoever uploaded it too, so nobody is left out. */
@@ -60,13 +63,15 @@ export interface BankAnswer {
   id: string;
   outcome: 'accepted' | 'paid' | 'failed';
   reason?: string;
+  /** The day on which the bank booked it. */
+  bookedOn?: Day;
 }
 
 /** Answers may come twice and in any order. Answers the payment as it then stands. */
 export async function hearAnswer(
   tx: CompanyTx,
   payment: PaymentRow,
-  { id, outcome, reason = 'The bank refused the payment' }: BankAnswer,
+  { id, outcome, bookedOn, reason = 'The bank refused the payment' }: BankAnswer,
 ) {
   if (hasEvent(payment, id)) return payment;
   const record = (summary: string, changes: Partial<PaymentRow> = {}) =>
@@ -95,5 +100,7 @@ export async function hearAnswer(
     return record('Reported as paid after it had failed', { disputed: 1 });
   }
   await alertPayers(tx, payment, 'payment.paid', 'Payment made');
-  return record('The bank paid it', { status: 'paid', paidOn: tx.today, sentAt: payment.sentAt ?? tx.now });
+  const confirmedOn = dayIn(tx.company.timeZone, new Date(payment.createdAt));
+  const paidOn = bookedOn && bookedOn >= confirmedOn && bookedOn < tx.today ? bookedOn : tx.today;
+  return record('The bank paid it', { status: 'paid', paidOn, sentAt: payment.sentAt ?? tx.now });
 }

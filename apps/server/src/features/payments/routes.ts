@@ -1,4 +1,5 @@
 import {
+  attentionSchema,
   pageOf,
   pageQuery,
   payablePage,
@@ -9,13 +10,17 @@ import {
   paymentSchema,
   reasonBody,
   releaseBody,
+  remittanceSchema,
   resolveBody,
 } from '@payables/domain';
 import { requirePin } from '#features/pins';
-import { command, query } from '#platform/http/route';
+import { command, download, query } from '#platform/http/route';
 import { createPayment, createRun } from './create-payment.ts';
-import { listPayables, listPayments, presentPayment, presentPayments } from './queries.ts';
+import { listPayables } from './payables.ts';
+import { listPayments, readAttention, presentPayment, presentPayments } from './queries.ts';
 import { loadPayment } from './record-event.ts';
+import { loadAdvisable, renderAdvice, sendRemittance } from './remittance-advice.ts';
+import { readRemittance } from './remittance-mail.ts';
 import { cancelPayment, releasePayment, resolvePayment } from './steer-payment.ts';
 
 const payment = { access: 'treasury', response: paymentSchema } as const;
@@ -36,6 +41,13 @@ export const paymentRoutes = [
     query: paymentQuery,
     response: pageOf(paymentSchema),
     run: (scope, { query }) => listPayments(scope, query),
+  }),
+  query({
+    path: '/payments/attention',
+    summary: 'Count the payments that are unsent, unanswered, or failed and still owed',
+    access: 'books',
+    response: attentionSchema,
+    run: readAttention,
   }),
   query({
     ...payment,
@@ -61,7 +73,7 @@ export const paymentRoutes = [
     body: paymentRunBody,
     response: paymentRunSchema,
     guard: requirePin,
-    run: async (tx, { body }) => ({ payments: await presentPayments(tx, await createRun(tx, body.payments)) }),
+    run: async (tx, { body }) => ({ payments: await presentPayments(tx, await createRun(tx, body)) }),
   }),
   command({
     ...payment,
@@ -86,5 +98,28 @@ export const paymentRoutes = [
     guard: requirePin,
     run: async (tx, { params, body }) =>
       presentPayment(tx, await resolvePayment(tx, params.id, body.outcome, body.note)),
+  }),
+  query({
+    path: '/payments/:id/remittance',
+    summary: "Read how a payment's remittance advice was emailed",
+    access: 'books',
+    response: remittanceSchema,
+    run: async (scope, { params }) => readRemittance(scope, await loadAdvisable(scope, params.id)),
+  }),
+  download({
+    path: '/payments/:id/remittance/pdf',
+    summary: "Download a payment's remittance advice",
+    access: 'books',
+    run: async (scope, { params }) => ({
+      bytes: await renderAdvice(scope, await loadAdvisable(scope, params.id)),
+      mediaType: 'application/pdf',
+    }),
+  }),
+  command({
+    path: '/payments/:id/remittance',
+    summary: 'Email the remittance advice to the payee',
+    access: 'treasury',
+    response: remittanceSchema,
+    run: (tx, { params }) => sendRemittance(tx, params.id),
   }),
 ];

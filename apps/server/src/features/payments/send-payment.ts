@@ -3,8 +3,12 @@ import { fromJson } from '#platform/database/json';
 import type { PaymentRow } from '#platform/database/tables/index';
 import type { CompanyScope } from '#platform/scope';
 import type { CompanyTx } from '#platform/write';
+import { dropLapsedDiscounts } from './lapsed-discounts.ts';
+import { PROVIDERS } from './providers.ts';
 import { alertPayers, hasEvent, recordEvent } from './record-event.ts';
 import { allocationsOf, findSource, loadPayee, transferObstacle } from './sources.ts';
+
+const WITH_THE_BANK = { type: 'payment.processing', summary: 'With the bank' };
 
 /** Live, and still ours to stop: in no bank file and with no provider. */
 export const isUnsent = ({ status, providerRef }: PaymentRow) =>
@@ -40,23 +44,18 @@ export async function sendIfDue(tx: CompanyTx, payment: PaymentRow) {
     const id = `held:${hold.code}`;
     if (hasEvent(payment, id)) return payment;
     await alertPayers(tx, payment, 'payment.held', 'Payment held', hold.message);
-    return recordEvent(tx, payment, { id, type: 'payment.held', summary: hold.message });
+    return recordEvent(tx, payment, { id, type: 'payment.held', summary: hold.message }, { chasedOn: tx.today });
   }
   if (payment.method === 'manual') {
     const paid = { status: 'paid', sentAt: tx.now, paidOn: payment.paidOn ?? payment.payDate } as const;
     return recordEvent(tx, payment, { type: 'payment.paid', summary: 'Recorded as paid by hand' }, paid);
   }
-  const providerRef = payment.rail === 'stand_in' ? payment.id : payment.providerRef;
-  // Whoever has just made a payment for today is told on the screen.
-  if (!providerRef && !tx.user)
-    await alertPayers(tx, payment, 'payment.needs_bank_file', 'Bank file needed', 'It is due today.');
-  const summary = providerRef ? 'With the bank' : 'Ready for a bank file';
-  return recordEvent(
-    tx,
-    payment,
-    { type: 'payment.processing', summary },
-    { status: 'processing', sentAt: tx.now, providerRef },
-  );
+  if (payment.providerRef) return recordEvent(tx, payment, WITH_THE_BANK, { status: 'processing', sentAt: tx.now });
+  const providerRef = PROVIDERS[payment.rail]?.submit(payment);
+  if (!providerRef)
+    return recordEvent(tx, payment, { ...WITH_THE_BANK, summary: 'Ready for a bank file' }, { status: 'processing' });
+  const sent = { status: 'processing', sentAt: tx.now, providerRef, chasedOn: null } as const;
+  return recordEvent(tx, await dropLapsedDiscounts(tx, payment), WITH_THE_BANK, sent);
 }
 
 export async function sendDuePayments(tx: CompanyTx) {

@@ -8,6 +8,7 @@ import {
   statusByBalance,
   subtractMoney,
   sumMoney,
+  type Terms,
 } from '@payables/domain';
 import { sql } from 'kysely';
 import { isHeld } from '#features/approvals';
@@ -27,6 +28,8 @@ export interface Payee {
   isChanging: boolean;
   town: string | null;
   country: string | null;
+  email: string | null;
+  terms?: Terms;
 }
 
 export interface Source extends Debt {
@@ -41,17 +44,19 @@ export interface Source extends Debt {
   isOvercommitted: boolean;
 }
 
-export async function loadPayee(scope: CompanyScope, type: Payee['type'], id: string) {
+export async function loadPayee(scope: CompanyScope, type: Payee['type'], id: string): Promise<Payee> {
   const vendor =
     type === 'vendor'
       ? await scope.db.selectFrom('vendors').selectAll().where('id', '=', id).executeTakeFirst()
       : undefined;
   const account =
     vendor ?? (await scope.db.selectFrom('staffBanks').selectAll().where('id', '=', id).executeTakeFirst());
+  const holder = vendor ?? (await scope.people()).get(id);
   return {
     type,
     id,
-    name: vendor?.name ?? (await scope.people()).get(id)?.name ?? '',
+    name: holder?.name ?? '',
+    email: holder?.email ?? null,
     bank: account?.bank ? fromJson(account.bank) : null,
     isChanging: Boolean(account?.pendingBank),
     town: vendor?.town ?? null,
@@ -85,6 +90,16 @@ async function paymentsOn({ db }: CompanyScope, sourceId: string) {
     reserved: sum('scheduled', 'processing'),
     disputed: allocations.some(({ disputed }) => disputed),
   };
+}
+
+async function creditedOn({ db }: CompanyScope, invoiceId: string) {
+  const credits = await db
+    .selectFrom('credits')
+    .select('amount')
+    .where('invoiceId', '=', invoiceId)
+    .where('undoneAt', 'is', null)
+    .execute();
+  return sumMoney(credits.map(({ amount }) => amount));
 }
 
 const atLeastZero = (money: Money) => (money > 0 ? money : NO_MONEY);
@@ -172,6 +187,15 @@ export async function findSource(scope: CompanyScope, id: string) {
   return expense && expenseSource(scope, expense);
 }
 
+/** Its payments, made or not, and its credits add up to more than its total. */
+export async function isOverpaid(scope: CompanyScope, sourceId: string) {
+  const { paid, reserved } = await paymentsOn(scope, sourceId);
+  const totalIn = (table: 'invoices' | 'expenses') =>
+    scope.db.selectFrom(table).select('total').where('id', '=', sourceId).executeTakeFirst();
+  const source = (await totalIn('invoices')) ?? (await totalIn('expenses'));
+  return !!source && paid + reserved + (await creditedOn(scope, sourceId)) > source.total;
+}
+
 export const allocationsOf = ({ db }: CompanyScope, paymentIds: string[]) =>
   db.selectFrom('allocations').selectAll().where('paymentId', 'in', paymentIds).execute().then(oldestFirst);
 
@@ -195,13 +219,7 @@ export async function settleSources(tx: CompanyTx, paymentId: string) {
     const row = await tx.db.selectFrom('invoices').selectAll().where('id', '=', sourceId).executeTakeFirstOrThrow();
     await postInvoice(tx, row);
     if (row.status === 'void') continue;
-    const credits = await tx.db
-      .selectFrom('credits')
-      .select('amount')
-      .where('invoiceId', '=', sourceId)
-      .where('undoneAt', 'is', null)
-      .execute();
-    const balance = atLeastZero(subtractMoney(row.total, sumMoney([paid, ...credits.map(({ amount }) => amount)])));
+    const balance = atLeastZero(subtractMoney(row.total, sumMoney([paid, await creditedOn(tx, sourceId)])));
     const status = statusByBalance(balance, reserved);
     const changes = {
       ...balanceColumns(tx, { ...row, balance, status }),

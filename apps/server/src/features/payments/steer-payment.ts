@@ -6,7 +6,7 @@ import type { Tx } from '#platform/write';
 import { requireReachable } from './create-payment.ts';
 import { alertPayers, loadPayment, recordEvent } from './record-event.ts';
 import { holdOn, isUnsent, sendIfDue } from './send-payment.ts';
-import { loadPayee, ownClaim } from './sources.ts';
+import { allocationsOf, isOverpaid, loadPayee, ownClaim } from './sources.ts';
 
 export const isResolvable = (payment: PaymentRow) =>
   payment.status === 'paid' ||
@@ -55,5 +55,18 @@ export async function resolvePayment(tx: Tx, id: string, outcome: 'paid' | 'fail
       ? { paidOn: tx.today, failureReason: null }
       : { paidOn: null, failureReason: note, failedAt: payment.failedAt ?? tx.now };
   const event = { type: `payment.${outcome}`, summary: `Marked as ${outcome} by ${tx.user.name}: ${note}` };
-  return recordEvent(tx, payment, event, { ...result, status: outcome, disputed: 0, sentAt: payment.sentAt ?? tx.now });
+  const changes = { ...result, status: outcome, disputed: 0, sentAt: payment.sentAt ?? tx.now } as const;
+  const resolved = await recordEvent(tx, payment, event, changes);
+  return outcome === 'paid' && payment.disputed ? noteOverpayment(tx, resolved) : resolved;
+}
+
+/** A payment that failed, was made again, and then turned out to be paid. Only the payee can undo that. */
+async function noteOverpayment(tx: Tx, payment: PaymentRow) {
+  const labels = [];
+  for (const { sourceId, label } of await allocationsOf(tx, [payment.id]))
+    if (await isOverpaid(tx, sourceId)) labels.push(label);
+  if (labels.length === 0) return payment;
+  const summary = `Another payment also covers ${labels.join(', ')}. Cancel that one, or ask for a refund if it has left`;
+  await alertPayers(tx, payment, 'payment.overpaid', 'Paid twice', `${summary}.`);
+  return recordEvent(tx, payment, { type: 'payment.overpaid', summary });
 }

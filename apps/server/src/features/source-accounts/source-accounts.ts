@@ -28,16 +28,19 @@ export const loadSourceAccount = ({ db }: CompanyScope, id: string) =>
 /** ACH reaches US accounts, and pain.001 reaches IBANs. */
 export function railReaches({ services }: CompanyScope, rail: Rail, bank: StoredBank) {
   if (rail === 'nacha') return /^\d{9}$/.test(bank.bankCode ?? '');
-  return rail === 'pain001' ? /^[A-Z]{2}/.test(services.secrets.unseal(bank.sealedAccount)) : rail === 'stand_in';
+  return rail === 'pain001' && /^[A-Z]{2}/.test(services.secrets.unseal(bank.sealedAccount));
 }
 
 export async function presentSourceAccount({ db, company }: Scope, row: SourceAccountRow): Promise<SourceAccount> {
+  const balanceDate = dayIn(company.timeZone, new Date(row.balanceAt));
   const { spent } = await db
     .selectFrom('payments')
     .select(({ fn }) => fn.sum<Money | null>('amount').as('spent'))
     .where('sourceAccountId', '=', row.id)
     .where('status', 'in', ['scheduled', 'processing', 'paid'])
     .where((payment) => payment('sentAt', 'is', null).or('sentAt', '>=', row.balanceAt))
+    // What was paid before the balance was read is already out of it, however late it was recorded.
+    .where((payment) => payment('paidOn', 'is', null).or('paidOn', '>=', balanceDate))
     .executeTakeFirstOrThrow();
   const bank = row.bank && fromJson(row.bank);
   return {
@@ -45,7 +48,7 @@ export async function presentSourceAccount({ db, company }: Scope, row: SourceAc
     bankCode: bank?.bankCode ?? null,
     accountNumber: bank?.maskedAccount ?? null,
     balance: toAmount(row.balance, row.currency),
-    balanceDate: dayIn(company.timeZone, new Date(row.balanceAt)),
+    balanceDate,
     projectedBalance: toAmount(spent ? subtractMoney(row.balance, spent) : row.balance, row.currency),
   };
 }

@@ -1,8 +1,10 @@
-import { bankConfirmBody, staffBankSchema } from '@payables/domain';
+import { activitySchema, bankConfirmBody, pageOf, pageQuery, staffBankSchema } from '@payables/domain';
+import { listBankHistory } from '#features/vendors';
 import { command, query } from '#platform/http/route';
-import { confirmStaffBank, readStaffBank } from './staff-banks.ts';
+import { confirmStaffBank, declineStaffBank, readStaffBank } from './staff-banks.ts';
 
 const response = staffBankSchema;
+const history = { query: pageQuery, response: pageOf(activitySchema) };
 
 export const staffBankRoutes = [
   query({
@@ -26,5 +28,28 @@ export const staffBankRoutes = [
     body: bankConfirmBody,
     response,
     run: (tx, { params, body }) => confirmStaffBank(tx, params.id, body),
+  }),
+  command({
+    path: '/users/:id/bank-change/decline',
+    summary: "Decline a colleague's new bank details, or take back your own",
+    access: 'member',
+    body: bankConfirmBody,
+    response,
+    run: (tx, { params, body }) => declineStaffBank(tx, params.id, body),
+  }),
+  query({
+    ...history,
+    path: '/me/bank-history',
+    summary: "List the changes to the caller's account, and who checked them",
+    access: 'member',
+    run: (scope, { query }) => listBankHistory(scope, scope.user.id, query),
+  }),
+  query({
+    ...history,
+    path: '/users/:id/bank-history',
+    summary: "List the changes to a colleague's account, and who checked them",
+    access: 'review',
+    run: async (scope, { params, query }) =>
+      listBankHistory(scope, (await readStaffBank(scope, params.id)).userId, query),
   }),
 ];

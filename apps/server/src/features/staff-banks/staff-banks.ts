@@ -1,10 +1,11 @@
 // The accounts that expenses are reimbursed to. Like a vendor's, a change waits for a second person.
-import { can, type StaffBank } from '@payables/domain';
-import { isSecondPerson, requireSecondPerson, sealBank } from '#features/vendors';
+import { type bankConfirmBody, can, type StaffBank } from '@payables/domain';
+import type * as z from 'zod';
+import { isSecondPerson, mayDecline, requireDecliner, requireSecondPerson, sealBank } from '#features/vendors';
 import { audit } from '#platform/audit';
 import { fromJson, toJson } from '#platform/database/json';
 import type { StaffBankRow } from '#platform/database/tables/index';
-import { notFound } from '#platform/errors';
+import { forbidden, notFound } from '#platform/errors';
 import { notify, peopleWho } from '#platform/notify';
 import type { Scope } from '#platform/scope';
 import type { Tx } from '#platform/write';
@@ -38,6 +39,7 @@ export async function readStaffBank(scope: Scope, userId: string): Promise<Staff
       accountNumber: change.maskedAccount,
       requestedAt: change.enteredAt,
       canConfirm: await isSecondPerson(scope, change),
+      canDecline: mayDecline(scope, change),
     },
   };
 }
@@ -67,14 +69,33 @@ export async function enterOwnBank(tx: Tx, bankCode: string | null | undefined, 
   return storeStaffBank(tx, { ...row, pendingBank: toJson(entered) }, 'change_requested', summary);
 }
 
-export async function confirmStaffBank(
-  tx: Tx,
-  userId: string,
-  { note, requestedAt }: { note: string; requestedAt?: string },
-) {
+type Verdict = z.infer<typeof bankConfirmBody>;
+
+/** The holder hears of every verdict, so that a change made in their name does not pass unseen. */
+const tellHolder = (tx: Tx, userId: string, verdict: 'confirmed' | 'declined', summary: string) =>
+  notify(tx, [userId], {
+    kind: `staff_bank.${verdict}`,
+    refType: 'staff_bank',
+    refId: userId,
+    title: `Your bank details were ${verdict}`,
+    body: `${tx.user.name}: ${summary}`,
+  });
+
+export async function confirmStaffBank(tx: Tx, userId: string, { note, requestedAt }: Verdict) {
   const { userName } = await readStaffBank(tx, userId);
   const { pendingBank } = await loadStaffBank(tx, userId);
   const change = await requireSecondPerson(tx, pendingBank, requestedAt);
   const summary = `Confirmed account ${change.maskedAccount} for ${userName}: ${note}`;
+  await tellHolder(tx, userId, 'confirmed', summary);
   return storeStaffBank(tx, { id: userId, bank: pendingBank, pendingBank: null }, 'change_confirmed', summary);
+}
+
+export async function declineStaffBank(tx: Tx, userId: string, { note, requestedAt }: Verdict) {
+  if (userId !== tx.user.id && !can(tx.user.role, 'review')) throw forbidden();
+  const { userName } = await readStaffBank(tx, userId);
+  const row = await loadStaffBank(tx, userId);
+  const change = requireDecliner(tx, row.pendingBank, requestedAt);
+  const summary = `Declined account ${change.maskedAccount} for ${userName}: ${note}`;
+  await tellHolder(tx, userId, 'declined', summary);
+  return storeStaffBank(tx, { ...row, pendingBank: null }, 'change_declined', summary);
 }

@@ -1,4 +1,5 @@
 export { vendorRoutes } from './routes.ts';
 export { sealBank } from './enter-bank-details.ts';
 export { isSecondPerson } from './queries.ts';
-export { requireSecondPerson } from './settle-bank-change.ts';
+export { listBankHistory } from './bank-history.ts';
+export { mayDecline, requireDecliner, requireSecondPerson } from './settle-bank-change.ts';

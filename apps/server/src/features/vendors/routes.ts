@@ -1,8 +1,18 @@
-import { bankConfirmBody, pageOf, vendorBody, vendorPatch, vendorQuery, vendorSchema } from '@payables/domain';
+import {
+  activitySchema,
+  bankConfirmBody,
+  pageOf,
+  pageQuery,
+  vendorBody,
+  vendorPatch,
+  vendorQuery,
+  vendorSchema,
+} from '@payables/domain';
 import { command, query } from '#platform/http/route';
+import { listBankHistory } from './bank-history.ts';
 import { createVendor } from './create-vendor.ts';
 import { editVendor } from './edit-vendor.ts';
-import { listVendors, readVendor } from './queries.ts';
+import { listVendors, loadVendor, readVendor } from './queries.ts';
 import { confirmBankChange, declineBankChange } from './settle-bank-change.ts';
 
 export const vendorRoutes = [
@@ -38,6 +48,14 @@ export const vendorRoutes = [
     body: vendorPatch,
     response: vendorSchema,
     run: (tx, { params, body }) => editVendor(tx, params.id, body),
+  }),
+  query({
+    path: '/vendors/:id/bank-history',
+    summary: "List the changes to a vendor's bank details, and who checked them",
+    access: 'books',
+    query: pageQuery,
+    response: pageOf(activitySchema),
+    run: async (scope, { params, query }) => listBankHistory(scope, (await loadVendor(scope, params.id)).id, query),
   }),
   command({
     path: '/vendors/:id/bank-change/confirm',

@@ -1,9 +1,10 @@
 import { type bankConfirmBody, can } from '@payables/domain';
 import type * as z from 'zod';
 import { fromJson } from '#platform/database/json';
-import type { VendorRow } from '#platform/database/tables/index';
+import type { StoredBank, VendorRow } from '#platform/database/tables/index';
 import { broken, forbidden, Refusal } from '#platform/errors';
 import { notify } from '#platform/notify';
+import type { Scope } from '#platform/scope';
 import type { Tx } from '#platform/write';
 import { auditBank, storeBank } from './enter-bank-details.ts';
 import { isSecondPerson, loadVendor, readVendor } from './queries.ts';
@@ -27,6 +28,16 @@ export async function requireSecondPerson(tx: Tx, pendingBank: VendorRow['pendin
   throw broken('self_approval', 'Someone else must confirm a change made by you or by a person you invited.');
 }
 
+export const mayDecline = ({ user }: Scope, { enteredBy }: StoredBank) =>
+  can(user.role, 'review') || user.id === enteredBy;
+
+/** The waiting change, if the caller may decline it. Its author may, to take it back. */
+export function requireDecliner(tx: Tx, pendingBank: VendorRow['pendingBank'], requestedAt?: string) {
+  const change = waitingChange(pendingBank, requestedAt);
+  if (mayDecline(tx, change)) return change;
+  throw forbidden();
+}
+
 export async function confirmBankChange(tx: Tx, id: string, verdict: Verdict) {
   const vendor = await loadVendor(tx, id);
   const change = await requireSecondPerson(tx, vendor.pendingBank, verdict.requestedAt);
@@ -38,8 +49,7 @@ export async function confirmBankChange(tx: Tx, id: string, verdict: Verdict) {
 
 export async function declineBankChange(tx: Tx, id: string, verdict: Verdict) {
   const vendor = await loadVendor(tx, id);
-  const change = waitingChange(vendor.pendingBank, verdict.requestedAt);
-  if (!can(tx.user.role, 'review') && tx.user.id !== change.enteredBy) throw forbidden();
+  const change = requireDecliner(tx, vendor.pendingBank, verdict.requestedAt);
   await storeBank(tx, vendor, { pendingBank: null });
   const summary = `Declined account ${change.maskedAccount} for ${vendor.name}: ${verdict.note}`;
   await auditBank(tx, vendor, 'bank_change_declined', summary);

@@ -1,10 +1,11 @@
 import type { Payable } from '@payables/domain';
-import { lineOf, partProblem, planPayments, type RunTerms } from '../runPlan';
+import { lineOf, partProblem, planPayments, readPlan, type RunTerms, spreadCredits } from '../runPlan';
 
 const today = '2027-03-01';
 const terms: RunTerms = {
   timing: 'today',
   date: today,
+  paidOn: today,
   plan: {},
   sourceAccountId: 'a',
   method: 'transfer',
@@ -23,11 +24,14 @@ const owed = (id: string, fields: Partial<Payable> = {}): Payable => ({
   dueDate: '2027-03-30',
   available: 100.1,
   discount: null,
+  pastDiscount: null,
+  creditNotes: [],
+  rails: ['nacha'],
   obstacle: null,
   transferObstacle: null,
   ...fields,
 });
-const discounted = owed('d', { discount: { amount: 2, until: '2027-03-10' } });
+const discounted = owed('d', { discount: { amount: 2, percent: 2, until: '2027-03-10' } });
 
 test('a discount is taken through its last day, and only in full', () => {
   expect(lineOf(discounted, { ...terms, timing: 'discount' }, today)).toMatchObject({
@@ -52,4 +56,39 @@ test('a payee gets one payment a day, and a part amount goes alone', () => {
 
 test.each([0, -1, NaN, 100.11, 1.005])('%s is refused as a part amount', (part) => {
   expect(partProblem(owed('a'), part)).toBeDefined();
+});
+
+test('a plan gives each invoice its day, and the discount where that day allows', () => {
+  const planned = (text: string) => lineOf(discounted, { ...terms, timing: 'plan', plan: readPlan(text) }, today);
+  expect(planned('x:soon,d:2027-03-10')).toMatchObject({ payDate: '2027-03-10', saving: 2 });
+  expect(planned('d:2027-03-11')).toMatchObject({ payDate: '2027-03-11', saving: 0 });
+  expect(planned('d:2027-01-01').payDate).toBe(today);
+});
+
+test('a credit note is spent once, in order, and the discount is taken on the rest', () => {
+  const creditNotes = [{ id: 'n', label: 'CN-1', available: 150.2 }];
+  const payables = [owed('a', { creditNotes }), { ...discounted, creditNotes }, owed('c', { creditNotes })];
+  expect(spreadCredits(payables, new Set()).map(({ invoiceId, amount }) => [invoiceId, amount])).toEqual([
+    ['a', 100.1],
+    ['d', 50.1],
+  ]);
+  expect(spreadCredits(payables, new Set(['n']))).toEqual([]);
+  const lines = [lineOf(owed('a'), terms, today, undefined, 100.1), lineOf(discounted, terms, today, undefined, 50.1)];
+  expect(planPayments(lines, terms)).toMatchObject([{ order: { sourceIds: ['d'], amount: 49 } }]);
+});
+
+test('cheques count up from the first, and one written earlier earns the discount of its day', () => {
+  const earlier: RunTerms = {
+    ...terms,
+    method: 'manual',
+    timing: 'earlier',
+    paidOn: '2027-02-20',
+    chequeNumber: 'A0099',
+  };
+  const late = owed('l', { payeeId: 'w', pastDiscount: { amount: 2, percent: 2, until: '2027-02-20' } });
+  const lines = [owed('a'), late].map((payable) => lineOf(payable, earlier, today));
+  expect(planPayments(lines, earlier).map(({ order }) => order)).toMatchObject([
+    { chequeNumber: 'A0099', amount: 100.1, payDate: today, paidOn: '2027-02-20' },
+    { chequeNumber: 'A0100', amount: 98.1, takeDiscount: true },
+  ]);
 });

@@ -1,12 +1,16 @@
 import { addDays, BANK_NOTICE_DAYS, type BankFile, type SourceAccount } from '@payables/domain';
 import { useState } from 'react';
-import { Button, Card, Copy, Loaded, Pair, Segments, Sheet, toast } from '@/components';
+import { View } from 'react-native';
+import { Button, Card, Copy, Loaded, Notice, Pair, Row, Segments, Sheet, toast } from '@/components';
 import { useMe } from '@/data';
 import { useBankFilePreviewQuery, useExportBankFileMutation } from '@/data/endpoints/payments';
 import { formatAmount, formatCount, formatDay } from '@/format';
+import { openRecord } from '@/navigation';
+import { space } from '@/theme';
 import { addUp } from '../runPlan';
 import { PinPad } from './PinPad';
 
+const FIRST_FEW = 5;
 const REACH = [
   { value: 0, label: 'Through today' },
   { value: BANK_NOTICE_DAYS, label: `Next ${BANK_NOTICE_DAYS} days` },
@@ -17,6 +21,7 @@ export function ExportCard({ account, onMade }: { account: SourceAccount; onMade
   const { today } = useMe().company;
   const [days, setDays] = useState(0);
   const [prompt, setPrompt] = useState<string>();
+  const [showsAll, setShowsAll] = useState(false);
   const scope = { sourceAccountId: account.id, through: addDays(today, days) };
   const preview = useBankFilePreviewQuery(scope);
   const [exportFile] = useExportBankFileMutation();
@@ -44,11 +49,39 @@ export function ExportCard({ account, onMade }: { account: SourceAccount; onMade
               account.currency,
             ),
           );
+          const lapsed = addUp(
+            payments.map(({ lapsedDiscount }) => lapsedDiscount),
+            account.currency,
+          );
+          const late = payments.filter(({ lapsedDiscount }) => lapsedDiscount > 0).map(({ payeeName }) => payeeName);
+          const listed = showsAll ? payments : payments.slice(0, FIRST_FEW);
           return (
             <>
-              {payments.map(({ id, payeeName, payDate, amount }) => (
-                <Pair key={id} label={`${payeeName} · ${formatDay(payDate)}`} value={money(amount)} />
+              {listed.map(({ id, payeeName, payeeAccount, payDate, amount }) => (
+                <View key={id} style={{ marginHorizontal: -space.lg, marginVertical: -space.sm }}>
+                  <Row
+                    title={payeeName}
+                    note={`${payeeAccount} · ${formatDay(payDate > today ? payDate : today)}`}
+                    value={money(amount)}
+                    onPress={() => openRecord('payment', id)}
+                  />
+                </View>
               ))}
+              {listed.length < payments.length && (
+                <Button
+                  label={`Show all ${payments.length}`}
+                  variant="text"
+                  size="small"
+                  onPress={() => setShowsAll(true)}
+                />
+              )}
+              {lapsed > 0 && (
+                <Notice
+                  tone="waiting"
+                  title="The last discount day has passed"
+                  message={`Exporting now leaves ${money(lapsed)} still to pay to ${[...new Set(late)].join(', ')}.`}
+                />
+              )}
               <Pair strong label={count} value={total} />
               <Button
                 label="Export file"

@@ -1,7 +1,8 @@
 import { PIN_TRIES } from '@payables/domain';
 import Delete from 'lucide-react-native/icons/delete';
+import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { Copy, Loaded, Notice, Tap } from '@/components';
+import { Button, Copy, Loaded, Notice, Tap } from '@/components';
 import { formatDateTime } from '@/format';
 import { radius, space, usePalette } from '@/theme';
 import { PIN_LENGTH, usePinEntry, type PinAction } from '../hooks/usePinEntry';
@@ -11,16 +12,17 @@ import { PinForm } from './PinForm';
 export function PinPad({ prompt, onPin }: { prompt: string; onPin: PinAction }) {
   const palette = usePalette();
   const { state, count, busy, problem, press, erase } = usePinEntry(onPin);
+  const [isResetting, setResetting] = useState(false);
   return (
     <Loaded query={state}>
       {({ isSet, lockedUntil, triesLeft }) => {
-        if (!isSet) return <PinForm isSet={false} />;
+        if (!isSet || isResetting) return <PinForm isSet={isSet} onSaved={() => setResetting(false)} />;
         if (lockedUntil)
           return (
             <Notice
               tone="bad"
-              title="Too many wrong PINs"
-              message={`Paying is locked until ${formatDateTime(lockedUntil)}.`}
+              title="Paying is locked"
+              message={`After wrong PINs or a password reset, paying waits. Try again after ${formatDateTime(lockedUntil)}.`}
             />
           );
         return (
@@ -60,6 +62,13 @@ export function PinPad({ prompt, onPin }: { prompt: string; onPin: PinAction }) 
                 <Delete size={24} color={palette.text} />
               </Tap>
             </View>
+            <Button
+              label="Forgot your PIN?"
+              variant="text"
+              size="small"
+              disabled={busy}
+              onPress={() => setResetting(true)}
+            />
           </>
         );
       }}

@@ -1,74 +1,99 @@
-import {
-  Card,
-  Chips,
-  DateField,
-  FieldFrame,
-  PickField,
-  Segments,
-  SwitchField,
-  TextField,
-  type Choice,
-} from '@/components';
+import Check from 'lucide-react-native/icons/check';
+import Landmark from 'lucide-react-native/icons/landmark';
+import { useState } from 'react';
+import { View } from 'react-native';
+import { Button, Card, Chips, DateField, Row, Segments, Sheet, SwitchField, TextField } from '@/components';
 import { formatAmount } from '@/format';
+import { usePalette } from '@/theme';
 import type { Scheduler } from '../hooks/useScheduler';
-import type { RunTerms } from '../runPlan';
-import { METHOD_NAMES } from '../wording';
+import { METHOD_NAMES, RAIL_NAMES } from '../wording';
 
-const TIMINGS: Choice<RunTerms['timing']>[] = [
-  { value: 'plan', label: 'As planned' },
-  { value: 'today', label: 'Today' },
-  { value: 'due', label: 'Due date' },
-  { value: 'date', label: 'A date' },
-  { value: 'discount', label: 'Last discount day' },
-];
 const METHODS = (['transfer', 'manual'] as const).map((value) => ({ value, label: METHOD_NAMES[value] }));
 
+/** Kept short, so that the bills themselves start on the first screen. */
 export function RunTermsCard({ run }: { run: Scheduler }) {
-  const {
-    form: { control, setValue },
-    terms,
-    account,
-    accounts,
-    hasDiscounts,
-  } = run;
-  const options = accounts.map(({ id, name, projectedBalance, currency }) => ({
-    value: id,
-    label: name,
-    note: formatAmount(projectedBalance, currency),
-  }));
+  const [isOpen, setOpen] = useState(false);
+  const { form, terms, account, hasDiscounts } = run;
+  const { control, setValue } = form;
+  const isManual = terms.method === 'manual';
+  const timings = [
+    { value: 'plan', label: 'As planned', offered: Object.keys(terms.plan).length > 0 },
+    { value: 'today', label: 'Today', offered: true },
+    { value: 'earlier', label: 'Already paid', offered: isManual },
+    { value: 'due', label: 'Due date', offered: true },
+    { value: 'date', label: 'A date', offered: true },
+    { value: 'discount', label: 'Last discount day', offered: hasDiscounts },
+  ] as const;
+  const balance = formatAmount(account.projectedBalance, account.currency);
+  const forgoes = hasDiscounts && !terms.takeDiscounts ? ' · No discounts' : '';
   return (
-    <Card>
-      <PickField
-        control={control}
-        name="sourceAccountId"
-        label="Pay from"
-        options={options}
-        hint={`${formatAmount(account.projectedBalance, account.currency)} after payments already made or scheduled`}
+    <>
+      <Card variant="rows">
+        <Row
+          icon={Landmark}
+          title={`From ${account.name}`}
+          note={`${METHOD_NAMES[terms.method]} · ${balance} available${forgoes}`}
+          onPress={() => setOpen(true)}
+        />
+      </Card>
+      <Chips
+        label="When"
+        options={timings.filter(({ offered }) => offered)}
+        value={terms.timing}
+        onChange={(timing) => setValue('timing', timing)}
       />
-      {account.rail !== 'manual' && (
+      {(isManual || terms.timing === 'date') && (
+        <Card>
+          {terms.timing === 'date' && <DateField control={control} name="date" label="Pay date" />}
+          {terms.timing === 'earlier' && <DateField control={control} name="paidOn" label="Paid on" />}
+          {isManual && (
+            <TextField
+              control={control}
+              name="chequeNumber"
+              label="Cheque number (optional)"
+              hint={run.paymentCount > 1 ? 'The first one. The others count up from it.' : undefined}
+              maxLength={30}
+            />
+          )}
+        </Card>
+      )}
+      <WaySheet run={run} visible={isOpen} onClose={() => setOpen(false)} />
+    </>
+  );
+}
+
+function WaySheet({ run, visible, onClose }: { run: Scheduler; visible: boolean; onClose: () => void }) {
+  const palette = usePalette();
+  const { control, setValue } = run.form;
+  return (
+    <Sheet visible={visible} title="How to pay" onClose={onClose} footer={<Button label="Done" onPress={onClose} />}>
+      <Card variant="rows">
+        {run.accounts.map(({ id, name, rail, projectedBalance, currency }) => (
+          <Row
+            key={id}
+            title={name}
+            note={RAIL_NAMES[rail]}
+            value={formatAmount(projectedBalance, currency)}
+            right={
+              id === run.account.id ? (
+                <Check aria-label="Chosen" size={20} color={palette.accent} />
+              ) : (
+                <View style={{ width: 20 }} />
+              )
+            }
+            onPress={() => setValue('sourceAccountId', id)}
+          />
+        ))}
+      </Card>
+      {run.account.rail !== 'manual' && (
         <Segments
           label="Method"
           options={METHODS}
-          value={terms.method}
-          onChange={(method) => setValue('method', method)}
+          value={run.terms.method}
+          onChange={(next) => setValue('method', next)}
         />
       )}
-      {terms.method === 'manual' && run.paymentCount === 1 && (
-        <TextField control={control} name="chequeNumber" label="Cheque number (optional)" />
-      )}
-      <FieldFrame label="When">
-        <Chips
-          label="When"
-          options={TIMINGS.filter(
-            ({ value }) =>
-              (hasDiscounts || value !== 'discount') && (Object.keys(terms.plan).length > 0 || value !== 'plan'),
-          )}
-          value={terms.timing}
-          onChange={(timing) => setValue('timing', timing)}
-        />
-      </FieldFrame>
-      {terms.timing === 'date' && <DateField control={control} name="date" label="Pay date" />}
-      {hasDiscounts && <SwitchField control={control} name="takeDiscounts" label="Take early-payment discounts" />}
-    </Card>
+      {run.hasDiscounts && <SwitchField control={control} name="takeDiscounts" label="Take early-payment discounts" />}
+    </Sheet>
   );
 }

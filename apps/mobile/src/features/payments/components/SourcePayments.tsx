@@ -6,13 +6,18 @@ import { itemsOf, useMe } from '@/data';
 import { usePaymentsInfiniteQuery } from '@/data/endpoints/payments';
 import { formatAmount, formatDate } from '@/format';
 import { openRecord } from '@/navigation';
+import { pollWhile, useMoneyRefresh } from '../hooks/useLivePayment';
 import { isLive, STATUS_PILLS } from '../wording';
 
 /** The payments of one invoice or expense. `owed` is what no finished payment has covered, or 0 if it is not payable. */
 export function SourcePayments({ sourceId, owed }: { sourceId: string; owed: number }) {
   const { role } = useMe().user;
   const query = usePaymentsInfiniteQuery({ sourceId }, { skip: !can(role, 'books') });
-  const shares = itemsOf(query.currentData).map((payment) => ({
+  const payments = itemsOf(query.currentData);
+  const isMoving = payments.some(({ status, providerRef }) => status === 'processing' && providerRef);
+  usePaymentsInfiniteQuery({ sourceId }, { skip: !payments.some(isLive), ...pollWhile(isMoving) });
+  useMoneyRefresh(payments.map(({ status }) => status).join());
+  const shares = payments.map((payment) => ({
     payment,
     share: payment.allocations.find((allocation) => allocation.sourceId === sourceId)?.amount ?? 0,
   }));

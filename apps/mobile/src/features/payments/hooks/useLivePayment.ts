@@ -4,18 +4,22 @@ import { api } from '@/data';
 import { MONEY_TAGS, usePaymentQuery } from '@/data/endpoints/payments';
 import { isLive } from '../wording';
 
-const POLL_MS = 2_000;
+/** A settled payment is still watched, more slowly, since the bank can return it. */
+export const pollWhile = (live: boolean) => ({ pollingInterval: live ? 2_000 : 15_000, skipPollingIfUnfocused: true });
 
-/** Follows a payment until it settles, and has its invoices read again when its status moves. */
-export function useLivePayment(id: string) {
+/** Has invoices, balances and alerts read again when `standing` moves. */
+export function useMoneyRefresh(standing: string | undefined) {
   const dispatch = useDispatch();
-  const { currentData: data, error, refetch } = usePaymentQuery(id);
-  usePaymentQuery(id, { skip: !data || !isLive(data), pollingInterval: POLL_MS, skipPollingIfUnfocused: true });
-  const status = data?.status;
-  const seen = useRef(status);
+  const seen = useRef(standing);
   useEffect(() => {
-    if (seen.current && status !== seen.current) dispatch(api.util.invalidateTags([...MONEY_TAGS]));
-    seen.current = status;
-  }, [dispatch, status]);
+    if (seen.current && standing && standing !== seen.current) dispatch(api.util.invalidateTags([...MONEY_TAGS]));
+    seen.current = standing;
+  }, [dispatch, standing]);
+}
+
+export function useLivePayment(id: string) {
+  const { currentData: data, error, refetch } = usePaymentQuery(id);
+  usePaymentQuery(id, { skip: !data, ...pollWhile(!!data && isLive(data)) });
+  useMoneyRefresh(data?.status);
   return { data, error, refetch };
 }

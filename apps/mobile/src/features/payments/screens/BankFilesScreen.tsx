@@ -1,9 +1,10 @@
 import type { BankFile, BankReportResult } from '@payables/domain';
 import { router } from 'expo-router';
-import Download from 'lucide-react-native/icons/download';
 import FileText from 'lucide-react-native/icons/file-text';
-import { Button, Card, Copy, Notice, Page, PagedList, Pill, RoundButton, Row, Section, Sheet } from '@/components';
-import { formatAmount, formatCount, formatDate } from '@/format';
+import { View } from 'react-native';
+import { Button, Card, Copy, Notice, Page, PagedList, Pill, Row, Section, Sheet } from '@/components';
+import { openRecord } from '@/navigation';
+import { BankFileCard } from '../components/BankFileCard';
 import { ExportCard } from '../components/ExportCard';
 import { useBankFiles } from '../hooks/useBankFiles';
 import { STATUS_PILLS } from '../wording';
@@ -36,18 +37,7 @@ export function BankFilesScreen() {
       <PagedList<BankFile>
         query={files}
         header={header}
-        renderItem={(file) => (
-          <Card variant="rows">
-            <Row
-              icon={FileText}
-              title={file.fileName}
-              note={`${formatCount(file.paymentIds.length, 'transfer')} · ${formatAmount(file.total, file.currency)} · ${formatDate(file.createdAt)}`}
-              right={
-                <RoundButton bare icon={Download} label={`Download ${file.fileName}`} onPress={() => share(file)} />
-              }
-            />
-          </Card>
-        )}
+        renderItem={(file) => <BankFileCard file={file} onShare={share} />}
         empty={{
           icon: FileText,
           title: 'No files yet',
@@ -66,6 +56,9 @@ function ReportSheet({ report: { matched, unmatched }, onClose }: { report: Bank
       <Copy muted>
         {matched.length} matched, {unmatched.length} not matched.
       </Copy>
+      {matched.length + unmatched.length === 0 && (
+        <Notice message="This file says nothing about any payment. Import a status report, a statement or a return file." />
+      )}
       {unmatched.length > 0 && (
         <Section small title="Not matched">
           <Card variant="rows">
@@ -78,12 +71,20 @@ function ReportSheet({ report: { matched, unmatched }, onClose }: { report: Bank
       {matched.length > 0 && (
         <Section small title="Matched">
           <Card variant="rows">
-            {matched.map(({ payeeName, status, isNew }, index) => (
+            {matched.map(({ paymentId, payeeName, status, isNew }, index) => (
               <Row
                 key={index}
                 title={payeeName}
                 note={isNew ? null : 'Already recorded'}
-                right={<Pill {...STATUS_PILLS[status]} />}
+                right={
+                  <View>
+                    <Pill {...STATUS_PILLS[status]} />
+                  </View>
+                }
+                onPress={() => {
+                  onClose();
+                  openRecord('payment', paymentId);
+                }}
               />
             ))}
           </Card>

@@ -1,15 +1,17 @@
 import { can, type Payment } from '@payables/domain';
-import { router, useLocalSearchParams } from 'expo-router';
+import { useLocalSearchParams } from 'expo-router';
 import Banknote from 'lucide-react-native/icons/banknote';
-import { Button, Card, Loaded, Notice, Page, Pair, RecordHead, Row, Section } from '@/components';
+import { Card, Loaded, Page, Pair, RecordHead, Row, Section } from '@/components';
 import { useMe } from '@/data';
 import { useSourceAccountsQuery } from '@/data/endpoints/payments';
 import { formatAmount, formatDate } from '@/format';
 import { openRecord } from '@/navigation';
 import { PaymentActions } from '../components/PaymentActions';
+import { PaymentNotices } from '../components/PaymentNotices';
+import { RemittanceSection } from '../components/RemittanceSection';
 import { Timeline } from '../components/Timeline';
 import { useLivePayment } from '../hooks/useLivePayment';
-import { METHOD_NAMES, STATUS_PILLS } from '../wording';
+import { isLive, METHOD_NAMES, STATUS_PILLS } from '../wording';
 
 export function PaymentScreen() {
   const { id } = useLocalSearchParams<{ id: string }>();
@@ -26,10 +28,9 @@ function PaymentDetail({ payment }: { payment: Payment }) {
   const account = useSourceAccountsQuery(undefined, { skip: !pays }).data?.find(
     ({ id }) => id === payment.sourceAccountId,
   );
-  const { attention, status, currency } = payment;
+  const { status, currency } = payment;
   const pill = STATUS_PILLS[status];
-  const payAgain = () => router.push({ pathname: '/pay', params: { sourceId: payment.sourceIds.join(',') } });
-  const openBank = () => openRecord(payment.payeeType === 'vendor' ? 'vendor' : 'staff_bank', payment.payeeId);
+  const hasAdvice = status === 'paid' || (isLive(payment) && !!payment.providerRef);
   return (
     <>
       <RecordHead
@@ -39,25 +40,7 @@ function PaymentDetail({ payment }: { payment: Payment }) {
         note={payment.payeeName}
         pills={[pill]}
       />
-      {attention && (
-        <Notice tone="waiting" message={attention.message}>
-          {pays && attention.code === 'needs_bank_file' && (
-            <Button label="Make the bank file" size="small" onPress={() => router.push('/bank-files')} />
-          )}
-          {pays && attention.code === 'bank_change_pending' && (
-            <Button label="Open bank details" size="small" onPress={openBank} />
-          )}
-        </Notice>
-      )}
-      {status === 'failed' && !attention && (
-        <Notice
-          tone="bad"
-          title="This payment did not go through"
-          message={payment.failureReason ?? 'The bank gave no reason.'}
-        >
-          {pays && <Button label="Pay again" size="small" onPress={payAgain} />}
-        </Notice>
-      )}
+      <PaymentNotices payment={payment} />
       <Section small title="Timeline">
         <Timeline events={payment.events} tone={pill.tone} />
       </Section>
@@ -74,11 +57,12 @@ function PaymentDetail({ payment }: { payment: Payment }) {
           ))}
         </Card>
       </Section>
+      {hasAdvice && <RemittanceSection payment={payment} />}
       <Card>
         <Pair label="Method" value={METHOD_NAMES[payment.method]} />
         <Pair label="From" value={account?.name} />
         <Pair label="To account" value={payment.payeeAccount} />
-        <Pair label="Pay date" value={formatDate(payment.payDate)} />
+        <Pair label="Pay date" value={payment.paidOn ? null : formatDate(payment.payDate)} />
         <Pair label="Paid on" value={payment.paidOn && formatDate(payment.paidOn)} />
         <Pair label="Cheque number" value={payment.chequeNumber} />
         <Pair label="Bank reference" value={payment.providerRef} />

@@ -1,44 +1,44 @@
-import { can, PAYMENT_ATTENTIONS, PAYMENT_STATUSES, type Payment } from '@payables/domain';
-import { router, useLocalSearchParams } from 'expo-router';
+import { PAYMENT_STATUSES, type Payment } from '@payables/domain';
+import { router } from 'expo-router';
 import Banknote from 'lucide-react-native/icons/banknote';
-import { Chips, Fab, Page, PagedList, RecordCard } from '@/components';
-import { useMe } from '@/data';
-import { usePaymentsInfiniteQuery } from '@/data/endpoints/payments';
+import FileText from 'lucide-react-native/icons/file-text';
+import { Chips, Fab, Page, PagedList, RecordCard, RoundButton, SearchField } from '@/components';
 import { formatAmount, formatDate } from '@/format';
 import { openRecord } from '@/navigation';
-import { labelsOf, pillsOf, STATUS_PILLS } from '../wording';
+import { AttentionCard } from '../components/AttentionCard';
+import { usePaymentList } from '../hooks/usePaymentList';
+import { ATTENTION_NAMES, labelsOf, pillsOf, STATUS_PILLS } from '../wording';
 
-const POLL_MS = 10_000;
-const FILTERS = [
-  { value: undefined, label: 'All' },
-  ...PAYMENT_STATUSES.map((value) => ({ value, label: STATUS_PILLS[value].label })),
-];
+const STATUSES = PAYMENT_STATUSES.map((status) => ({ value: { status }, label: STATUS_PILLS[status].label }));
 
 export function PaymentsScreen() {
-  const params = useLocalSearchParams<{ status?: string; attention?: string }>();
-  const status = PAYMENT_STATUSES.find((known) => known === params.status);
-  const attention = PAYMENT_ATTENTIONS.find((known) => known === params.attention);
-  const query = usePaymentsInfiniteQuery(
-    { status, attention },
-    { pollingInterval: POLL_MS, skipPollingIfUnfocused: true },
-  );
-  const pays = can(useMe().user.role, 'treasury');
+  const list = usePaymentList();
+  const { status, attention, search, pays } = list;
+  const all = { value: {}, label: 'All' };
+  const pressing = attention && { value: { attention }, label: ATTENTION_NAMES[attention] };
+  const chosen = pressing ?? STATUSES.find(({ value }) => value.status === status) ?? all;
+  const isFiltered = chosen !== all || !!search;
   return (
     <Page
       title="Payments"
       scroll={false}
+      actions={pays && <RoundButton icon={FileText} label="Bank files" onPress={() => router.push('/bank-files')} />}
       header={
-        <Chips
-          label="Status"
-          options={FILTERS}
-          value={status}
-          onChange={(next) => router.setParams({ status: next, attention: undefined })}
-        />
+        <>
+          <SearchField label="Search payees" value={search} onChange={list.setSearch} />
+          <Chips
+            label="Status"
+            options={[all, ...(pressing ? [pressing] : []), ...STATUSES]}
+            value={chosen.value}
+            onChange={list.show}
+          />
+        </>
       }
       fab={pays && <Fab label="Pay bills" onPress={() => router.push('/pay')} />}
     >
       <PagedList<Payment>
-        query={{ ...query, data: query.currentData }}
+        query={list.query}
+        header={status || search ? null : <AttentionCard list={list} />}
         renderItem={(payment) => (
           <RecordCard
             title={payment.payeeName}
@@ -53,10 +53,12 @@ export function PaymentsScreen() {
         )}
         empty={{
           icon: Banknote,
-          title: status ? `No ${status} payments` : 'No payments yet',
-          message: pays
-            ? 'Tap + to pay approved invoices and expenses.'
-            : 'Payments appear here once a payer confirms them.',
+          title: isFiltered ? 'No such payments' : 'No payments yet',
+          message: isFiltered
+            ? 'Choose All, or search for another payee.'
+            : pays
+              ? 'Tap + to pay approved invoices and expenses.'
+              : 'Payments appear here once a payer confirms them.',
         }}
       />
     </Page>

@@ -1,19 +1,22 @@
-import type { Payable, SourceAccount } from '@payables/domain';
 import { router, useLocalSearchParams } from 'expo-router';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import Landmark from 'lucide-react-native/icons/landmark';
+import ListX from 'lucide-react-native/icons/list-x';
+import SearchX from 'lucide-react-native/icons/search-x';
 import { useState } from 'react';
-import { Button, Empty, Loaded, Notice, Page, PagedList } from '@/components';
+import { Button, Empty, Loaded, Notice, Page, PagedList, RoundButton, SearchField } from '@/components';
 import { usePayablesQuery, useSourceAccountsQuery } from '@/data/endpoints/payments';
 import { formatAmount, formatCount } from '@/format';
 import { AmountSheet } from '../components/AmountSheet';
 import { PayeeGroup } from '../components/PayeeGroup';
+import { QuickPicks } from '../components/QuickPicks';
 import { ReviewSheet } from '../components/ReviewSheet';
 import { RunTermsCard } from '../components/RunTermsCard';
-import { useScheduler, type PayeeRows } from '../hooks/useScheduler';
-import { partProblem, readPlan, type RunLine, type RunTerms } from '../runPlan';
+import { useScheduler, type PayeeRows, type RunStart } from '../hooks/useScheduler';
+import { partProblem, readPlan, type RunLine } from '../runPlan';
 
 const TITLE = 'Pay bills';
+const SEARCH_FROM = 9;
 
 export function SchedulerScreen() {
   const link = useLocalSearchParams<{ sourceId?: string; sourceIds?: string; plan?: string }>();
@@ -54,66 +57,67 @@ export function SchedulerScreen() {
   );
 }
 
-interface RunProps {
-  payables: Payable[];
-  accounts: [SourceAccount, ...SourceAccount[]];
-  preselected: string[];
-  plan: RunTerms['plan'];
-  refetch: () => unknown;
-}
-
-function Run({ payables, accounts, preselected, plan, refetch }: RunProps) {
-  const run = useScheduler(payables, accounts, preselected, plan);
+function Run({ refetch, ...start }: RunStart & { refetch: () => unknown }) {
+  const run = useScheduler(start);
   const [editing, setEditing] = useState<RunLine>();
-  const { review, tickedCount, dueSoonCount } = run;
-  const hasPayables = payables.length > 0;
+  const { review, tickedCount, paymentCount, leftOutCount } = run;
+  const hasPayables = start.payables.length > 0;
   const header = (
     <>
       <RunTermsCard run={run} />
-      {dueSoonCount > 0 && (
-        <Button
-          label={`Select all due within a week (${dueSoonCount})`}
-          variant="outlined"
-          size="small"
-          onPress={run.tickDueSoon}
+      {leftOutCount > 0 && (
+        <Notice
+          tone="waiting"
+          message={`${formatCount(leftOutCount, 'bill')} that you chose cannot be paid in this run: already paid, not approved, or locked below.`}
         />
       )}
+      <QuickPicks run={run} />
     </>
   );
+  const action = paymentCount
+    ? `Review ${formatCount(paymentCount, 'payment')} · ${formatAmount(run.total, run.account.currency)}`
+    : 'Review credits';
   const footer = (
     <>
       {run.fallsOnWeekend && (
         <Notice tone="waiting" message="A pay date falls on a weekend. Banks send it on the next working day." />
       )}
-      {tickedCount > 1 && (
-        <Button label={`Clear ${tickedCount} selected`} variant="text" size="small" onPress={run.clear} />
-      )}
       <Button
         size="footer"
-        disabled={tickedCount === 0}
+        disabled={!tickedCount}
         onPress={run.openReview}
-        label={
-          tickedCount
-            ? `Review ${formatCount(run.paymentCount, 'payment')} · ${formatAmount(run.total, run.account.currency)}`
-            : 'Choose what to pay'
-        }
+        label={tickedCount ? action : 'Choose what to pay'}
       />
     </>
   );
   return (
-    <Page title={TITLE} scroll={false} footer={hasPayables && footer}>
+    <Page
+      title={TITLE}
+      scroll={false}
+      actions={
+        tickedCount > 1 && <RoundButton icon={ListX} label={`Clear ${tickedCount} selected`} onPress={run.clear} />
+      }
+      header={
+        (start.payables.length >= SEARCH_FROM || !!run.search) && (
+          <SearchField label="Search payees and numbers" value={run.search} onChange={run.setSearch} />
+        )
+      }
+      footer={hasPayables && footer}
+    >
       <PagedList<PayeeRows>
         query={{ data: run.groups, refetch }}
         keyOf={([{ payable }]) => payable.payeeId}
         header={hasPayables ? header : null}
-        renderItem={(rows) => (
-          <PayeeGroup rows={rows} today={run.today} onToggle={run.toggle} onEditAmount={setEditing} />
-        )}
-        empty={{
-          icon: CircleCheck,
-          title: 'Nothing to pay',
-          message: 'Invoices and personal expenses appear here once approved.',
-        }}
+        renderItem={(rows) => <PayeeGroup rows={rows} run={run} onEditAmount={setEditing} />}
+        empty={
+          run.search
+            ? { icon: SearchX, title: 'No bill matches', message: 'Try another payee or number.' }
+            : {
+                icon: CircleCheck,
+                title: 'Nothing to pay',
+                message: 'Invoices and personal expenses appear here once approved.',
+              }
+        }
       />
       {editing && (
         <AmountSheet

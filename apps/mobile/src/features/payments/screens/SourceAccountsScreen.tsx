@@ -1,25 +1,14 @@
 import { signedAmount, type SourceAccount } from '@payables/domain';
 import Landmark from 'lucide-react-native/icons/landmark';
 import { useState } from 'react';
-import { Button, Card, Copy, Fab, FieldFrame, Page, PagedList, Pair, Segments } from '@/components';
+import { Button, Card, Copy, Fab, Page, PagedList, Pair } from '@/components';
 import { serverAddress, showFailure } from '@/data';
 import { useServerInfoQuery } from '@/data/endpoints/account';
-import {
-  useSetBalanceMutation,
-  useSetStandInBankMutation,
-  useSourceAccountsQuery,
-  useStandInBankQuery,
-} from '@/data/endpoints/payments';
+import { useSetBalanceMutation, useSourceAccountsQuery } from '@/data/endpoints/payments';
 import { formatAmount, formatDay } from '@/format';
 import { AccountSheet } from '../components/AccountSheet';
 import { AmountSheet } from '../components/AmountSheet';
 import { RAIL_NAMES } from '../wording';
-
-const OUTCOMES = [
-  { value: 'succeed', label: 'Succeed' },
-  { value: 'fail', label: 'Fail' },
-  { value: 'silent', label: 'No answer' },
-] as const;
 
 export function SourceAccountsScreen() {
   const query = useSourceAccountsQuery();
@@ -55,7 +44,6 @@ export function SourceAccountsScreen() {
               value={formatAmount(account.projectedBalance, account.currency)}
             />
             <Button label="Update balance" variant="outlined" size="small" onPress={() => setEditing(account)} />
-            {account.rail === 'stand_in' && <StandInSetting />}
           </Card>
         )}
         empty={{
@@ -78,21 +66,5 @@ export function SourceAccountsScreen() {
         />
       )}
     </Page>
-  );
-}
-
-function StandInSetting() {
-  const { data } = useStandInBankQuery();
-  const [setOutcome] = useSetStandInBankMutation();
-  if (!data) return null;
-  return (
-    <FieldFrame label="How the demo bank answers transfers">
-      <Segments
-        label="How the demo bank answers transfers"
-        options={OUTCOMES}
-        value={data.outcome}
-        onChange={(outcome) => setOutcome(outcome).unwrap().catch(showFailure)}
-      />
-    </FieldFrame>
   );
 }

@@ -1,11 +1,12 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import { staffBankBody, type StaffBank } from '@payables/domain';
+import { staffBankBody } from '@payables/domain';
 import { useLocalSearchParams } from 'expo-router';
-import { useState } from 'react';
 import { useForm } from 'react-hook-form';
-import { Button, Card, Copy, Loaded, Notice, Page, Pair, ReasonSheet, TextField, toast } from '@/components';
+import { Button, Card, Copy, Loaded, Page, Pair, TextField, toast } from '@/components';
 import { showFailure, useMe } from '@/data';
-import { useConfirmStaffBankMutation, useSetMyBankMutation, useStaffBankQuery } from '@/data/endpoints/payments';
+import { useSetMyBankMutation, useStaffBankQuery } from '@/data/endpoints/payments';
+import { BankHistory } from '@/features/vendors';
+import { StaffBankChange } from '../components/StaffBankChange';
 
 export function StaffBankScreen() {
   const { id } = useLocalSearchParams<{ id?: string }>();
@@ -22,51 +23,18 @@ export function StaffBankScreen() {
               <Pair label="Bank code" value={bank.bankCode} />
               <Pair label="Account" value={bank.accountNumber ?? 'None yet'} />
             </Card>
-            {bank.bankChange && <PendingChange bank={bank} change={bank.bankChange} />}
+            {bank.bankChange && <StaffBankChange isMine={isMine} bank={bank} change={bank.bankChange} />}
             {isMine ? (
               <MyBankForm />
             ) : (
               !bank.accountNumber &&
               !bank.bankChange && <Copy muted>Ask {bank.userName} to add an account under More, or pay by cheque.</Copy>
             )}
+            <BankHistory holder={isMine ? '/me' : `/users/${id}`} />
           </>
         )}
       </Loaded>
     </Page>
-  );
-}
-
-function PendingChange({ bank, change }: { bank: StaffBank; change: NonNullable<StaffBank['bankChange']> }) {
-  // Holds which request was on screen, so that a later one is never confirmed unseen.
-  const [requestedAt, setRequestedAt] = useState<string>();
-  const [confirmChange, { isLoading }] = useConfirmStaffBankMutation();
-  const confirm = async (note: string) => {
-    if (!requestedAt) return;
-    const { error } = await confirmChange({ id: bank.userId, note, requestedAt });
-    if (error) return showFailure(error);
-    toast.success('Bank details confirmed');
-    setRequestedAt(undefined);
-  };
-  return (
-    <Notice
-      tone="waiting"
-      title="Waiting for a second person"
-      message={`New account ${[change.bankCode, change.accountNumber].filter(Boolean).join(' ')}. Transfers wait until it is confirmed.`}
-    >
-      {change.canConfirm && (
-        <Button label="Confirm the change" size="small" onPress={() => setRequestedAt(change.requestedAt)} />
-      )}
-      <ReasonSheet
-        visible={!!requestedAt}
-        title="Confirm bank details"
-        message={`Check with ${bank.userName} in person, or on a number that you already know.`}
-        label="How you checked"
-        confirmLabel="Confirm"
-        loading={isLoading}
-        onConfirm={confirm}
-        onClose={() => setRequestedAt(undefined)}
-      />
-    </Notice>
   );
 }
 

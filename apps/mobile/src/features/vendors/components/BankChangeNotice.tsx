@@ -28,7 +28,7 @@ export function BankChangeNotice({ vendor }: { vendor: Vendor }) {
         {...sheet}
         visible={asking === 'confirm'}
         title="Confirm bank details"
-        message="Your note goes in the audit log."
+        message="Your note is kept in the history of these details."
         label="How did you check them?"
         confirmLabel="Confirm"
       />

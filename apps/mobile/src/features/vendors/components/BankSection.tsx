@@ -4,6 +4,7 @@ import type { Control } from 'react-hook-form';
 import { Button, Card, ConfirmSheet, Copy, Pair, Section, TextField } from '@/components';
 import { useBankRemoval } from '../hooks/useBankRemoval';
 import type { CheckedVendorForm, VendorForm } from '../vendorForm';
+import { BankHistory } from './BankHistory';
 
 interface Props {
   vendor?: Vendor;
@@ -37,6 +38,7 @@ export function BankSection({ vendor, control }: Props) {
           </>
         )}
       </Card>
+      {vendor && <BankHistory holder={`/vendors/${vendor.id}`} />}
     </Section>
   );
 }

@@ -1,5 +1,5 @@
 import { expect, test } from 'vitest';
-import { Firm, PIN, useServer } from '#testing';
+import { daysAfter, Firm, PIN, useServer } from '#testing';
 
 const server = useServer();
 const OWN_IBAN = 'DE89370400440532013000';
@@ -91,4 +91,49 @@ test('a late debit for a voided invoice holds the one that replaced it', async (
   });
   await report(debit(OWN_IBAN, payment.providerRef, 120.5));
   expect((await firm.payer.try('POST', '/payments', firm.paymentBody([again], 120.5))).codes).toEqual(['on_hold']);
+});
+
+const refusal = (content, code) =>
+  `<Document><CstmrPmtStsRpt><OrgnlGrpInfAndSts><OrgnlMsgId>${/<MsgId>(.*?)</.exec(content)[1]}</OrgnlMsgId><GrpSts>RJCT</GrpSts>
+  <StsRsnInf><Rsn><Cd>${code}</Cd></Rsn></StsRsnInf></OrgnlGrpInfAndSts></CstmrPmtStsRpt></Document>`;
+
+test("a refused second upload fails none of the first one's payments", async () => {
+  const { firm, invoice, payment, content, report } = await sepa();
+  expect((await report(refusal(content, 'DU01'))).body).toMatchObject({
+    matched: [],
+    unmatched: [{ why: expect.stringContaining('second copy') }],
+  });
+  expect((await firm.reread(invoice)).status).toBe('scheduled');
+  await report(debit(OWN_IBAN, payment.providerRef, 120.5));
+  await report(refusal(content, 'FF01'));
+  expect((await firm.reread(invoice)).status).toBe('paid');
+});
+
+test('a part refund reopens nothing, and a return less fees reopens all', async () => {
+  const { firm, invoice, payment, report } = await sepa();
+  await report(debit(OWN_IBAN, payment.providerRef, 120.5));
+  const credit = debit(OWN_IBAN, payment.providerRef, 110).replace('DBIT', 'CRDT');
+  expect((await report(credit)).body.unmatched).toHaveLength(1);
+  expect((await firm.reread(invoice)).status).toBe('paid');
+  await report(credit.replace('</Refs>', '</Refs><RtrInf><Rsn><Cd>AC04</Cd></Rsn></RtrInf>'));
+  expect(await firm.reread(invoice)).toMatchObject({ status: 'approved', available: 120.5 });
+});
+
+test('a payment is dated by its booking, not by the import', async () => {
+  const { firm, payment, report } = await sepa();
+  await server.passDays(firm, 4);
+  const booked = daysAfter(firm.today, 1);
+  await report(
+    debit(OWN_IBAN, payment.providerRef, 120.5).replace('</Sts>', `</Sts><BookgDt><Dt>${booked}</Dt></BookgDt>`),
+  );
+  expect((await firm.payer.get(`/payments/${payment.id}`)).paidOn).toBe(booked);
+});
+
+test('a failed payment that was made again and then turns out paid is called paid twice', async () => {
+  const { firm, invoice, payment, content, report } = await sepa();
+  await report(refusal(content, 'FF01'));
+  await firm.payer.post('/payments', firm.paymentBody([invoice], 120.5, { method: 'manual' }));
+  await report(debit(OWN_IBAN, payment.providerRef, 120.5));
+  await firm.payer.post(`/payments/${payment.id}/resolve`, { outcome: 'paid', note: 'On the statement', pin: PIN });
+  expect((await firm.payer.get('/notifications')).items[0].title).toBe('Paid twice');
 });

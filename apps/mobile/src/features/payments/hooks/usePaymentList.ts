@@ -1,0 +1,31 @@
+import { can, PAYMENT_ATTENTIONS, PAYMENT_STATUSES } from '@payables/domain';
+import { router, useLocalSearchParams } from 'expo-router';
+import { useDeferredValue, useState } from 'react';
+import { useMe } from '@/data';
+import { type PaymentFilters, usePaymentAttentionQuery, usePaymentsInfiniteQuery } from '@/data/endpoints/payments';
+
+const POLLING = { pollingInterval: 5_000, skipPollingIfUnfocused: true };
+
+export function usePaymentList() {
+  const params = useLocalSearchParams<{ status?: string; attention?: string }>();
+  const [search, setSearch] = useState('');
+  const q = useDeferredValue(search).trim() || undefined;
+  const status = PAYMENT_STATUSES.find((known) => known === params.status);
+  const attention = PAYMENT_ATTENTIONS.find((known) => known === params.attention);
+  const query = usePaymentsInfiniteQuery({ status, attention, q }, POLLING);
+  const { user, company } = useMe();
+  return {
+    status,
+    attention,
+    search,
+    setSearch,
+    query: { ...query, data: query.currentData },
+    totals: usePaymentAttentionQuery(undefined, POLLING).data,
+    currency: company.baseCurrency,
+    pays: can(user.role, 'treasury'),
+    show: (filter: Pick<PaymentFilters, 'status' | 'attention'>) =>
+      router.setParams({ status: filter.status, attention: filter.attention }),
+  };
+}
+
+export type PaymentList = ReturnType<typeof usePaymentList>;
