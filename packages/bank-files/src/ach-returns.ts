@@ -3,7 +3,7 @@ import { type Answer, type BankReport, explainReason, UnreadableReport } from '.
 /** A return is an entry followed by a type 99 addenda record, which names the original trace number. */
 export function readAchReturns(text: string): BankReport {
   // Some banks end each record with a line break, and some send one unbroken line.
-  const records = text.match(/[^\r\n]{1,94}/g) ?? [];
+  const records = (text.match(/[^\r\n]{1,94}/g) ?? []).filter((record) => record.trim());
   if (!records.some((record) => record.startsWith('9')))
     throw new UnreadableReport('This ACH file is cut off: it has no control record.');
   const answers = records.flatMap((record, index): Answer[] => {

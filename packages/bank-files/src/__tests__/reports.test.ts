@@ -20,3 +20,9 @@ test.each([
   ['101 011000015', 'cut off'],
   ['<Invoice/>', 'no pain.002'],
 ])('%s is refused with its cause', (text, cause) => expect(() => read(text)).toThrow(cause));
+
+test('spaces after an ACH record do not hide the amount of a return', () => {
+  const records = ['101', `621${'0'.repeat(26)}0000012354`, '799R01091400600000001', '9'];
+  const { answers } = read(records.map((record) => record.padEnd(97)).join('\n'));
+  expect(answers).toMatchObject([{ reference: '091400600000001', amount: 123.54 }]);
+});
