@@ -32,7 +32,7 @@ export function superviseChild(timeLimitMs: number) {
     if (child) return child;
     const started = start();
     const lost = (cause: unknown) => {
-      if (child === started) stop({ reason: 'failed', detail: `The reader's process ended: ${String(cause)}` });
+      if (child === started) stop({ reason: 'stopped', detail: `The reader's process ended: ${String(cause)}` });
     };
     started.on('error', lost).on('exit', (code, signal) => lost(signal ?? code));
     started.on('message', (reply: JobReply) => {

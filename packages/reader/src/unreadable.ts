@@ -8,6 +8,7 @@ const MESSAGES = {
   'no-such-page': 'The document has no such page.',
   slow: 'Reading this file took too long. Try again, or type the details.',
   busy: 'Many files are waiting to be read. Try again in a minute.',
+  stopped: 'The reader stopped while it had this file. Try again, or type the details.',
   failed: 'This file could not be read. Try again, or type the details.',
 } as const;
 

@@ -1,4 +1,4 @@
-import { mkdir, open, readFile, rename } from 'node:fs/promises';
+import { mkdir, open, readFile, rename, rm } from 'node:fs/promises';
 import { dirname, join } from 'node:path';
 import { newId } from './ids.ts';
 
@@ -17,6 +17,10 @@ export async function writeDurably(path: string, bytes: Uint8Array) {
   try {
     await file.writeFile(bytes);
     await file.sync();
+  } catch (error) {
+    // Half a file would keep a full disk full.
+    await rm(partial, { force: true });
+    throw error;
   } finally {
     await file.close();
   }

@@ -16,6 +16,7 @@ const refuseUnreadable = (request: FastifyRequest) => (error: unknown) => {
   if (cause) request.log.error({ cause }, 'The reader failed');
   if (reason === 'no-such-page') throw notFound('page');
   if (reason === 'busy') throw new Refusal(429, [{ code: 'reader_busy', message }]);
+  if (reason === 'stopped') throw new Refusal(503, [{ code: 'reader_stopped', message }]);
   throw broken(`file_${reason.replaceAll('-', '_')}`, message, 'fileKey');
 };
 

@@ -54,7 +54,7 @@ async function readDocument(scope: CompanyScope, id: string) {
     try {
       pages.push({ fileKey, reading: await extractInvoice(scope, (await readUpload(scope, fileKey)).bytes) });
     } catch (error) {
-      if (!(error instanceof Unreadable) || error.reason === 'busy') throw error;
+      if (!(error instanceof Unreadable) || error.reason === 'busy' || error.reason === 'stopped') throw error;
       fault ??= error;
     }
   }

@@ -29,7 +29,9 @@ function sqlite(path: string): Dialect {
   for (const setting of ['journal_mode=WAL', 'synchronous=FULL', 'foreign_keys=ON']) database.pragma(setting);
   // Kysely prepares each query anew, which takes longer than running most of them.
   const statements = new LRUCache<string, Sqlite.Statement>({ max: 500, memoMethod: (sql) => database.prepare(sql) });
-  return new SqliteDialect({ database: { prepare: (sql) => statements.memo(sql), close: () => database.close() } });
+  // On a full disk SQLite rolls back by itself. A second rollback would fail, and hide the cause.
+  const prepare = (sql: string) => statements.memo(sql === 'rollback' && !database.inTransaction ? 'select 1' : sql);
+  return new SqliteDialect({ database: { prepare, close: () => database.close() } });
 }
 
 async function postgres(connectionString: string): Promise<Dialect> {
@@ -39,5 +41,7 @@ async function postgres(connectionString: string): Promise<Dialect> {
   const pool = new pg.Pool({ connectionString, connectionTimeoutMillis: 10_000 });
   // The pool replaces a dropped idle connection; unheard, the event would end the process.
   pool.on('error', (error) => console.error(`Database connection lost: ${error.message}`));
+  // One that drops while in use fails its queries, which report it, and raises the event as well.
+  pool.on('connect', (client) => client.on('error', () => undefined));
   return new PostgresDialect({ pool });
 }

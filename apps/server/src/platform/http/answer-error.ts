@@ -2,8 +2,12 @@ import type { Reason } from '@payables/domain';
 import type { FastifyError, FastifyReply, FastifyRequest } from 'fastify';
 import { hasZodFastifySchemaValidationErrors } from 'fastify-type-provider-zod';
 import { Refusal } from '../errors.ts';
+import { explainOutage } from './outages.ts';
 
 const MAX_REASONS = 50;
+const UNFORESEEN = new Refusal(500, [
+  { code: 'server_error', message: 'Something went wrong on the server. Try again.' },
+]);
 
 function explain(error: FastifyError): Refusal | null {
   if (error instanceof Refusal) return error;
@@ -21,11 +25,13 @@ function explain(error: FastifyError): Refusal | null {
   return statusCode < 500 ? new Refusal(422, [{ code: 'invalid', message }]) : null;
 }
 
+const refuse = (reply: FastifyReply, { status, message, reasons }: Refusal) =>
+  reply.code(status).send({ message, reasons });
+
 export function answerError(error: FastifyError, request: FastifyRequest, reply: FastifyReply) {
   const refusal = explain(error);
-  if (refusal) return reply.code(refusal.status).send({ message: refusal.message, reasons: refusal.reasons });
+  if (refusal) return refuse(reply, refusal);
   // Only the stack: a database error's other fields can quote the row.
   request.log.error({ stack: error.stack, route: request.routeOptions.url }, 'request failed');
-  const message = 'Something went wrong on the server. Try again.';
-  return reply.code(500).send({ message, reasons: [{ code: 'server_error', message }] });
+  return refuse(reply, explainOutage(error) ?? UNFORESEEN);
 }

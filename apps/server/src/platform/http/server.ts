@@ -26,6 +26,10 @@ export async function createServer(services: Services, routes: Route[], webFolde
     logger: { level: logLevel, serializers: { req: (request) => ({ method: request.method, url: pathOf(request) }) } },
   });
   app.setValidatorCompiler(validatorCompiler).setSerializerCompiler(serializerCompiler).setErrorHandler(answerError);
+  // While the server stops, a connection that is kept alive after its last answer would hold it up for over a minute.
+  app.addHook('onResponse', async () => {
+    if (!app.server.listening) app.server.closeIdleConnections();
+  });
 
   // An action has no body, yet many clients label every POST as JSON.
   const parseJson = app.getDefaultJsonParser('error', 'error');
