@@ -13,7 +13,7 @@ export interface Call {
   method: 'GET' | 'POST' | 'PUT' | 'PATCH';
   url: string;
   headers: Record<string, string>;
-  payload?: Buffer | string;
+  payload?: Buffer<ArrayBuffer> | string;
 }
 export type Transport = (call: Call) => Promise<{ status: number; bytes: Buffer }>;
 

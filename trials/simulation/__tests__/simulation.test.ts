@@ -1,6 +1,6 @@
 import { beforeAll, expect, test } from 'vitest';
-import { loadServer } from '../simulation/in-process.ts';
-import { WEIGHTS } from '../simulation/moves/index.ts';
+import { loadServer } from '../in-process.ts';
+import { WEIGHTS } from '../moves/index.ts';
 
 let run;
 beforeAll(async () => {
