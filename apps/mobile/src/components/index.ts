@@ -10,6 +10,7 @@ export { LinkCard } from './basics/LinkCard';
 export { Notice } from './basics/Notice';
 export { Pair } from './basics/Pair';
 export { Pill, type PillProps } from './basics/Pill';
+export { Progress } from './basics/Progress';
 export { RecordCard, type RecordCardProps } from './basics/RecordCard';
 export { RecordHead } from './basics/RecordHead';
 export { RoundButton } from './basics/RoundButton';

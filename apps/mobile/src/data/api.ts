@@ -1,3 +1,4 @@
+import { createAction } from '@reduxjs/toolkit';
 import { createApi, type BaseQueryFn } from '@reduxjs/toolkit/query/react';
 import { toFailure, type ApiFailure } from './failure';
 import { request, type ApiRequest } from './request';
@@ -9,6 +10,9 @@ const baseQuery: BaseQueryFn<ApiRequest | string, unknown, ApiFailure> = async (
     return { error: toFailure(error) };
   }
 };
+
+/** Puts entries, by their cache keys, into the cache. */
+export const answersRestored = createAction<Record<string, object>>('cache/restored');
 
 /** Each file in endpoints/ adds its feature's routes to this. */
 export const api = createApi({
@@ -35,5 +39,7 @@ export const api = createApi({
   refetchOnMountOrArgChange: true,
   refetchOnFocus: true,
   refetchOnReconnect: true,
+  extractRehydrationInfo: (action) =>
+    answersRestored.match(action) ? ({ queries: action.payload, mutations: {}, provided: {} } as never) : undefined,
   endpoints: () => ({}),
 });

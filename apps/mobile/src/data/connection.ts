@@ -25,6 +25,16 @@ export function watchConnection(): void {
   stopListening = NetInfo.addEventListener(record);
 }
 
+const DOUBT_EVERY_MS = 20_000;
+let lastDoubt = 0;
+
+/** A request got no answer, so the server is asked now, and not at NetInfo's next turn a minute away. */
+export function doubtConnection(): void {
+  if (!online || Date.now() - lastDoubt < DOUBT_EVERY_MS) return;
+  lastDoubt = Date.now();
+  void NetInfo.refresh();
+}
+
 export const isOnline = (): boolean => online;
 
 export function onConnectionChange(listener: () => void): () => void {

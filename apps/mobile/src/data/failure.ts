@@ -5,6 +5,8 @@ export type FailureReason = { code: string; message: string; field?: string };
 /** `status` is 0 when no answer arrived, in which case the server may or may not have acted. */
 export type ApiFailure = { status: number; message: string; reasons: FailureReason[] };
 
+export const OFFLINE: ApiFailure = { status: 0, message: "You're offline", reasons: [] };
+
 const UNREACHABLE = "Can't reach the server. Check your connection and try again.";
 const UNEXPLAINED = 'Something went wrong. Try again.';
 

@@ -1,22 +1,24 @@
-import { useMemo, useSyncExternalStore } from 'react';
+import { useEffect, useMemo, useState, useSyncExternalStore } from 'react';
 import { appendFile, type FileToSend } from '@/platform/formFile';
+import { waitingFileUri } from '@/platform/waitingFiles';
 import { currentCredentials, onCredentialsChange } from './credentials';
-import { request } from './request';
+import { isWaitingFile } from './outbox/item';
+import { request, type Queued } from './request';
 import { apiUrl } from './serverAddress';
 
 const UPLOAD_TIMEOUT_MS = 180_000;
 
 /** `onProgress` gets a share from 0 to 1. Throws an ApiFailure. */
-export async function uploadFile(file: FileToSend, onProgress?: (share: number) => void): Promise<{ fileKey: string }> {
+export async function uploadFile(file: FileToSend, onProgress?: (share: number) => void, queued?: Queued): Promise<{ fileKey: string }> {
   const body = new FormData();
   await appendFile(body, 'file', file);
   return request(
     { url: '/media', method: 'POST', body },
-    { identity: file.uri, timeout: UPLOAD_TIMEOUT_MS, onUploadProgress: ({ progress }) => onProgress?.(progress ?? 0) },
+    { identity: file.uri, queued, timeout: UPLOAD_TIMEOUT_MS, onUploadProgress: ({ progress }) => onProgress?.(progress ?? 0) },
   );
 }
 
-export type MediaSource = { uri: string; headers: Record<string, string>; cacheKey: string };
+export type MediaSource = { uri: string; headers?: Record<string, string>; cacheKey: string };
 
 const accessToken = () => currentCredentials()?.accessToken;
 
@@ -30,10 +32,20 @@ export function useFileSource(path: string | undefined): MediaSource | undefined
   }, [path, token]);
 }
 
-/** A stored file, or one page of it as a picture. */
+function useWaitingSource(name: string | undefined): MediaSource | undefined {
+  const [source, setSource] = useState<MediaSource>();
+  useEffect(() => {
+    if (name) void waitingFileUri(name).then((uri) => uri && setSource({ uri, cacheKey: name }));
+  }, [name]);
+  return source?.cacheKey === name ? source : undefined;
+}
+
+/** A stored file, or one page of it as a picture. A file that is still on the device is its own picture. */
 export function useMediaSource(fileKey: string | null | undefined, page?: number) {
   const part = page === undefined ? '' : `/pages/${page}`;
-  return useFileSource(fileKey ? `/media/${fileKey}${part}` : undefined);
+  const waiting = fileKey && isWaitingFile(fileKey) ? fileKey : undefined;
+  const local = useWaitingSource(waiting);
+  return useFileSource(fileKey && !waiting ? `/media/${fileKey}${part}` : undefined) ?? local;
 }
 
 /** For a download that does not go through `request`. */

@@ -1,21 +1,21 @@
 import { serverInfoSchema } from '@payables/domain';
-import AsyncStorage from '@react-native-async-storage/async-storage';
 import { homeServer } from '@/platform/homeServer';
+import { DEVICE, shelf } from './storage/shelf';
 import { transport } from './transport';
 
-const KEY = 'payables.server';
-let chosen: string | null = null;
+const stored = shelf<string>('server');
+let chosen: string | undefined;
 
 export const serverAddress = (): string => chosen ?? homeServer();
 
 export const apiUrl = (path: string): string => `${serverAddress()}/api${path}`;
 
 export async function loadServerAddress(): Promise<void> {
-  chosen = await AsyncStorage.getItem(KEY);
+  chosen = await stored.read(DEVICE, 'address');
 }
 
 export async function saveServerAddress(address: string): Promise<void> {
-  await AsyncStorage.setItem(KEY, address);
+  await stored.write(DEVICE, 'address', address);
   chosen = address;
 }
 

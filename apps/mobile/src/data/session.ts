@@ -1,7 +1,9 @@
 import type { Session, resetPasswordBody, signInBody, signUpBody } from '@payables/domain';
-import AsyncStorage from '@react-native-async-storage/async-storage';
 import type * as z from 'zod';
+import { clearPictureCache } from '@/platform/pictureCache';
 import { api } from './api';
+import { clearAnswers, loadAnswers } from './cache/answers';
+import { restoreAnswers } from './cache/middleware';
 import { watchConnection } from './connection';
 import {
   currentCredentials,
@@ -11,19 +13,36 @@ import {
   saveCredentials,
 } from './credentials';
 import { accountApi, fetchAccount, type Account } from './endpoints/account';
-import { forgetIdempotencyKeys } from './idempotency';
+import { forgetIdempotencyKeys, loadIdempotencyKeys } from './idempotency';
+import { resumeWork, storedWork } from './outbox/follow';
 import { request } from './request';
 import { loadServerAddress, saveServerAddress } from './serverAddress';
 import { sessionClosed, sessionOpened } from './sessionSlice';
+import { DEVICE, shelf, showStorageFailure } from './storage/shelf';
 import { store } from './store';
 
 /** The last known user and company, so that the app opens at once, and opens offline. */
-const ACCOUNT_KEY = 'payables.account';
+const lastAccount = shelf<Account>('account');
 
 const openAccount = () => store.getState().session.account;
 
-function open(account: Account): void {
+let clearing: Promise<unknown> = Promise.resolve();
+
+/** Unsent work stays, under its user's id, for their next sign-in. */
+function clearDevice(): void {
+  clearing = Promise.all([clearAnswers(), lastAccount.clear(), clearPictureCache()]).catch(showStorageFailure);
+}
+
+async function open(account: Account): Promise<void> {
+  const userId = account.user.id;
+  await clearing;
+  // With storage out of order the app still works online, and says so.
+  const [work] = (await Promise.all([storedWork(userId), loadAnswers(userId), loadIdempotencyKeys(userId)]).catch(
+    showStorageFailure,
+  )) ?? [{}];
+  store.dispatch(restoreAnswers());
   store.dispatch(sessionOpened(account));
+  resumeWork(userId, work);
   // The subscription keeps the role and the company's rules fresh until close() resets the cache.
   void store.dispatch(accountApi.endpoints.account.initiate(undefined, { forceRefetch: true }));
 }
@@ -32,19 +51,21 @@ function close(): void {
   store.dispatch(sessionClosed());
   store.dispatch(api.util.resetApiState());
   forgetIdempotencyKeys();
+  clearDevice();
 }
 
 async function rememberedAccount(userId: string): Promise<Account | null> {
-  const account = JSON.parse((await AsyncStorage.getItem(ACCOUNT_KEY)) ?? 'null') as Account | null;
+  const account = await lastAccount.read(DEVICE, 'last').catch(showStorageFailure);
   return account?.user.id === userId ? account : null;
 }
 
 export async function restoreSession(): Promise<void> {
   try {
-    await loadServerAddress();
+    await loadServerAddress().catch(showStorageFailure);
     watchConnection();
     const credentials = await loadCredentials();
-    if (credentials) return open((await rememberedAccount(credentials.userId)) ?? (await fetchAccount()));
+    if (credentials) return await open((await rememberedAccount(credentials.userId)) ?? (await fetchAccount()));
+    clearDevice();
   } catch {
     // With nothing remembered and no server to ask, sign-in is the only screen that can be shown.
   }
@@ -61,9 +82,7 @@ export function followSession(): () => void {
   const stopStore = store.subscribe(() => {
     if (openAccount() === remembered) return;
     remembered = openAccount();
-    void (remembered
-      ? AsyncStorage.setItem(ACCOUNT_KEY, JSON.stringify(remembered))
-      : AsyncStorage.removeItem(ACCOUNT_KEY));
+    if (remembered) lastAccount.write(DEVICE, 'last', remembered).catch(showStorageFailure);
   });
   return () => {
     stopCredentials();
@@ -74,7 +93,7 @@ export function followSession(): () => void {
 async function enter(url: string, body: object): Promise<void> {
   const { accessToken, refreshToken, user } = await request<Session>({ url, method: 'POST', body });
   await saveCredentials({ userId: user.id, accessToken, refreshToken });
-  open(await fetchAccount());
+  await open(await fetchAccount());
 }
 
 export const signIn = (body: z.infer<typeof signInBody>) => enter('/auth/sign-in', body);
@@ -87,6 +106,7 @@ export const resetPassword = (body: z.infer<typeof resetPasswordBody>) => enter(
 export async function signOut(): Promise<void> {
   const refreshToken = currentCredentials()?.refreshToken;
   await dropCredentials();
+  await clearing;
   if (refreshToken) request({ url: '/auth/sign-out', method: 'POST', body: { refreshToken } }).catch(() => undefined);
 }
 

@@ -1,10 +1,12 @@
 import { configureStore } from '@reduxjs/toolkit';
 import { api } from './api';
+import { cacheMiddleware } from './cache/middleware';
+import { outboxSlice } from './outbox/slice';
 import { sessionSlice } from './sessionSlice';
 
 export const store = configureStore({
-  reducer: { [api.reducerPath]: api.reducer, session: sessionSlice.reducer },
-  middleware: (defaults) => defaults().concat(api.middleware),
+  reducer: { [api.reducerPath]: api.reducer, session: sessionSlice.reducer, outbox: outboxSlice.reducer },
+  middleware: (defaults) => defaults().concat(api.middleware, cacheMiddleware),
 });
 
 export type StoreState = ReturnType<typeof store.getState>;

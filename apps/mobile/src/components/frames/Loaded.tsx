@@ -4,6 +4,7 @@ import SearchX from 'lucide-react-native/icons/search-x';
 import type { ReactNode } from 'react';
 import { ActivityIndicator } from 'react-native';
 import { space, usePalette } from '@/theme';
+import { useReportAge } from './DataAge';
 import { Empty } from './Empty';
 
 /** The part of an RTK Query result that the frames read. */
@@ -34,6 +35,9 @@ export function LoadFailure({ error, onRetry }: { error: unknown; onRetry: () =>
 }
 
 export function Loaded<T>({ query, children }: { query: QueryState<T>; children: (data: T) => ReactNode }) {
-  if (query.data !== undefined) return <>{children(query.data)}</>;
+  useReportAge(query.data);
+  // A copy kept on the device must not stand in for a record that is gone.
+  const isGone = [403, 404].includes((query.error as { status?: number } | undefined)?.status ?? 0);
+  if (query.data !== undefined && !isGone) return <>{children(query.data)}</>;
   return query.error ? <LoadFailure error={query.error} onRetry={query.refetch} /> : <Spinner />;
 }

@@ -7,6 +7,7 @@ import { goBack } from '@/navigation';
 import { column, size, space, usePalette } from '@/theme';
 import { Copy } from '../basics/Copy';
 import { RoundButton } from '../basics/RoundButton';
+import { AgeReports, DataAge, useOldestAge } from './DataAge';
 import { usePull } from './usePull';
 
 export interface PageProps {
@@ -24,6 +25,8 @@ export interface PageProps {
   /** Pass false round a PagedList, which scrolls and pads itself. */
   scroll?: boolean;
   onRefresh?: () => unknown;
+  /** A query's data that is drawn without Loaded or PagedList, so that the page can state its age. */
+  shows?: unknown;
   children: ReactNode;
 }
 
@@ -37,11 +40,13 @@ export function Page({
   fab,
   scroll = true,
   onRefresh,
+  shows,
   children,
 }: PageProps) {
   const palette = usePalette();
   const insets = useSafeAreaInsets();
   const pull = usePull(onRefresh);
+  const { report, oldest } = useOldestAge(shows);
   const isTab = nav === 'tab';
   return (
     <View
@@ -66,22 +71,19 @@ export function Page({
                 onPress={onBack}
               />
             )}
-            <Copy
+<View style={styles.fill}><Copy
               role="heading"
               variant={isTab ? 'display' : 'title'}
               center={!isTab}
               numberOfLines={2}
               maxFontSizeMultiplier={1.3}
-              style={styles.fill}
-            >
-              {title}
-            </Copy>
+>{title}</Copy>{!!oldest && <DataAge key={oldest} at={oldest} center={!isTab} />}</View>
             <View style={styles.actions}>{actions}</View>
           </View>
         )}
         {!!header && <View style={[column, styles.header]}>{header}</View>}
         <View style={styles.fill}>
-          {scroll ? (
+<AgeReports value={report}>{scroll ? (
             <ScrollView
               keyboardShouldPersistTaps="handled"
               refreshControl={onRefresh && <RefreshControl {...pull} tintColor={palette.accent} />}
@@ -91,7 +93,7 @@ export function Page({
             </ScrollView>
           ) : (
             <View style={[column, styles.fill]}>{children}</View>
-          )}
+)}</AgeReports>
           {!!fab && <View style={column}>{fab}</View>}
         </View>
         {!!footer && (

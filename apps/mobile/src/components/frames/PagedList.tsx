@@ -1,14 +1,17 @@
 import { FlashList } from '@shopify/flash-list';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
+import { useOnline } from '@/data';
 import { size, space } from '@/theme';
 import { Button } from '../basics/Button';
 import { Notice } from '../basics/Notice';
+import { useReportAge } from './DataAge';
 import { Empty, type EmptyProps } from './Empty';
 import { LoadFailure, Spinner, type QueryState } from './Loaded';
 import { usePull } from './usePull';
 
 export interface PagedQuery<T> extends QueryState<{ pages: { items: T[] }[] } | { items: T[] } | T[]> {
+  currentData?: unknown;
   hasNextPage?: boolean;
   isFetching?: boolean;
   fetchNextPage?: () => unknown;
@@ -20,6 +23,8 @@ interface Props<T> {
   renderItem: (item: T) => ReactElement;
   empty: EmptyProps;
   header?: ReactElement | null;
+  /** Cards of what is still in the outbox, which lead the list. */
+  pending?: ReactElement[];
   keyOf?: (item: T) => string;
 }
 
@@ -32,10 +37,14 @@ function itemsOf<T>(data: PagedQuery<T>['data']): T[] {
 const idOf = (item: unknown, index: number) => (item as { id?: string }).id ?? String(index);
 const Gap = () => <View style={{ height: space.md }} />;
 
-export function PagedList<T>({ query, renderItem, empty, header, keyOf }: Props<T>) {
+export function PagedList<T>({ query, renderItem, empty, header, pending = [], keyOf }: Props<T>) {
   const pull = usePull(query.refetch);
-  const items = itemsOf(query.data);
-  const stale = !!query.error && items.length > 0;
+  const online = useOnline();
+  // Rows of the previous filter may stay while the next loads, but not once it has failed.
+  const data = query.error && 'currentData' in query && !query.currentData ? undefined : query.data;
+  const items = itemsOf(data);
+  const stale = !!query.error && items.length > 0 && online;
+  useReportAge(data);
   return (
     <FlashList
       {...pull}
@@ -52,7 +61,7 @@ export function PagedList<T>({ query, renderItem, empty, header, keyOf }: Props<
         paddingBottom: size.fab + space.huge,
       }}
       ListHeaderComponent={
-        header || stale ? (
+        header || stale || pending.length > 0 ? (
           <View style={{ gap: space.md, paddingBottom: space.md }}>
             {stale && (
               <Notice tone="waiting" message="This list could not be refreshed and may be out of date.">
@@ -60,14 +69,15 @@ export function PagedList<T>({ query, renderItem, empty, header, keyOf }: Props<
               </Notice>
             )}
             {header}
+            {pending}
           </View>
         ) : null
       }
       ListEmptyComponent={
-        query.error ? (
+        query.error && (online || !data) ? (
           <LoadFailure error={query.error} onRetry={query.refetch} />
-        ) : query.data ? (
-          <Empty {...empty} />
+        ) : data ? (
+          pending.length > 0 ? null : <Empty {...empty} />
         ) : (
           <Spinner />
         )

@@ -10,7 +10,7 @@ export type InvoiceFilters = Partial<Record<Exclude<keyof InvoiceQuery, 'limit' 
 // One invoice's quantities count against its PO, and so against every other invoice on that PO.
 const AFFECTED = ['Invoice', 'Order', 'Waiting', 'Dashboard', 'Activity'] as const;
 
-const invoicesApi = api.injectEndpoints({
+export const invoicesApi = api.injectEndpoints({
   endpoints: (build) => ({
     invoices: build.infiniteQuery<InvoicePage, InvoiceFilters, Cursor>({
       ...paged('/invoices'),

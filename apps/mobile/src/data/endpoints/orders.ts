@@ -8,7 +8,7 @@ export type OrderFilters = { status?: string; q?: string; vendorId?: string; lim
 // A delivery or a revision runs the match of the PO's invoices again.
 const AFFECTED = ['Order', 'Invoice', 'Receipt', 'Waiting', 'Dashboard', 'Activity'] as const;
 
-const ordersApi = api.injectEndpoints({
+export const ordersApi = api.injectEndpoints({
   endpoints: (build) => ({
     orders: build.infiniteQuery<ListPage<PurchaseOrder>, OrderFilters, Cursor>({
       ...paged('/purchase-orders'),

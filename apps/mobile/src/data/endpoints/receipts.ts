@@ -1,5 +1,7 @@
-import type { Receipt, ReceiptReading, receiptBody, receiptPatch } from '@payables/domain';
+import type { Receipt, ReceiptReading, receiptPatch } from '@payables/domain';
+import type { ThunkAction, UnknownAction } from '@reduxjs/toolkit';
 import type * as z from 'zod';
+import { inTurn } from '@/platform/inTurn';
 import { api } from '../api';
 import { toFailure } from '../failure';
 import { paged, type Cursor, type ListPage } from '../paged';
@@ -20,17 +22,13 @@ async function fillFromPicture({ id, fileKey }: Receipt): Promise<Receipt> {
   return request({ url: `/receipts/${id}`, method: 'PATCH', body });
 }
 
-const receiptsApi = api.injectEndpoints({
+export const receiptsApi = api.injectEndpoints({
   endpoints: (build) => ({
     receipts: build.infiniteQuery<ListPage<Receipt>, { filter?: ReceiptFilter }, Cursor>({
       ...paged('/receipts'),
       providesTags: ['Receipt'],
     }),
     receipt: build.query<Receipt, string>({ query: (id) => `/receipts/${id}`, providesTags: ['Receipt'] }),
-    createReceipt: build.mutation<Receipt, z.infer<typeof receiptBody>>({
-      query: (body) => ({ url: '/receipts', method: 'POST', body }),
-      invalidatesTags: ['Receipt'],
-    }),
     readReceipt: build.mutation<Receipt, Receipt>({
       queryFn: (receipt) =>
         fillFromPicture(receipt).then(
@@ -50,11 +48,21 @@ const receiptsApi = api.injectEndpoints({
   }),
 });
 
+/** Shows a receipt from the outbox at once, then has it read. If reading fails, its details stay blank to be typed. */
+export const receiptArrived =
+  (receipt: Receipt): ThunkAction<void, { api: ReturnType<typeof api.reducer> }, unknown, UnknownAction> =>
+  (dispatch) => {
+    dispatch(
+      receiptsApi.util.updateQueryData('receipts', {}, ({ pages: [first] }) => {
+        if (first && !first.items.some(({ id }) => id === receipt.id)) first.items.unshift(receipt);
+      }),
+    );
+    void inTurn('reading', () => dispatch(receiptsApi.endpoints.readReceipt.initiate(receipt, { track: false })));
+  };
+
 export const {
   useReceiptsInfiniteQuery,
   useReceiptQuery,
-  useCreateReceiptMutation,
-  useReadReceiptMutation,
   useUpdateReceiptMutation,
   useDeleteReceiptMutation,
 } = receiptsApi;

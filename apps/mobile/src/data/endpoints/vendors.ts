@@ -5,9 +5,9 @@ import { paged, type Cursor, type ListPage } from '../paged';
 // Invoices and POs show their vendor's name, and invoices are checked against its bank account.
 const AFFECTED = ['Vendor', 'Invoice', 'Order', 'Activity'] as const;
 
-const vendorsApi = api.injectEndpoints({
+export const vendorsApi = api.injectEndpoints({
   endpoints: (build) => ({
-    vendors: build.infiniteQuery<ListPage<Vendor>, { q?: string }, Cursor>({
+    vendors: build.infiniteQuery<ListPage<Vendor>, { q?: string; limit?: number }, Cursor>({
       ...paged('/vendors'),
       providesTags: ['Vendor'],
     }),

@@ -18,6 +18,7 @@ export const ROUTES = {
     'order/[id]',
     'order/edit',
     'order/receive',
+    'outbox',
     'pay',
     'payments',
     'payment/[id]',

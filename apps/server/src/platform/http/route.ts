@@ -83,7 +83,7 @@ const scopeOf = (services: Services, user: Member): Promise<Scope> => readScope(
 
 function attemptOf({ secrets }: Services, userId: string, request: FastifyRequest, content: unknown): Attempt | null {
   const key = request.headers['idempotency-key'];
-  if (request.method !== 'POST' || typeof key !== 'string' || !key) return null;
+  if (!['POST', 'PATCH'].includes(request.method) || typeof key !== 'string' || !key) return null;
   if (key.length > 200) throw broken('invalid', 'An Idempotency-Key has at most 200 characters.');
   // The PIN is no part of what is asked for, and is never stored in any form.
   return {

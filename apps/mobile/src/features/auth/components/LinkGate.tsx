@@ -2,7 +2,8 @@ import { Redirect, router } from 'expo-router';
 import LogOut from 'lucide-react-native/icons/log-out';
 import { useState, type ReactNode } from 'react';
 import { Button } from '@/components';
-import { signOut, useSessionState } from '@/data';
+import { useSessionState } from '@/data';
+import { SignOutButton } from '@/features/outbox';
 import { WelcomePage } from './WelcomePage';
 
 /** Keeps an invite or reset link alive when it is opened on a device where someone is signed in. */
@@ -16,7 +17,7 @@ export function LinkGate({ children }: { children: ReactNode }) {
   if (formSeen) return <Redirect href={home} />;
   return (
     <WelcomePage icon={LogOut} headline="You are signed in" subline="To use this link on this device, sign out first.">
-      <Button label="Sign out and continue" onPress={signOut} />
+      <SignOutButton label="Sign out and continue" />
       <Button label="Stay signed in" variant="text" onPress={() => router.replace(home)} />
     </WelcomePage>
   );

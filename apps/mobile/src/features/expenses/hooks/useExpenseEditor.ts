@@ -4,19 +4,19 @@ import { router } from 'expo-router';
 import { useEffect, useState } from 'react';
 import { useForm, useWatch } from 'react-hook-form';
 import { toast } from '@/components';
-import { showFailure, useMe } from '@/data';
+import { isOnline, OFFLINE, showFailure, useKeptForm, useMe } from '@/data';
 import { useSubmitItemMutation } from '@/data/endpoints/approvals';
-import { useSaveExpenseMutation } from '@/data/endpoints/expenses';
+import { toastPending } from '@/features/outbox';
 import { goBack } from '@/navigation';
 
 export function useExpenseEditor(loaded?: Expense) {
   const { company } = useMe();
   // A refresh must not move the version under the form, or it would overwrite an edit made elsewhere.
   const [expense] = useState(loaded);
-  const [saveExpense] = useSaveExpenseMutation();
   const [submitItem] = useSubmitItemMutation();
   const [running, setRunning] = useState<'draft' | 'submit'>();
-  const [savedId, setSavedId] = useState<string>();
+  // With no id while the draft is pending.
+  const [saved, setSaved] = useState<{ id?: string }>();
   const form = useForm<ExpenseBody>({
     resolver: zodResolver(expenseBody),
     defaultValues: expense ?? {
@@ -28,26 +28,34 @@ export function useExpenseEditor(loaded?: Expense) {
   });
   const [currency, receiptIds = []] = useWatch({ control: form.control, name: ['currency', 'receiptIds'] });
   const isForeign = currency !== company.baseCurrency;
+  const unsaved = form.formState.isDirty && !saved;
+  const title = expense ? `Changes to an expense for ${expense.category}` : 'New expense';
+  const kept = useKeptForm(form, { pathname: '/expense/edit', title, recordId: expense?.id, unsaved });
 
   // Leaves only after a render without the guard on unsaved changes.
   useEffect(() => {
-    if (!savedId) return;
-    if (expense) goBack();
-    else router.replace(`/expense/${savedId}`);
-  }, [expense, savedId]);
+    if (!saved) return;
+    if (expense || !saved.id) goBack();
+    else router.replace(`/expense/${saved.id}`);
+  }, [expense, saved]);
 
   const save = (step: 'draft' | 'submit') =>
     form.handleSubmit(async (values) => {
+      if (step === 'submit' && !isOnline()) return showFailure(OFFLINE);
       setRunning(step);
-      const saved = await saveExpense({ body: { ...values, fxRate: isForeign ? values.fxRate : null }, over: expense });
-      if (saved.error) {
+      const body = { ...values, fxRate: isForeign ? values.fxRate : null };
+      const summary = { title: body.category, note: 'Expense', amount: body.amount, currency: body.currency };
+      try {
+        const draft = await kept.send<Expense>({ kind: 'expense', body, over: expense, summary });
+        const refusal = draft && step === 'submit' && (await submitItem({ kind: 'expense', id: draft.id })).error;
+        if (refusal) showFailure(refusal);
+        else if (!draft) toastPending(step);
+        else toast.success(step === 'submit' ? 'Expense submitted' : 'Draft saved');
+        setSaved({ id: draft?.id });
+      } catch (error) {
         setRunning(undefined);
-        return showFailure(saved.error, form.setError);
+        showFailure(error, form.setError);
       }
-      const refusal = step === 'submit' && (await submitItem({ kind: 'expense', id: saved.data.id })).error;
-      if (refusal) showFailure(refusal);
-      else toast.success(step === 'submit' ? 'Expense submitted' : 'Draft saved');
-      setSavedId(saved.data.id);
     });
 
   const toggleReceipt = (receipt: Receipt) => {
@@ -69,7 +77,7 @@ export function useExpenseEditor(loaded?: Expense) {
     rateHint: isForeign ? `How many ${company.baseCurrency} make 1 ${currency}` : undefined,
     receiptIds,
     toggleReceipt,
-    unsaved: form.formState.isDirty && !savedId,
+    unsaved,
     running,
     saveDraft: save('draft'),
     submit: save('submit'),

@@ -14,6 +14,7 @@ import {
   PickField,
   Segments,
 } from '@/components';
+import { useSettled } from '@/data';
 import { useExpenseQuery } from '@/data/endpoints/expenses';
 import { ReceiptStrip } from '@/features/receipts';
 import { space } from '@/theme';
@@ -27,10 +28,11 @@ const payers = Object.entries(PAID_BY).map(([value, label]) => ({ value, label }
 export function ExpenseEditorScreen() {
   const { id = '' } = useLocalSearchParams<{ id?: string }>();
   const query = useExpenseQuery(id, { skip: !id });
-  if (!id || query.data) return <ExpenseForm expense={query.data} />;
+  const settled = useSettled(query);
+  if (!id || settled) return <ExpenseForm expense={query.data} />;
   return (
     <Page title="Edit expense" nav="close">
-      <Loaded query={query}>{() => null}</Loaded>
+      <Loaded query={{ ...query, data: undefined }}>{() => null}</Loaded>
     </Page>
   );
 }

@@ -3,10 +3,12 @@ import { router } from 'expo-router';
 import Wallet from 'lucide-react-native/icons/wallet';
 import { Fab, Page, PagedList } from '@/components';
 import { useExpensesInfiniteQuery } from '@/data/endpoints/expenses';
+import { usePendingCards } from '@/features/outbox';
 import { ExpenseCard } from '../components/ExpenseCard';
 
 export function ExpensesScreen() {
   const query = useExpensesInfiniteQuery();
+  const pending = usePendingCards(['expense']);
   return (
     <Page
       title="Expenses"
@@ -15,6 +17,7 @@ export function ExpensesScreen() {
     >
       <PagedList<Expense>
         query={query}
+ pending={pending}
         renderItem={(expense) => <ExpenseCard expense={expense} />}
         empty={{ icon: Wallet, title: 'No expenses yet', message: 'Tap + to file something that you paid for.' }}
       />

@@ -4,11 +4,11 @@ import Camera from 'lucide-react-native/icons/camera';
 import Check from 'lucide-react-native/icons/check';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { Button, Copy, Disc, Loaded, Section, Tap } from '@/components';
-import { itemsOf } from '@/data';
-import { useReceiptsInfiniteQuery } from '@/data/endpoints/receipts';
 import { Thumbnail } from '@/features/capture';
+import { PendingPill } from '@/features/outbox';
 import { formatDay } from '@/format';
 import { radius, space, usePalette } from '@/theme';
+import { useGallery } from '../hooks/useGallery';
 
 interface Props {
   recordId?: string;
@@ -19,8 +19,8 @@ interface Props {
 /** The gallery's receipts that are free or already on this expense or PO. */
 export function ReceiptStrip({ recordId, chosenIds, onToggle }: Props) {
   const palette = usePalette();
-  const query = useReceiptsInfiniteQuery({ filter: recordId ? undefined : 'unassigned' });
-  const receipts = itemsOf(query.data).filter(({ linkedTo }) => !linkedTo || linkedTo.id === recordId);
+  const { query, arrivals, ...gallery } = useGallery(recordId ? undefined : 'unassigned');
+  const receipts = gallery.receipts.filter(({ receipt: { linkedTo } }) => !linkedTo || linkedTo.id === recordId);
   return (
     <Section
       title="Receipts"
@@ -34,24 +34,25 @@ export function ReceiptStrip({ recordId, chosenIds, onToggle }: Props) {
         />
       }
     >
-      <Loaded query={query}>
+      <Loaded query={receipts.length > 0 ? { ...query, data: query.data ?? null } : query}>
         {() => (
           <ScrollView horizontal keyboardShouldPersistTaps="handled" contentContainerStyle={styles.strip}>
-            {receipts.map((receipt) => {
-              const chosen = chosenIds.includes(receipt.id);
+            {receipts.map(({ receipt, queued }) => {
+              // One that was chosen while it was pending keeps that id in the form.
+              const chosen = chosenIds.find((id) => id === receipt.id || arrivals[id] === receipt.id);
               return (
                 <Tap
                   key={receipt.id}
                   role="checkbox"
-                  aria-checked={chosen}
-                  onPress={() => onToggle(receipt)}
+                  aria-checked={!!chosen}
+                  onPress={() => onToggle({ ...receipt, id: chosen ?? receipt.id })}
                   style={styles.receipt}
                 >
                   <Thumbnail
                     fileKey={receipt.fileKey}
                     style={[styles.picture, { borderColor: chosen ? palette.accent : palette.hairline }]}
                   />
-                  {chosen && (
+                  {!!chosen && (
                     <View style={styles.tick}>
                       <Disc icon={Check} size={28} />
                     </View>
@@ -59,9 +60,9 @@ export function ReceiptStrip({ recordId, chosenIds, onToggle }: Props) {
                   <Copy variant="captionStrong" numberOfLines={1}>
                     {receipt.merchant || 'Receipt'}
                   </Copy>
-                  <Copy variant="caption" muted>
+{queued ? <PendingPill item={queued} /> : <Copy variant="caption" muted>
                     {formatDay(receipt.date ?? receipt.createdAt)}
-                  </Copy>
+                  </Copy>}
                 </Tap>
               );
             })}

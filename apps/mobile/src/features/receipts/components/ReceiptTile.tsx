@@ -3,15 +3,17 @@ import Paperclip from 'lucide-react-native/icons/paperclip';
 import { StyleSheet, View } from 'react-native';
 
 import { Card, Copy, Pill } from '@/components';
+import type { OutboxItem } from '@/data';
 import { Thumbnail } from '@/features/capture';
+import { openOutbox, PendingPill } from '@/features/outbox';
 import { formatDay } from '@/format';
 import { openRecord } from '@/navigation';
 import { space } from '@/theme';
 
-export function ReceiptTile({ receipt }: { receipt: Receipt }) {
+export function ReceiptTile({ receipt, queued }: { receipt: Receipt; queued?: OutboxItem }) {
   const { id, fileKey, merchant, amount, date, createdAt, linkedTo } = receipt;
   return (
-    <Card onPress={() => openRecord('receipt', id)} style={styles.tile}>
+    <Card onPress={queued ? openOutbox : () => openRecord('receipt', id)} style={styles.tile}>
       <Thumbnail fileKey={fileKey} style={styles.picture} />
       <View style={styles.words}>
         <Copy variant="strong" numberOfLines={1}>
@@ -22,7 +24,9 @@ export function ReceiptTile({ receipt }: { receipt: Receipt }) {
           {amount !== null && `${amount.toLocaleString(undefined, { minimumFractionDigits: 2 })} · `}
           {formatDay(date ?? createdAt)}
         </Copy>
-        {linkedTo ? <Pill label="Attached" tone="good" icon={Paperclip} /> : <Pill label="Unassigned" />}
+        {queued ? (
+          <PendingPill item={queued} />
+        ) : linkedTo ? <Pill label="Attached" tone="good" icon={Paperclip} /> : <Pill label="Unassigned" />}
       </View>
     </Card>
   );

@@ -6,11 +6,11 @@ import { useState } from 'react';
 import { useWindowDimensions } from 'react-native';
 
 import { Chips, Empty, Fab, Loaded, Page, Spinner, usePull } from '@/components';
-import { itemsOf } from '@/data';
-import { useReceiptsInfiniteQuery, type ReceiptFilter } from '@/data/endpoints/receipts';
+import type { ReceiptFilter } from '@/data/endpoints/receipts';
 import { size, space } from '@/theme';
 
 import { ReceiptTile } from '../components/ReceiptTile';
+import { useGallery } from '../hooks/useGallery';
 
 const FILTERS = [
   { value: undefined, label: 'All' },
@@ -29,14 +29,14 @@ const capture = () => router.push('/capture?for=receipt');
 
 export function ReceiptGalleryScreen() {
   const [filter, setFilter] = useState<ReceiptFilter>();
-  const query = useReceiptsInfiniteQuery({ filter });
+  const { query, receipts } = useGallery(filter);
   const pull = usePull(query.refetch);
   const columns = Math.max(2, Math.floor(Math.min(useWindowDimensions().width, size.column) / TILE_WIDTH));
-  const receipts = itemsOf(query.data);
   return (
     <Page
       title="Receipts"
       nav="tab"
+      shows={query.data}
       scroll={false}
       header={<Chips label="Show" options={FILTERS} value={filter} onChange={setFilter} />}
       fab={receipts.length > 0 && <Fab icon={Camera} label="Capture receipt" onPress={capture} />}
@@ -45,8 +45,8 @@ export function ReceiptGalleryScreen() {
         {...pull}
         data={receipts}
         numColumns={columns}
-        keyExtractor={({ id }) => id}
-        renderItem={({ item }) => <ReceiptTile receipt={item} />}
+        keyExtractor={({ receipt }) => receipt.id}
+        renderItem={({ item }) => <ReceiptTile {...item} />}
         // New receipts arrive at the top and must come into view.
         maintainVisibleContentPosition={{ disabled: true }}
         contentContainerStyle={{ paddingHorizontal: space.lg - space.md / 2, paddingBottom: size.fab + space.huge }}

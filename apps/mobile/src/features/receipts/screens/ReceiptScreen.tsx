@@ -41,6 +41,7 @@ function ReceiptDetails({ receipt }: { receipt: Receipt }) {
   return (
     <Page
       title="Receipt"
+      shows={receipt}
       actions={<RoundButton icon={Trash2} label="Delete receipt" onPress={() => details.setConfirming(true)} />}
       footer={<Button label="Save" size="footer" loading={details.isSaving} onPress={details.save} />}
     >

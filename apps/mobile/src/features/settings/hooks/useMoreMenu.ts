@@ -4,6 +4,7 @@ import Banknote from 'lucide-react-native/icons/banknote';
 import Bell from 'lucide-react-native/icons/bell';
 import Building from 'lucide-react-native/icons/building';
 import CalendarClock from 'lucide-react-native/icons/calendar-clock';
+import CloudUpload from 'lucide-react-native/icons/cloud-upload';
 import CreditCard from 'lucide-react-native/icons/credit-card';
 import FileText from 'lucide-react-native/icons/file-text';
 import FlaskConical from 'lucide-react-native/icons/flask-conical';
@@ -21,7 +22,7 @@ import UserRound from 'lucide-react-native/icons/user-round';
 import Users from 'lucide-react-native/icons/users';
 import Wallet from 'lucide-react-native/icons/wallet';
 import type { IconType } from '@/components';
-import { serverAddress, signOut, useMe } from '@/data';
+import { serverAddress, useMe } from '@/data';
 import { useServerInfoQuery } from '@/data/endpoints/account';
 import { useModules } from '@/features/modules';
 import { formatDay } from '@/format';
@@ -71,6 +72,7 @@ export function useMoreMenu() {
           href: '/cards',
           shown: can(user.role, 'books'),
         },
+        { title: 'Outbox', note: 'What has not been sent yet', icon: CloudUpload, href: '/outbox', shown: true },
         { title: 'Alerts', note: 'What happened, and what needs you', icon: Bell, href: '/alerts', shown: true },
       ],
     },
@@ -196,6 +198,5 @@ export function useMoreMenu() {
     groups: groups
       .map(({ title, entries }) => ({ title, entries: entries.filter(({ shown }) => shown) }))
       .filter(({ entries }) => entries.length > 0),
-    signOut,
   };
 }

@@ -1,11 +1,12 @@
 import { router } from 'expo-router';
 import LogOut from 'lucide-react-native/icons/log-out';
 import { View } from 'react-native';
-import { Button, Card, Copy, Page, Row, Section } from '@/components';
+import { Card, Copy, Page, Row, Section } from '@/components';
+import { SignOutButton } from '@/features/outbox';
 import { useMoreMenu } from '../hooks/useMoreMenu';
 
 export function MoreScreen() {
-  const { name, standing, groups, signOut } = useMoreMenu();
+  const { name, standing, groups } = useMoreMenu();
   return (
     <Page title="More" nav="tab">
       <View>
@@ -23,7 +24,7 @@ export function MoreScreen() {
           </Card>
         </Section>
       ))}
-      <Button label="Sign out" icon={LogOut} variant="outlined" onPress={signOut} />
+      <SignOutButton label="Sign out" icon={LogOut} variant="outlined" />
     </Page>
   );
 }

@@ -3,7 +3,7 @@ import * as SplashScreen from 'expo-splash-screen';
 import { useEffect } from 'react';
 import { ToastHost } from '@/components';
 import { DataProvider, useSessionState } from '@/data';
-import { ConnectionFrame } from '../components/ConnectionFrame';
+import { OutboxStrip } from '@/features/outbox';
 import { Themed } from '../components/Themed';
 import { useFontsReady } from '../hooks/useFontsReady';
 import { ROUTES } from '../routes';
@@ -14,9 +14,9 @@ export function RootLayout() {
   return (
     <DataProvider>
       <Themed>
-        <ConnectionFrame>
+        <OutboxStrip>
           <GuardedStack />
-        </ConnectionFrame>
+        </OutboxStrip>
         <ToastHost />
       </Themed>
     </DataProvider>

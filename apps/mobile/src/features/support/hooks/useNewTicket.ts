@@ -3,7 +3,7 @@ import { ticketBody, type TicketBody } from '@payables/domain';
 import { useEffect } from 'react';
 import { useForm } from 'react-hook-form';
 import { toast } from '@/components';
-import { showFailure } from '@/data';
+import { showFailure, useKeptForm } from '@/data';
 import { useOpenTicketMutation } from '@/data/endpoints/tickets';
 import { goBack } from '@/navigation';
 
@@ -13,6 +13,8 @@ export function useNewTicket() {
     resolver: zodResolver(ticketBody),
     defaultValues: { subject: '', body: '', attachmentId: null },
   });
+  const unsaved = form.formState.isDirty && !isSuccess;
+  useKeptForm(form, { pathname: '/ticket/new', title: 'New ticket', unsaved });
 
   // Leaves only after a render without the guard on unsaved changes.
   useEffect(() => {
@@ -25,5 +27,5 @@ export function useNewTicket() {
     else toast.success('Ticket sent');
   });
 
-  return { control: form.control, unsaved: form.formState.isDirty && !isSuccess, sending: isLoading, send };
+  return { control: form.control, unsaved, sending: isLoading, send };
 }

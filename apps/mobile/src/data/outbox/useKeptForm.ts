@@ -1,0 +1,129 @@
+import { useLocalSearchParams } from 'expo-router';
+import { useEffect, useEffectEvent, useRef, useState } from 'react';
+import { AppState } from 'react-native';
+import type { FieldValues, UseFormReturn } from 'react-hook-form';
+import { toast } from '@/platform/notices';
+import { showStorageFailure } from '../storage/shelf';
+import { store } from '../store';
+import { useMe } from '../useSession';
+import type { OutboxEntry, TypedForm } from './item';
+import { releaseItem, sendOrQueue } from './queue';
+import { formShelf, openUserId } from './shelves';
+import { formTakenUp } from './slice';
+
+interface Options {
+  /** The form's route. With the route's parameters, it tells one form from another. */
+  pathname: string;
+  /** Names it among the unfinished forms. */
+  title: string;
+  /** The record that it edits. */
+  recordId?: string;
+  /** False until something is typed, and again once it is saved. */
+  unsaved: boolean;
+}
+
+const TYPING_PAUSE_MS = 250;
+
+export async function discardForm(key: string): Promise<void> {
+  store.dispatch(formTakenUp(key));
+  await formShelf.remove(openUserId() ?? '', key);
+}
+
+/** The fields that differ from the record, so that putting them back leaves a colleague's other changes alone. */
+const changesOf = (values: FieldValues, start: FieldValues) =>
+  Object.fromEntries(
+    Object.entries(values)
+      .filter(([name, value]) => JSON.stringify(value) !== JSON.stringify(start[name]))
+      .map(([name, value]) => [name, value ?? null]),
+  );
+
+/**
+ * Keeps what is typed on the device until the form is saved or discarded, and puts it back after the app was closed.
+ * With `?queued=<id>` the form opens on that item of the outbox, and saving replaces the item.
+ */
+export function useKeptForm<Values extends FieldValues>(
+  form: Pick<UseFormReturn<Values>, 'getValues' | 'reset' | 'subscribe'>,
+  { pathname, title, recordId, unsaved }: Options,
+) {
+  const userId = useMe().user.id;
+  const route = useLocalSearchParams<Record<string, string>>();
+  const [{ key, params, queued, start }] = useState(() => {
+    const { queued, ...params } = route;
+    const key = `${pathname}?${new URLSearchParams(Object.entries(route).sort()).toString()}`;
+    return { key, params, queued, start: JSON.parse(JSON.stringify(form.getValues())) as FieldValues };
+  });
+  const typed = (): TypedForm => ({
+    pathname,
+    params,
+    values: JSON.parse(JSON.stringify(changesOf(form.getValues(), recordId ? start : {}))),
+  });
+  const replaced = () => store.getState().outbox.items.find(({ id }) => id === queued);
+  const isStored = useRef(false);
+
+  const restore = useEffectEvent(() => {
+    const { unfinished, items } = store.getState().outbox;
+    const lastEdit = items.filter(({ over, parked }) => over && over.id === recordId && !parked).at(-1);
+    const values = (unfinished[key] ?? (replaced() ?? lastEdit)?.form)?.values;
+    if (values) form.reset({ ...form.getValues(), ...values }, { keepDefaultValues: true });
+    if (!unfinished[key]) return;
+    isStored.current = true;
+    store.dispatch(formTakenUp(key));
+    toast.success('What you had typed is back');
+  });
+
+  const keep = useEffectEvent(() => {
+    isStored.current = true;
+    const kept = { ...typed(), params: { ...params, ...(queued && { queued }) }, title, at: Date.now() };
+    formShelf.write(userId, key, kept).catch(showStorageFailure);
+  });
+
+  // Leaving the screen is a save or a confirmed discard. A forced sign-in is neither, and a closed app runs nothing.
+  const forget = useEffectEvent(() => {
+    if (openUserId() !== userId) return keep();
+    isStored.current = false;
+    formShelf.remove(userId, key).catch(showStorageFailure);
+  });
+
+  useEffect(() => {
+    restore();
+    return () => {
+      if (isStored.current) forget();
+      if (queued && openUserId() === userId) releaseItem(queued).catch(showStorageFailure);
+    };
+  }, [queued, userId]);
+
+  const { subscribe } = form;
+  useEffect(() => {
+    if (!unsaved) return;
+    keep();
+    let timer: ReturnType<typeof setTimeout> | undefined;
+    const unsubscribe = subscribe({
+      formState: { values: true },
+      callback() {
+        clearTimeout(timer);
+        timer = setTimeout(() => keep(), TYPING_PAUSE_MS);
+      },
+    });
+    const leaving = AppState.addEventListener('change', () => keep());
+    return () => {
+      clearTimeout(timer);
+      unsubscribe();
+      leaving.remove();
+      forget();
+    };
+  }, [unsaved, subscribe]);
+
+  return {
+    /** Saves through the outbox. Gives the record, or nothing while it is pending. Throws a refusal. */
+    async send<Saved>(entry: Omit<OutboxEntry, 'form'>): Promise<Saved | undefined> {
+      // The outbox has it from here on, and a restart must not offer it a second time.
+      await formShelf.remove(userId, key).catch(showStorageFailure);
+      const over = entry.over && { id: entry.over.id, version: entry.over.version };
+      return sendOrQueue<Saved>({ ...entry, over, form: typed() }, replaced()).catch((error: unknown) => {
+        formShelf.write(userId, key, { ...typed(), title, at: Date.now() }).catch(showStorageFailure);
+        isStored.current = true;
+        throw error;
+      });
+    },
+  };
+}

@@ -1,0 +1,5 @@
+export { OutboxStrip } from './components/OutboxStrip';
+export { PendingPill, usePendingCards } from './components/PendingCard';
+export { SignOutButton } from './components/SignOutButton';
+export { OutboxScreen } from './screens/OutboxScreen';
+export { openOutbox, toastPending } from './wording';

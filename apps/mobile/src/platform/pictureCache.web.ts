@@ -1,0 +1,2 @@
+/** The server forbids browsers to store its pictures. */
+export async function clearPictureCache(): Promise<void> {}
