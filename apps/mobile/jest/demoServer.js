@@ -1,3 +1,4 @@
+const { Buffer } = require('node:buffer');
 const { spawn } = require('node:child_process');
 const { once } = require('node:events');
 const { mkdtempSync, rmSync } = require('node:fs');
@@ -38,13 +39,23 @@ async function startDemoServer() {
   };
 }
 
+const PIXEL = 'iVBORw0KGgoAAAANSUhEUgAAAAEAAAABCAYAAAAfFcSJAAAADUlEQVR42mP8/5+hHgAHggJ/PchI7wAAAABJRU5ErkJggg==';
+const UPLOAD = Buffer.concat([
+  Buffer.from('--edge\r\nContent-Disposition: form-data; name="file"; filename="page"\r\n\r\n'),
+  Buffer.from(PIXEL, 'base64'),
+  Buffer.from('\r\n--edge--\r\n'),
+]);
+
 /** An axios adapter, since React Native's XMLHttpRequest has no network under Jest. */
 async function sendThroughNode(config) {
+  // A stand-in file has no bytes, so every upload carries one small picture.
+  const isUpload = config.data instanceof FormData;
+  if (isUpload) config.headers.set('Content-Type', 'multipart/form-data; boundary=edge');
   const request = http.request(getUri(config), { method: config.method, headers: config.headers.toJSON() });
-  const [reply] = await once(request.end(config.data), 'response');
+  const [reply] = await once(request.end(isUpload ? UPLOAD : config.data), 'response');
   const response = { status: reply.statusCode, statusText: '', headers: {}, data: await text(reply), config };
   if (response.status < 300) return response;
   throw new AxiosError(`Status ${response.status}`, undefined, config, request, response);
 }
 
-module.exports = { sendThroughNode, startDemoServer };
+module.exports = { sendThroughNode, startDemoServer, utf8Bytes: (words) => Buffer.byteLength(words) };

@@ -25,3 +25,40 @@ jest.mock('@react-native-community/datetimepicker', () => ({
   default: () => null,
   DateTimePickerAndroid: { open: jest.fn() },
 }));
+
+// The preset's file system has no folders. This one is a map from address to size, and follows the library's source:
+// a copy is asynchronous and needs its folder, and deleting what is not there throws.
+jest.mock('expo-file-system', () => {
+  const disk = ((globalThis as { mockDisk?: Map<string, number> }).mockDisk ??= new Map());
+  class Entry {
+    uri: string;
+    constructor(...parts: (string | { uri: string })[]) {
+      this.uri = parts.map((part) => (typeof part === 'string' ? part : part.uri)).join('/');
+    }
+    get name() {
+      return this.uri.split('/').at(-1);
+    }
+    get exists() {
+      return disk.has(this.uri);
+    }
+    get size() {
+      return disk.get(this.uri) ?? 0;
+    }
+    create() {
+      disk.set(this.uri, 0);
+    }
+    list() {
+      return [...disk.keys()].filter((uri) => uri.startsWith(`${this.uri}/`)).map((uri) => new Entry(uri));
+    }
+    async copy({ uri }: Entry) {
+      if (!this.exists || !disk.has(uri.replace(/\/[^/]+$/, ''))) throw new Error('No such file or folder');
+      disk.set(uri, this.size);
+    }
+    delete() {
+      if (!disk.delete(this.uri)) throw new Error('No such file');
+    }
+  }
+  return { File: Entry, Directory: Entry, Paths: { document: 'file:///documents', cache: 'file:///cache' } };
+});
+
+jest.mock('@/platform/pictureCache', () => ({ clearPictureCache: jest.fn(async () => {}) }));

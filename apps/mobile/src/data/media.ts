@@ -9,12 +9,21 @@ import { apiUrl } from './serverAddress';
 const UPLOAD_TIMEOUT_MS = 180_000;
 
 /** `onProgress` gets a share from 0 to 1. Throws an ApiFailure. */
-export async function uploadFile(file: FileToSend, onProgress?: (share: number) => void, queued?: Queued): Promise<{ fileKey: string }> {
+export async function uploadFile(
+  file: FileToSend,
+  onProgress?: (share: number) => void,
+  queued?: Queued,
+): Promise<{ fileKey: string }> {
   const body = new FormData();
   await appendFile(body, 'file', file);
   return request(
     { url: '/media', method: 'POST', body },
-    { identity: file.uri, queued, timeout: UPLOAD_TIMEOUT_MS, onUploadProgress: ({ progress }) => onProgress?.(progress ?? 0) },
+    {
+      identity: file.uri,
+      queued,
+      timeout: UPLOAD_TIMEOUT_MS,
+      onUploadProgress: ({ progress }) => onProgress?.(progress ?? 0),
+    },
   );
 }
 

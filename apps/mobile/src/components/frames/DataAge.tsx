@@ -21,7 +21,9 @@ export function useReportAge(data: unknown): void {
 
 export function useOldestAge(shows: unknown) {
   const [ages, setAges] = useState<Record<string, number | undefined>>({});
-  const [report] = useState<Report>(() => (part: string, at?: number) => setAges((known) => ({ ...known, [part]: at })));
+  const [report] = useState<Report>(
+    () => (part: string, at?: number) => setAges((known) => ({ ...known, [part]: at })),
+  );
   const times = [useAge(shows), ...Object.values(ages)].filter((at) => at !== undefined);
   return { report, oldest: times.length > 0 ? Math.min(...times) : undefined };
 }

@@ -71,29 +71,36 @@ export function Page({
                 onPress={onBack}
               />
             )}
-<View style={styles.fill}><Copy
-              role="heading"
-              variant={isTab ? 'display' : 'title'}
-              center={!isTab}
-              numberOfLines={2}
-              maxFontSizeMultiplier={1.3}
->{title}</Copy>{!!oldest && <DataAge key={oldest} at={oldest} center={!isTab} />}</View>
+            <View style={styles.fill}>
+              <Copy
+                role="heading"
+                variant={isTab ? 'display' : 'title'}
+                center={!isTab}
+                numberOfLines={2}
+                maxFontSizeMultiplier={1.3}
+              >
+                {title}
+              </Copy>
+              {!!oldest && <DataAge key={oldest} at={oldest} center={!isTab} />}
+            </View>
             <View style={styles.actions}>{actions}</View>
           </View>
         )}
         {!!header && <View style={[column, styles.header]}>{header}</View>}
         <View style={styles.fill}>
-<AgeReports value={report}>{scroll ? (
-            <ScrollView
-              keyboardShouldPersistTaps="handled"
-              refreshControl={onRefresh && <RefreshControl {...pull} tintColor={palette.accent} />}
-              contentContainerStyle={[column, styles.content, !!fab && styles.clearOfFab]}
-            >
-              {children}
-            </ScrollView>
-          ) : (
-            <View style={[column, styles.fill]}>{children}</View>
-)}</AgeReports>
+          <AgeReports value={report}>
+            {scroll ? (
+              <ScrollView
+                keyboardShouldPersistTaps="handled"
+                refreshControl={onRefresh && <RefreshControl {...pull} tintColor={palette.accent} />}
+                contentContainerStyle={[column, styles.content, !!fab && styles.clearOfFab]}
+              >
+                {children}
+              </ScrollView>
+            ) : (
+              <View style={[column, styles.fill]}>{children}</View>
+            )}
+          </AgeReports>
           {!!fab && <View style={column}>{fab}</View>}
         </View>
         {!!footer && (

@@ -77,7 +77,9 @@ export function PagedList<T>({ query, renderItem, empty, header, pending = [], k
         query.error && (online || !data) ? (
           <LoadFailure error={query.error} onRetry={query.refetch} />
         ) : data ? (
-          pending.length > 0 ? null : <Empty {...empty} />
+          pending.length > 0 ? null : (
+            <Empty {...empty} />
+          )
         ) : (
           <Spinner />
         )

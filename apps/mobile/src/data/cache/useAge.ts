@@ -10,7 +10,8 @@ const FRESH_MS = 60_000;
 export function useAge(data: unknown): number | undefined {
   const online = useOnline();
   const read = () => {
-    const entry = data === undefined ? undefined : Object.values(store.getState().api.queries).find((one) => one?.data === data);
+    const entry =
+      data === undefined ? undefined : Object.values(store.getState().api.queries).find((one) => one?.data === data);
     const { status, requestId, startedTimeStamp = 0, fulfilledTimeStamp: at } = entry ?? {};
     if (!at) return undefined;
     const isOld = status === 'pending' ? startedTimeStamp - at > FRESH_MS : status === 'rejected' || requestId === LENT;

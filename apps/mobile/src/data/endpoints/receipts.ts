@@ -60,9 +60,5 @@ export const receiptArrived =
     void inTurn('reading', () => dispatch(receiptsApi.endpoints.readReceipt.initiate(receipt, { track: false })));
   };
 
-export const {
-  useReceiptsInfiniteQuery,
-  useReceiptQuery,
-  useUpdateReceiptMutation,
-  useDeleteReceiptMutation,
-} = receiptsApi;
+export const { useReceiptsInfiniteQuery, useReceiptQuery, useUpdateReceiptMutation, useDeleteReceiptMutation } =
+  receiptsApi;

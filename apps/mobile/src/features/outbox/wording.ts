@@ -29,6 +29,7 @@ export const noteOf = ({ id, summary: { note, amount, currency } }: OutboxItem) 
 
 /** For a form whose entry is still in the outbox. */
 export function toastPending(step: 'draft' | 'submit' = 'draft'): void {
-  if (step === 'submit') toast.error('The server did not answer. Your draft is pending; submit it once it has gone up.');
+  if (step === 'submit')
+    toast.error('The server did not answer. Your draft is pending; submit it once it has gone up.');
   else toast.success('Saved on this device. It goes up when you are online.');
 }

@@ -3,7 +3,8 @@ import { router, useLocalSearchParams } from 'expo-router';
 import { useEffect, useState } from 'react';
 
 import { toast } from '@/components';
-import { useCreateReceiptMutation, useReadReceiptMutation } from '@/data/endpoints/receipts';
+import { showFailure } from '@/data';
+import { queueReceipt } from '@/features/outbox';
 import { goBack } from '@/navigation';
 import { pickDocuments, pickPhotos, type LocalFile } from '@/platform/pickers';
 
@@ -13,21 +14,17 @@ export function useCapture() {
   const subject = useLocalSearchParams<{ for?: string }>().for === 'receipt' ? 'receipt' : 'invoice';
   const [pages, setPages] = useState<LocalFile[]>([]);
   const [aiming, setAiming] = useState(true);
-  const [createReceipt] = useCreateReceiptMutation();
-  const [readReceipt] = useReadReceiptMutation();
   const [savedKeys, setSavedKeys] = useState<string[]>();
 
-  const upload = useUpload(async (fileKeys) => {
-    if (subject === 'receipt') {
-      for (const fileKey of fileKeys) {
-        const receipt = await createReceipt({ fileKey }).unwrap();
-        // The receipt is safe already. If reading fails, its details stay blank to be typed.
-        void readReceipt(receipt);
-      }
+  const upload = useUpload(setSavedKeys);
+
+  async function send(files: LocalFile[]) {
+    if (subject === 'invoice' || !files[0]) return upload.send(files);
+    await queueReceipt(files[0]).then(() => {
       toast.success('Receipt saved');
-    }
-    setSavedKeys(fileKeys);
-  });
+      setSavedKeys([]);
+    }, showFailure);
+  }
 
   // In an effect, so that an upload that ends after the screen was closed moves nobody.
   useEffect(() => {
@@ -38,7 +35,7 @@ export function useCapture() {
 
   const sendPicked = (picking: Promise<LocalFile[]>) =>
     picking.then(
-      (picked) => upload.send(picked.length > 0 ? [...pages, ...picked].slice(0, MAX_FILES) : []),
+      (picked) => send(picked.length > 0 ? [...pages, ...picked].slice(0, MAX_FILES) : []),
       () => toast.error('That file could not be opened. Choose another.'),
     );
 
@@ -50,7 +47,7 @@ export function useCapture() {
     hasUnsavedWork: !savedKeys && (pages.length > 0 || upload.state.step !== 'idle'),
     canAddPage: pages.length < MAX_FILES,
     keepPhoto(photo: LocalFile) {
-      if (subject === 'receipt') return void upload.send([photo]);
+      if (subject === 'receipt') return void send([photo]);
       setPages([...pages, photo]);
       setAiming(false);
     },

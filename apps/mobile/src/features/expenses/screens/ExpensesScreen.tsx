@@ -17,7 +17,7 @@ export function ExpensesScreen() {
     >
       <PagedList<Expense>
         query={query}
- pending={pending}
+        pending={pending}
         renderItem={(expense) => <ExpenseCard expense={expense} />}
         empty={{ icon: Wallet, title: 'No expenses yet', message: 'Tap + to file something that you paid for.' }}
       />

@@ -60,9 +60,13 @@ export function ReceiptStrip({ recordId, chosenIds, onToggle }: Props) {
                   <Copy variant="captionStrong" numberOfLines={1}>
                     {receipt.merchant || 'Receipt'}
                   </Copy>
-{queued ? <PendingPill item={queued} /> : <Copy variant="caption" muted>
-                    {formatDay(receipt.date ?? receipt.createdAt)}
-                  </Copy>}
+                  {queued ? (
+                    <PendingPill item={queued} />
+                  ) : (
+                    <Copy variant="caption" muted>
+                      {formatDay(receipt.date ?? receipt.createdAt)}
+                    </Copy>
+                  )}
                 </Tap>
               );
             })}

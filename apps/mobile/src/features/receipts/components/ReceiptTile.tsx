@@ -26,7 +26,11 @@ export function ReceiptTile({ receipt, queued }: { receipt: Receipt; queued?: Ou
         </Copy>
         {queued ? (
           <PendingPill item={queued} />
-        ) : linkedTo ? <Pill label="Attached" tone="good" icon={Paperclip} /> : <Pill label="Unassigned" />}
+        ) : linkedTo ? (
+          <Pill label="Attached" tone="good" icon={Paperclip} />
+        ) : (
+          <Pill label="Unassigned" />
+        )}
       </View>
     </Card>
   );
