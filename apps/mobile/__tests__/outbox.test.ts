@@ -154,7 +154,7 @@ test("a refusal and a colleague's change are parked, and hold nothing up", async
   await app.request({ url: `/expenses/${draft.id}`, method: 'PATCH', body: { amount: 2, version: draft.version } });
   phone.setOnline(false);
   await app.enqueue(entry('expense', expense(3), draft));
-  await app.enqueue(entry('expense', expense(-4)));
+  await app.enqueue(entry('expense', expense(0)));
   await app.enqueue(entry('expense', expense(5)));
   phone.setOnline(true);
   await app.sendOutbox();

@@ -6,7 +6,9 @@ import { sessionSlice } from './sessionSlice';
 
 export const store = configureStore({
   reducer: { [api.reducerPath]: api.reducer, session: sessionSlice.reducer, outbox: outboxSlice.reducer },
-  middleware: (defaults) => defaults().concat(api.middleware, cacheMiddleware),
+  // The development checks walk the whole cache and outbox on every action.
+  middleware: (defaults) =>
+    defaults({ immutableCheck: false, serializableCheck: false }).concat(api.middleware, cacheMiddleware),
 });
 
 export type StoreState = ReturnType<typeof store.getState>;

@@ -1,4 +1,4 @@
-import type { GoodsReceipt, GoodsReceiptBody, OrderBody, PurchaseOrder } from '@payables/domain';
+import type { GoodsReceipt, PurchaseOrder } from '@payables/domain';
 import { api } from '../api';
 import { paged, type Cursor, type ListPage } from '../paged';
 
@@ -15,14 +15,6 @@ export const ordersApi = api.injectEndpoints({
       providesTags: ['Order'],
     }),
     order: build.query<PurchaseOrder, string>({ query: (id) => `/purchase-orders/${id}`, providesTags: ['Order'] }),
-    createOrder: build.mutation<PurchaseOrder, OrderBody>({
-      query: (body) => ({ url: '/purchase-orders', method: 'POST', body }),
-      invalidatesTags: AFFECTED,
-    }),
-    updateOrder: build.mutation<PurchaseOrder, OrderBody & { id: string; version: number }>({
-      query: ({ id, ...body }) => ({ url: `/purchase-orders/${id}`, method: 'PATCH', body }),
-      invalidatesTags: AFFECTED,
-    }),
     endOrder: build.mutation<PurchaseOrder, { id: string; ending: 'cancel' | 'close'; reason: string }>({
       query: ({ id, ending, reason }) => ({
         url: `/purchase-orders/${id}/${ending}`,
@@ -39,20 +31,13 @@ export const ordersApi = api.injectEndpoints({
       ...paged('/goods-receipts'),
       providesTags: ['Order'],
     }),
-    recordGoodsReceipt: build.mutation<GoodsReceipt, GoodsReceiptBody>({
-      query: (body) => ({ url: '/goods-receipts', method: 'POST', body }),
-      invalidatesTags: AFFECTED,
-    }),
   }),
 });
 
 export const {
   useOrdersInfiniteQuery,
   useOrderQuery,
-  useCreateOrderMutation,
-  useUpdateOrderMutation,
   useEndOrderMutation,
   useChangePortalLinkMutation,
   useGoodsReceiptsInfiniteQuery,
-  useRecordGoodsReceiptMutation,
 } = ordersApi;

@@ -5,20 +5,26 @@ import { useController, type FieldValues } from 'react-hook-form';
 import { Modal, StyleSheet, View } from 'react-native';
 
 import { Button, FieldFrame, Page, toast, ToastHost, type FormField } from '@/components';
+import { keepFile, showFailure } from '@/data';
 import { pickPhotos, type LocalFile } from '@/platform/pickers';
-import { space } from '@/theme';
+import { radius, space } from '@/theme';
 
 import { useUpload } from '../hooks/useUpload';
 import { DocumentView } from './DocumentView';
+import { Thumbnail } from './Thumbnail';
 import { UploadStatus } from './UploadStatus';
 import { Viewfinder } from './Viewfinder';
 
-/** One optional photo. It is uploaded at once, and the form keeps its file key, or null. */
+/**
+ * One optional photo. It is uploaded at once, and the form keeps its file key, or null. In a form that saves through
+ * the outbox, `queued` keeps it on the device, to go up with its record.
+ */
 export function PhotoField<Values extends FieldValues, Output = Values>({
   control,
   name,
+  queued,
   ...frame
-}: FormField<Values, Output>) {
+}: FormField<Values, Output> & { queued?: boolean }) {
   const {
     field: { value, onChange },
     fieldState,
@@ -29,7 +35,8 @@ export function PhotoField<Values extends FieldValues, Output = Values>({
   const close = () => setAiming(false);
   const send = (photos: LocalFile[]) => {
     close();
-    void upload.send(photos);
+    if (queued && photos[0]) keepFile(photos[0]).then(onChange, showFailure);
+    else void upload.send(photos);
   };
   const choose = () => pickPhotos().then(send, () => toast.error('That photo could not be opened. Choose another.'));
   const chooseButton = (
@@ -42,7 +49,7 @@ export function PhotoField<Values extends FieldValues, Output = Values>({
         <UploadStatus upload={upload} />
       ) : value ? (
         <>
-          <DocumentView fileKeys={[value]} />
+          {queued ? <Thumbnail fileKey={value} style={styles.preview} /> : <DocumentView fileKeys={[value]} />}
           <Button label="Remove photo" variant="text" size="small" onPress={() => onChange(null)} />
         </>
       ) : (
@@ -67,6 +74,7 @@ export function PhotoField<Values extends FieldValues, Output = Values>({
 }
 
 const styles = StyleSheet.create({
+  preview: { height: 180, borderRadius: radius.xl },
   choices: { gap: space.sm },
   stage: { flex: 1, gap: space.md, paddingHorizontal: space.lg, paddingBottom: space.lg },
 });

@@ -1,12 +1,11 @@
 import { StyleSheet, View } from 'react-native';
 
-import { Button, Copy, Notice } from '@/components';
-import { radius, space, usePalette } from '@/theme';
+import { Button, Notice, Progress } from '@/components';
+import { space } from '@/theme';
 
 import type { Upload } from '../hooks/useUpload';
 
 export function UploadStatus({ upload: { state, retry, discard } }: { upload: Upload }) {
-  const palette = usePalette();
   if (state.step === 'idle') return null;
   if (state.step === 'failed') {
     return (
@@ -17,20 +16,9 @@ export function UploadStatus({ upload: { state, retry, discard } }: { upload: Up
       </View>
     );
   }
-  const percent = Math.round(state.share * 100);
-  return (
-    <View role="progressbar" aria-label="Uploading" aria-valuenow={percent} style={styles.stack}>
-      <View style={[styles.track, { backgroundColor: palette.inset }]}>
-        <View style={[styles.track, { width: `${percent}%`, backgroundColor: palette.mint }]} />
-      </View>
-      <Copy muted center>
-        Uploading, {percent}%
-      </Copy>
-    </View>
-  );
+  return <Progress label="Uploading" share={state.share} />;
 }
 
 const styles = StyleSheet.create({
   stack: { gap: space.md },
-  track: { height: space.md, borderRadius: radius.pill },
 });

@@ -5,6 +5,7 @@ import Keyboard from 'lucide-react-native/icons/keyboard';
 import ScanLine from 'lucide-react-native/icons/scan-line';
 import SearchX from 'lucide-react-native/icons/search-x';
 import { Chips, Copy, Fab, Page, PagedList, RoundButton, SearchField, type EmptyProps } from '@/components';
+import { usePendingCards } from '@/features/outbox';
 import { InvoiceCard } from '../components/InvoiceCard';
 import { useInvoiceBrowser } from '../hooks/useInvoiceBrowser';
 
@@ -25,6 +26,7 @@ function emptyState({ hasNoInvoices, shelf, searching, showAll }: ReturnType<typ
 
 export function InvoicesScreen() {
   const browser = useInvoiceBrowser();
+  const pending = usePendingCards(['capture', 'invoice']);
   return (
     <Page
       nav="tab"
@@ -42,11 +44,12 @@ export function InvoicesScreen() {
           )}
         </>
       }
-      fab={!browser.hasNoInvoices && <Fab icon={ScanLine} {...capture} />}
+      fab={(!browser.hasNoInvoices || pending.length > 0) && <Fab icon={ScanLine} {...capture} />}
     >
       <PagedList
         key={browser.shelf}
         query={browser.query}
+        pending={pending}
         renderItem={(invoice) => <InvoiceCard invoice={invoice} />}
         empty={emptyState(browser)}
       />

@@ -6,6 +6,7 @@ import { Button, Card, Loaded, Pair, Row, Section, Sheet } from '@/components';
 import { itemsOf } from '@/data';
 import { useGoodsReceiptsInfiniteQuery } from '@/data/endpoints/orders';
 import { DocumentView } from '@/features/capture';
+import { usePendingCards } from '@/features/outbox';
 import { formatDate, formatDateTime } from '@/format';
 
 const isReturn = ({ lines }: GoodsReceipt) => lines.some(({ qty }) => qty < 0);
@@ -20,26 +21,30 @@ export function Deliveries({ order }: { order: PurchaseOrder }) {
   const query = useGoodsReceiptsInfiniteQuery({ poId: order.id });
   const [opened, setOpened] = useState<GoodsReceipt>();
   const entries = itemsOf(query.data);
-  if (entries.length === 0 && !query.error) return null;
+  const pending = usePendingCards(['goodsReceipt'], ({ body }) => 'poId' in body && body.poId === order.id);
+  if (entries.length === 0 && pending.length === 0 && !query.error) return null;
   return (
     <Section small title="Deliveries">
+      {pending}
       <Loaded query={query}>
-        {() => (
-          <Card variant="rows">
-            {entries.map((entry) => (
-              <Row
-                key={entry.id}
-                icon={isReturn(entry) ? Undo2 : PackageCheck}
-                tone={isReturn(entry) ? 'waiting' : 'good'}
-                title={`${isReturn(entry) ? 'Returned' : 'Received'} ${formatDate(entry.receivedAt)}`}
-                note={goodsOf(entry, order)
-                  .map(({ qty, desc }) => `${Math.abs(qty)} × ${desc}`)
-                  .join(', ')}
-                onPress={() => setOpened(entry)}
-              />
-            ))}
-          </Card>
-        )}
+        {() =>
+          entries.length > 0 && (
+            <Card variant="rows">
+              {entries.map((entry) => (
+                <Row
+                  key={entry.id}
+                  icon={isReturn(entry) ? Undo2 : PackageCheck}
+                  tone={isReturn(entry) ? 'waiting' : 'good'}
+                  title={`${isReturn(entry) ? 'Returned' : 'Received'} ${formatDate(entry.receivedAt)}`}
+                  note={goodsOf(entry, order)
+                    .map(({ qty, desc }) => `${Math.abs(qty)} × ${desc}`)
+                    .join(', ')}
+                  onPress={() => setOpened(entry)}
+                />
+              ))}
+            </Card>
+          )
+        }
       </Loaded>
       {query.hasNextPage && <Button label="Show earlier deliveries" variant="text" onPress={query.fetchNextPage} />}
       {opened && (

@@ -1,6 +1,7 @@
 import type { PurchaseOrder } from '@payables/domain';
 import type { ReactNode } from 'react';
 import { Loaded, Page } from '@/components';
+import { useSettled } from '@/data';
 import { useOrderQuery } from '@/data/endpoints/orders';
 
 interface Props {
@@ -12,10 +13,10 @@ interface Props {
 /** Holds a form's page until the PO that it starts from has loaded. */
 export function WithOrder({ id, title, children }: Props) {
   const query = useOrderQuery(id);
-  if (query.currentData) return children(query.currentData);
+  if (useSettled(query) && query.currentData) return children(query.currentData);
   return (
     <Page title={title} nav="close">
-      <Loaded query={query}>{() => null}</Loaded>
+      <Loaded query={{ ...query, data: undefined }}>{() => null}</Loaded>
     </Page>
   );
 }

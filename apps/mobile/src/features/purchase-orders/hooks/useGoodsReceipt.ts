@@ -3,16 +3,15 @@ import { outstandingQty, type OrderLine, type PurchaseOrder } from '@payables/do
 import { useEffect, useState } from 'react';
 import { useFieldArray, useForm, useWatch } from 'react-hook-form';
 import { toast } from '@/components';
-import { showFailure } from '@/data';
-import { useRecordGoodsReceiptMutation } from '@/data/endpoints/orders';
+import { showFailure, useKeptForm } from '@/data';
+import { toastPending } from '@/features/outbox';
 import { goBack } from '@/navigation';
 import { blankLines, goodsFormSchema, toGoodsReceiptBody, type Direction, type GoodsForm } from '../goodsForm';
 import { awaitsGoods } from '../orderLook';
 
 export function useGoodsReceipt(order: PurchaseOrder) {
-  const [record] = useRecordGoodsReceiptMutation();
   const [done, setDone] = useState(false);
-  const { control, formState, handleSubmit, clearErrors, setError, setValue } = useForm<GoodsForm>({
+  const form = useForm<GoodsForm>({
     resolver: zodResolver(goodsFormSchema(order)),
     defaultValues: {
       direction: awaitsGoods(order) ? 'receive' : 'return',
@@ -21,10 +20,14 @@ export function useGoodsReceipt(order: PurchaseOrder) {
       photoId: null,
     },
   });
+  const { control, formState, handleSubmit, clearErrors, setError, setValue } = form;
   const { fields, replace } = useFieldArray({ control, name: 'lines' });
   const direction = useWatch({ control, name: 'direction' });
   const isReturn = direction === 'return';
   const movable = (line: OrderLine) => (isReturn ? line.receivedQty : outstandingQty(line));
+  const unsaved = formState.isDirty && !done;
+  const title = `${isReturn ? 'Return' : 'Delivery'} for ${order.number}`;
+  const kept = useKeptForm(form, { pathname: '/order/receive', title, unsaved });
 
   // Leaves only after a render without the guard on unsaved changes.
   useEffect(() => {
@@ -32,12 +35,21 @@ export function useGoodsReceipt(order: PurchaseOrder) {
   }, [done]);
 
   const save = handleSubmit(
-    async (form) => {
-      const { error } = await record(toGoodsReceiptBody(order.id, form));
-      if (error) return showFailure(error, setError);
-      toast.success(isReturn ? 'Return recorded' : 'Delivery recorded');
-      setDone(true);
-    },
+    (typed) =>
+      kept
+        .send({
+          kind: 'goodsReceipt',
+          body: toGoodsReceiptBody(order.id, typed),
+          summary: { title, note: order.vendorName },
+        })
+        .then(
+          (recorded) => {
+            if (recorded) toast.success(isReturn ? 'Return recorded' : 'Delivery recorded');
+            else toastPending();
+            setDone(true);
+          },
+          (error: unknown) => showFailure(error, setError),
+        ),
     ({ lines }) => {
       const aboutAll = lines?.root?.message ?? lines?.message;
       if (aboutAll) toast.error(aboutAll);
@@ -63,7 +75,7 @@ export function useGoodsReceipt(order: PurchaseOrder) {
       replace(order.lines.map((line) => ({ poLineId: line.id, qty: movable(line) || null })));
       clearErrors('lines');
     },
-    unsaved: formState.isDirty && !done,
+    unsaved,
     saving: formState.isSubmitting,
     save,
   };

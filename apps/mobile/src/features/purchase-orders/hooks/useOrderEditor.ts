@@ -10,11 +10,12 @@ import {
 import { useEffect, useState } from 'react';
 import { useFieldArray, useForm, useWatch } from 'react-hook-form';
 import { toast } from '@/components';
-import { showFailure, useMe } from '@/data';
+import { isOnline, OFFLINE, showFailure, useKeptForm, useMe } from '@/data';
 import { useSubmitItemMutation } from '@/data/endpoints/approvals';
-import { useCreateOrderMutation, useUpdateOrderMutation } from '@/data/endpoints/orders';
+import { useVendorQuery } from '@/data/endpoints/vendors';
+import { toastPending } from '@/features/outbox';
 import { goBack, replaceWithRecord } from '@/navigation';
-import { BLANK_LINE, toOrderForm } from '../orderForm';
+import { BLANK_LINE, runningTotal, toOrderForm } from '../orderForm';
 import { wasApproved } from '../orderLook';
 
 type Step = 'draft' | 'submit';
@@ -23,44 +24,62 @@ export function useOrderEditor(opened?: PurchaseOrder) {
   const { company } = useMe();
   // A refresh must not move the version under the form, or it would overwrite an edit made elsewhere.
   const [stored, setStored] = useState(opened);
-  const [createOrder] = useCreateOrderMutation();
-  const [updateOrder] = useUpdateOrderMutation();
   const [submitItem] = useSubmitItemMutation();
   const [running, setRunning] = useState<Step>();
-  const [savedId, setSavedId] = useState<string>();
-  const { control, formState, handleSubmit, reset, setError, setValue } = useForm<OrderBody>({
+  // With no id while the draft is pending.
+  const [saved, setSaved] = useState<{ id?: string }>();
+  const form = useForm<OrderBody>({
     resolver: zodResolver(orderBody),
     defaultValues: toOrderForm(stored, company),
   });
+  const { control, formState, handleSubmit, reset, setError, setValue } = form;
   const { fields, append, remove } = useFieldArray({ control, name: 'lines', keyName: 'key' });
-  const [currency, attachmentIds = []] = useWatch({ control, name: ['currency', 'attachmentIds'] });
+  const [vendorId, currency, attachmentIds = []] = useWatch({
+    control,
+    name: ['vendorId', 'currency', 'attachmentIds'],
+  });
+  const vendor = useVendorQuery(vendorId, { skip: !vendorId }).currentData;
   const isNew = !opened;
+  const unsaved = formState.isDirty && !saved;
+  const name = stored ? `Changes to ${stored.number}` : 'New PO';
+  const kept = useKeptForm(form, { pathname: '/order/edit', title: name, recordId: opened?.id, unsaved });
 
   // Leaves only after a render without the guard on unsaved changes.
   useEffect(() => {
-    if (!savedId) return;
-    if (isNew) replaceWithRecord('purchase_order', savedId);
+    if (!saved) return;
+    if (isNew && saved.id) replaceWithRecord('purchase_order', saved.id);
     else goBack();
-  }, [isNew, savedId]);
+  }, [isNew, saved]);
 
   const store = async (body: OrderBody) => {
-    const edit = stored && { ...body, fxRate: body.fxRate ?? null, id: stored.id, version: stored.version };
-    const saved = await (edit ? updateOrder(edit) : createOrder(body)).unwrap();
+    const order = await kept.send<PurchaseOrder>({
+      kind: 'order',
+      body: { ...body, fxRate: body.fxRate ?? null },
+      over: stored,
+      summary: { title: vendor?.name ?? name, note: name, amount: runningTotal(body.lines, currency), currency },
+    });
+    if (!order) return undefined;
     // If the submit that follows is refused, the next try edits this draft and makes no second one.
-    setStored(saved);
-    reset(toOrderForm(saved, company));
-    return saved;
+    setStored(order);
+    reset(toOrderForm(order, company));
+    return order;
   };
 
   const save = (step: Step) =>
     handleSubmit(async (body) => {
+      if (step === 'submit' && !isOnline()) return showFailure(OFFLINE);
       setRunning(step);
       try {
-        const { id, number, status } = await store(body);
+        const order = await store(body);
+        if (!order) {
+          toastPending(step);
+          return setSaved({});
+        }
+        const { id, number, status } = order;
         if (status === 'draft' && step === 'submit') await submitItem({ kind: 'purchase_order', id }).unwrap();
         if (status !== 'draft') toast.success(`Nothing changed, so ${number} stays approved`);
         else toast.success(step === 'submit' ? `${number} submitted` : `${number} saved as a draft`);
-        setSavedId(id);
+        setSaved({ id });
       } catch (error) {
         showFailure(error, setError);
       }
@@ -92,7 +111,7 @@ export function useOrderEditor(opened?: PurchaseOrder) {
       setValue('currency', vendor.currency);
       forgetRate();
     },
-    unsaved: formState.isDirty && !savedId,
+    unsaved,
     running,
     saveDraft: save('draft'),
     submit: save('submit'),

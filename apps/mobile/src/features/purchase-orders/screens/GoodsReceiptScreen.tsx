@@ -78,6 +78,7 @@ function GoodsReceiptForm({ order }: { order: PurchaseOrder }) {
       <Card variant="form">
         <TextField control={control} name="reason" label={isReturn ? 'Reason' : 'Note (optional)'} multiline />
         <PhotoField
+          queued
           control={control}
           name="photoId"
           label="Photo (optional)"

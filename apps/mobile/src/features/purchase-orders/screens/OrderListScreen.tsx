@@ -4,6 +4,7 @@ import ClipboardList from 'lucide-react-native/icons/clipboard-list';
 import SearchX from 'lucide-react-native/icons/search-x';
 import Store from 'lucide-react-native/icons/store';
 import { Chips, Fab, Page, PagedList, RoundButton, SearchField, type EmptyProps } from '@/components';
+import { usePendingCards } from '@/features/outbox';
 import { OrderCard } from '../components/OrderCard';
 import { useOrderBrowser } from '../hooks/useOrderBrowser';
 
@@ -28,6 +29,7 @@ function emptyState({ narrowed, canRaise, showAll }: ReturnType<typeof useOrderB
 
 export function OrderListScreen() {
   const browser = useOrderBrowser();
+  const pending = usePendingCards(['order', 'goodsReceipt']);
   return (
     <Page
       nav="tab"
@@ -45,6 +47,7 @@ export function OrderListScreen() {
       <PagedList<PurchaseOrder>
         key={browser.status}
         query={browser.query}
+        pending={pending}
         renderItem={(order) => <OrderCard order={order} today={browser.today} />}
         empty={emptyState(browser)}
       />
