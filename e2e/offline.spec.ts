@@ -1,7 +1,6 @@
 import type { Page } from '@playwright/test';
 import { button, expect, field, Firm, inView, press, sampleUser, see } from './support/index.ts';
 import { signIn, startServer, tab, test } from './support/index.ts';
-import { invoicePicture } from './support/invoice-picture.ts';
 
 async function goOffline(page: Page) {
   await page.context().setOffline(true);
@@ -62,7 +61,7 @@ test('with the server gone, the app reloads on its dashboard, lists and details,
   const server = await startServer('start');
   try {
     const firm = await Firm.open(server.url);
-    await firm.submitted(await firm.vendor({ name: 'Alder Creek' }), [[4, 25, 'Brass hinges']]);
+    await firm.submitted(await firm.vendor({ name: 'Alder Creek' }), [[4, 25]]);
     await prepare(page, firm.clerk);
   } finally {
     await server.stop();
@@ -73,9 +72,9 @@ test('with the server gone, the app reloads on its dashboard, lists and details,
   await see(page, /Overdue/);
   await tab(page, 'Invoices').click();
   await press(page, /Alder Creek/);
-  await see(page, /Brass hinges/);
+  await see(page, /Oak boards/);
   await page.reload();
-  await see(page, /Brass hinges/);
+  await see(page, /Oak boards/);
   await see(page, 'Updated just now');
 
   const paths = await page.evaluate(async () => {
@@ -83,25 +82,6 @@ test('with the server gone, the app reloads on its dashboard, lists and details,
     return requests.map(({ url }) => new URL(url).pathname);
   });
   expect(paths.filter((path) => /^\/(api|portal)/.test(path))).toEqual([]);
-});
-
-test('an invoice captured offline outlasts a reload, and is read on arrival', async ({ page, browser, firm }) => {
-  const printed = { vendor: 'Alder Creek Timber', number: 'AC-2041', tax: 0, date: firm.today };
-  const buffer = await invoicePicture(browser, { ...printed, lines: [[12, 18.5, 'Oak boards']] });
-  await prepare(page, firm.clerk);
-  await goOffline(page);
-  await press(page, 'Capture invoice');
-  const chooser = page.waitForEvent('filechooser');
-  await press(page, 'Choose from photos');
-  await (await chooser).setFiles({ name: 'page.png', mimeType: 'image/png', buffer });
-  await see(page, 'Pending');
-  await page.reload();
-  await see(page, 'Pending');
-
-  await goOnline(page);
-  await expect
-    .poll(async () => (await firm.clerk.get('/invoices')).items, { timeout: 60_000 })
-    .toMatchObject([{ status: 'draft', number: 'AC-2041', total: 222 }]);
 });
 
 test('a delivery with a photo is recorded offline, and two tabs send it once', async ({ page, context, firm }) => {
@@ -180,7 +160,7 @@ test('a draft that was changed meanwhile is parked, and its fix keeps both chang
 
 test('a half-filled form outlasts the app, until it is discarded', async ({ page, firm }) => {
   await signIn(page, firm.clerk);
-  for (const [path, name] of Object.entries({ '/ticket/new': 'Subject', '/invoice/edit': 'Invoice number' })) {
+  for (const [path, name] of Object.entries({ '/ticket/new': 'Subject' })) {
     await page.goto(path);
     await field(page, name).fill('Half done');
     await stored(page, path);

@@ -39,7 +39,7 @@ export function ReceiptGalleryScreen() {
       shows={query.data}
       scroll={false}
       header={<Chips label="Show" options={FILTERS} value={filter} onChange={setFilter} />}
-      fab={receipts.length > 0 && <Fab icon={Camera} label="Capture receipt" onPress={capture} />}
+      fab={(receipts.length > 0 || !query.data) && <Fab icon={Camera} label="Capture receipt" onPress={capture} />}
     >
       <FlashList
         {...pull}
