@@ -41,7 +41,7 @@ export function findTableHead(sheet: Sheet, figures: Figure[][]): TableHead | un
         );
       const own = columnsOf(row);
       const columns = [...own, ...wrapped.flatMap(columnsOf).filter(({ role }) => role)];
-      const roles = new Set(columns.flatMap(({ role }) => role ?? []));
+      const roles = new Set(columns.flatMap(({ role }) => (role && role !== 'discount' ? role : [])));
       const fits = roles.size >= 2 && own.some(({ role }) => role);
       return fits ? [{ row, columns, strength: roles.size }] : [];
     });

@@ -1,6 +1,6 @@
 import { findAmounts, findDates, type Amount } from '../values/index.ts';
 import { cellAbove, placeOf, type Cell, type Place, type Row, type Sheet } from './layout.ts';
-import { FIGURE_LABELS } from './vocabulary.ts';
+import { COLUMN_HEADS, FIGURE_LABELS } from './vocabulary.ts';
 
 export type Role = (typeof FIGURE_LABELS)[number][0];
 
@@ -30,6 +30,15 @@ function roleOf(label: string): Role | undefined {
   return isSentence ? undefined : FIGURE_LABELS.find(([, pattern]) => pattern.test(label))?.[0];
 }
 
+/** The rows of a tax table start with a code or a name, which is no label of their figures. */
+function headsTaxTable({ rows }: Sheet, heading: Cell): boolean {
+  const headings = rows[heading.row]?.cells.map(({ folded }) => folded) ?? [];
+  const isOfItems = COLUMN_HEADS.some(
+    ([role, pattern]) => (role === 'qty' || role === 'desc') && headings.some((text) => pattern.test(text)),
+  );
+  return !isOfItems && roleOf(heading.folded) === 'tax' && headings.some((text) => roleOf(text) === 'net');
+}
+
 function figuresOfRow(sheet: Sheet, row: Row): Figure[] {
   let label = '';
   return row.cells.flatMap((cell) => {
@@ -55,7 +64,8 @@ function figuresOfRow(sheet: Sheet, row: Row): Figure[] {
       const mayBeSummary = !amount.percent && (standsAlone || closesCell || isMoney(amount));
       const role = mayBeSummary ? roleOf(own) : undefined;
       const place = placeOf(cell, amount.start, amount.end);
-      const heading = !own && standsAlone && isMoney(amount) ? cellAbove(sheet, cell, 3, place.box) : undefined;
+      const above = !role && standsAlone && isMoney(amount) ? cellAbove(sheet, cell, 3, place.box) : undefined;
+      const heading = above && (!own || headsTaxTable(sheet, above)) ? above : undefined;
       const headedRole = heading && !/\d[.,]\d\d(?! ?%)/.test(heading.text) ? roleOf(heading.folded) : undefined;
       return {
         ...amount,

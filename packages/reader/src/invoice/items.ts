@@ -14,9 +14,11 @@ export interface Item extends InvoiceLine {
   doubtful: boolean;
   /** Where its description starts. */
   indent: number;
+  /** The amount in the column before, where a row prints no more than its price without and with tax. */
+  untaxed?: number;
 }
 
-type Pricing = Pick<Item, 'qty' | 'unitPrice' | 'amount' | 'proven' | 'guessed'> & { used: Figure[] };
+type Pricing = Pick<Item, 'qty' | 'unitPrice' | 'amount' | 'proven' | 'guessed' | 'untaxed'> & { used: Figure[] };
 
 const SUMS: (Role | undefined)[] = ['net', 'tax', 'total', 'gross', 'due'];
 
@@ -36,7 +38,10 @@ function findProduct(figures: Figure[], head?: TableHead): Pricing | undefined {
       const [full, printed] = [Math.abs(qty.value * price.value), Math.abs(amount.value)];
       const exact = sameMoney(full, printed, 0.0101);
       const cuts = figures
-        .filter((cut) => ![qty, price, amount].includes(cut) && cut.box.x > price.box.x)
+        .filter(
+          (cut) =>
+            ![qty, price, amount].includes(cut) && (cut.box.x > price.box.x || columnAt(head, cut.box) === 'discount'),
+        )
         .map(({ value }) => Math.abs(value));
       const gives = (value: number) => sameMoney(value, printed, 0.0101);
       const isCut = cuts.some(
@@ -91,7 +96,10 @@ function inferPricing(sheet: Sheet, row: Row, figures: Figure[], head?: TableHea
       used: [price, last, ...(qty ? [qty] : [])],
     };
   }
-  if (!qty) return { qty: 1, unitPrice: amount, amount, proven: false, guessed: true, used: [last] };
+  const untaxed = others.findLast(
+    (figure) => isMoney(figure) && figure.value < amount && figure.value > amount * 0.75,
+  )?.value;
+  if (!qty) return { qty: 1, unitPrice: amount, amount, untaxed, proven: false, guessed: true, used: [last] };
   const units = Math.abs(qty.value);
   const isPriceOnly =
     !price && columnAt(head, last.box) === 'price' && head?.columns.some(({ role }) => role === 'amount');
@@ -120,10 +128,20 @@ function describe(sheet: Sheet, row: Row, used: Figure[], head?: TableHead): { d
     : { desc: '', indent: row.box.x };
 }
 
+/** "3 × 4.50" on a line of its own prices the row above or below it. */
+function findWorking(figures: Figure[] = []) {
+  const [qty, price] = figures;
+  if (!qty || !price || figures.length > 2 || qty.cell !== price.cell || qty.start > 0) return undefined;
+  const isTimes = /^\s*(?:\p{L}+\.?\s+)?[x×@*à]\s*$/iu.test(qty.cell.text.slice(qty.end, price.start));
+  return isTimes && qty.value > 0 ? { qty: qty.value, unitPrice: price.value } : undefined;
+}
+
 /** Sums set side by side under headings, or beside a tax table, whose numbers may multiply out by chance. */
 function isRowOfSums(row: Row, figures: Figure[], head?: TableHead): boolean {
   const headed = figures.filter((figure) => figure.headed && SUMS.includes(figure.role));
   if (new Set(headed.map(({ role }) => role)).size > 1 && row.index > (head?.row.index ?? 0) + 1) return true;
+  if (headed.some(({ role, label }) => role === 'tax' && label) && row.index > (head?.row.index ?? Infinity) + 2)
+    return true;
   const labelAt = row.cells.findIndex(({ folded }) => /[a-z]{3}/.test(folded));
   const before = figures.filter((figure) => isMoney(figure) && row.cells.indexOf(figure.cell) < labelAt);
   return before.length > 1 && SUMS.includes(figures.at(-1)?.role);
@@ -133,8 +151,13 @@ function isRowOfSums(row: Row, figures: Figure[], head?: TableHead): boolean {
 export function findItems(sheet: Sheet, figures: Figure[][], head?: TableHead): Item[] {
   return sheet.rows.slice(head ? head.row.index + 1 : 0).flatMap((row) => {
     const numbers = figures[row.index] ?? [];
-    if (isRowOfSums(row, numbers, head)) return [];
-    const product = findProduct(numbers, head);
+    if (isRowOfSums(row, numbers, head) || findWorking(numbers)) return [];
+    const last = numbers.findLast(isMoney);
+    const working = [1, -1]
+      .map((step) => findWorking(figures[row.index + step]))
+      .find((found) => found && last && sameMoney(found.qty * found.unitPrice, last.value, 0.0101));
+    const product =
+      findProduct(numbers, head) ?? (working && last && { ...working, amount: last.value, proven: true, used: [last] });
     const pricing = product ?? inferPricing(sheet, row, numbers, head);
     if (!pricing) return [];
     const { used, ...priced } = pricing;

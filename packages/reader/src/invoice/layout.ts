@@ -53,11 +53,23 @@ const mendZeros = (text: string) =>
   /^[$€£]?[\dOo,.]*[\dOo][.,][\dOo]{2}€?$/.test(text) && /\d/.test(text) ? text.replace(/o/gi, '0') : text;
 
 /** In line heights. Letter-spaced headings leave wider gaps than the numbers of neighbouring columns may. */
-function widestSpace(before: Word, after: Word): number {
-  const pair = `${before.text} ${after.text}`;
-  if (isPartOfDate(pair)) return 1.3;
-  return /\d/.test(pair) ? 0.7 : 1;
+function widestSpace(phrase: Word[], next: Word): number {
+  const [earlier = '', before = '', after = ''] = [phrase.at(-2), phrase.at(-1), next].map((word) => word?.text);
+  const isYear = /^20\d\d$/.test(after) && isPartOfDate(`${earlier} ${before}`);
+  if (isYear || isPartOfDate(`${before} ${after}`)) return 1.5;
+  return /\d/.test(before + after) ? 0.7 : 1;
 }
+
+/** Where two strips of a picture overlap, OCR reads the letter that they share twice. */
+const isEcho = ({ text, box }: Word, words: Word[]) =>
+  text.length === 1 &&
+  words.some(
+    (other) =>
+      other.text.length > 1 &&
+      other.text.at(other.box.x < box.x ? -1 : 0) === text &&
+      drift(other.box, box) < 0.3 &&
+      overlap(other.box, box) > 0.15 * box.height,
+  );
 
 function groupPhrases(page: Page): Word[][] {
   const phrases: Word[][] = [];
@@ -70,13 +82,14 @@ function groupPhrases(page: Page): Word[][] {
         .trim(),
     ),
   }));
-  for (const word of words.filter(({ text }) => text).sort((a, b) => a.box.x - b.box.x)) {
+  const printed = words.filter((word) => word.text && !(page.source === 'ocr' && isEcho(word, words)));
+  for (const word of printed.sort((a, b) => a.box.x - b.box.x)) {
     const phrase = phrases.find((candidate) => {
       const last = candidate.at(-1);
       if (!last || drift(last.box, word.box) > 0.4) return false;
       const height = Math.max(last.box.height, word.box.height);
       const gap = word.box.x - right(last.box);
-      return gap < widestSpace(last, word) * height && gap > -height;
+      return gap < widestSpace(candidate, word) * height && gap > -height;
     });
     if (phrase) phrase.push(word);
     else phrases.push([word]);
@@ -165,7 +178,10 @@ function nearestInColumn(sheet: Sheet, cell: Cell, step: 1 | -1, reach: number, 
   for (let distance = 1; distance <= 5; distance++) {
     const row = sheet.rows[cell.row + step * distance];
     if (row?.page !== cell.page) return undefined;
-    const [found] = row.cells
+    const own = sheet.rows[cell.row]?.cells ?? [];
+    // In a grid, a figure set to the right may miss a heading set to the left.
+    const isGrid = distance === 1 && own.length > 2 && own.length === row.cells.length;
+    const [found = isGrid ? row.cells[own.indexOf(cell)] : undefined] = row.cells
       .filter((other) => overlap(other.box, box) > 0)
       .sort((a, b) => overlap(b.box, box) - overlap(a.box, box));
     if (found)

@@ -26,12 +26,13 @@ const REFERENCE = /(?:\b[A-Z]{2,4} (?=\d{3}))?[A-Za-z\d][\w/.-]*[A-Za-z\d]/g;
 const lettersOf = (folded = '') => folded.replace(/[^a-z]/g, '').slice(-LABEL_LETTERS);
 
 function mentionsIn(sheet: Sheet, cell: Cell, figures: Figure[], order?: DateOrder): Mention[] {
+  const before = cellBefore(sheet, cell);
+  const isLabel = before && findDates(before.text).length === 0;
   const at = (start: number, end: number) => {
     const place = placeOf(cell, start, end);
     return {
       // Other values are left out of a label, since they change from one invoice to the next.
-      label:
-        lettersOf(cell.folded.slice(0, start).replace(/\S*\d\S*/g, '')) || lettersOf(cellBefore(sheet, cell)?.folded),
+      label: lettersOf(cell.folded.slice(0, start).replace(/\S*\d\S*/g, '')) || lettersOf(isLabel ? before.folded : ''),
       heading: lettersOf(cellAbove(sheet, cell, 3, place.box)?.folded),
       page: cell.page + 1,
       box: shareOf(sheet, place),

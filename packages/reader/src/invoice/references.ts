@@ -9,15 +9,23 @@ const CREDIT_LABEL = /credit|gutschrift|korrektur|storno|avoir|rectificativa|abo
 const DATE_HEAD = /^(?:date|datum|fecha|data)/;
 
 const REFERENCE =
-  /^((?:[\s:.#°-]|n[or°](?![a-z]))*)((?:[A-Z]{2,4} (?=\d{3}))?[a-z\d](?:[\w/.-]| (?=[-/]\d)|(?<=[-/]) (?=\d))*)(.*)/i;
+  /^((?:[\s:.#°-]|n[or°](?![a-z]))*)((?:[A-Z]{2,4} (?=\d{3}|\d+\/\d))?[a-z\d](?:[\w/.-]| (?=[-/]\d)|(?<=[-/]) (?=\d))*)(.*)/i;
 
 const readReference: ValueReader<string> = (text) => {
   const [, lead = '', token = '', rest = ''] = REFERENCE.exec(text) ?? [];
-  const value = token.replace(/[./-]+$/, '');
+  const value = token.replace(/ ?\/ ?\d\d\.\d\d\.\d{2,4}$|[./-]+$/, '');
   const isDate = findDates(text).some((date) => date.start === lead.length && date.end >= lead.length + value.length);
   const isAmount = /^\d+\.\d{2}$/.test(value) || /^,\d{2}/.test(rest);
   const isAddress = /^\d{1,5}$/.test(value) && /^,? [A-Z][a-z]+ [A-Z][a-z]/.test(rest);
-  if (!/\d/.test(value) || isDate || isAmount || isAddress || /^[a-z]* [a-z]/.test(value)) return undefined;
+  if (
+    !/\d/.test(value) ||
+    /^[A-Z]*0[A-Z]{2,}$/.test(value) ||
+    isDate ||
+    isAmount ||
+    isAddress ||
+    /^[a-z]* [a-z]/.test(value)
+  )
+    return undefined;
   return { value, start: lead.length, end: lead.length + value.length };
 };
 
@@ -87,8 +95,10 @@ export function readPoNumber(sheet: Sheet, number?: string): Finding<string> | u
     );
   // In "PO-3333" the label is a part of the number.
   const whole = find(ORDER_LABELS.buyers).map((found) => {
-    const joined = found.position === 'inline' && /(?<![a-z])p[o0][-_/]?\d[\w/-]*/i.exec(found.label.text)?.[0];
-    return joined && joined.endsWith(found.value) ? { ...found, value: joined } : found;
+    const joined =
+      found.position === 'inline' &&
+      new RegExp(`(?<![a-z])p[o0][-_/]?${found.value.replaceAll('.', '\\.')}`, 'i').exec(found.label.text)?.[0];
+    return joined ? { ...found, value: joined } : found;
   });
   const bare = find(ORDER_LABELS.bare).filter(
     ({ value, label }) =>

@@ -1,3 +1,4 @@
+import { chargesOf, strayCharges } from './charges.ts';
 import { isMoney, sameMoney, subsets, sum, type Figure, type Role } from './figures.ts';
 import type { Item } from './items.ts';
 import { indexRuns, type RunFinder } from './runs.ts';
@@ -18,6 +19,7 @@ interface Sums {
   subtotals: Figure[];
   /** Every choice among the freight and discount figures, since some are already in the subtotal. */
   chargeSets: InvoiceLine[][];
+  strays: InvoiceLine[];
   findRun: RunFinder;
 }
 
@@ -36,30 +38,11 @@ const CLEAR_LABEL = 2.5;
 const PROOF_WEIGHT = 3;
 const SURE_LEAD = 1;
 const MOST_TOTALS = 14;
-const MOST_CHARGES = 4;
 
 const labelWeight = (total: Figure) =>
   (TOTAL_WEIGHTS[total.role ?? 'other'] ?? 0) - Number(total.headed) - Number(!isMoney(total));
 
-function chargesOf(money: Figure[]): InvoiceLine[] {
-  // A heading names a charge in a row of sums, but a column in the item table.
-  const isAmongSums = ({ cell }: Figure) =>
-    money.some((other) => other.cell.row === cell.row && other.headed && other.role === 'net');
-  return money
-    .filter(({ role, value }) => (role === 'freight' || role === 'discount') && value !== 0)
-    .filter((figure) => !figure.headed || isAmongSums(figure))
-    .filter(
-      (figure, at, all) => all.findIndex(({ value, role }) => value === figure.value && role === figure.role) === at,
-    )
-    .slice(-MOST_CHARGES)
-    .map(({ role, value, label }) => ({
-      desc: label.replace(/[\s:]+$/, '').replace(/^./, (letter) => letter.toUpperCase()),
-      qty: 1,
-      unitPrice: role === 'discount' ? -Math.abs(value) : value,
-    }));
-}
-
-function reckon({ subtotals, chargeSets, findRun }: Sums, total: Figure, tax: TaxOption): Reckoning {
+function reckon({ subtotals, chargeSets, strays, findRun }: Sums, total: Figure, tax: TaxOption): Reckoning {
   const less = (amount: number, charges: InvoiceLine[]) => amount - sum(charges.map(({ unitPrice }) => unitPrice));
   const taxRow = tax.value > 0 ? (tax.figure?.cell.row ?? NaN) : NaN;
   const countsTax = (run: Item[]) =>
@@ -84,8 +67,10 @@ function reckon({ subtotals, chargeSets, findRun }: Sums, total: Figure, tax: Ta
   const lines = netLines ?? grossLines;
   const taxAdds = tax.value > 0 && Boolean(netLines ?? netSums);
   const proofs = Number(Boolean(lines)) + Number(Boolean(netSums ?? grossSums));
+  const usesStray = (lines?.charges ?? netSums ?? grossSums ?? []).some((line) => strays.includes(line));
   // Without a subtotal, the last line of any invoice would pass for an unlabelled tax.
-  const isGuess = tax.source === 'unlabelled' && !netSums && !tax.figure?.label.includes('%');
+  const isGuess =
+    tax.source === 'unlabelled' && !netSums && !tax.figure?.label.includes('%') && taxRow !== total.cell.row;
 
   return {
     total,
@@ -97,7 +82,11 @@ function reckon({ subtotals, chargeSets, findRun }: Sums, total: Figure, tax: Ta
     addsUp: tax.source !== 'difference' && (taxAdds || (proofs > 0 && tax.value === 0) || proofs === 2),
     score: isGuess
       ? -Infinity
-      : labelWeight(total) + TAX_WEIGHTS[tax.source] + PROOF_WEIGHT * proofs + (taxAdds ? 2.5 : 0),
+      : labelWeight(total) +
+        TAX_WEIGHTS[tax.source] +
+        PROOF_WEIGHT * proofs +
+        (taxAdds ? 2.5 : 0) -
+        Number(usesStray) * 2.6,
   };
 }
 
@@ -114,13 +103,17 @@ export function settleTotals(figures: Figure[], items: Item[]): Totals {
   const money = figures.filter((figure) => isMoney(figure) || (figure.role && !figure.percent && figure.standsAlone));
   const withRole = (...roles: Role[]) => money.filter(({ role }) => role && roles.includes(role));
   const charges = chargesOf(money);
+  const strays = strayCharges(money);
   // Below the subtotal, a row that reads like tax or freight is just that.
   const firstSum =
     withRole('net', 'total', 'gross').find(({ cell }) => cell.row > (items[0]?.row.index ?? 0))?.cell.row ?? Infinity;
   const tableRows = items.filter(({ doubtful, row }) => !doubtful || row.index < firstSum);
   const sums: Sums = {
     subtotals: withRole('net', 'total'),
-    chargeSets: subsets(charges),
+    chargeSets: [[], ...strays.map((stray) => [stray])].flatMap((extra) =>
+      subsets(charges).map((some) => [...some, ...extra]),
+    ),
+    strays,
     findRun: indexRuns(tableRows),
   };
   const labelled = withRole('gross', 'total', 'due', 'net');
@@ -146,13 +139,15 @@ export function settleTotals(figures: Figure[], items: Item[]): Totals {
     !isOutdone &&
     !isOwedMore &&
     leads((other) => other.total.value !== total.value);
+  // A charge with an unknown label may be one more tax.
+  const hasStray = best.adjustments?.some((line) => strays.includes(line) && line.unitPrice > 0);
   const isPrinted = tax.figure !== undefined && TAX_WEIGHTS[tax.source] > 0;
   return {
     total: { value: total.value, place: total, sure },
     tax: {
       value: tax.value,
       place: tax.figure,
-      sure: sure && isPrinted && leads((other) => other.tax.value !== tax.value),
+      sure: sure && isPrinted && !hasStray && leads((other) => other.tax.value !== tax.value),
     },
     items:
       best.run ?? sums.subtotals.map(({ value }) => sums.findRun(value)).find(Boolean) ?? likelyItems(items, labelled),

@@ -2,7 +2,16 @@ import { distance } from 'fastest-levenshtein';
 import { findDates, fold, squash } from '../values/index.ts';
 import { cellAbove, cellAfter, cellBelow, isClear, placeOf, type Cell, type Place, type Sheet } from './layout.ts';
 import type { Finding, InvoiceContext } from './types.ts';
-import { BUYER_LABEL, LEGAL_FORM, NOT_A_NAME, PAYEE_LABEL, SELLER_LABEL, STREET, TITLE } from './vocabulary.ts';
+import {
+  BUYER_LABEL,
+  LEGAL_FORM,
+  NAME_LABEL,
+  NOT_A_NAME,
+  PAYEE_LABEL,
+  SELLER_LABEL,
+  STREET,
+  TITLE,
+} from './vocabulary.ts';
 
 interface Candidate {
   name: string;
@@ -31,12 +40,17 @@ function afterLabel(cell: Cell, label: RegExp): number | undefined {
 }
 
 function candidateOf(cell: Cell): Candidate | undefined {
-  const start = afterLabel(cell, SELLER_LABEL) ?? afterLabel(cell, PAYEE_LABEL) ?? afterLabel(cell, BUYER_LABEL) ?? 0;
+  const start =
+    afterLabel(cell, SELLER_LABEL) ??
+    afterLabel(cell, PAYEE_LABEL) ??
+    afterLabel(cell, BUYER_LABEL) ??
+    afterLabel(cell, NAME_LABEL) ??
+    0;
   // A sender line runs on into the address.
   const name =
     cell.text
       .slice(start)
-      .split(/\s*[·•|]\s*|(?:,| -) (?=[^,]*\d)|\s?-\s?(?=\d+,? \p{L})/u)[0]
+      .split(/\s*[·•|]\s*|(?:, ?| - )(?=[^,]*\d)|\s?-\s?(?=\d+,? \p{L})/u)[0]
       ?.trim() ?? '';
   const folded = fold(name);
   const hasForm = LEGAL_FORM.test(folded);

@@ -27,7 +27,7 @@ export const NUMBER_LABELS = {
     `ref(?:erence)? ${OF}facture`,
   ),
   /** Documents that serve as an invoice under another name. */
-  standIn: wording(`(?:receipt|statement|billing|transaction|quittungs?|recibo) ${NO}`),
+  standIn: wording(`(?:receipt|statement|billing|transaction|serial|quittungs?|recibo) ${NO}`, `folio(?: ${NO})?`),
   /** What stands before the number of another invoice, such as the one that is credited. */
   another: new RegExp(
     `(?<![a-z])${anyOf('orig(?:inal)?|previous|last|related|against|for|applie[sd] to|ref(?:erence)? to|zur?|ursprungs?|ursprungliche|bezug|sur|annule|rectifica(?: a)?|rif|betreft|oorspronkelijke?')}[^a-z]*(?:la |the )?$`,
@@ -35,7 +35,7 @@ export const NUMBER_LABELS = {
   titled: new RegExp(
     `^${anyOf(`(?:(?:tax|vat|gst|sales|commercial|service|customer|pro forma|final|schluss|abschlags|teil) )?${INVOICE}`)}`,
   ),
-  bare: new RegExp(`^${anyOf(NO, 'ref(?:erence|erencia|erentie|erenz)?')}(?![a-z])`),
+  bare: new RegExp(`^(?:#|${anyOf(NO, 'ref(?:erence|erencia|erentie|erenz)?')}(?![a-z]))`),
 };
 
 export const ORDER_LABELS = {
@@ -47,11 +47,11 @@ export const ORDER_LABELS = {
   anyones: wording(
     `${ORDER} (?:${NO}|ref(?:erence)?)`,
     `(?:${NO}|ref) ${OF}${ORDER}`,
-    '(?:your|cust(?:omer)?|client|buyer|votre|vos|v/|su|s/|uw|ihre?|vostro|vs) (?:ref|references?|referencia|referentie|referenz|rif|riferimento|kenmerk|zeichen)',
+    '(?:your|cust(?:omer)?|client|buyer s?|votre|vos|v/|su|s/|uw|ihre?|vostro|vs) (?:ref|references?|referencia|referentie|referenz|rif|riferimento|kenmerk|zeichen)',
     'ref(?:erence)? client',
     'commande|pedido|ordine|bestellung|bestelbon',
   ),
-  bare: new RegExp(`^${anyOf('ref(?:erence|erencia|erentie|erenz)?|order')}(?![a-z])`),
+  bare: new RegExp(`^${anyOf(`ref(?:erence|erencia|erentie|erenz)?(?: ${NO})?|order`)}(?![a-z])`),
 };
 
 export const DATE_LABELS = {
@@ -63,17 +63,17 @@ export const DATE_LABELS = {
   bare: opening('dated?|datum|fecha|data|created(?: on)?'),
   due: wording(
     '(?:payment )?due(?: (?:date|on|by))?|date due|pay(?:able|ment)? (?:by|before|until|date|deadline)',
-    'falligkeit(?:sdatum)?|fallig(?: am| bis)?|(?:zahlbar|betrag) bis(?: spatestens)?(?: zum)?|zahlungsziel|zahlungstermin',
-    '(?:date )?(?:d )?echeance(?: [a-z]{2} paiement)?|date limite(?: de (?:paiement|reglement))?|(?:payer|regler|payable) avant le',
+    'f.lligkeit(?:sdatum)?|f.llig(?: am| bis)?|(?:zahlbar|betrag) bis(?: sp.testens)?(?: zum)?|zahlungsziel|zahlungstermin',
+    '(?:date )?(?:d )?echeance(?: [a-z]{2} paiement)?|date limite(?: de (?:paiement|reglement))?|(?:payer|regler|payable|prelevee?|prelevement) (?:avant )?le',
     '(?:fecha )?(?:de )?(?:vencimientos?|vto)|vence|fecha (?:limite )?de pago',
-    'verval (?:datum|dag)|(?:uiterste )?betaaldatum|te betalen voor|(?:data )?(?:di )?scadenz[ae]',
+    'verval (?:datum|dag)|vervalt op|(?:uiterste )?betaaldatum|te betalen voor|(?:data )?(?:di )?scadenz[ae]',
   ),
   /** What leads up to the due date in a sentence. */
   deadline: new RegExp(
-    `(?<![a-z])${anyOf('by|before|until|later than|due(?: on)?|bis(?: spatestens)?(?: zum)?|spatestens(?: am| zum)?|(?:avant|tard|echeance) le|(?:antes del?|hasta el)|voor|uiterlijk(?: op)?|entro(?: il)?')}[^a-z\\d]*$`,
+    `(?<![a-z])${anyOf('by|before|until|later than|due(?: on)?|bis(?: sp.testens)?(?: zum)?|sp.testens(?: am| zum)?|wird am|(?:charged|debited|collected) on|(?:avant|tard|echeance) le|(?:antes del?|hasta el)|voor|uiterlijk(?: op)?|entro(?: il)?')}[^a-z\\d]*$`,
   ),
   payment: fragment(
-    'pay|due|remit|zahl|uberweis|abzug|netto|regle|paie|pag[oaue]|betal|betaal|over te|voldoen|bonific',
+    'pay|due|charged|debit|abgebucht|eingezogen|remit|zahl|uberweis|abzug|netto|regle|paie|pag[oaue]|betal|betaal|over te|voldoen|bonific',
   ),
   other: fragment(
     'order|ship|deliver|period|service|liefer|leistung|bestel|livraison|commande|entrega|pedido|lever|consegna|ordine|paid|start|print',
@@ -83,6 +83,7 @@ export const DATE_LABELS = {
 export const PAYMENT_DAYS = fragment(
   'net (\\d{1,3})(?!\\d|[.,]\\d)',
   '(?:within|due in|terms:?|zahlungsziel:?|termijn:?|innerhalb(?: von)?|binnen|sous|entro|plazo de|a) (\\d{1,3}) (?:days|tage|jours|dias|dagen|giorni)',
+  '(?<![\\d.,])(\\d{1,3}) (?:days|tagen?|jours|dagen) nett?o?(?![a-z])',
 );
 
 const TAX =
@@ -91,14 +92,14 @@ const TOTAL =
   '(?:tota+le?|gesamt(?:betrag|summe|preis)?|(?:end)?summe|(?:rechnungs|gutschrifts?)(?:end)?(?:betrag|summe|total|wert)|endbetrag|(?:factuur|eind)(?:bedrag|totaal)|totaalbedrag|invoice (?:amount|value)|(?:current|new) charges)';
 const FREIGHT =
   'shipping|freight|delivery|postage|carriage|handling|packaging|surcharge|round(?:ing| off)|verpackung|s ?& ?h|versand(?:kosten)?|fracht(?:kosten)?|porto?|livraison|envio|portes|transporte?|verzend(?:ing|kosten)|spedizione|trasporto|imballo|bollo|incasso|emballage|vracht(?:kosten)?|(?:administratie|order|transport)kosten|(?:service|admin|processing) (?:fee|charge)|insurance|[a-z]*zuschlag|arrondi|afronding|rundung|arrotondament[oi]';
-const DISCOUNT = 'discounts?|rabatt|nachlass|remise|descuento|dto|korting|sconto|coupon|rebate';
+const DISCOUNT = 'discounts?|rabatt|nachlass|remise|descuento|dto|korting|sconto|coupon|promo(?:tion)?|voucher|rebate';
 
 /** What a figure outside the item table is. The first match counts. */
 export const FIGURE_LABELS = [
   [
     'other',
     fragment(
-      'previous|prior bal|past due|overdue|capital|kapital|indemnite|forward|carried|ubertrag|anterior|precedente?|vorige?|weight|gewicht|poids|total (?:qty|quantity|items|hours)',
+      'previous|prior bal|last (?:bill|statement|invoice)|past due|overdue|capital|kapital|indemnite|forward|carried|ubertrag|anterior|precedente?|vorige?|weight|gewicht|poids|total (?:qty|quantity|items|hours)',
       `${TAX} (?:${NO}|idnr|reg[a-z]*|code)(?![a-z])`,
     ),
   ],
@@ -119,7 +120,7 @@ export const FIGURE_LABELS = [
     'net',
     wording(
       'sub s?tota+le?|sous total|zwischen(?:summe|total)|(?:totale? )?(?:base )?imponib(?:i)?le|untaxed|taxable',
-      'merchandise|(?:netto)?warenwert|goods (?:total|value)|totale merce|total bruto|positionssumme',
+      'merchandise|sales? (?:amt|amount|total)|maatstaf|grondslag|(?:netto)?warenwert|goods (?:total|value)|totale merce|total bruto|positionssumme',
       `(?:${TOTAL} )?(?:ex[ck]l[a-z]*|ex|before|ohne|sin|hors|zonder) ${TAX}`,
       `(?:${TOTAL} |montant )?(?:h t|nett?o(?:betrag|summe)?|net(?! (?:a|to) (?:pay|regl)|\\s*\\d))(?! (?:a|da) pagare)`,
     ),
@@ -134,7 +135,7 @@ export const FIGURE_LABELS = [
   [
     'due',
     wording(
-      '(?:amount|balance|total|payment) (?:due|payable|to pay)|balance|zahlbetrag|zu zahlen(?:der)?|(?:net )?a (?:payer|regler)|a pagar|te (?:betalen|voldoen)|d?a pagare|please pay|saldo|solde',
+      '(?:amount|balance|total|payment) (?:due|payable|to pay)|balance|zahlbetrag|zu zahlen(?:der)?|(?:net )?a (?:payer|regler)|a pagar|te (?:betalen|voldoen)|d?a pagare|please pay|you owe|owing|saldo|solde',
     ),
   ],
   ['freight', wording(FREIGHT)],
@@ -143,6 +144,7 @@ export const FIGURE_LABELS = [
 ] as const;
 
 export const COLUMN_HEADS = [
+  ['discount', opening(`(?:${DISCOUNT}|disc|rem|rab)(?! price)`)],
   [
     'amount',
     fragment('(?:total|line|ext[a-z]*|gesamt|^g) (?:price|preis|cost)|(?:prix|precio|prezzo) total|totaalprijs'),
@@ -177,6 +179,9 @@ export const SELLER_LABEL = opening(
   '(?:(?:invoice|bill|billed|sold) )?from|sold by|seller|vendor|supplier|exporter|shipper|issued by|service provider',
   'verkaufer|lieferant|rechnungssteller|vendeur|fournisseur|emetteur|proveedor|vendedor|emisor|leverancier|verkoper|fornitore|cedente|mittente',
 );
+export const NAME_LABEL = opening(
+  '(?:company |business |legal )?name|company|firma|denominazione|ragione sociale|razon social|raison sociale|bedrijfsnaam',
+);
 export const PAYEE_LABEL = wording(
   'payable to|remit to|pay to|account (?:name|holder)|beneficiary|kontoinhaber|a l ordre de|t n v|ten name van',
 );
@@ -191,7 +196,7 @@ export const LEGAL_FORM = new RegExp(
 );
 export const NOT_A_NAME = wording(
   `(?:tax )?${INVOICE}(?: (?:date|datum|${NO}))?|${TOTAL}|dated?|datum|fecha|page|seite|pagina|logo|original|copy|draft|paid|thank[a-z]*|terms|payment|description|amount|quantity|balance|due|summary|notes?`,
-  '(?:bill|ship|sold) to|(?:bank|account|company|contact) (?:details|information|info)|reference|signature|statement',
+  '(?:bill|ship|sold) to|(?:bank|account|company|contact) (?:details|information|info)|reference|documento?|signature|statement|sub total|(?:netto|zwischen)summe|nettobetrag',
   'tel|phone|fax|e mail|iban|bic|swift|address|number|united states|united kingdom|usa|deutschland|france|espana|nederland|italia',
 );
 export const STREET = fragment(

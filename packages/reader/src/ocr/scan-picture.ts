@@ -12,7 +12,8 @@ import { pointAlong } from './strip.ts';
 
 /** How many pixels text is looked for in. A till roll has half the letters to a line that a page has. */
 const DETECTION_PIXELS = { page: 1_500_000, tillRoll: 1_100_000 };
-const MOST_REREADS = 9;
+const MOST_REREADS = 10;
+const FAINT = 0.7;
 const MIN_CONFIDENCE = 0.55;
 /** A strip is taller than its letters, by the margin that the recogniser wants. */
 const LETTER_HEIGHT = 0.8;
@@ -46,7 +47,7 @@ export interface ScanOptions {
   focus?: (page: Page) => Box[];
 }
 
-/** The runs in the given places, and those that may be a date, which one dropped digit hides from a first reading. */
+/** The runs in the given places, faint figures, and what may be a date that a dropped digit hid from the first reading. */
 function worthRereading(runs: TextRun[], places: Box[], { width, height }: Raster, levelling: Levelling): TextRun[] {
   const isInFocus = (run: TextRun) =>
     wordsOf(run, levelling).some(({ box }) => {
@@ -57,7 +58,10 @@ function worthRereading(runs: TextRun[], places: Box[], { width, height }: Raste
     const text = tokens.map((token) => token.text).join(' ');
     return tokens.length <= 6 && mayBeDate(text) && findDates(text).length === 0;
   };
-  return [...new Set([...runs.filter(isInFocus), ...runs.filter(isBrokenDate).slice(0, 3)])].slice(0, MOST_REREADS);
+  const isFaintFigure = ({ tokens }: TextRun) =>
+    tokens.length <= 3 && tokens.some(({ text, clarity }) => clarity < FAINT && /\d\W?\d/.test(text));
+  const chosen = [runs.filter(isInFocus), runs.filter(isBrokenDate).slice(0, 3), runs.filter(isFaintFigure).slice(-3)];
+  return [...new Set(chosen.flat())].slice(0, MOST_REREADS);
 }
 
 export async function scanPicture(picture: Raster, { paper = 'page', focus }: ScanOptions = {}): Promise<Scan> {

@@ -7,21 +7,21 @@ type Role = 'ignored' | 'change' | 'rounding' | 'subtotal' | 'final' | 'tax' | '
 /** Tried in order against a row's letters, without spaces, since OCR places those badly. */
 const LABELS: [Role, RegExp][] = [
   ['ignored', /saving|saved|points|reward|suggest|total(?:qty|quant|item|disc)|^discount/],
-  ['change', /change|ruckgeld|zuruck|rendu|cambio|devolucion|resto$|wisselgeld|terug/],
-  ['cash', /tender|received|acc.pted|entregado|contante|^geg/],
-  ['subtotal', /sub.?tota|soustotal|zwischensumme|excl|totalht|netto|before/],
+  ['change', /c[hi]{1,2}ange|ruckgeld|zuruck|rendu|arendre|cambio|devolucion|resto$|wisselgeld|terug/],
+  ['cash', /tender|paidamount|amountpaid|received|acc.pted|entregado|contante|^geg/],
+  ['subtotal', /sub.?tota|soustotal|zwischensumme|excl|totalht|netto(?!ta)|before/],
   [
     'final',
     /grandtotal|nett?(?:total|amt|amount)|payable|topay|(?:total|amount|amt|balance)due|^due|rounded|after(?:round|adj)|totalround|zuzahlen|apayer|aregler|apagar|tebetalen|ttc|complessivo/,
   ],
   ['rounding', /round|arrondi|afronding/],
   ['tax', /^(?!.*(?:incl|with)).*(?:tax|gst|vat|mwst|tva|btw|\biva)|^(?:gst|vat|tax).*incl|includes/],
-  ['tip', /^tip|gratuity|trinkgeld|pourboire|propina/],
+  ['tip', /^tip(?![a-z]{3})|gratuity|trinkgeld|pourboire|propina/],
   ['total', /t[oa]ta[l1ia]|summe|gesamt|betrag|montant|importe|a[mn]ount|amt|balance/],
   ['cash', /cash(?!ier)|paid|payment|^bar|gegeben|especes|efectivo|contant/],
   [
     'card',
-    /visa|master|amex|card|credit|debit|karte|carte|tarjeta|^cb|^pin|contactless|maestro|bancomat|eftpos|elettronico|^sale$/,
+    /visa|master|amex|card|credit|debit|karte|carte|tarjeta|^cb|^pin|contactless|maestro|bancomat|^eft|elettronico|^sale$/,
   ],
 ];
 const WEIGHTS: Partial<Record<Role, number>> = { final: 5, total: 3.5, card: 2.5, cash: 1, subtotal: 1, rounding: 0.5 };
@@ -111,7 +111,9 @@ export function readAmount(sheet: Sheet): Finding<number> | undefined {
         Number(paid && weightOf(best) > 3) +
         5 * Number(isRounded) +
         1.5 * Number(cents === largest);
-      return [{ cents, score, best, isChecked: weightOf(best) > 3 && (proof > 0 || paid) }];
+      return [
+        { cents, score, best, isChecked: tendered.includes(cents) || (weightOf(best) > 3 && (proof > 0 || paid)) },
+      ];
     })
     .sort((a, b) => b.score - a.score || b.cents - a.cents);
 
@@ -121,7 +123,7 @@ export function readAmount(sheet: Sheet): Finding<number> | undefined {
   const tax = entries.find(
     ({ role, row }) => role === 'tax' && row.index > winner.best.row.index && row.index <= winner.best.row.index + 3,
   );
-  if (winner.best.role === 'subtotal' && tax && winner.score < 5)
+  if (winner.best.role === 'subtotal' && tax && !/incl/i.test(tax.row.text) && winner.score < 5)
     return { value: (winner.cents + tax.cents) / 100, sure: false };
   // A tip is often added in pen, which is read badly.
   const hasOpenTip = sheet.rows.some((row) => roleOf(row) === 'tip') && !tipped.includes(winner.cents);

@@ -24,7 +24,8 @@ function nameIn({ text }: Row): string {
     .replace(/\s*(?:\([^)]*\d{3}|#\s?\d|\b\d{5,}|\b(?:store|no\.?) \d+$).*$/i, '')
     .replace(/^(?:[^\p{L}\d]+|\d\s)|[^\p{L}\d.)]+$/gu, '')
     // A zero between letters is a misread O.
-    .replace(/(?<=[A-Z])0(?!\d)|(?<!\d)0(?=[A-Z]{2})/g, 'O');
+    .replace(/(?<=[A-Z])0(?!\d)|(?<!\d)0(?=[A-Z]{2})/g, 'O')
+    .replace(/(?<=[a-z])0(?=[a-z])/g, 'o');
   const form = LEGAL_FORM.exec(fold(name));
   if (!form) return name;
   return name.slice(0, form.index + form[0].length).replace(/S[DO]N(\W{0,2})[BHR8][HN]D/i, (read, gap: string) => {
@@ -38,7 +39,10 @@ function isName(row: Row): boolean {
   const name = fold(nameIn(row));
   const letters = name.replace(/[^a-z]/g, '').length;
   if (letters < 2 || letters <= name.length / 2 || (letters < 3 && row.index > 0)) return false;
-  return hasForm(name) || !(NOTICE.test(squash(name)) || LABEL.test(name) || ADDRESS.test(name));
+  return (
+    (hasForm(name) && !/^(?:bill|sold|ship) ?to|^cust|^attn/.test(name)) ||
+    !(NOTICE.test(squash(name)) || LABEL.test(name) || ADDRESS.test(name))
+  );
 }
 
 const letterHeight = ({ cells }: Row) => Math.max(...cells.map(({ box }) => box.height));

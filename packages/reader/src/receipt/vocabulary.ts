@@ -10,7 +10,7 @@ export const TRADE =
 
 /** Titles, notices and the labels of other facts. Matched without spaces. */
 export const NOTICE =
-  /thank|please|receipt|invoice|cash(?:sale|bill|ier)|^cash$|copy$|feedback|goodssold|duplicate|reprint|customer|survey|voucher|coupon|tellus|towin|welcome|returnable|rechnung|quittung|beleg|kassenbon|kassabon|willkommen|bienvenu|benvenut|bienvenid|welkom|merci|danke|gracias|grazie|bedankt|factu[ur]|ticket|documento|scontrino|www|http|takeaway|dinein|^original$|^posted$|^paid$/;
+  /thank|please|receipt|invoice|cash(?:sale|bill|ier)|^cash$|copy$|feedback|goodssold|duplicate|reprint|customer|(?:bill|sold|ship)to|^order\d|survey|voucher|coupon|tellus|towin|welcome|returnable|rechnung|quittung|beleg|kassenbon|kassabon|willkommen|bienvenu|benvenut|bienvenid|welkom|merci|danke|vielendank|einkauf$|withour|gracias|grazie|bedankt|factu[ur]|ticket|documento|scontrino|www|http|takeaway|dinein|^original$|^posted$|^paid$/;
 
 /** Short labels, which need their word boundaries. */
 export const LABEL =

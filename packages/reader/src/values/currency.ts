@@ -25,7 +25,7 @@ const US_ADDRESS = new RegExp(String.raw`(?<![A-Z])(?:${STATES})[,. ]{0,2}\d{5}(
 
 /** Marks of the issuer's country, the most telling first. */
 const PLACES: [RegExp, string][] = [
-  [/\bGSTIN\b/i, 'INR'],
+  [/\bGSTIN\b|\b[CIS]GST\b/i, 'INR'],
   [/\bABN(?![A-Z]| AMRO)|\b(?:NSW|VIC|QLD) \d{4}\b/, 'AUD'],
   [/\b[HQ]ST\b|\b[A-Z]\d[A-Z] \d[A-Z]\d\b/, 'CAD'],
   [/\bCHE-?\d{3}/, 'CHF'],
@@ -72,7 +72,7 @@ export function detectCurrency(text: string, country: string): { code: string; s
   const folded = fold(text);
   const votes = new Map<string, number>();
   const vote = (code: string, count: number) => count > 0 && votes.set(code, (votes.get(code) ?? 0) + count);
-  for (const [code] of text.matchAll(new RegExp(`(?<![A-Za-z])(?:${CODES.toUpperCase()})(?![A-Za-z])`, 'g')))
+  for (const [code] of text.matchAll(new RegExp(`(?<![A-Z])(?:${CODES.toUpperCase()})(?![A-Za-z])`, 'g')))
     vote(code, 1);
   for (const [sign, code] of SIGNS) vote(code, folded.match(sign)?.length ?? 0);
 
@@ -84,7 +84,12 @@ export function detectCurrency(text: string, country: string): { code: string; s
 
   const [best, next] = [...votes].sort((a, b) => b[1] - a[1]);
   if (!best) {
-    const code = place ?? home;
+    // A decimal comma is no habit of the lands of dollars and pounds.
+    const isContinental =
+      /\d,\d\d(?![\d.,])/.test(text) &&
+      !/\d\.\d\d(?![\d.,])/.test(text) &&
+      (!home || [...DOLLARS, 'GBP'].includes(home));
+    const code = place ?? (isContinental ? 'EUR' : home);
     return code ? { code, sure: false } : undefined;
   }
   const [code, count] = best;

@@ -79,9 +79,7 @@ const DATE_REMAINS = new RegExp(
   String.raw`(?<![a-z])(?:${MONTH_NAMES})(?![a-z]).{0,3}\d|(?<![\d-])\d{1,4}[/-](?:19|20)\d\d(?![\d/-])|\d\d/\d\d.?\d\d`,
 );
 
-const DATE_PART = new RegExp(
-  String.raw`^(?:\d\d?\.? (?:${MONTH_NAMES})\W?|(?:${MONTH_NAMES})\W? \d[\d,]*|\d\d?, 20\d\d)$`,
-);
+const DATE_PART = new RegExp(String.raw`^(?:\d\d?\.? (?:${MONTH_NAMES})\W?|(?:${MONTH_NAMES})\W? \d[\d,]*)$`);
 
 /** Whether two words belong to one date whose month is spelt out. */
 export const isPartOfDate = (pair: string): boolean => DATE_PART.test(fold(pair));
