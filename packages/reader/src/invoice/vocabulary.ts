@@ -21,7 +21,7 @@ export const TITLE = wording(INVOICE);
 
 export const NUMBER_LABELS = {
   named: wording(
-    `(?:${INVOICE}|inv|bill|credit|doc(?:ument)?|beleg|re|rg|rechn|fact|nota) ${NO}`,
+    `(?:${INVOICE}|inv|bill|credit|doc(?:ument)?|beleg|re(?=[.-])|rg|rechn|fact|nota) ${NO}`,
     `${NO} ${OF}(?:${INVOICE}|doc(?:umento?)?|fact|fatt|fra|piece)`,
     `${INVOICE} (?:ref(?:erence)?|code|serial ${NO})`,
     `ref(?:erence)? ${OF}facture`,
@@ -70,7 +70,7 @@ export const DATE_LABELS = {
   ),
   /** What leads up to the due date in a sentence. */
   deadline: new RegExp(
-    `(?<![a-z])${anyOf('by|before|until|later than|due(?: on)?|bis(?: sp.testens)?(?: zum)?|sp.testens(?: am| zum)?|wird am|(?:charged|debited|collected) on|(?:avant|tard|echeance) le|(?:antes del?|hasta el)|voor|uiterlijk(?: op)?|entro(?: il)?')}[^a-z\\d]*$`,
+    `(?<![a-z])${anyOf('by|before|until|later than|due(?: on)?|bis(?: sp.testens)?(?: zum)?|sp.testens(?: am| zum)?|wird am|(?:charged|debited|collected) on|(?:avant|tard|echeance) le|(?:antes del?|hasta el)|v[o6]{2}r|uiterlijk(?: op)?|entro(?: il)?')}[^a-z\\d]*$`,
   ),
   payment: fragment(
     'pay|due|charged|debit|abgebucht|eingezogen|remit|zahl|uberweis|abzug|netto|regle|paie|pag[oaue]|betal|betaal|over te|voldoen|bonific',

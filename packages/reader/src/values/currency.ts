@@ -31,7 +31,7 @@ const PLACES: [RegExp, string][] = [
   [/\bCHE-?\d{3}/, 'CHF'],
   [US_ADDRESS, 'USD'],
   [/\b(?:MwSt|USt|TVA|BTW|IVA|SIRET|KvK|Rechnung|Facture|Factuur|Factura|Fattura)/i, 'EUR'],
-  [/\bGB ?\d{9}\b|\b[A-Z]{1,2}\d[A-Z\d]? \d[A-Z]{2}\b|United ?Kingdom/, 'GBP'],
+  [/\bGB ?\d{9}\b|\b[A-Z]{1,2}\d[A-Z\d]? \d[A-Z]{2}\b|United ?Kingdom|Sort [Cc]ode/, 'GBP'],
   [/\bAustralia\b/i, 'AUD'],
   [/\bCanada\b/i, 'CAD'],
   [/\bIndia\b/i, 'INR'],

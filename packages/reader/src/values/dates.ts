@@ -76,7 +76,7 @@ export function findDates(text: string): FoundDate[] {
 }
 
 const DATE_REMAINS = new RegExp(
-  String.raw`(?<![a-z])(?:${MONTH_NAMES})(?![a-z]).{0,3}\d|(?<![\d-])\d{1,4}[/-](?:19|20)\d\d(?![\d/-])|\d\d/\d\d.?\d\d`,
+  String.raw`(?<![a-z])(?:${MONTH_NAMES})(?![a-z]).{0,3}\d|(?<![\d-])\d{1,4}[/-](?:19|20)\d\d(?![\d/-])|\d\d/\d\d.?\d\d|[a-z] \d\d?, ?20\d\d`,
 );
 
 const DATE_PART = new RegExp(String.raw`^(?:\d\d?\.? (?:${MONTH_NAMES})\W?|(?:${MONTH_NAMES})\W? \d[\d,]*)$`);
