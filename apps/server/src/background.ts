@@ -1,6 +1,6 @@
 // The work that no request asks for.
 import { chaseApprovals } from '#features/approvals';
-import { readNextArrival } from '#features/intake';
+import { fetchMail, readNextArrival } from '#features/intake';
 import { bringForward } from '#features/ledger';
 import { chasePayments, encloseRemittance, sendDuePayments } from '#features/payments';
 import { linkedPdf, remindBuyers } from '#features/purchase-orders';
@@ -12,6 +12,7 @@ import { type Sweep, sweepAll } from '#platform/sweeps';
 const SWEEP_EVERY_MS = 5 * 60_000;
 const MAIL_EVERY_MS = 1000;
 const READ_EVERY_MS = 500;
+const FETCH_MAIL_EVERY_MS = 30_000;
 
 export const sweeps: Sweep[] = [bringForward, chaseApprovals, sendDuePayments, chasePayments, remindBuyers];
 
@@ -23,6 +24,7 @@ export function startBackgroundWork(services: Services, report: (error: unknown)
     repeat(SWEEP_EVERY_MS, () => sweepAll(services, sweeps, report), report),
     repeat(MAIL_EVERY_MS, () => sendWaitingMail(services, enclosures, report), report),
     repeat(READ_EVERY_MS, () => readNextArrival(services), report),
+    repeat(FETCH_MAIL_EVERY_MS, () => fetchMail(services, report), report),
   ];
   return () => Promise.all(stops.map((stop) => stop()));
 }

@@ -15,6 +15,7 @@ import { enclosures, sweeps } from '../src/background.ts';
 export * from './firm.ts';
 export * from './mailbox.ts';
 export * from './pdf-text.ts';
+export * from './papers.ts';
 
 export const PIXEL = Buffer.from(
   'iVBORw0KGgoAAAANSUhEUgAAAAIAAAACAQAAAABazTCJAAAADElEQVQI12M4wHAAAAMEAYHFO6KpAAAAAElFTkSuQmCC',

@@ -1,9 +1,12 @@
 import * as z from 'zod';
 import { idText } from './fields.ts';
 
-/** POST /media (multipart `file`) and GET /media/:fileKey/info. GET /media/:fileKey/pages/:page draws any page as a JPEG. */
+/** POST /media (multipart `file`). GET /media/:fileKey/pages/:page draws any page as a JPEG. */
 export const mediaSchema = z.object({ fileKey: z.string(), mediaType: z.string(), size: z.number() });
 export type Media = z.infer<typeof mediaSchema>;
+/** GET /media/:fileKey/info. `pageCount` is null for a file that cannot be opened. */
+export const mediaInfoSchema = mediaSchema.extend({ pageCount: z.number().nullable() });
+export type MediaInfo = z.infer<typeof mediaInfoSchema>;
 
 /** POST /invoices/extract and POST /receipts/extract. An unreadable file is a 422 that says why. */
 export const extractBody = z.object({ fileKey: idText });

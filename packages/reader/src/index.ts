@@ -54,6 +54,7 @@ export function createReader({ timeLimitMs = TIME_LIMIT_MS } = {}): Reader {
   return {
     readInvoice: (...input) => enqueue(readings, { name: 'readInvoice', input }),
     readReceipt: (...input) => enqueue(readings, { name: 'readReceipt', input }),
+    countPages: (...input) => enqueue(renders, { name: 'countPages', input }),
     renderPage: (...input) => enqueue(renders, { name: 'renderPage', input }),
     async close() {
       for (const { settle } of [...renders.splice(0), ...readings.splice(0)]) settle({ reason: 'failed' });

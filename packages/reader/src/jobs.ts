@@ -116,6 +116,12 @@ export const jobs = {
     return readScans(await scanFile(bytes, forReceipt(context)), (pages) => readReceipt(pages, context));
   },
 
+  async countPages(bytes: Uint8Array): Promise<number> {
+    const format = await formatOf(bytes);
+    if (format === 'pdf') return withPdf(bytes, async (pdf) => pdf.pageCount);
+    return format === 'xml' ? layOut(parseEInvoice(bytes)).length : 1;
+  },
+
   /** A page, counted from 1, as a JPEG. */
   async renderPage(bytes: Uint8Array, page: number): Promise<Buffer> {
     const raster = await drawPage(bytes, page - 1);

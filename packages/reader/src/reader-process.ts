@@ -9,6 +9,8 @@ function run({ name, input }: JobRequest): Promise<unknown> {
       return jobs.readInvoice(...input);
     case 'readReceipt':
       return jobs.readReceipt(...input);
+    case 'countPages':
+      return jobs.countPages(...input);
     case 'renderPage':
       return jobs.renderPage(...input);
   }

@@ -1,5 +1,6 @@
 import { resolve } from 'node:path';
 import * as z from 'zod';
+import { imapSettings } from './imap-settings.ts';
 
 export type Mode = 'real' | 'demo';
 
@@ -11,6 +12,8 @@ const environment = z.object({
   PUBLIC_URL: z.url({ protocol: /^https?$/, error: 'must start with http:// or https://' }).optional(),
   SMTP_URL: z.url({ protocol: /^smtps?$/, error: 'must start with smtp:// or smtps://' }).optional(),
   MAIL_FROM: z.email('must be an email address').optional(),
+  IMAP_URL: z.url({ protocol: /^imaps?$/, error: 'must start with imap:// or imaps://' }).optional(),
+  IMAP_ADDRESS: z.string().optional(),
   OPEN_SIGN_UP: z.stringbool('must be true or false').default(false),
   LOG_LEVEL: z.enum(['silent', 'error', 'warn', 'info']).default('warn'),
 });
@@ -34,6 +37,7 @@ export function readSettings(mode: Mode, variables: NodeJS.ProcessEnv) {
     publicUrl,
     smtpUrl: SMTP_URL,
     mailFrom: MAIL_FROM ?? `payables@${PUBLIC_URL ? new URL(PUBLIC_URL).hostname : 'localhost.localdomain'}`,
+    imap: parsed.data.IMAP_URL ? imapSettings(parsed.data.IMAP_URL, parsed.data.IMAP_ADDRESS) : undefined,
     signUpOpen: isDemo || OPEN_SIGN_UP,
     logLevel: LOG_LEVEL,
   };

@@ -1,9 +1,10 @@
-import { intakeBody, invoiceSchema, pageQuery, reviewPage, reviewSchema } from '@payables/domain';
+import { intakeAddressSchema, intakeBody, invoiceSchema, pageQuery, reviewPage, reviewSchema } from '@payables/domain';
 import { readInvoice } from '#features/invoices';
 import { broken } from '#platform/errors';
 import { command, query } from '#platform/http/route';
 import type { Tx } from '#platform/write';
 import { admitDraft } from './admit-draft.ts';
+import { readAddress, replaceAddress } from './mail/address.ts';
 import { listToReview, readReview } from './queries.ts';
 
 async function readAgain({ db, services }: Tx, id: string) {
@@ -35,6 +36,20 @@ export const intakeRoutes = [
     query: pageQuery,
     response: reviewPage,
     run: (scope, { query }) => listToReview(scope, query),
+  }),
+  query({
+    path: '/intake/address',
+    summary: 'Show the address that invoices are mailed to',
+    access: 'books',
+    response: intakeAddressSchema,
+    run: readAddress,
+  }),
+  command({
+    path: '/intake/address',
+    summary: 'Replace the address that invoices are mailed to',
+    access: 'administer',
+    response: intakeAddressSchema,
+    run: replaceAddress,
   }),
   query({
     path: '/intake/:id',

@@ -1,6 +1,7 @@
-import { mediaSchema } from '@payables/domain';
+import { mediaInfoSchema, mediaSchema } from '@payables/domain';
 import { command, download, query } from '#platform/http/route';
 import { uploadedBytes } from '#platform/http/upload';
+import { countPages } from './count-pages.ts';
 import { loadUpload, readUpload, recordUpload, storeBytes } from './uploads.ts';
 
 export const mediaRoutes = [
@@ -23,9 +24,12 @@ export const mediaRoutes = [
   }),
   query({
     path: '/media/:fileKey/info',
-    summary: "Read an upload's type and size",
+    summary: "Read an upload's type, size and number of pages",
     access: 'member',
-    response: mediaSchema,
-    run: async (scope, { params: { fileKey } }) => ({ ...(await loadUpload(scope, fileKey)), fileKey }),
+    response: mediaInfoSchema,
+    async run(scope, { params: { fileKey } }) {
+      const upload = await loadUpload(scope, fileKey);
+      return { ...upload, fileKey, pageCount: await countPages(scope, upload) };
+    },
   }),
 ];

@@ -1,8 +1,7 @@
 import { describe, expect, it, vi } from 'vitest';
 import { writeUnattended } from '#platform/write';
-import { Firm, useServer } from '#testing';
+import { Firm, invoicePdf, useServer } from '#testing';
 import { admitDraft, readNextArrival } from '../index.ts';
-import { invoicePdf } from './papers.ts';
 
 const server = useServer();
 const VENDOR = 'Kestrel Lumber';

@@ -1,3 +1,5 @@
+import { buffer } from 'node:stream/consumers';
+import PDFDocument from 'pdfkit';
 import { expect, test } from 'vitest';
 import { Firm, PIXEL, useServer } from '#testing';
 
@@ -19,4 +21,16 @@ test('a file is known by its bytes, and limited to 10 MB', async () => {
   await expect(clerk.upload('<html><body>Hello</body></html>', 'scan.png')).rejects.toThrow('unsupported_file');
   await expect(clerk.upload(padded(10 * 1024 * 1024 + 1))).rejects.toThrow('413');
   await expect(clerk.upload(padded(10 * 1024 * 1024))).resolves.toBeTypeOf('string');
+});
+
+test('the pages of a PDF are counted, and those of a damaged one are unknown', { timeout: 60_000 }, async () => {
+  const { clerk } = await Firm.open(server.url);
+  const pdf = new PDFDocument().addPage().addPage();
+  pdf.end();
+  const count = async (bytes: Buffer) => (await clerk.get(`/media/${await clerk.upload(bytes)}/info`)).pageCount;
+  expect([await count(await buffer(pdf)), await count(PIXEL), await count(Buffer.from('%PDF-1.7 torn'))]).toEqual([
+    3,
+    1,
+    null,
+  ]);
 });
