@@ -1,6 +1,6 @@
 import type { Page } from '@playwright/test';
-import { expect, field, inView, see, signIn, tab, test } from './support/index.ts';
-import { invoicePicture, type PrintedLine } from './support/invoice-picture.ts';
+import { button, expect, field, inView, see, signIn, tab, test } from './support/index.ts';
+import { holdBeforeCamera, invoicePicture, type PrintedLine } from './support/invoice-picture.ts';
 
 const VENDOR = 'Alder Creek Timber';
 const LINES: PrintedLine[] = [
@@ -8,8 +8,6 @@ const LINES: PrintedLine[] = [
   [4, 7.25, 'Brass hinges'],
 ];
 const printed = { vendor: VENDOR, number: 'AC-2041', lines: LINES, tax: 20.08 };
-
-const button = (page: Page, name: string | RegExp) => page.getByRole('button', { name, exact: true });
 
 async function openCapture(page: Page) {
   await tab(page, 'Invoices').click();
@@ -155,4 +153,61 @@ test('a receipt is saved at once, then edited and deleted', async ({ page, firm 
   await button(page, 'Delete receipt').click();
   await button(page, 'Delete').click();
   await see(page, 'No receipts yet');
+});
+
+test('a clean PO invoice goes from the camera to submitted in four taps', async ({ page, browser, firm }) => {
+  const order = await firm.order(await firm.vendor({ name: VENDOR }), LINES);
+  await firm.receive(order, 12, 4);
+  await holdBeforeCamera(page, await invoicePicture(browser, { ...printed, date: firm.today, poNumber: order.number }));
+  await signIn(page, firm.clerk);
+  await tab(page, 'Invoices').click();
+
+  for (const tap of ['Capture invoice', 'Take photo', 'Use photo']) await button(page, tap).first().click();
+  await expect(inView(page, `Matches ${order.number}`)).toBeVisible({ timeout: 30_000 });
+  await button(page, 'Submit').click();
+  await expect(button(page, 'Recall')).toBeVisible();
+});
+
+test('a reading that gets no answer in 20 seconds leaves the form to be typed', async ({ page, browser, firm }) => {
+  await page.route('**/api/invoices/extract', () => {});
+  // The browser's own timer cannot be wound on, so the limit that the app asks for is cut short.
+  await page.addInitScript(() => {
+    const { set } = Object.getOwnPropertyDescriptor(XMLHttpRequest.prototype, 'timeout');
+    Object.defineProperty(XMLHttpRequest.prototype, 'timeout', {
+      set(ms) {
+        set.call(this, ms === 20_000 && this.reads ? 100 : ms);
+      },
+    });
+    XMLHttpRequest.prototype.open = new Proxy(XMLHttpRequest.prototype.open, {
+      apply: (open, call, input) => open.apply(Object.assign(call, { reads: input[1].endsWith('/extract') }), input),
+    });
+  });
+  await signIn(page, firm.clerk);
+  await openCapture(page);
+  await choosePhoto(page, await invoicePicture(browser, { ...printed, date: firm.today }));
+  await see(page, /did not answer in time/);
+  await expect(button(page, 'View document')).toBeVisible();
+});
+
+test('a long invoice folds its lines, links one in a tap, and opens the one that is refused', async ({
+  page,
+  firm,
+}) => {
+  const vendor = await firm.vendor();
+  const order = await firm.order(vendor, [[1, 200, 'Walnut veneer']]);
+  const lines = Array.from({ length: 200 }, (_, line) => [1, line + 1]);
+  const draft = await firm.draft(vendor, lines, { poId: order.id });
+  await signIn(page, firm.clerk);
+  await page.goto(`/invoice/edit?id=${draft.id}`);
+
+  await button(page, /^200\. Oak boards/).click();
+  await button(page, 'Link to Walnut veneer').click();
+  await field(page, 'Quantity').fill('');
+  await button(page, /^1\. Oak boards/).click();
+  await button(page, 'Save draft').click();
+  await page.getByRole('group', { name: 'Line 200' }).getByRole('textbox', { name: 'Quantity' }).fill('2');
+  await button(page, 'Save draft').click();
+  await expect
+    .poll(async () => (await firm.reread(draft)).lines[199])
+    .toMatchObject({ qty: 2, poLineId: order.lines[0].id });
 });

@@ -1,4 +1,4 @@
-import type { Browser } from '@playwright/test';
+import type { Browser, Page } from '@playwright/test';
 
 export type PrintedLine = [qty: number, unitPrice: number, desc: string];
 
@@ -37,4 +37,17 @@ export async function invoicePicture(browser: Browser, { vendor, number, date, p
   const picture = await page.screenshot();
   await page.close();
   return picture;
+}
+
+/** Makes the camera see this PNG. */
+export async function holdBeforeCamera(page: Page, picture: Buffer) {
+  await page.context().grantPermissions(['camera']);
+  await page.addInitScript((base64) => {
+    navigator.mediaDevices.getUserMedia = async () => {
+      const seen = await createImageBitmap(new Blob([Uint8Array.from(atob(base64), (byte) => byte.charCodeAt(0))]));
+      const canvas = Object.assign(document.createElement('canvas'), { width: seen.width, height: seen.height });
+      setInterval(() => canvas.getContext('2d').drawImage(seen, 0, 0), 50);
+      return canvas.captureStream();
+    };
+  }, picture.toString('base64'));
 }

@@ -13,6 +13,7 @@ const recordPaths: Record<string, string | undefined> = {
 export function openRecord(refType: string, id: string): void {
   if (refType === 'vendor') return router.push({ pathname: '/vendor/edit', params: { id } });
   if (refType === 'staff_bank') return router.push({ pathname: '/staff-bank', params: { id } });
+  if (refType === 'intake') return router.push('/to-review');
   if (refType === 'user') return router.push('/settings/people');
   if (refType === 'payments') return router.push({ pathname: '/payments', params: { attention: id } });
   if (refType === 'bank_file') return router.push('/bank-files');

@@ -1,4 +1,4 @@
-import type { InvoiceReading, Media } from '@payables/domain';
+import type { InvoiceReading, MediaInfo } from '@payables/domain';
 import { api } from '../api';
 import { toFailure } from '../failure';
 import { request } from '../request';
@@ -7,7 +7,7 @@ const READING_TIMEOUT_MS = 20_000;
 
 const captureApi = api.injectEndpoints({
   endpoints: (build) => ({
-    mediaInfo: build.query<Media, string>({ query: (fileKey) => `/media/${fileKey}/info` }),
+    mediaInfo: build.query<MediaInfo, string>({ query: (fileKey) => `/media/${fileKey}/info` }),
     readInvoice: build.mutation<InvoiceReading, string>({
       queryFn: (fileKey, { signal }) =>
         request<InvoiceReading>(

@@ -41,6 +41,10 @@ export const invoicesApi = api.injectEndpoints({
       query: ({ id, ...body }) => ({ url: `/invoices/${id}/credits`, method: 'POST', body }),
       invalidatesTags: AFFECTED,
     }),
+    takeBackCredit: build.mutation<Invoice, { id: string; creditId: string; reason: string }>({
+      query: ({ id, creditId, ...body }) => ({ url: `/invoices/${id}/credits/${creditId}/undo`, method: 'POST', body }),
+      invalidatesTags: AFFECTED,
+    }),
     requestGoodsReceipt: build.mutation<Invoice, string>({
       query: (id) => ({ url: `/invoices/${id}/request-receipt`, method: 'POST', body: {} }),
       invalidatesTags: ['Invoice', 'Activity'],
@@ -57,5 +61,6 @@ export const {
   useDeleteInvoiceMutation,
   useVoidInvoiceMutation,
   useApplyCreditMutation,
+  useTakeBackCreditMutation,
   useRequestGoodsReceiptMutation,
 } = invoicesApi;

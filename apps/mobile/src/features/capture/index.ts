@@ -5,3 +5,6 @@ export type { Spot } from './components/PagePicture';
 export { PhotoField } from './components/PhotoField';
 export { Thumbnail } from './components/Thumbnail';
 export { CaptureScreen } from './screens/CaptureScreen';
+export { FileDrop } from './components/FileDrop';
+export { QueuedUploads } from './components/QueuedUploads';
+export { queueFiles, useUploadQueue } from './uploadQueue';

@@ -1,4 +1,5 @@
 import {
+  foldText,
   linesTotal,
   sumMoney,
   sumQty,
@@ -119,6 +120,35 @@ export function valuesFromReading(reading: InvoiceReading, now: InvoiceForm, sta
     }));
   }
   return values;
+}
+
+/** `now`, with what changed from `before` to `after` in the fields that still are as `before`. */
+export function withChanges(now: InvoiceForm, before: InvoiceForm, after: InvoiceForm): InvoiceForm {
+  const isUntouched = (name: keyof InvoiceForm) =>
+    JSON.stringify(now[name] || null) === JSON.stringify(before[name] || null);
+  const names = (Object.keys(after) as (keyof InvoiceForm)[]).filter(isUntouched);
+  const merged: InvoiceForm = { ...now, ...Object.fromEntries(names.map((name) => [name, after[name]])) };
+  if (merged.vendorId !== after.vendorId) merged.poId = now.poId;
+  if (merged.poId === after.poId || !isUntouched('lines')) return merged;
+  return { ...merged, lines: merged.lines.map((line) => ({ ...line, poLineId: null })) };
+}
+
+const SUGGESTED = 3;
+
+/** The PO lines that an unlinked line may bill, the likeliest first. */
+export function suggestLinks(line: LineForm, lines: LineForm[], order: PurchaseOrder) {
+  const taken = new Set(lines.map(({ poLineId }) => poLineId));
+  const words = foldText(line.desc)
+    .split(/\W+/)
+    .filter((word) => word.length > 2);
+  const fit = ({ desc, unitPrice }: PurchaseOrder['lines'][number]) =>
+    words.filter((word) => foldText(desc).includes(word)).length + (unitPrice === line.unitPrice ? 2 : 0);
+  return order.lines
+    .filter(({ id }) => !taken.has(id))
+    .map((ordered) => ({ ordered, fit: fit(ordered) }))
+    .sort((a, b) => b.fit - a.fit)
+    .slice(0, SUGGESTED)
+    .map(({ ordered }) => ordered);
 }
 
 const orZero = (figure: Figure) => (typeof figure === 'number' && Number.isFinite(figure) ? figure : 0);

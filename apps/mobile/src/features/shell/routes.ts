@@ -15,6 +15,7 @@ export const ROUTES = {
     'invoice-list',
     'invoice/[id]',
     'invoice/edit',
+    'to-review',
     'order/[id]',
     'order/edit',
     'order/receive',

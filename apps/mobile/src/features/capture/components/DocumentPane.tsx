@@ -1,7 +1,7 @@
 import X from 'lucide-react-native/icons/x';
 import ZoomIn from 'lucide-react-native/icons/zoom-in';
 import ZoomOut from 'lucide-react-native/icons/zoom-out';
-import { useState } from 'react';
+import { useEffect, useRef, useState } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 
 import { RoundButton } from '@/components';
@@ -14,6 +14,8 @@ import { ShareButton } from './ShareButton';
 
 const MAX_ZOOM = 4;
 const ZOOM_STEP = 1.6;
+/** How much of the page shows above and before a marked place. */
+const LEAD_IN = 200;
 
 interface Props {
   fileKeys: readonly string[];
@@ -28,6 +30,19 @@ export function DocumentPane({ fileKeys, spot, onClose }: Props) {
   const [zoom, setZoom] = useState(1);
   const zoomBy = (factor: number) => setZoom((now) => Math.max(1, Math.min(MAX_ZOOM, now * factor)));
   const pageWidth = Math.min(paneWidth - 2 * space.lg, size.column) * zoom;
+
+  const down = useRef<ScrollView>(null);
+  const across = useRef<ScrollView>(null);
+  const pages = useRef<View>(null);
+  const mark = useRef<View>(null);
+  useEffect(() => {
+    if (!spot || !pages.current) return;
+    mark.current?.measureLayout(pages.current, (x, y) => {
+      down.current?.scrollTo({ y: Math.max(0, y - LEAD_IN) });
+      across.current?.scrollTo({ x: Math.max(0, x - LEAD_IN) });
+    });
+  }, [spot]);
+
   return (
     <View
       style={[styles.fill, { backgroundColor: palette.inset }]}
@@ -40,13 +55,13 @@ export function DocumentPane({ fileKeys, spot, onClose }: Props) {
         {fileKeys.length === 1 && fileKeys.map((key) => <ShareButton key={key} fileKey={key} label="Share" />)}
       </View>
       <Pinchable onPinch={zoomBy}>
-        <ScrollView tabIndex={0}>
-          <ScrollView horizontal contentContainerStyle={styles.sideways}>
-            <View style={styles.pages}>
+        <ScrollView ref={down} tabIndex={0}>
+          <ScrollView ref={across} horizontal contentContainerStyle={styles.sideways}>
+            <View ref={pages} style={styles.pages}>
               {pageWidth > 0 &&
                 fileKeys.map((fileKey, index) => (
                   <View key={`${index}:${fileKey}`} style={styles.file}>
-                    <FilePages fileKey={fileKey} width={pageWidth} spot={spot} />
+                    <FilePages fileKey={fileKey} width={pageWidth} spot={spot} markRef={mark} />
                     {fileKeys.length > 1 && <ShareButton fileKey={fileKey} label={`Share page ${index + 1}`} />}
                   </View>
                 ))}

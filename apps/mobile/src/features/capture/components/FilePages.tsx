@@ -1,40 +1,59 @@
-import { useState } from 'react';
+import { useState, type Ref } from 'react';
 import { View } from 'react-native';
 
-import { Button, Notice } from '@/components';
+import { Button, Copy, Notice } from '@/components';
 import { useMediaInfoQuery } from '@/data/endpoints/capture';
+import { space } from '@/theme';
 
 import { A4_SHAPE, PagePicture, type Spot } from './PagePicture';
 
-const MAX_PAGES = 50;
+/** Pages are drawn this far ahead of those that have loaded, so that a long file does not flood the server. */
+const DRAWN_AHEAD = 2;
 
-/** Every page of one file. The server does not count pages, so each one that loads is followed by a try at the next. */
-export function FilePages({ fileKey, width, spot }: { fileKey: string; width: number; spot?: Spot }) {
-  const { data: info } = useMediaInfoQuery(fileKey);
-  const [shapes, setShapes] = useState<number[]>([]);
-  const [ended, setEnded] = useState(false);
+interface Props {
+  fileKey: string;
+  width: number;
+  spot?: Spot;
+  markRef?: Ref<View>;
+}
 
-  if (ended && shapes.length === 0) {
+/** Every page of one file. */
+export function FilePages({ fileKey, width, spot, markRef }: Props) {
+  const count = useMediaInfoQuery(fileKey).data?.pageCount ?? 1;
+  // Null for a page that failed.
+  const [shapes, setShapes] = useState<Record<number, number | null | undefined>>({});
+  const note = (page: number, shape: number | null | undefined) => setShapes((known) => ({ ...known, [page]: shape }));
+  const drawnUpTo = Object.keys(shapes).length + DRAWN_AHEAD;
+
+  return Array.from({ length: count }, (_, index) => {
+    const page = index + 1;
+    const mark = spot?.fileKey === fileKey && spot.page === page ? spot.box : undefined;
     return (
-      <View style={{ width }}>
-        <Notice tone="waiting" message="This file could not be shown. You can still share it.">
-          <Button label="Try again" variant="outlined" size="small" onPress={() => setEnded(false)} />
-        </Notice>
+      <View key={page} style={{ width, gap: space.xs }}>
+        {shapes[page] === null ? (
+          <Notice tone="waiting" message="This page could not be shown. You can still share the file.">
+            <Button label="Try again" variant="outlined" size="small" onPress={() => note(page, undefined)} />
+          </Notice>
+        ) : page <= drawnUpTo || mark ? (
+          <PagePicture
+            fileKey={fileKey}
+            page={page}
+            width={width}
+            shape={shapes[page] ?? A4_SHAPE}
+            mark={mark}
+            markRef={markRef}
+            onShape={(shape) => note(page, shape)}
+            onError={() => note(page, null)}
+          />
+        ) : (
+          <View style={{ height: width * (shapes[1] ?? A4_SHAPE) }} />
+        )}
+        {count > 1 && (
+          <Copy variant="caption" muted center>
+            Page {page} of {count}
+          </Copy>
+        )}
       </View>
     );
-  }
-  const mostPages = !info || info.mediaType.startsWith('image/') ? 1 : MAX_PAGES;
-  const count = Math.min(mostPages, shapes.length + (ended ? 0 : 1));
-  return Array.from({ length: count }, (_, index) => (
-    <PagePicture
-      key={index}
-      fileKey={fileKey}
-      page={index + 1}
-      width={width}
-      shape={shapes[index] ?? A4_SHAPE}
-      mark={spot?.fileKey === fileKey && spot.page === index + 1 ? spot.box : undefined}
-      onShape={(shape) => setShapes((known) => (known.length === index ? [...known, shape] : known))}
-      onError={() => setEnded(true)}
-    />
-  ));
+  });
 }

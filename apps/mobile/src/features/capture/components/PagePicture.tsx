@@ -1,18 +1,12 @@
-import type { Evidence } from '@payables/domain';
+import type { Spot } from '@payables/domain';
 import { Image } from 'expo-image';
+import type { Ref } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { useMediaSource } from '@/data';
 import { lightPalette, radius } from '@/theme';
 
-type Box = NonNullable<Evidence[string]['box']>;
-
-/** Where on a file a value was read. */
-export interface Spot {
-  fileKey: string;
-  page: number;
-  box: Box;
-}
+export type { Spot };
 
 /** Height over width, until the page has loaded. */
 export const A4_SHAPE = Math.SQRT2;
@@ -23,12 +17,13 @@ interface Props {
   page: number;
   width: number;
   shape: number;
-  mark?: Box;
+  mark?: Spot['box'];
+  markRef?: Ref<View>;
   onShape: (shape: number) => void;
   onError?: () => void;
 }
 
-export function PagePicture({ fileKey, page, width, shape, mark, onShape, onError }: Props) {
+export function PagePicture({ fileKey, page, width, shape, mark, markRef, onShape, onError }: Props) {
   const height = width * shape;
   return (
     <View style={{ width, height }}>
@@ -44,6 +39,8 @@ export function PagePicture({ fileKey, page, width, shape, mark, onShape, onErro
       />
       {mark && (
         <View
+          ref={markRef}
+          testID="read-here"
           style={[
             styles.mark,
             {

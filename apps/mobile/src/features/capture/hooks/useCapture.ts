@@ -8,6 +8,7 @@ import { queueReceipt } from '@/features/outbox';
 import { goBack } from '@/navigation';
 import { pickDocuments, pickPhotos, type LocalFile } from '@/platform/pickers';
 
+import { queueFiles } from '../uploadQueue';
 import { useUpload } from './useUpload';
 
 export function useCapture() {
@@ -33,11 +34,14 @@ export function useCapture() {
     else router.replace({ pathname: '/invoice/edit', params: { fileKeys: savedKeys.join(',') } });
   }, [savedKeys, subject]);
 
-  const sendPicked = (picking: Promise<LocalFile[]>) =>
-    picking.then(
-      (picked) => send(picked.length > 0 ? [...pages, ...picked].slice(0, MAX_FILES) : []),
-      () => toast.error('That file could not be opened. Choose another.'),
-    );
+  const sendAsPages = (picked: LocalFile[]) => send(picked.length > 0 ? [...pages, ...picked].slice(0, MAX_FILES) : []);
+
+  function sendAsDrafts(files: LocalFile[]) {
+    queueFiles(files);
+    router.replace('/to-review');
+  }
+
+  const cannotOpen = () => toast.error('That file could not be opened. Choose another.');
 
   return {
     subject,
@@ -58,8 +62,14 @@ export function useCapture() {
     addPage: () => setAiming(true),
     reviewPages: () => setAiming(false),
     sendPages: () => upload.send(pages),
-    choosePhotos: () => sendPicked(pickPhotos({ limit: subject === 'invoice' ? MAX_FILES : 1 })),
-    chooseFile: () => sendPicked(pickDocuments()),
+    choosePhotos: () => pickPhotos({ limit: subject === 'invoice' ? MAX_FILES : 1 }).then(sendAsPages, cannotOpen),
+    // Several photos are the pages of one invoice; several documents are an invoice each.
+    chooseFile: () =>
+      pickDocuments({ multiple: subject === 'invoice' }).then(
+        (files) => (files.length > 1 ? sendAsDrafts(files) : sendAsPages(files)),
+        cannotOpen,
+      ),
+    sendAsDrafts,
     typeByHand: () => router.replace('/invoice/edit'),
   };
 }

@@ -7,6 +7,7 @@ import { StyleSheet, View } from 'react-native';
 import { Button, LeaveGuard, Page } from '@/components';
 import { space } from '@/theme';
 
+import { FileDrop } from '../components/FileDrop';
 import { PageReview } from '../components/PageReview';
 import { UploadStatus } from '../components/UploadStatus';
 import { Viewfinder } from '../components/Viewfinder';
@@ -19,6 +20,7 @@ export function CaptureScreen() {
       <View style={styles.stage}>
         <CaptureStep capture={capture} />
       </View>
+      {capture.subject === 'invoice' && !capture.hasUnsavedWork && <FileDrop onDrop={capture.sendAsDrafts} />}
       <LeaveGuard when={capture.hasUnsavedWork} />
     </Page>
   );

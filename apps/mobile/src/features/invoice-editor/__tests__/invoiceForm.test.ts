@@ -1,7 +1,7 @@
 import { invoiceBody, joinPages, type InvoiceReading } from '@payables/domain';
 
-import { unsureFields } from '../documentReading';
-import { blankForm, blankLine, bodyOf, differenceOf, valuesFromReading } from '../invoiceForm';
+import { readState, unsureFields } from '../documentReading';
+import { blankForm, blankLine, bodyOf, differenceOf, valuesFromReading, withChanges } from '../invoiceForm';
 
 const start = blankForm('USD');
 const boards = { desc: 'Oak boards', qty: 3, unitPrice: 10.1 };
@@ -40,6 +40,21 @@ describe('filling the form from a reading', () => {
     const filled = { ...start, ...valuesFromReading(reading, start, start) };
     expect(unsureFields(reading, filled)).toEqual(['number']);
     expect(unsureFields(reading, { ...filled, number: 'T-1' })).toEqual([]);
+  });
+
+  it('puts unsure and missing fields first, but not one that was typed', () => {
+    const filled = { ...start, ...valuesFromReading(reading, start, start) };
+    expect(readState({ reading, spots: {} }, filled)).toMatchObject({ first: ['number', 'issueDate'] });
+    expect(readState({ reading, spots: {} }, { ...filled, number: 'T-1' })).toMatchObject({ first: ['issueDate'] });
+  });
+
+  it("takes the server's reading of an arrived draft into untouched fields only", () => {
+    const read = { ...start, ...valuesFromReading(reading, start, start) };
+    expect(withChanges({ ...start, number: 'mine' }, start, read)).toEqual({ ...read, number: 'mine' });
+    expect(withChanges({ ...start, vendorId: 'glass' }, start, read)).toMatchObject({
+      poId: null,
+      lines: [{ poLineId: null }],
+    });
   });
 
   it('takes the heading from the first page, the total from the last and the lines from both', () => {

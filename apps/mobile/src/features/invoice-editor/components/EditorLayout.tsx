@@ -1,24 +1,24 @@
 import { FormProvider } from 'react-hook-form';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { Button, Copy, LeaveGuard, Page, Pill, type PillProps } from '@/components';
 import { DocumentPane, DocumentView } from '@/features/capture';
+import { arrivalNote } from '@/features/intake';
 import { formatAmount, formatCount } from '@/format';
 import { space } from '@/theme';
 
 import type { InvoiceEditor } from '../hooks/useInvoiceEditor';
-import { HeadingFields } from './HeadingFields';
+import { FirstFields, HeadingFields } from './HeadingFields';
 import { LineFields } from './LineFields';
 import { CheckNotices, ReadingNotice } from './Notices';
+import { ReviewActions } from './ReviewActions';
 import { TotalFields } from './TotalFields';
 
-/** From this width the document stands beside the form. */
-const DESK_WIDTH = 900;
-
 export function EditorLayout({ editor }: { editor: InvoiceEditor }) {
-  const { fileKeys, values } = editor;
-  const beside = useWindowDimensions().width >= DESK_WIDTH && fileKeys.length > 0;
-  const verb = !editor.isNew ? 'Edit' : fileKeys.length > 0 ? 'Check' : 'New';
+  const { fileKeys, values, beside } = editor;
+  const { arrival } = editor.walk;
+  const linesFirst = editor.first.includes('lines');
+  const verb = arrival ? 'Review' : !editor.isNew ? 'Edit' : fileKeys.length > 0 ? 'Check' : 'New';
   return (
     <FormProvider {...editor.form}>
       <View style={styles.panes}>
@@ -26,13 +26,21 @@ export function EditorLayout({ editor }: { editor: InvoiceEditor }) {
         <Page
           title={`${verb} ${values.kind === 'invoice' ? 'invoice' : 'credit note'}`}
           nav="close"
+          actions={arrival && <ReviewActions editor={editor} />}
           footer={<Footer editor={editor} />}
         >
           {!beside && <DocumentView fileKeys={fileKeys} />}
+          {arrival && (
+            <Copy variant="small" muted center>
+              {arrivalNote(arrival)}
+            </Copy>
+          )}
           <ReadingNotice editor={editor} />
           <CheckNotices editor={editor} />
+          <FirstFields editor={editor} />
+          {linesFirst && <LineFields editor={editor} />}
           <HeadingFields editor={editor} />
-          <LineFields editor={editor} />
+          {!linesFirst && <LineFields editor={editor} />}
           <TotalFields editor={editor} />
         </Page>
       </View>
@@ -50,7 +58,7 @@ function verdictOf({ check, duplicate, difference, order }: InvoiceEditor): Pill
 }
 
 function Footer({ editor }: { editor: InvoiceEditor }) {
-  const { values, busy, save } = editor;
+  const { values, busy, save, walk } = editor;
   const verdict = verdictOf(editor);
   return (
     <>
@@ -69,7 +77,7 @@ function Footer({ editor }: { editor: InvoiceEditor }) {
           onPress={() => save('draft')}
         />
         <Button
-          label="Submit"
+          label={walk.arrival && walk.hasOthers ? 'Submit and next' : 'Submit'}
           loading={busy === 'submit'}
           disabled={!!busy}
           onPress={() => save('submit')}

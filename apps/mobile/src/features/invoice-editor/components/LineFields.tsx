@@ -1,103 +1,91 @@
-import type { LineMatch } from '@payables/domain';
+import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import Plus from 'lucide-react-native/icons/plus';
 import ScanText from 'lucide-react-native/icons/scan-text';
-import Trash2 from 'lucide-react-native/icons/trash-2';
-import { StyleSheet, View } from 'react-native';
+import { memo, useState } from 'react';
+import { View } from 'react-native';
 
-import {
-  Button,
-  Card,
-  Copy,
-  Notice,
-  NumberField,
-  PickField,
-  Pill,
-  RoundButton,
-  Section,
-  TextField,
-} from '@/components';
+import { Button, Card, Notice, Pill, Row, Section } from '@/components';
 import { formatAmount } from '@/format';
-import { space } from '@/theme';
+import { space, usePalette } from '@/theme';
 
 import type { InvoiceEditor } from '../hooks/useInvoiceEditor';
-import { amountOfLines } from '../invoiceForm';
+import { amountOfLines, type LineForm } from '../invoiceForm';
+import { LineCard } from './LineCard';
+
+/** An invoice of more lines folds them into rows and opens one at a time, which keeps typing quick at any length. */
+const UNFOLDED = 5;
+const LISTED = 20;
 
 export function LineFields({ editor }: { editor: InvoiceEditor }) {
+  const { lineKeys, values, check, refusedLines } = editor;
+  const [opened, setOpened] = useState<number>();
+  const [listsAll, setListsAll] = useState(false);
+  const [refused, setRefused] = useState<number>();
+  // It stays open once its error clears, since someone is typing in it.
+  if (refusedLines[0] !== refused) {
+    setRefused(refusedLines[0]);
+    if (refusedLines.length > 0) setOpened(refusedLines[0]);
+  }
+
+  const rows = lineKeys.flatMap((key, index) => {
+    const line = values.lines[index];
+    if (!line) return [];
+    const remove = () => {
+      if (lineKeys.length > UNFOLDED) setOpened(undefined);
+      editor.removeLine(index);
+    };
+    if (lineKeys.length <= UNFOLDED || index === opened)
+      return <LineCard key={key} editor={editor} index={index} onRemove={remove} />;
+    const fault = refusedLines.includes(index) ? 'Incomplete' : check?.lines[index]?.reasons[0]?.message;
+    if (index >= LISTED && !listsAll && !fault) return [];
+    return <FoldedLine key={key} {...line} index={index} currency={values.currency} fault={fault} onOpen={setOpened} />;
+  });
+
+  function addLine() {
+    setOpened(lineKeys.length);
+    editor.addLine();
+  }
+
   return (
     <Section title="Lines">
       {editor.unsure.includes('lines') && <Pill label="Unsure: check these" tone="waiting" icon={ScanText} />}
-      {editor.lineKeys.map((key, index) => (
-        <LineCard key={key} editor={editor} index={index} />
-      ))}
+      <View style={{ gap: lineKeys.length > UNFOLDED ? space.sm : space.md }} onFocus={() => editor.inspect('lines')}>
+        {rows}
+      </View>
+      {rows.length < lineKeys.length && (
+        <Button label={`Show all ${lineKeys.length} lines`} variant="text" onPress={() => setListsAll(true)} />
+      )}
       {!!editor.linesError && <Notice tone="bad" message={editor.linesError} />}
-      <Button label="Add line" icon={Plus} variant="outlined" onPress={editor.addLine} />
+      <Button label="Add line" icon={Plus} variant="outlined" onPress={addLine} />
     </Section>
   );
 }
 
-function LineCard({ editor, index }: { editor: InvoiceEditor; index: number }) {
-  const { values, order } = editor;
-  const { control } = editor.form;
-  const title = `Line ${index + 1}`;
-  const orderedChoices = order?.lines.map(({ id, desc, qty, unitPrice, receivedQty, billedQty }) => ({
-    value: id,
-    label: desc,
-    note: `${qty} at ${formatAmount(unitPrice, order.currency)} · ${receivedQty} received · ${billedQty} billed`,
-  }));
+interface FoldedProps extends LineForm {
+  index: number;
+  currency: string;
+  fault?: string;
+  onOpen: (index: number) => void;
+}
+
+// The form hands out new line objects at each keystroke, so this takes their values one by one.
+const FoldedLine = memo(function FoldedLine({ index, currency, fault, onOpen, ...line }: FoldedProps) {
+  const palette = usePalette();
+  const figures = `${line.qty ?? '?'} × ${line.unitPrice ?? '?'}${line.poLineId ? ' · on the PO' : ''}`;
   return (
-    <View role="group" aria-label={title}>
-      <Card variant="form" style={styles.card}>
-        <View style={styles.head}>
-          <Copy variant="overline" muted style={styles.fill}>
-            {title}
-          </Copy>
-          <Copy variant="strong">
-            {formatAmount(amountOfLines(values.lines.slice(index, index + 1), values.currency), values.currency)}
-          </Copy>
-          <RoundButton bare icon={Trash2} label={`Remove line ${index + 1}`} onPress={() => editor.removeLine(index)} />
+    <Card variant="rows">
+      <Row
+        title={`${index + 1}. ${line.desc || 'No description'}`}
+        note={figures}
+        value={formatAmount(amountOfLines([line], currency), currency)}
+        right={<ChevronDown size={18} color={palette.muted} />}
+        onPress={() => onOpen(index)}
+      />
+      {!!fault && (
+        <View style={{ padding: space.sm }}>
+          <Notice tone="bad" message={fault} />
         </View>
-        <TextField control={control} name={`lines.${index}.desc`} label="Description" />
-        <View style={styles.pair}>
-          <NumberField control={control} name={`lines.${index}.qty`} label="Quantity" style={styles.fill} />
-          <NumberField
-            control={control}
-            name={`lines.${index}.unitPrice`}
-            label="Unit price"
-            signed
-            style={styles.fill}
-          />
-        </View>
-        {orderedChoices && (
-          <PickField
-            control={control}
-            name={`lines.${index}.poLineId`}
-            label="PO line"
-            options={[{ value: null, label: 'Not on the PO' }, ...orderedChoices]}
-          />
-        )}
-        <LineVerdict match={editor.check?.lines[index]} />
-        <TextField
-          control={control}
-          name={`lines.${index}.accountCode`}
-          label="Account code"
-          placeholder={order?.lines.find(({ id }) => id === values.lines[index]?.poLineId)?.accountCode ?? 'Optional'}
-          autoCorrect={false}
-        />
-      </Card>
-    </View>
+      )}
+    </Card>
   );
-}
-
-function LineVerdict({ match }: { match: LineMatch | undefined }) {
-  if (match?.reasons.length)
-    return match.reasons.map(({ code, message }) => <Notice key={code} tone="bad" message={message} />);
-  if (!match?.po) return null;
-  return <Notice tone="good" message={`Matched: ${match.po.orderedQty} ordered, ${match.po.receivedQty} received.`} />;
-}
-
-const styles = StyleSheet.create({
-  fill: { flex: 1 },
-  card: { paddingTop: space.sm },
-  head: { flexDirection: 'row', alignItems: 'center', gap: space.xs, marginBottom: -space.sm, marginRight: -space.md },
-  pair: { flexDirection: 'row', gap: space.md },
 });

@@ -25,7 +25,7 @@ export function ReadingNotice({ editor: { reading, unsure, missing } }: { editor
     );
   }
   const tasks = [
-    unsure.length > 0 && `Check first: ${spell(unsure)}.`,
+    unsure.length > 0 && `Unsure: ${spell(unsure)}.`,
     missing.length > 0 && `Still needed: ${spell(missing)}.`,
   ].filter(Boolean);
   if (tasks.length === 0) return <Notice tone="good" message="Filled in from the document. Check it, then submit." />;

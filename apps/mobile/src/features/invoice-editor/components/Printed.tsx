@@ -10,7 +10,8 @@ import type { PrintedField } from '../documentReading';
 import type { InvoiceEditor } from '../hooks/useInvoiceEditor';
 
 /**
- * Shows under a field where its value was read: at once if the reading was unsure, otherwise when it is touched.
+ * Shows under a field where its value was read: at once if the reading was unsure, otherwise when it is touched,
+ * unless the page stands beside the form.
  * The strip then stays, since closing it would move the next field from under the finger.
  */
 export function Printed({
@@ -28,7 +29,7 @@ export function Printed({
   return (
     <View style={{ gap: space.sm }} onFocus={inspect} onTouchEnd={inspect}>
       {children}
-      {spot && (unsure || editor.inspected.includes(name)) && <DocumentExcerpt spot={spot} />}
+      {spot && (unsure || (!editor.beside && editor.inspected.includes(name))) && <DocumentExcerpt spot={spot} />}
       {unsure && <Pill label="Unsure: check this" tone="waiting" icon={ScanText} />}
     </View>
   );

@@ -1,36 +1,29 @@
-import { Button, Card, Notice, NumberField, Pair, Section } from '@/components';
+import { Button, Card, Notice, Pair, Section } from '@/components';
 import { formatAmount } from '@/format';
 
 import type { InvoiceEditor } from '../hooks/useInvoiceEditor';
 import { amountOfLines } from '../invoiceForm';
-import { Printed } from './Printed';
+import { InputsInPlace } from './PrintedInput';
 
 export function TotalFields({ editor }: { editor: InvoiceEditor }) {
   const { values, difference, check } = editor;
-  const { control } = editor.form;
   const money = (amount: number) => formatAmount(amount, values.currency);
   const ofLines = check?.lines.flatMap(({ reasons }) => reasons.map(({ message }) => message));
   return (
     <Section title="Totals">
       <Card variant="form">
         <Pair label="Lines" value={money(amountOfLines(values.lines, values.currency))} />
-        <Printed editor={editor} name="tax">
-          <NumberField control={control} name="tax" label="Tax" placeholder="0" />
-        </Printed>
+        <InputsInPlace editor={editor} names={['tax']} />
+        {editor.first.includes('tax') && <Pair label="Tax" value={money(values.tax || 0)} />}
         {check?.exceptions
           .filter((message) => !ofLines?.includes(message))
           .map((message) => (
             <Notice key={message} tone="bad" message={message} />
           ))}
-        <Printed editor={editor} name="total">
-          <NumberField
-            control={control}
-            name="total"
-            label="Total"
-            placeholder={String(editor.linesPlusTax)}
-            hint={values.total == null ? 'Left blank, it is the lines plus tax.' : undefined}
-          />
-        </Printed>
+        <InputsInPlace editor={editor} names={['total']} />
+        {editor.first.includes('total') && (
+          <Pair strong label="Total" value={money(values.total || editor.linesPlusTax)} />
+        )}
         {difference !== 0 && (
           <Notice
             tone="waiting"

@@ -2,15 +2,18 @@ import { addDays, type Invoice, type PurchaseOrder, type Vendor } from '@payable
 import { skipToken } from '@reduxjs/toolkit/query';
 import { useEffect, useRef, useState } from 'react';
 import { useFieldArray, useForm, useFormState, useWatch } from 'react-hook-form';
+import { useWindowDimensions } from 'react-native';
 
 import { itemsOf, useMe } from '@/data';
 import { useOrderQuery, useOrdersInfiniteQuery } from '@/data/endpoints/orders';
 import { useVendorQuery } from '@/data/endpoints/vendors';
 
 import { missingFields, unsureFields, type PrintedField } from '../documentReading';
-import { blankLine, bodyOf, differenceOf, linesPlusTax, unbilledLines, type InvoiceForm } from '../invoiceForm';
+import { blankLine, bodyOf, differenceOf, formOf, linesPlusTax, unbilledLines, type InvoiceForm } from '../invoiceForm';
+import { useArrivedReading } from './useArrivedReading';
 import { useLiveCheck } from './useLiveCheck';
 import { useReading } from './useReading';
+import { useReviewWalk } from './useReviewWalk';
 import { useSaving, type Intent } from './useSaving';
 
 export interface EditorStart {
@@ -22,6 +25,8 @@ export interface EditorStart {
 }
 
 const BILLABLE = 'approved,sent,partially_received,received';
+/** From this width the document stands beside the form. */
+const DESK_WIDTH = 900;
 
 export function useInvoiceEditor({ values: start, invoice, capturedKeys }: EditorStart) {
   const { baseCurrency } = useMe().company;
@@ -32,8 +37,12 @@ export function useInvoiceEditor({ values: start, invoice, capturedKeys }: Edito
   const { errors } = useFormState({ control });
   const { vendorId, poId, issueDate } = values;
 
-  const reading = useReading(capturedKeys, form, start);
-  const saving = useSaving(invoice, form);
+  const walk = useReviewWalk(invoice);
+  const saving = useSaving(invoice, form, walk.findNext);
+  const captured = useReading(capturedKeys, form, start);
+  const arrived = useArrivedReading(saving.stored, form, saving.setStored);
+  const reading = walk.arrival ? arrived : captured;
+  const atDesk = useWindowDimensions().width >= DESK_WIDTH;
   const [inspected, setInspected] = useState<PrintedField[]>([]);
   const [currencyChosen, setCurrencyChosen] = useState(start.vendorId !== null);
 
@@ -46,7 +55,7 @@ export function useInvoiceEditor({ values: start, invoice, capturedKeys }: Edito
 
   const fileKeys = invoice?.imageId ? [invoice.imageId, ...invoice.extraImageIds] : capturedKeys;
   const body = { ...bodyOf(values, baseCurrency), imageId: fileKeys[0] ?? null, extraImageIds: fileKeys.slice(1) };
-  const { check, blockers } = useLiveCheck({ ...body, id: saving.storedId });
+  const { check, blockers } = useLiveCheck({ ...body, id: saving.stored?.id });
 
   // A refusal is about the value that was sent, so it goes when that value changes.
   useEffect(
@@ -68,6 +77,7 @@ export function useInvoiceEditor({ values: start, invoice, capturedKeys }: Edito
   const read = reading.state.step === 'read' ? reading.state : undefined;
   const spotOf = (name: PrintedField | undefined) => name && read?.spots[name];
   const difference = differenceOf(values);
+  const untouched = invoice && saving.stored ? formOf(saving.stored) : start;
 
   function linkOrder(picked: PurchaseOrder | undefined) {
     if (picked) setValue('currency', picked.currency);
@@ -85,7 +95,10 @@ export function useInvoiceEditor({ values: start, invoice, capturedKeys }: Edito
     baseCurrency,
     fileKeys,
     isNew: !invoice,
+    beside: atDesk && fileKeys.length > 0,
+    walk,
     reading,
+    first: read?.first ?? [],
     read: read?.reading,
     unsure: read ? unsureFields(read.reading, values) : [],
     missing: read ? missingFields(values) : [],
@@ -98,10 +111,15 @@ export function useInvoiceEditor({ values: start, invoice, capturedKeys }: Edito
     duplicate: check?.blockers.find(({ code }) => code === 'duplicate'),
     lineKeys: lines.fields.map(({ key }) => key),
     linesError: values.lines.length === 0 ? errors.lines?.message : undefined,
+    refusedLines: Object.keys(errors.lines ?? {})
+      .map(Number)
+      .filter(Number.isInteger),
     linesPlusTax: linesPlusTax(values),
     difference,
     busy: saving.busy,
-    hasUnsavedWork: !saving.finished && (capturedKeys.length > 0 || JSON.stringify(values) !== JSON.stringify(start)),
+    discard: saving.discard,
+    hasUnsavedWork:
+      !saving.finished && (capturedKeys.length > 0 || JSON.stringify(values) !== JSON.stringify(untouched)),
     vendorPicked(picked: Vendor) {
       if (order && order.vendorId !== picked.id) setValue('poId', null);
       if (!currencyChosen && !read?.reading.currency) setValue('currency', picked.currency);

@@ -1,6 +1,6 @@
 import { skipToken } from '@reduxjs/toolkit/query';
 import { invoiceCheckBody, type InvoiceBody, type InvoiceCheck, type Reason } from '@payables/domain';
-import { useEffect, useState } from 'react';
+import { useEffect, useMemo, useState } from 'react';
 
 import { useCheckInvoiceQuery } from '@/data/endpoints/invoices';
 
@@ -15,7 +15,7 @@ export function useLiveCheck(body: InvoiceBody & { id?: string }): { check?: Inv
     return () => clearTimeout(timer);
   }, [text]);
 
-  const { data: asked } = invoiceCheckBody.safeParse(JSON.parse(settled));
+  const asked = useMemo(() => invoiceCheckBody.safeParse(JSON.parse(settled)).data, [settled]);
   const { data, currentData, isError } = useCheckInvoiceQuery(asked?.vendorId ? asked : skipToken);
   // Results are matched to lines by position, so an answer about another number of lines would mislead.
   const usable = asked?.vendorId && !isError && data?.lines.length === body.lines?.length;

@@ -1,14 +1,12 @@
-import { foundNothing, joinPages, NOTHING_READ, type DocumentReading, type InvoiceReading } from '@payables/domain';
+import { foundNothing, joinPages, NOTHING_READ, type InvoiceReading } from '@payables/domain';
 import { useEffect, useEffectEvent, useState } from 'react';
 import type { UseFormReturn } from 'react-hook-form';
 
 import { toFailure } from '@/data';
 import { useReadInvoiceMutation } from '@/data/endpoints/capture';
 
+import { readState, type ReadingState } from '../documentReading';
 import { valuesFromReading, type InvoiceForm } from '../invoiceForm';
-
-export type ReadingState =
-  { step: 'none' } | { step: 'reading' } | { step: 'failed'; message: string } | ({ step: 'read' } & DocumentReading);
 
 const NO_ANSWER = 'The server did not answer in time.';
 
@@ -17,20 +15,27 @@ export function useReading(fileKeys: string[], form: UseFormReturn<InvoiceForm>,
   const [readInvoice] = useReadInvoiceMutation();
   const [state, setState] = useState<ReadingState>({ step: fileKeys.length > 0 ? 'reading' : 'none' });
 
+  // In turn, since the server reads in turn and each page has its own time limit.
   async function read(): Promise<ReadingState> {
-    const answers = await Promise.all(fileKeys.map(async (fileKey) => ({ fileKey, ...(await readInvoice(fileKey)) })));
-    const pages = answers.flatMap(({ fileKey, data }): { fileKey: string; reading: InvoiceReading }[] =>
-      data ? [{ fileKey, reading: data }] : [],
-    );
-    const document = joinPages(pages);
-    if (foundNothing(document.reading)) {
-      const failure = answers[0]?.error && toFailure(answers[0].error);
-      const message = !failure ? NOTHING_READ : failure.status === 0 ? NO_ANSWER : failure.message;
-      return { step: 'failed', message };
+    const pages: { fileKey: string; reading: InvoiceReading }[] = [];
+    let fault: string | undefined;
+    for (const fileKey of fileKeys) {
+      const { data, error } = await readInvoice(fileKey);
+      if (data) {
+        pages.push({ fileKey, reading: data });
+        continue;
+      }
+      // A blank back spoils nothing, but a page that was never looked at would leave its lines out.
+      const { status, message } = toFailure(error);
+      if (status !== 422) return { step: 'failed', message: status === 0 ? NO_ANSWER : message };
+      fault ??= message;
     }
+    const document = joinPages(pages);
+    if (foundNothing(document.reading)) return { step: 'failed', message: fault ?? NOTHING_READ };
     const now = form.getValues();
-    form.reset({ ...now, ...valuesFromReading(document.reading, now, start) }, { keepDefaultValues: true });
-    return { step: 'read', ...document };
+    const filled = { ...now, ...valuesFromReading(document.reading, now, start) };
+    form.reset(filled, { keepDefaultValues: true });
+    return readState(document, filled);
   }
 
   const readOnOpening = useEffectEvent(() => fileKeys.length > 0 && read().then(setState));

@@ -6,10 +6,14 @@ import type { Path, UseFormReturn } from 'react-hook-form';
 import { toast } from '@/components';
 import { showFailure, toFailure } from '@/data';
 import { useSubmitItemMutation } from '@/data/endpoints/approvals';
-import { useCreateInvoiceMutation, useUpdateInvoiceMutation } from '@/data/endpoints/invoices';
-import { goBack } from '@/navigation';
+import {
+  useCreateInvoiceMutation,
+  useDeleteInvoiceMutation,
+  useUpdateInvoiceMutation,
+} from '@/data/endpoints/invoices';
 
 import type { InvoiceForm } from '../invoiceForm';
+import { openDraft } from './useReviewWalk';
 
 export type Intent = 'draft' | 'submit';
 
@@ -31,22 +35,29 @@ function faultsOf(body: InvoiceBody, currency: string, intent: Intent) {
   });
 }
 
-export function useSaving(existing: Invoice | undefined, form: UseFormReturn<InvoiceForm>) {
+/** `findNext` gives the draft to open once this one is submitted or deleted. */
+export function useSaving(
+  existing: Invoice | undefined,
+  form: UseFormReturn<InvoiceForm>,
+  findNext: () => Promise<string | undefined>,
+) {
   const [create] = useCreateInvoiceMutation();
   const [update] = useUpdateInvoiceMutation();
+  const [remove] = useDeleteInvoiceMutation();
   const [submit] = useSubmitItemMutation();
   // A refused submit leaves a draft behind, which the next try must edit rather than repeat.
   const [stored, setStored] = useState(existing);
-  const [busy, setBusy] = useState<Intent>();
-  const [finished, setFinished] = useState(false);
+  const [busy, setBusy] = useState<Intent | 'delete'>();
+  const [finished, setFinished] = useState<{ nextId?: string }>();
 
   // Leaving waits for a render, so that the guard against losing work has stood down.
   const openId = finished ? stored?.id : undefined;
+  const nextId = finished?.nextId;
   useEffect(() => {
     if (!openId) return;
-    if (existing) goBack();
+    if (existing) openDraft(nextId);
     else router.replace({ pathname: '/invoice/[id]', params: { id: openId } });
-  }, [openId, existing]);
+  }, [openId, existing, nextId]);
 
   function refuse(error: unknown) {
     showFailure(error, form.setError);
@@ -60,7 +71,18 @@ export function useSaving(existing: Invoice | undefined, form: UseFormReturn<Inv
     setStored(draft);
     if (intent === 'submit') await submit({ kind: 'invoice', id: draft.id }).unwrap();
     toast.success(intent === 'submit' ? 'Submitted for approval' : 'Draft saved');
-    setFinished(true);
+    setFinished({ nextId: intent === 'submit' ? await findNext() : undefined });
+  }
+
+  async function discard() {
+    if (!stored) return;
+    setBusy('delete');
+    const nextId = await findNext();
+    const { error } = await remove(stored.id);
+    setBusy(undefined);
+    if (error) return showFailure(error);
+    toast.success('Draft deleted');
+    setFinished({ nextId });
   }
 
   /** `blockers` are refusals that the server has already foretold; heeding them leaves no stray draft. */
@@ -73,5 +95,5 @@ export function useSaving(existing: Invoice | undefined, form: UseFormReturn<Inv
     setBusy(undefined);
   }
 
-  return { save, busy, finished, storedId: stored?.id };
+  return { save, discard, busy, finished: !!finished, stored, setStored };
 }

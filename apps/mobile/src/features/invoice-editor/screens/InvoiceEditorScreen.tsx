@@ -1,6 +1,6 @@
 import type { Invoice } from '@payables/domain';
 import { skipToken } from '@reduxjs/toolkit/query';
-import { useLocalSearchParams } from 'expo-router';
+import { Redirect, useLocalSearchParams } from 'expo-router';
 import { useState } from 'react';
 
 import { LoadFailure, Page, Spinner } from '@/components';
@@ -15,12 +15,15 @@ export function InvoiceEditorScreen() {
   const { id, creditFor, fileKeys } = useLocalSearchParams<{ id?: string; creditFor?: string; fileKeys?: string }>();
   const { company } = useMe();
   const sourceId = id ?? creditFor;
-  const query = useInvoiceQuery(sourceId ?? skipToken);
   // The form starts once. Later refreshes of the record must not pull it from under the person typing.
   const [source, setSource] = useState<Invoice>();
+  const query = useInvoiceQuery(sourceId && !source ? sourceId : skipToken);
   if (!source && query.data && !query.isFetching) setSource(query.data);
 
   if (!sourceId) return <Editor values={blankForm(company.baseCurrency)} capturedKeys={fileKeys?.split(',') ?? []} />;
+  // A colleague may have submitted it since the list was drawn.
+  if (source && id && !source.actions.includes('edit'))
+    return <Redirect href={{ pathname: '/invoice/[id]', params: { id } }} />;
   if (source && id) return <Editor values={formOf(source)} invoice={source} capturedKeys={[]} />;
   if (source) return <Editor values={creditNoteFor(source, company.today)} capturedKeys={[]} />;
   return (

@@ -6,11 +6,12 @@ import { useRecallItemMutation } from '@/data/endpoints/approvals';
 import {
   useDeleteInvoiceMutation,
   useRequestGoodsReceiptMutation,
+  useTakeBackCreditMutation,
   useVoidInvoiceMutation,
 } from '@/data/endpoints/invoices';
 import { goBack } from '@/navigation';
 
-type SheetName = 'void' | 'delete' | 'recall' | 'credit';
+type SheetName = 'void' | 'delete' | 'recall' | 'credit' | 'takeBack';
 
 /** What can be done to an invoice besides the steps of approval. */
 export function useInvoiceActions(id: string) {
@@ -19,6 +20,7 @@ export function useInvoiceActions(id: string) {
   const [deleteInvoice] = useDeleteInvoiceMutation();
   const [recallItem] = useRecallItemMutation();
   const [requestGoodsReceipt] = useRequestGoodsReceiptMutation();
+  const [takeBackCredit] = useTakeBackCreditMutation();
   const [sheet, setSheet] = useState<SheetName>();
   const [busy, setBusy] = useState(false);
 
@@ -45,6 +47,8 @@ export function useInvoiceActions(id: string) {
     recallAndEdit: () => run(() => recallItem({ kind: 'invoice', id }), 'Recalled', edit),
     requestReceipt: () => run(() => requestGoodsReceipt(id), 'The receiver has been asked to confirm delivery'),
     markVoid: (reason: string) => run(() => voidInvoice({ id, reason }), 'Marked as void'),
+    takeBackCredit: (creditId: string, reason: string) =>
+      run(() => takeBackCredit({ id, creditId, reason }), 'Credit taken back'),
     deleteDraft: () => run(() => deleteInvoice(id), 'Draft deleted', goBack),
   };
 }

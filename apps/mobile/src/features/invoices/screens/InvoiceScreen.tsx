@@ -1,7 +1,7 @@
 import type { Invoice } from '@payables/domain';
 import { useLocalSearchParams } from 'expo-router';
 import Pencil from 'lucide-react-native/icons/pencil';
-import { Loaded, Notice, Page, RecordHead, RoundButton, Section } from '@/components';
+import { Button, Loaded, Notice, Page, RecordHead, RoundButton, Section } from '@/components';
 import { useInvoiceQuery } from '@/data/endpoints/invoices';
 import {
   ActivitySection,
@@ -11,6 +11,7 @@ import {
   hasApprovalActions,
 } from '@/features/approvals';
 import { DocumentView } from '@/features/capture';
+import { arrivalNote, sourceIcon } from '@/features/intake';
 import { SourcePayments } from '@/features/payments';
 import { formatAmount } from '@/format';
 import { Credits } from '../components/Credits';
@@ -42,7 +43,7 @@ export function InvoiceScreen() {
 }
 
 function InvoiceDetail({ invoice, actions }: { invoice: Invoice; actions: InvoiceActions }) {
-  const { imageId, extraImageIds, vendorId } = invoice;
+  const { imageId, extraImageIds, vendorId, arrival } = invoice;
   return (
     <>
       <RecordHead
@@ -52,6 +53,11 @@ function InvoiceDetail({ invoice, actions }: { invoice: Invoice; actions: Invoic
         note={vendorOf(invoice)}
         pills={pillsOf(invoice)}
       />
+      {arrival && (
+        <Notice tone="neutral" icon={sourceIcon[arrival.source]} message={arrivalNote(arrival)}>
+          {arrival.toReview && <Button label="Review" variant="outlined" size="small" onPress={actions.edit} />}
+        </Notice>
+      )}
       <ApprovalNotices item={invoice} />
       {invoice.onHold && (
         <Notice
@@ -70,7 +76,7 @@ function InvoiceDetail({ invoice, actions }: { invoice: Invoice; actions: Invoic
         </Section>
       )}
       <Lines invoice={invoice} />
-      <Credits invoice={invoice} />
+      <Credits invoice={invoice} actions={actions} />
       <Particulars invoice={invoice} />
       <ApprovalTrail kind="invoice" item={invoice} />
       {!!vendorId && <VendorHistory invoice={invoice} vendorId={vendorId} />}

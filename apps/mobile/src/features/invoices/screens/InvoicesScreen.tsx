@@ -5,11 +5,19 @@ import Keyboard from 'lucide-react-native/icons/keyboard';
 import ScanLine from 'lucide-react-native/icons/scan-line';
 import SearchX from 'lucide-react-native/icons/search-x';
 import { Chips, Copy, Fab, Page, PagedList, RoundButton, SearchField, type EmptyProps } from '@/components';
+import { FileDrop, queueFiles } from '@/features/capture';
+import { ToReviewLink } from '@/features/intake';
 import { usePendingCards } from '@/features/outbox';
+import type { LocalFile } from '@/platform/localFile';
 import { InvoiceCard } from '../components/InvoiceCard';
 import { useInvoiceBrowser } from '../hooks/useInvoiceBrowser';
 
 const capture = { label: 'Capture invoice', onPress: () => router.push('/capture?for=invoice') };
+
+function takeDropped(files: LocalFile[]) {
+  queueFiles(files);
+  router.push('/to-review');
+}
 
 function emptyState({ hasNoInvoices, shelf, searching, showAll }: ReturnType<typeof useInvoiceBrowser>): EmptyProps {
   const action = { label: 'Show all invoices', onPress: showAll };
@@ -28,31 +36,37 @@ export function InvoicesScreen() {
   const browser = useInvoiceBrowser();
   const pending = usePendingCards(['capture', 'invoice']);
   return (
-    <Page
-      nav="tab"
-      title="Invoices"
-      scroll={false}
-      actions={<RoundButton icon={Keyboard} label="Type in an invoice" onPress={() => router.push('/invoice/edit')} />}
-      header={
-        <>
-          <SearchField label="Search by vendor or number" value={browser.search} onChange={browser.setSearch} />
-          <Chips label="Status" options={browser.shelves} value={browser.shelf} onChange={browser.setShelf} />
-          {browser.shelf === 'Exceptions' && (
-            <Copy variant="caption" muted>
-              Most money at stake first, then oldest.
-            </Copy>
-          )}
-        </>
-      }
-      fab={(!browser.hasNoInvoices || pending.length > 0) && <Fab icon={ScanLine} {...capture} />}
-    >
-      <PagedList
-        key={browser.shelf}
-        query={browser.query}
-        pending={pending}
-        renderItem={(invoice) => <InvoiceCard invoice={invoice} />}
-        empty={emptyState(browser)}
-      />
-    </Page>
+    <>
+      <Page
+        nav="tab"
+        title="Invoices"
+        scroll={false}
+        actions={
+          <RoundButton icon={Keyboard} label="Type in an invoice" onPress={() => router.push('/invoice/edit')} />
+        }
+        header={
+          <>
+            <SearchField label="Search by vendor or number" value={browser.search} onChange={browser.setSearch} />
+            <Chips label="Status" options={browser.shelves} value={browser.shelf} onChange={browser.setShelf} />
+            {browser.shelf === 'Exceptions' && (
+              <Copy variant="caption" muted>
+                Most money at stake first, then oldest.
+              </Copy>
+            )}
+          </>
+        }
+        fab={(!browser.hasNoInvoices || pending.length > 0) && <Fab icon={ScanLine} {...capture} />}
+      >
+        <PagedList
+          key={browser.shelf}
+          query={browser.query}
+          header={browser.searching ? null : <ToReviewLink />}
+          pending={pending}
+          renderItem={(invoice) => <InvoiceCard invoice={invoice} />}
+          empty={emptyState(browser)}
+        />
+      </Page>
+      <FileDrop onDrop={takeDropped} />
+    </>
   );
 }

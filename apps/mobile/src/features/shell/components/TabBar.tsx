@@ -6,7 +6,8 @@ import Menu from 'lucide-react-native/icons/menu';
 import Receipt from 'lucide-react-native/icons/receipt';
 import { StyleSheet, View } from 'react-native';
 import { Copy, Tap } from '@/components';
-import { column, space, usePalette } from '@/theme';
+import { useReviewCount } from '@/features/intake';
+import { column, radius, space, usePalette } from '@/theme';
 
 export const TABS = [
   { name: 'index', label: 'Dashboard', icon: House, needs: 'member' },
@@ -18,6 +19,7 @@ export const TABS = [
 
 export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
   const palette = usePalette();
+  const toReview = useReviewCount();
   const open = TABS.filter(({ name }) => state.routeNames.includes(name));
   return (
     <View
@@ -31,11 +33,12 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
       <View role="tablist" style={[column, styles.tabs]}>
         {open.map(({ name, label, icon: Icon }) => {
           const active = state.routes[state.index]?.name === name;
+          const count = name === 'invoices' ? toReview : 0;
           return (
             <Tap
               key={name}
               role="tab"
-              aria-label={label}
+              aria-label={count > 0 ? `${label}, ${count} to review` : label}
               aria-selected={active}
               onPress={() => navigation.navigate(name)}
               style={styles.tab}
@@ -50,6 +53,13 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
               >
                 {label}
               </Copy>
+              {count > 0 && (
+                <View style={[styles.badge, { backgroundColor: palette.mint }]}>
+                  <Copy variant="captionStrong" maxFontSizeMultiplier={1.2} style={{ color: palette.onMint }}>
+                    {count > 99 ? '99+' : count}
+                  </Copy>
+                </View>
+              )}
             </Tap>
           );
         })}
@@ -60,5 +70,14 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
 
 const styles = StyleSheet.create({
   tabs: { flexDirection: 'row' },
+  badge: {
+    position: 'absolute',
+    top: 2,
+    left: '56%',
+    minWidth: 18,
+    alignItems: 'center',
+    paddingHorizontal: space.xs,
+    borderRadius: radius.pill,
+  },
   tab: { flex: 1, alignItems: 'center', gap: 2, paddingVertical: space.sm },
 });

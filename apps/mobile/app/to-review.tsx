@@ -1,0 +1,1 @@
+export { ToReviewScreen as default } from '@/features/intake';

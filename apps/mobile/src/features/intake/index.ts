@@ -1,0 +1,4 @@
+export { arrivalNote, sourceIcon } from './arrivalLook';
+export { ToReviewLink } from './components/ToReviewLink';
+export { useReviewCount } from './hooks/useReviewCount';
+export { ToReviewScreen } from './screens/ToReviewScreen';
