@@ -7,6 +7,7 @@ import { captureRoutes } from '#features/capture';
 import { companyRoutes } from '#features/companies';
 import { dashboardRoutes } from '#features/dashboard';
 import { expenseApproval, expenseRoutes } from '#features/expenses';
+import { forecastRoutes } from '#features/forecast';
 import { goodsReceiptRoutes } from '#features/goods-receipts';
 import { intakeRoutes } from '#features/intake';
 import { invoiceApproval, invoiceRoutes } from '#features/invoices';
@@ -46,6 +47,7 @@ const routes = [
   notificationRoutes,
   reportRoutes,
   dashboardRoutes,
+  forecastRoutes,
   payingRoutes,
   staffBankRoutes,
   sourceAccountRoutes,

@@ -1,6 +1,7 @@
 // The work that no request asks for.
 import { chaseApprovals } from '#features/approvals';
 import { fetchMail, readNextArrival } from '#features/intake';
+import { watchMinimums } from '#features/forecast';
 import { bringForward } from '#features/ledger';
 import { chasePayments, encloseRemittance, sendDuePayments } from '#features/payments';
 import { linkedPdf, remindBuyers } from '#features/purchase-orders';
@@ -14,7 +15,14 @@ const MAIL_EVERY_MS = 1000;
 const READ_EVERY_MS = 500;
 const FETCH_MAIL_EVERY_MS = 30_000;
 
-export const sweeps: Sweep[] = [bringForward, chaseApprovals, sendDuePayments, chasePayments, remindBuyers];
+export const sweeps: Sweep[] = [
+  bringForward,
+  chaseApprovals,
+  sendDuePayments,
+  chasePayments,
+  remindBuyers,
+  watchMinimums,
+];
 
 export const enclosures: Enclosures = { purchaseOrder: linkedPdf, remittance: encloseRemittance };
 

@@ -4,25 +4,33 @@ import { addDays, type Day } from './dates.ts';
 export const HORIZONS = [7, 30, 60] as const;
 export type Horizon = (typeof HORIZONS)[number];
 
+export const LAPSING_DAYS = 7;
+
 /** `list` is the API path of exactly the rows counted. */
-const tile = z.object({ count: z.number(), amount: z.number(), list: z.string() });
-export type Tile = z.infer<typeof tile>;
+export const tileSchema = z.object({ count: z.number(), amount: z.number(), list: z.string() });
+export type Tile = z.infer<typeof tileSchema>;
 
 /** GET /dashboard?horizon= */
 export const dashboardSchema = z.object({
   currency: z.string(),
   today: z.string(),
-  due: tile,
-  overdue: tile,
-  scheduled: tile,
-  waitingOnMe: tile,
-  exceptions: tile,
+  due: tileSchema,
+  overdue: tileSchema,
+  scheduled: tileSchema,
+  waitingOnMe: tileSchema,
+  exceptions: tileSchema,
+  /** Invoices that arrived and that nobody has checked, so their amounts are not known. */
+  toReview: tileSchema.omit({ amount: true }),
+  /** What would be saved by the discounts whose last day is within `LAPSING_DAYS`. */
+  lapsingDiscounts: tileSchema,
+  /** Payments that need the payer. */
+  payments: z.object({ failed: tileSchema, unsent: tileSchema, unanswered: tileSchema }),
   /** What is due within each of the three horizons. */
-  horizons: z.array(tile.extend({ days: z.number() })),
+  horizons: z.array(tileSchema.extend({ days: z.number() })),
   /** `due`, split by status. */
-  dueByStatus: z.object({ awaiting: tile, approved: tile, scheduled: tile }),
+  dueByStatus: z.object({ awaiting: tileSchema, approved: tileSchema, scheduled: tileSchema }),
   buckets: z.array(
-    tile.extend({
+    tileSchema.extend({
       from: z.string(),
       to: z.string(),
       awaiting: z.number(),

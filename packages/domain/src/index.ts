@@ -25,3 +25,6 @@ export * from './portal.ts';
 export * from './cards.ts';
 export * from './intake.ts';
 export * from './reports.ts';
+export * from './forecast.ts';
+export * from './projection.ts';
+export * from './cash-plan.ts';

@@ -23,6 +23,9 @@ export function formatShort(amount: number): string {
 
 export const formatDate = (date: string) => dayjs(date).format('MMM D, YYYY');
 export const formatDay = (date: string) => dayjs(date).format('MMM D');
+export const formatWeekday = (date: string) => dayjs(date).format('ddd');
+export const formatPeriod = ({ from, to }: { from: string; to: string }) =>
+  from === to ? formatDay(from) : `${formatDay(from)} to ${formatDay(to)}`;
 export const formatDateTime = (time: string) => dayjs(time).format('MMM D, YYYY, h:mm A');
 export const formatCount = (count: number, noun: string) => `${count} ${noun}${count === 1 ? '' : 's'}`;
 

@@ -18,6 +18,8 @@ export function openRecord(refType: string, id: string): void {
   if (refType === 'payments') return router.push({ pathname: '/payments', params: { attention: id } });
   if (refType === 'bank_file') return router.push('/bank-files');
   if (refType === 'source_account') return router.push('/source-accounts');
+  if (refType === 'forecast') return router.push({ pathname: '/forecast', params: { accountId: id } });
+  if (refType === 'inflow') return router.push({ pathname: '/forecast/inflow', params: { id } });
   const path = recordPaths[refType];
   if (path) router.push(`${path}/${id}` as Href);
 }
@@ -26,6 +28,23 @@ export function openRecord(refType: string, id: string): void {
 export function replaceWithRecord(refType: string, id: string): void {
   const path = recordPaths[refType];
   if (path) router.replace(`${path}/${id}` as Href);
+}
+
+const listScreens: Record<string, string | undefined> = {
+  '/invoices': '/invoice-list',
+  '/payments': '/payments',
+  '/approvals': '/waiting',
+  '/intake': '/to-review',
+  '/discounts': '/forecast/list?of=discounts',
+  '/forecast/entries': '/forecast/list',
+};
+
+/** Opens the rows behind a figure. `list` is their API path, whose filters the screen passes on unchanged. */
+export function openList(title: string, { list }: { list: string }): void {
+  const [path = '', filters] = list.split('?');
+  const [pathname, own] = listScreens[path]?.split('?') ?? [];
+  const params = Object.fromEntries(new URLSearchParams([own, filters].filter(Boolean).join('&')));
+  if (pathname) router.push({ pathname, params: { ...params, title } } as Href);
 }
 
 /** A page opened by link or reload has no history, so it falls back to Home. */

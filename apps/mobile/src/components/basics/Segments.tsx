@@ -21,6 +21,11 @@ export function Segments<T>({ label, options, value, onChange }: ChoiceProps<T>)
             <Copy variant="smallStrong" center tone={chosen ? 'good' : 'neutral'}>
               {option.label}
             </Copy>
+            {!!option.note && (
+              <Copy variant="captionStrong" center>
+                {option.note}
+              </Copy>
+            )}
           </Tap>
         );
       })}

@@ -3,11 +3,13 @@ import { pressedLook } from '@/theme';
 
 interface Props extends Omit<PressableProps, 'style' | 'onPress'> {
   style?: StyleProp<ViewStyle>;
+  /** For an area that draws nothing of its own, and so cannot fade. */
+  pressedStyle?: ViewStyle;
   onPress?: () => void;
 }
 
 /** A pressable area that has a role and shows that it is pressed. */
-export function Tap({ style, role = 'button', onPress, ...rest }: Props) {
+export function Tap({ style, pressedStyle = pressedLook, role = 'button', onPress, ...rest }: Props) {
   // In a browser only buttons answer the space bar, but people expect it of radios, tabs and checkboxes too.
   const spaceBar = Platform.OS === 'web' &&
     role !== 'button' &&
@@ -24,7 +26,7 @@ export function Tap({ style, role = 'button', onPress, ...rest }: Props) {
       onPress={() => onPress?.()}
       {...(spaceBar as object)}
       {...rest}
-      style={({ pressed }) => [style, pressed && pressedLook]}
+      style={({ pressed }) => [style, pressed && pressedStyle]}
     />
   );
 }

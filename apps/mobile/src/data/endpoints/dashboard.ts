@@ -5,7 +5,7 @@ export const { useDashboardQuery, useExpectedDeliveriesQuery } = api.injectEndpo
   endpoints: (build) => ({
     dashboard: build.query<Dashboard, Horizon>({
       query: (horizon) => ({ url: '/dashboard', params: { horizon } }),
-      providesTags: ['Dashboard', 'Invoice', 'Order', 'Vendor', 'Waiting', 'User'],
+      providesTags: ['Dashboard', 'Invoice', 'Order', 'Vendor', 'Waiting', 'User', 'Payment'],
     }),
     expectedDeliveries: build.query<ListPage<PurchaseOrder>, void>({
       query: () => ({ url: '/purchase-orders', params: { status: 'approved,sent,partially_received', limit: 5 } }),

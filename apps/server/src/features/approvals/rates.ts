@@ -29,8 +29,8 @@ export function missingRate(scope: CompanyScope, { currency, fxRate }: Priced) {
   ];
 }
 
-export async function unusualRate({ db, company }: CompanyScope, { currency, fxRate }: Priced) {
-  if (currency === company.baseCurrency || fxRate === null) return [];
+/** The rate of the last item approved in a foreign currency. There is no other source of rates. */
+export async function lastApprovedRate({ db }: CompanyScope, currency: string) {
   const last = await db
     .selectFrom('approvals')
     .select('approvedRate')
@@ -38,5 +38,11 @@ export async function unusualRate({ db, company }: CompanyScope, { currency, fxR
     .orderBy('approvedAt', 'desc')
     .limit(1)
     .executeTakeFirst();
-  return last?.approvedRate ? rateWarnings(currency, fxRate, last.approvedRate) : [];
+  return last?.approvedRate ?? null;
+}
+
+export async function unusualRate(scope: CompanyScope, { currency, fxRate }: Priced) {
+  if (currency === scope.company.baseCurrency || fxRate === null) return [];
+  const last = await lastApprovedRate(scope, currency);
+  return last ? rateWarnings(currency, fxRate, last) : [];
 }

@@ -6,24 +6,31 @@ import {
   HORIZONS,
   type InvoiceStatus,
   type Money,
+  type PaymentFilter,
   sumMoney,
+  type Tile,
   toAmount,
 } from '@payables/domain';
 import { waitingTotals } from '#features/approvals';
+import { sumLapsingDiscounts } from '#features/forecast';
+import { countToReview } from '#features/intake';
 import { filterInvoices, type InvoiceFilter, sumInvoices } from '#features/invoices';
-import { scheduledTotals } from '#features/payments';
+import { sumPayments } from '#features/payments';
+import { listPath } from '#platform/http/list-path';
 import type { Scope } from '#platform/scope';
-
-const listPath = (filter: InvoiceFilter) =>
-  `/invoices?${new URLSearchParams(Object.entries(filter).map(([name, value]): [string, string] => [name, String(value)]))}`;
 
 export async function readDashboard(scope: Scope, horizon: Horizon): Promise<Dashboard> {
   const { today, company } = scope;
   const shown = (money: Money) => toAmount(money, company.baseCurrency);
-  const tile = async (filter: InvoiceFilter) => {
-    const { count, amount } = await sumInvoices(scope, filter);
-    return { count, amount: shown(amount), list: listPath(filter) };
-  };
+  const tileOf = ({ count, amount }: { count: number; amount: Money }, list: string): Tile => ({
+    count,
+    amount: shown(amount),
+    list,
+  });
+  const invoices = async (filter: InvoiceFilter) =>
+    tileOf(await sumInvoices(scope, filter), listPath('/invoices', filter));
+  const payments = async (filter: PaymentFilter) =>
+    tileOf(await sumPayments(scope, filter), listPath('/payments', filter));
 
   const days = await filterInvoices(scope, {
     owed: 'true',
@@ -44,7 +51,7 @@ export async function readDashboard(scope: Scope, horizon: Horizon): Promise<Das
     return {
       count: chosen.reduce((sum, { count }) => sum + count, 0),
       amount: shown(sumMoney(chosen.map(({ amount }) => amount))),
-      list: listPath({ owed: 'true', dueFrom, dueTo, ...(status && { status: [status] }) }),
+      list: listPath('/invoices', { owed: 'true', dueFrom, dueTo, ...(status && { status: [status] }) }),
     };
   }
   const dueByStatus = (from: string, to: string) => ({
@@ -53,7 +60,6 @@ export async function readDashboard(scope: Scope, horizon: Horizon): Promise<Das
     scheduled: due(from, to, 'scheduled'),
   });
 
-  const [waiting, payments] = [await waitingTotals(scope), await scheduledTotals(scope)];
   return {
     currency: company.baseCurrency,
     today,
@@ -71,10 +77,17 @@ export async function readDashboard(scope: Scope, horizon: Horizon): Promise<Das
         scheduled: scheduled.amount,
       };
     }),
-    overdue: await tile({ owed: 'true', dueTo: addDays(today, -1) }),
-    scheduled: { count: payments.count, amount: shown(payments.amount), list: '/payments?status=scheduled' },
-    exceptions: await tile({ matchStatus: 'exception', status: ['pending_approval', 'approved', 'scheduled'] }),
-    waitingOnMe: { count: waiting.count, amount: shown(waiting.amount), list: '/approvals' },
+    overdue: await invoices({ owed: 'true', dueTo: addDays(today, -1) }),
+    scheduled: await payments({ status: ['scheduled'] }),
+    exceptions: await invoices({ matchStatus: 'exception', status: ['pending_approval', 'approved', 'scheduled'] }),
+    waitingOnMe: tileOf(await waitingTotals(scope), '/approvals'),
+    toReview: { count: await countToReview(scope), list: '/intake' },
+    lapsingDiscounts: tileOf(await sumLapsingDiscounts(scope), '/discounts'),
+    payments: {
+      failed: await payments({ attention: 'failed' }),
+      unsent: await payments({ attention: 'unsent' }),
+      unanswered: await payments({ attention: 'unanswered' }),
+    },
     started: await firstSteps(scope),
   };
 }

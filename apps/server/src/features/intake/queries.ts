@@ -6,6 +6,12 @@ import type { Scope } from '#platform/scope';
 
 const toReview = ({ db }: Scope) => db.selectFrom('arrivals').where('toReview', '=', 1);
 
+export const countToReview = (scope: Scope) =>
+  toReview(scope)
+    .select(({ fn }) => fn.countAll<number>().as('count'))
+    .executeTakeFirstOrThrow()
+    .then(({ count }) => count);
+
 export async function listToReview(scope: Scope, query: PageQuery): Promise<ReviewPage> {
   const rows = toReview(scope)
     .innerJoin('invoices', 'invoices.id', 'arrivals.id')

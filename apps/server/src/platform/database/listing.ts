@@ -27,10 +27,12 @@ export async function readPage<Tables, From extends keyof Tables, Row>(
   const rows = (await page.execute()) as Row[];
   const last = rows.length > limit ? (rows[limit - 1] as Record<string, SortKey>) : null;
   const place = last && columns.map((column) => last[column.slice(column.indexOf('.') + 1)]);
-  return { items: rows.slice(0, limit), nextCursor: place && Buffer.from(JSON.stringify(place)).toString('base64url') };
+  return { items: rows.slice(0, limit), nextCursor: place && encodeCursor(place) };
 }
 
-function decodeCursor(cursor: string, length: number) {
+export const encodeCursor = (place: unknown[]) => Buffer.from(JSON.stringify(place)).toString('base64url');
+
+export function decodeCursor(cursor: string, length: number) {
   const isKey = (key: unknown) => typeof key === 'number' || (typeof key === 'string' && !key.includes('\0'));
   try {
     const place: unknown = JSON.parse(Buffer.from(cursor, 'base64url').toString());

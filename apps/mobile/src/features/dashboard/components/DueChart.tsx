@@ -1,48 +1,56 @@
 import type { Dashboard } from '@payables/domain';
 import { useState } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet, View } from 'react-native';
 import Svg, { G, Line, Rect, Text } from 'react-native-svg';
-import { Card, Copy, Row, Tap } from '@/components';
-import { formatAmount, formatCount, formatDay, formatShort } from '@/format';
-import { fonts, radius, space, usePalette } from '@/theme';
+import { Tap, useShadings } from '@/components';
+import { formatAmount, formatDay, formatPeriod, formatShort, formatWeekday } from '@/format';
+import { openList } from '@/navigation';
+import { fonts, radius, size, usePalette } from '@/theme';
 import { DUE_PARTS } from '../dueParts';
-import type { OpenList } from '../hooks/usePayablesHome';
 
 type Bucket = Dashboard['buckets'][number];
 
-const HEIGHT = 180;
-const TOP = 24;
-const BASE = HEIGHT - 24;
+const HEIGHT = 132;
+const TOP = 20;
+const BASE = HEIGHT - 22;
 const GRID = [0, 0.5, 1];
 
-const periodOf = ({ from, to }: Bucket) => (from === to ? formatDay(from) : `${formatDay(from)} to ${formatDay(to)}`);
+function describe(bucket: Bucket, currency: string) {
+  const parts = DUE_PARTS.filter(({ key }) => bucket[key] > 0).map(
+    ({ key, label }) => `${label} ${formatAmount(bucket[key], currency)}`,
+  );
+  return [`${formatPeriod(bucket)}: ${formatAmount(bucket.amount, currency)}`, ...parts].join(', ');
+}
 
-export function DueChart({ figures: { buckets, currency }, onOpen }: { figures: Dashboard; onOpen: OpenList }) {
+/** Each bar keeps a thumb's width, so on the narrowest phones the week scrolls. */
+export function DueChart({ figures: { buckets, currency, today } }: { figures: Dashboard }) {
   const palette = usePalette();
-  const [width, setWidth] = useState(0);
-  const [chosenFrom, setChosenFrom] = useState<string>();
-  const chosen = buckets.find(({ from }) => from === chosenFrom);
-  const tallest = Math.max(...buckets.map(({ amount }) => amount), 1);
-  const heightOf = (amount: number) => Math.max(2, (amount / tallest) * (BASE - TOP));
-  const slot = width / buckets.length;
+  const { defs, fillOf } = useShadings(DUE_PARTS);
+  const [room, setRoom] = useState(0);
+  const slot = Math.max(size.target, room / buckets.length);
+  const width = slot * buckets.length;
   const barWidth = Math.min(40, slot * 0.6);
+  const tallest = Math.max(...buckets.map(({ amount }) => amount), 1);
+  const heightOf = (amount: number) => Math.max(3, (amount / tallest) * (BASE - TOP - 4));
   const words = { fontFamily: fonts.medium, fontSize: 12, textAnchor: 'middle' } as const;
+  const isDaily = buckets.every(({ from, to }) => from === to);
+  const labelOf = ({ from }: Bucket) => (!isDaily ? formatDay(from) : from === today ? 'Today' : formatWeekday(from));
 
   const drawBar = (bucket: Bucket, index: number) => {
     const middle = slot * (index + 0.5);
     const parts = DUE_PARTS.filter(({ key }) => bucket[key] > 0);
     const topOf = (count: number) => parts.slice(0, count).reduce((top, { key }) => top - heightOf(bucket[key]), BASE);
     return (
-      <G key={bucket.from} opacity={chosen && chosen !== bucket ? 0.3 : 1}>
-        {parts.map(({ key, tone }, level) => (
+      <G key={bucket.from}>
+        {parts.map((part, level) => (
           <Rect
-            key={key}
+            key={part.key}
             x={middle - barWidth / 2}
             y={topOf(level + 1)}
             width={barWidth}
-            height={heightOf(bucket[key]) - 1}
+            height={heightOf(bucket[part.key]) - 1}
             rx={radius.xs}
-            fill={palette.tones[tone].fill}
+            fill={fillOf(part)}
           />
         ))}
         {bucket.amount > 0 && (
@@ -50,63 +58,59 @@ export function DueChart({ figures: { buckets, currency }, onOpen }: { figures: 
             {formatShort(bucket.amount)}
           </Text>
         )}
-        <Text {...words} x={middle} y={HEIGHT - 6} fill={palette.muted}>
-          {bucket.from === bucket.to && buckets.length > 7
-            ? String(Number(bucket.from.slice(8)))
-            : formatDay(bucket.from)}
+        <Text {...words} x={middle} y={HEIGHT - 4} fill={palette.muted}>
+          {labelOf(bucket)}
         </Text>
       </G>
     );
   };
 
   return (
-    <Card variant="rows">
-      <View style={styles.chart}>
-        <Copy variant="overline" muted>
-          By due date, in {currency}
-        </Copy>
-        <View onLayout={(event) => setWidth(event.nativeEvent.layout.width)} style={{ height: HEIGHT }}>
-          {width > 0 && (
-            <Svg aria-hidden width={width} height={HEIGHT}>
-              {GRID.map((share) => {
-                const y = BASE - share * (BASE - TOP);
-                return (
-                  <Line
-                    key={share}
-                    x1={0}
-                    x2={width}
-                    y1={y}
-                    y2={y}
-                    stroke={palette.hairline}
-                    strokeDasharray={share > 0 ? '4 4' : undefined}
-                  />
-                );
-              })}
-              {buckets.map(drawBar)}
-            </Svg>
-          )}
-          <View style={[StyleSheet.absoluteFill, { flexDirection: 'row' }]}>
-            {buckets.map((bucket) => (
-              <Tap
-                key={bucket.from}
-                aria-label={`${periodOf(bucket)}: ${formatAmount(bucket.amount, currency)}`}
-                onPress={() => setChosenFrom(bucket === chosen ? undefined : bucket.from)}
-                style={{ flex: 1 }}
+    <ScrollView
+      horizontal
+      role="group"
+      aria-label="Invoices by due date"
+      scrollEnabled={width > room + 1}
+      onLayout={(event) => setRoom(event.nativeEvent.layout.width)}
+      style={styles.frame}
+    >
+      <View style={{ width, height: HEIGHT }}>
+        <Svg aria-hidden width={width} height={HEIGHT}>
+          {defs}
+          {GRID.map((share) => {
+            const y = BASE - share * (BASE - TOP);
+            return (
+              <Line
+                key={share}
+                x1={0}
+                x2={width}
+                y1={y}
+                y2={y}
+                stroke={palette.hairline}
+                strokeDasharray={share > 0 ? '4 4' : undefined}
               />
-            ))}
-          </View>
+            );
+          })}
+          {buckets.map(drawBar)}
+        </Svg>
+        <View style={[StyleSheet.absoluteFill, styles.targets]}>
+          {buckets.map((bucket) => (
+            <Tap
+              key={bucket.from}
+              aria-label={describe(bucket, currency)}
+              onPress={() => openList(`Due ${formatPeriod(bucket)}`, bucket)}
+              pressedStyle={{ backgroundColor: palette.scrim, opacity: 0.15 }}
+              style={styles.target}
+            />
+          ))}
         </View>
       </View>
-      {chosen && (
-        <Row
-          title={periodOf(chosen)}
-          note={formatCount(chosen.count, 'invoice')}
-          value={formatAmount(chosen.amount, currency)}
-          onPress={() => onOpen(`Due ${periodOf(chosen)}`, chosen)}
-        />
-      )}
-    </Card>
+    </ScrollView>
   );
 }
 
-const styles = StyleSheet.create({ chart: { padding: space.lg, paddingBottom: space.md } });
+const styles = StyleSheet.create({
+  frame: { flexGrow: 0, flexShrink: 0 },
+  targets: { flexDirection: 'row' },
+  target: { flex: 1, borderRadius: radius.sm },
+});

@@ -1,29 +1,31 @@
-import { can, type Horizon, type Tile } from '@payables/domain';
+import { can, type Horizon } from '@payables/domain';
 import { router } from 'expo-router';
 import { useState } from 'react';
 import { useMe } from '@/data';
 import { useDashboardQuery } from '@/data/endpoints/dashboard';
-
-export type OpenList = (title: string, tile: Tile) => void;
-
-// The tile carries the filters of the rows it counted, so the list always agrees with the figure.
-const openList: OpenList = (title, tile) => {
-  const filters = Object.fromEntries(new URLSearchParams(tile.list.split('?')[1]));
-  router.push({ pathname: '/invoice-list', params: { ...filters, title } });
-};
+import { useForecastQuery } from '@/data/endpoints/forecast';
+import { concernsOf } from '../attention';
 
 export function usePayablesHome() {
-  const { user } = useMe();
-  const [horizon, setHorizon] = useState<Horizon>(30);
+  const { role } = useMe().user;
+  const pays = can(role, 'treasury');
+  const [horizon, setHorizon] = useState<Horizon>(pays ? 7 : 30);
   const { data, currentData, error, refetch } = useDashboardQuery(horizon);
+  const forecast = useForecastQuery({}, { skip: !pays });
+  const concerns = data && role ? concernsOf(role, data, forecast.data) : [];
+  // An approver's work is the first tile, so nothing goes above it.
+  const urgent = role === 'approver' ? undefined : concerns[0];
   return {
     // The last period's figures may stand in while the next loads, but not once it has failed.
     query: { data: error ? currentData : data, error, refetch },
+    forecast: pays ? forecast : undefined,
+    refresh: () => Promise.all([refetch(), pays && forecast.refetch()]),
     horizon,
     setHorizon,
-    mayInvite: can(user.role, 'treasury'),
-    openList,
-    openWaiting: () => router.push('/waiting'),
+    urgent,
+    concerns: concerns.filter((concern) => concern !== urgent),
+    decidesFirst: role === 'approver',
+    mayInvite: pays,
     captureInvoice: () => router.push('/capture?for=invoice'),
   };
 }

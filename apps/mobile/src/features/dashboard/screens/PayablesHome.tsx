@@ -1,14 +1,13 @@
-import { HORIZONS } from '@payables/domain';
 import Camera from 'lucide-react-native/icons/camera';
-import { Fab, Loaded, Page, Segments, type PageProps } from '@/components';
+import { Card, Fab, Loaded, Page, Row, Section, type PageProps } from '@/components';
+import { ProjectedBalance } from '@/features/forecast';
 import { DueChart } from '../components/DueChart';
 import { DueHero } from '../components/DueHero';
 import { FirstSteps } from '../components/FirstSteps';
 import { HorizonTotals } from '../components/HorizonTotals';
 import { Tiles } from '../components/Tiles';
+import { UrgentStrip } from '../components/UrgentStrip';
 import { usePayablesHome } from '../hooks/usePayablesHome';
-
-const horizons = HORIZONS.map((days) => ({ value: days, label: `${days} days` }));
 
 export function PayablesHome(top: Pick<PageProps, 'title' | 'actions'>) {
   const home = usePayablesHome();
@@ -16,23 +15,34 @@ export function PayablesHome(top: Pick<PageProps, 'title' | 'actions'>) {
     <Page
       {...top}
       nav="tab"
-      onRefresh={home.query.refetch}
+      onRefresh={home.refresh}
       fab={<Fab icon={Camera} label="Capture invoice" onPress={home.captureInvoice} />}
     >
       <Loaded query={home.query}>
         {(figures) => (
           <>
-            <DueHero figures={figures} horizon={home.horizon} onOpen={home.openList} />
+            <DueHero figures={figures} />
+            {home.urgent && <UrgentStrip concern={home.urgent} />}
+            {home.decidesFirst && <Tiles figures={figures} />}
             {figures.started.invoices ? (
               <>
-                <Segments label="Period" options={horizons} value={home.horizon} onChange={home.setHorizon} />
-                <DueChart key={home.horizon} figures={figures} onOpen={home.openList} />
+                <HorizonTotals figures={figures} horizon={home.horizon} onChange={home.setHorizon} />
+                <DueChart figures={figures} />
               </>
             ) : (
               <FirstSteps started={figures.started} mayInvite={home.mayInvite} />
             )}
-            <Tiles figures={figures} onOpen={home.openList} onOpenWaiting={home.openWaiting} />
-            {figures.started.invoices && <HorizonTotals figures={figures} onOpen={home.openList} />}
+            {!home.decidesFirst && <Tiles figures={figures} />}
+            {home.concerns.length > 0 && (
+              <Section title="Needs attention">
+                <Card variant="rows">
+                  {home.concerns.map((concern) => (
+                    <Row key={concern.title} {...concern} />
+                  ))}
+                </Card>
+              </Section>
+            )}
+            {home.forecast && figures.started.invoices && <ProjectedBalance query={home.forecast} />}
           </>
         )}
       </Loaded>

@@ -3,6 +3,7 @@ import type { Href } from 'expo-router';
 import Banknote from 'lucide-react-native/icons/banknote';
 import Bell from 'lucide-react-native/icons/bell';
 import Building from 'lucide-react-native/icons/building';
+import ChartLine from 'lucide-react-native/icons/chart-line';
 import CalendarClock from 'lucide-react-native/icons/calendar-clock';
 import CloudUpload from 'lucide-react-native/icons/cloud-upload';
 import CreditCard from 'lucide-react-native/icons/credit-card';
@@ -79,6 +80,13 @@ export function useMoreMenu() {
     {
       title: 'Money',
       entries: [
+        {
+          title: 'Cash flow',
+          note: 'The next 13 weeks, and what to move',
+          icon: ChartLine,
+          href: '/forecast',
+          shown: pays,
+        },
         {
           title: 'Pay bills',
           note: 'Schedule approved invoices and expenses',

@@ -9,6 +9,7 @@ import { readingTables } from './007-reading.ts';
 import { intakeTables } from './008-intake.ts';
 import { paymentFollowUp } from './009-payment-follow-up.ts';
 import { orderingInDepth } from './010-ordering.ts';
+import { forecastTables } from './011-forecast.ts';
 import { ledgerTables } from './015-ledger.ts';
 import { type Engine, script } from './script.ts';
 
@@ -24,5 +25,6 @@ export const migrationsFor = (engine: Engine): Record<string, Migration> => ({
   '008-intake': script(engine, intakeTables),
   '009-payment-follow-up': script(engine, paymentFollowUp),
   '010-ordering': script(engine, orderingInDepth),
+  '011-forecast': script(engine, forecastTables),
   '015-ledger': script(engine, ledgerTables),
 });

@@ -1,6 +1,7 @@
 import type { CompanyRow, OneTimeLinkRow, RefreshTokenRow, SessionRow, SignInFailureRow, UserRow } from './accounts.ts';
 import type { CardHabitRow, CardTransactionRow } from './cards.ts';
 import type { ArrivalRow, InboundMailRow, IntakeAddressRow, MailboxRow, MailedFileRow } from './intake.ts';
+import type { CashMinimumRow, InflowRow } from './forecast.ts';
 import type { ApprovalRow, AssignmentRow, CreditRow, InvoiceRow } from './invoices.ts';
 import type { AccrualRow, LedgerRow, UnpostedRow } from './ledger.ts';
 import type { MailRow } from './mail.ts';
@@ -20,6 +21,7 @@ import type { AuditRow, IdempotencyRow, InstallationRow, MediaRow, NotificationR
 import type { TicketRow } from './tickets.ts';
 
 export type * from './accounts.ts';
+export type * from './forecast.ts';
 export type * from './invoices.ts';
 export type * from './ordering.ts';
 export type * from './payments.ts';
@@ -70,6 +72,8 @@ export interface CompanyTables extends UserTables {
   sourceAccounts: SourceAccountRow;
   payments: PaymentRow;
   allocations: AllocationRow;
+  inflows: InflowRow;
+  cashMinimums: CashMinimumRow;
   bankFiles: BankFileRow;
   standIns: StandInRow;
   cardTransactions: CardTransactionRow;

@@ -1,0 +1,1 @@
+export { InflowScreen as default } from '@/features/forecast';

@@ -1,0 +1,154 @@
+// Everything in the forecast but invoices, one entry for each record.
+import {
+  addDays,
+  type CashEntry,
+  type Day,
+  inflowDays,
+  lastForecastDay,
+  type Money,
+  OPEN_ORDER_STATUSES,
+  subtractMoney,
+  unbilledValue,
+} from '@payables/domain';
+import { fromJson } from '#platform/database/json';
+import type { CompanyScope } from '#platform/scope';
+import { type CashAccount, inBase, type Movement } from './cash-view.ts';
+
+export type Entry = Movement & Pick<CashEntry, 'id' | 'refType' | 'refId' | 'name' | 'label'>;
+
+const recordOf = (refType: Entry['refType'], id: string) => ({ id, refType, refId: id, count: 1 });
+
+const paymentRows = ({ db }: CompanyScope) =>
+  db
+    .selectFrom('payments')
+    .select(['id', 'payeeName', 'payDate', 'paidOn', 'amount', 'baseAmount', 'currency', 'sourceAccountId']);
+
+async function payments(scope: CompanyScope, accounts: CashAccount[]): Promise<Entry[]> {
+  // A transfer that waits for its bank file has not left, whatever its date.
+  const toLeave = await paymentRows(scope)
+    .where('status', 'in', ['scheduled', 'processing'])
+    .where((payment) => payment('status', '=', 'scheduled').or('providerRef', 'is', null))
+    .execute();
+  const gone = await Promise.all(
+    accounts.map(({ id, balanceAt, balanceDate }) =>
+      paymentRows(scope)
+        .where('sourceAccountId', '=', id)
+        .where('sentAt', '>=', balanceAt)
+        .where((payment) =>
+          payment.or([
+            payment('status', '=', 'paid').and('paidOn', '>=', balanceDate),
+            payment('status', '=', 'processing').and('providerRef', 'is not', null),
+          ]),
+        )
+        .execute(),
+    ),
+  );
+  const names = new Map(accounts.map(({ id, name }) => [id, name]));
+  const entryOf =
+    (flow: 'scheduled' | 'sent') =>
+    (row: (typeof toLeave)[number]): Entry => ({
+      ...recordOf('payment', row.id),
+      flow,
+      name: row.payeeName,
+      label: `From ${names.get(row.sourceAccountId)}`,
+      date: row.paidOn ?? row.payDate,
+      currency: row.currency,
+      amount: row.amount,
+      baseAmount: row.baseAmount,
+      accountId: row.sourceAccountId,
+    });
+  return [...toLeave.map(entryOf('scheduled')), ...gone.flat().map(entryOf('sent'))];
+}
+
+async function unbilledOrders(scope: CompanyScope): Promise<Entry[]> {
+  const rows = await scope.db
+    .selectFrom('purchaseOrders as po')
+    .innerJoin('vendors', 'vendors.id', 'po.vendorId')
+    .select(['po.id', 'number', 'name', 'terms', 'deliveryDate', 'approvedLines', 'billed', 'po.currency', 'fxRate'])
+    // While a revision is drafted or decided, the last approved lines stay in force.
+    .where('status', 'in', [...OPEN_ORDER_STATUSES, 'draft', 'pending', 'rejected'])
+    // Spares reading the many that are delivered and billed in full, but not closed.
+    .where((po) => po('status', '<>', 'received').or('billed', '<>', po.ref('received')))
+    .execute();
+  return rows.flatMap(({ id, number, name, terms, deliveryDate, approvedLines, billed, currency, fxRate }) => {
+    if (!approvedLines) return [];
+    const amount = unbilledValue(fromJson(approvedLines), fromJson(billed), currency);
+    return {
+      ...recordOf('purchase_order', id),
+      flow: 'ordered',
+      name,
+      label: number,
+      date: addDays(deliveryDate, fromJson(terms).netDays),
+      currency,
+      amount,
+      baseAmount: inBase(scope, amount, currency, fxRate),
+    };
+  });
+}
+
+async function expensesToReimburse(scope: CompanyScope): Promise<Entry[]> {
+  const rows = await scope.db
+    .selectFrom('expenses')
+    .select(['id', 'createdBy', 'category', 'date', 'total', 'currency', 'fxRate'])
+    .select(({ selectFrom }) =>
+      selectFrom('allocations')
+        .innerJoin('payments', 'payments.id', 'allocations.paymentId')
+        .select(({ fn }) => fn.sum<Money>('allocations.amount').as('covered'))
+        .whereRef('sourceId', '=', 'expenses.id')
+        .where('payments.status', 'not in', ['failed', 'cancelled'])
+        .as('covered'),
+    )
+    .where('status', '=', 'approved')
+    .where('paidBy', '=', 'personal')
+    .execute();
+  const people = await scope.people();
+  return rows.map(({ id, createdBy, category, date, total, covered, currency, fxRate }) => {
+    const amount = covered ? subtractMoney(total, covered) : total;
+    return {
+      ...recordOf('expense', id),
+      flow: 'expenses',
+      name: people.get(createdBy)?.name ?? '',
+      label: category,
+      date,
+      currency,
+      amount,
+      baseAmount: inBase(scope, amount, currency, fxRate),
+    };
+  });
+}
+
+async function expectedInflows(scope: CompanyScope, accounts: CashAccount[], until: Day): Promise<Entry[]> {
+  const rows = await scope.db.selectFrom('inflows').selectAll().execute();
+  return accounts.flatMap(({ id: accountId, name, currency, rate, balanceAt, balanceDate }) =>
+    rows
+      .filter(({ sourceAccountId }) => sourceAccountId === accountId)
+      .flatMap((row) => {
+        // A balance is taken to hold its own day's inflows, unless they were entered after it.
+        const from = row.createdAt >= balanceAt ? balanceDate : addDays(balanceDate, 1);
+        const baseAmount = inBase(scope, row.amount, currency, rate);
+        return inflowDays(row, from, until).map((date): Entry => ({
+          ...recordOf('inflow', row.id),
+          id: `${row.id}-${date}`,
+          flow: date < scope.today ? 'received' : 'inflow',
+          name: row.name,
+          label: `Into ${name}`,
+          date,
+          currency,
+          amount: row.amount,
+          baseAmount,
+          accountId,
+        }));
+      }),
+  );
+}
+
+export async function loadCommitments(scope: CompanyScope, accounts: CashAccount[]) {
+  const until = lastForecastDay(scope.today);
+  const entries = await Promise.all([
+    payments(scope, accounts),
+    unbilledOrders(scope),
+    expensesToReimburse(scope),
+    expectedInflows(scope, accounts, until),
+  ]);
+  return entries.flat().filter(({ date, amount }) => date <= until && amount > 0);
+}

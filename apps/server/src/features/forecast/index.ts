@@ -1,0 +1,3 @@
+export { sumLapsingDiscounts } from './discounts.ts';
+export { watchMinimums } from './minimums.ts';
+export { forecastRoutes } from './routes.ts';
