@@ -12,7 +12,8 @@ test('the dashboard follows the period, and a tile opens the invoices that it co
   await firm.approved(vendor, [[1, 40]], { ...dueIn(-2), number: 'LATE-1' });
   await signIn(page, firm.payer);
 
-  await expect(button(page, /^Due in 30 days/i)).toContainText('$100.00');
+  await expect(button(page, /^Due in 7 days/i)).toContainText('$100.00');
+  await expect(page.getByRole('radio', { name: '60 days' })).toContainText('$350.00');
   await page.getByRole('radio', { name: '60 days' }).click();
   await expect(button(page, /^Due in 60 days/i)).toContainText('$350.00');
   await button(page, /^Overdue/).click();

@@ -66,7 +66,7 @@ async function unbilledOrders(scope: CompanyScope): Promise<Entry[]> {
     .innerJoin('vendors', 'vendors.id', 'po.vendorId')
     .select(['po.id', 'number', 'name', 'terms', 'deliveryDate', 'approvedLines', 'billed', 'po.currency', 'fxRate'])
     // While a revision is drafted or decided, the last approved lines stay in force.
-    .where('status', 'in', [...OPEN_ORDER_STATUSES, 'draft', 'pending', 'rejected'])
+    .where('status', 'in', [...OPEN_ORDER_STATUSES, 'draft', 'pending'])
     // Spares reading the many that are delivered and billed in full, but not closed.
     .where((po) => po('status', '<>', 'received').or('billed', '<>', po.ref('received')))
     .execute();
