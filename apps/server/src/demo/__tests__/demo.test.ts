@@ -63,3 +63,9 @@ test("the clock moves for the caller's company alone, and what falls due runs", 
   expect((await firm.reread(invoice)).assignedTo).toContain(firm.admin.id);
   expect((await other.admin.get(`/companies/${other.id}`)).today).toBe(other.today);
 });
+
+test('the sample forecast dips under its minimum, and the suggested plan mends it', async () => {
+  const payer = await signIn('payer@demo.test');
+  expect((await payer.get('/forecast')).firstUnder).not.toBeNull();
+  expect(await payer.get('/forecast/plan/suggestion')).toMatchObject({ firstUnder: null });
+});
