@@ -13,6 +13,7 @@ export { itemsOf, paged, type Cursor, type ListPage } from './paged';
 export { request, type ApiRequest } from './request';
 export { apiUrl, serverAddress, serverAnswers, tidyServerAddress } from './serverAddress';
 export { resetPassword, signIn, signOut, signUp, switchServer } from './session';
+export { shareDownload } from './shareDownload';
 export { showFailure } from './showFailure';
 export { DEVICE, shelf, showStorageFailure } from './storage/shelf';
 export { useSettled } from './useSettled';

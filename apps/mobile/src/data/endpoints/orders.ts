@@ -1,9 +1,9 @@
-import type { GoodsReceipt, PurchaseOrder } from '@payables/domain';
+import type { GoodsReceipt, OrderEvent, OrderSuggestions, PurchaseOrder } from '@payables/domain';
 import { api } from '../api';
 import { paged, type Cursor, type ListPage } from '../paged';
 
 /** The filters of GET /purchase-orders, so `status` is comma-separated. */
-export type OrderFilters = { status?: string; q?: string; vendorId?: string; limit?: number };
+export type OrderFilters = { status?: string; delivery?: 'awaited' | 'late'; q?: string; vendorId?: string; limit?: number };
 
 // A delivery or a revision runs the match of the PO's invoices again.
 const AFFECTED = ['Order', 'Invoice', 'Receipt', 'Waiting', 'Dashboard', 'Activity'] as const;
@@ -27,6 +27,27 @@ export const ordersApi = api.injectEndpoints({
       query: ({ id, step }) => ({ url: `/purchase-orders/${id}/${step}`, method: 'POST' }),
       invalidatesTags: ['Order', 'Dashboard', 'Activity'],
     }),
+    answerProposal: build.mutation<PurchaseOrder, { id: string; date: string; accept: boolean }>({
+      query: ({ id, ...body }) => ({ url: `/purchase-orders/${id}/proposal`, method: 'POST', body }),
+      invalidatesTags: ['Order', 'Dashboard', 'Activity'],
+    }),
+    shareAttachment: build.mutation<PurchaseOrder, { id: string; receiptId: string; shared: boolean }>({
+      query: ({ id, receiptId, ...body }) => ({
+        url: `/purchase-orders/${id}/attachments/${receiptId}`,
+        method: 'PUT',
+        body,
+      }),
+      invalidatesTags: ['Order', 'Activity'],
+    }),
+    orderTimeline: build.query<{ items: OrderEvent[] }, string>({
+      query: (id) => `/purchase-orders/${id}/timeline`,
+      providesTags: ['Order', 'Invoice'],
+    }),
+    /** By vendor; with none, only the address. */
+    orderSuggestions: build.query<OrderSuggestions, string>({
+      query: (vendorId) => `/purchase-orders/suggestions${vendorId && `?vendorId=${vendorId}`}`,
+      providesTags: ['Order'],
+    }),
     goodsReceipts: build.infiniteQuery<ListPage<GoodsReceipt>, { poId: string }, Cursor>({
       ...paged('/goods-receipts'),
       providesTags: ['Order'],
@@ -39,5 +60,9 @@ export const {
   useOrderQuery,
   useEndOrderMutation,
   useChangePortalLinkMutation,
+  useAnswerProposalMutation,
+  useShareAttachmentMutation,
+  useOrderTimelineQuery,
+  useOrderSuggestionsQuery,
   useGoodsReceiptsInfiniteQuery,
 } = ordersApi;

@@ -14,22 +14,34 @@ export const statusLook: Record<OrderStatus, { label: string; tone: Tone }> = {
   cancelled: { label: 'Cancelled', tone: 'neutral' },
 };
 
-export const AWAITING_GOODS: readonly OrderStatus[] = ['approved', 'sent', 'partially_received'];
-export const awaitsGoods = ({ status }: PurchaseOrder) => AWAITING_GOODS.includes(status);
+export const awaitsGoods = ({ awaitedBy }: PurchaseOrder) => !!awaitedBy;
+
+export const openProposal = (order: PurchaseOrder) =>
+  order.proposal?.state === 'open' && awaitsGoods(order) ? order.proposal : undefined;
 
 /** Has an approved revision, so goods and invoices can exist for it. */
 export const wasApproved = ({ status, revision }: PurchaseOrder) =>
   revision > 1 || !['draft', 'pending', 'cancelled'].includes(status);
 
-export function pillsOf({ status, revision, approvals }: PurchaseOrder): PillProps[] {
-  const sentBack = status === 'draft' && approvals.at(-1)?.decision === 'rejected';
-  const state: PillProps = sentBack ? { label: 'Sent back', tone: 'bad' } : statusLook[status];
-  return revision > 1 ? [state, { label: `Revision ${revision}` }] : [state];
+/** What the vendor has said, while it still matters. */
+function answerPill(order: PurchaseOrder): PillProps | undefined {
+  if (openProposal(order)) return { label: 'New date proposed', tone: 'waiting' };
+  if (order.status !== 'sent') return undefined;
+  if (order.decline) return { label: 'Declined', tone: 'bad' };
+  if (order.acknowledgement) return { label: 'Acknowledged', tone: 'good' };
+  return order.portalUrl && order.sending?.mail?.state === 'failed' ? { label: 'Email failed', tone: 'bad' } : undefined;
 }
 
-export function timingOf(order: PurchaseOrder, today: Day): { text: string; tone?: Tone } {
-  const daysLate = daysBetween(order.deliveryDate, today);
-  if (!awaitsGoods(order) || daysLate < 0) return { text: `Delivery ${formatDate(order.deliveryDate)}` };
+export function pillsOf(order: PurchaseOrder): PillProps[] {
+  const { status, revision, approvals } = order;
+  const sentBack = status === 'draft' && approvals.at(-1)?.decision === 'rejected';
+  const state: PillProps = sentBack ? { label: 'Sent back', tone: 'bad' } : statusLook[status];
+  return [state, answerPill(order), revision > 1 && { label: `Revision ${revision}` }].filter((pill) => !!pill);
+}
+
+export function timingOf({ awaitedBy, deliveryDate }: PurchaseOrder, today: Day): { text: string; tone?: Tone } {
+  const daysLate = awaitedBy ? daysBetween(awaitedBy, today) : -1;
+  if (daysLate < 0) return { text: `Delivery ${formatDate(deliveryDate)}` };
   if (daysLate === 0) return { text: 'Expected today', tone: 'waiting' };
   return { text: `${formatCount(daysLate, 'day')} late`, tone: 'bad' };
 }

@@ -43,7 +43,7 @@ test('the sample company has records in each state, and a second start adds none
   expect(distinct(invoices, 'status')).toBe('approved draft paid pending_approval rejected scheduled void');
   expect(distinct(invoices, 'matchStatus')).toBe('exception matched none');
   expect(distinct(await everyOne(admin, '/purchase-orders'), 'status')).toBe(
-    'approved cancelled closed draft partially_received pending received',
+    'approved cancelled closed draft partially_received pending received sent',
   );
   await seedDemo(app, services);
   expect(await everyOne(admin, '/invoices')).toHaveLength(invoices.length);

@@ -13,7 +13,7 @@ export function OrderCard({ order, today }: { order: PurchaseOrder; today: Day }
       note={`${order.number} · ${order.lines.map(({ desc }) => desc).join(', ')}`}
       pills={pillsOf(order)}
       icon={ClipboardList}
-      tone={statusLook[order.status].tone}
+      tone={timing.tone === 'bad' ? 'bad' : statusLook[order.status].tone}
       amount={formatAmount(order.total, order.currency)}
       date={timing.text}
       dateTone={timing.tone}

@@ -1,47 +1,63 @@
 import { PORTAL_LINK_DAYS, type PurchaseOrder } from '@payables/domain';
+import Link from 'lucide-react-native/icons/link';
 import Send from 'lucide-react-native/icons/send';
+import { useState } from 'react';
 import { View } from 'react-native';
-import { Button, Card, ConfirmSheet, Copy, LinkCard, Notice, Section } from '@/components';
-import { formatDateTime } from '@/format';
+import { Button, Card, ConfirmSheet, Copy, LinkCard, MailRow, Row, Section } from '@/components';
+import { formatDate, formatDateTime } from '@/format';
 import { useSending } from '../hooks/useSending';
 
 function withoutLink({ sending, vendorName }: PurchaseOrder) {
   if (!sending)
-    return `Make a link where ${vendorName} can read and confirm this PO. It lasts ${PORTAL_LINK_DAYS} days.`;
+    return `${vendorName} gets a link to confirm this PO, send the invoice and follow its payment. It lasts ${PORTAL_LINK_DAYS} days.`;
   return sending.link === 'expired'
     ? `The link expired on ${formatDateTime(sending.expiresAt)}.`
     : 'The link no longer works.';
 }
 
-/** The vendor's link to a PO, and the vendor's answer. */
+/** The vendor's link to a PO, and the email that carries it. */
 export function Sending({ order }: { order: PurchaseOrder }) {
-  const { busy, asking, setAsking, send, revoke } = useSending(order.id);
-  const { portalUrl, sending, acknowledgement, decline, vendorName } = order;
+  const { busy, asking, setAsking, send, revoke } = useSending(order);
+  const [unfolded, setUnfolded] = useState(false);
+  const { portalUrl, sending, vendorName } = order;
   const maySend = order.actions.includes('send');
   if (!sending && !maySend) return null;
+  const mail = sending?.mail;
+  const hasReachedVendor = !!(order.acknowledgement ?? order.decline ?? order.proposal) || mail?.state === 'sent';
+  const folded = hasReachedVendor && !unfolded;
   const sheet = { loading: busy, onClose: () => setAsking(undefined) };
   return (
     <Section title="Vendor portal" small>
-      {acknowledgement && (
-        <Notice
-          tone="good"
-          title={`Acknowledged by ${acknowledgement.name}`}
-          message={formatDateTime(acknowledgement.at)}
-        />
-      )}
-      {decline && <Notice tone="bad" title={`Declined on ${formatDateTime(decline.at)}`} message={decline.comment} />}
       {portalUrl && sending ? (
-        <LinkCard
-          label="Link ready"
-          recipient={vendorName}
-          link={{ url: portalUrl, expiresAt: sending.expiresAt }}
-          reusable
-        >
-          <View style={{ flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'space-evenly' }}>
-            {maySend && <Button label="Send again" variant="text" size="small" onPress={() => setAsking('send')} />}
-            <Button label="Revoke link" variant="text" size="small" onPress={() => setAsking('revoke-link')} />
-          </View>
-        </LinkCard>
+        <>
+          {(mail ?? folded) && (
+            <Card variant="rows">
+              {mail && <MailRow mail={mail} />}
+              {folded && (
+                <Row
+                  icon={Link}
+                  tone="info"
+                  title="Share, resend or revoke the link"
+                  note={`It works until ${formatDate(sending.expiresAt)}`}
+                  onPress={() => setUnfolded(true)}
+                />
+              )}
+            </Card>
+          )}
+          {!folded && (
+            <LinkCard
+              label="Link ready"
+              recipient={vendorName}
+              link={{ url: portalUrl, expiresAt: sending.expiresAt }}
+              reusable
+            >
+              <View style={{ flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'space-evenly' }}>
+                {maySend && <Button label="Send again" variant="text" size="small" onPress={() => setAsking('send')} />}
+                <Button label="Revoke link" variant="text" size="small" onPress={() => setAsking('revoke-link')} />
+              </View>
+            </LinkCard>
+          )}
+        </>
       ) : (
         <Card variant="form">
           <Copy muted>{withoutLink(order)}</Copy>
@@ -54,8 +70,8 @@ export function Sending({ order }: { order: PurchaseOrder }) {
         {...sheet}
         visible={asking === 'send'}
         title="Send again?"
-        message={`The current link stops working, so pass the new one on to ${vendorName}.`}
-        confirmLabel="Make a new link"
+        message={`The current link stops working, ${mail ? 'and the new one is emailed' : 'so pass the new one on'} to ${vendorName}.`}
+        confirmLabel={mail ? 'Email a new link' : 'Make a new link'}
         onConfirm={send}
       />
       <ConfirmSheet

@@ -71,9 +71,9 @@ export function useGoodsReceipt(order: PurchaseOrder) {
       const line = order.lines.find(({ id }) => id === poLineId);
       return line ? [{ key, index, line, movable: movable(line) }] : [];
     }),
-    fillAll: () => {
+    receiveAll: () => {
       replace(order.lines.map((line) => ({ poLineId: line.id, qty: movable(line) || null })));
-      clearErrors('lines');
+      void save();
     },
     unsaved,
     saving: formState.isSubmitting,

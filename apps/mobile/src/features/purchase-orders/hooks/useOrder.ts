@@ -2,7 +2,7 @@ import { can, isFulfilled, type Action } from '@payables/domain';
 import { router, useLocalSearchParams } from 'expo-router';
 import { useState } from 'react';
 import { toast } from '@/components';
-import { hasReason, showFailure, useMe } from '@/data';
+import { hasReason, shareDownload, showFailure, useMe } from '@/data';
 import { useEndOrderMutation, useOrderQuery } from '@/data/endpoints/orders';
 
 export type Ending = 'cancel' | 'close';
@@ -33,6 +33,8 @@ export function useOrder() {
     readyToClose: may('close') && order?.status === 'received' && isFulfilled(order.lines),
     edit: () => router.push({ pathname: '/order/edit', params: { id } }),
     receive: () => router.push({ pathname: '/order/receive', params: { id } }),
+    orderAgain: () => router.push({ pathname: '/order/edit', params: { again: id } }),
+    sharePdf: () => shareDownload(query.refetch, `/purchase-orders/${id}/pdf`, `${order?.number}.pdf`, 'application/pdf'),
     asking,
     setAsking,
     ending,

@@ -2,13 +2,14 @@ import { can } from '@payables/domain';
 import { useState } from 'react';
 import { useMe } from '@/data';
 import { useOrdersInfiniteQuery } from '@/data/endpoints/orders';
-import { AWAITING_GOODS } from '../orderLook';
 
 const FILTERS = [
   { label: 'All', value: '', forEveryone: true },
-  { label: 'To receive', value: AWAITING_GOODS.join(), forEveryone: true },
+  { label: 'To receive', value: 'awaited', forEveryone: true },
+  { label: 'Late', value: 'late', forEveryone: true },
   { label: 'Awaiting approval', value: 'pending' },
   { label: 'Drafts', value: 'draft' },
+  { label: 'To send', value: 'approved' },
   { label: 'Received', value: 'received', forEveryone: true },
   { label: 'Closed', value: 'closed' },
   { label: 'Cancelled', value: 'cancelled' },
@@ -19,7 +20,8 @@ export function useOrderBrowser() {
   const [search, setSearch] = useState('');
   const [status, setStatus] = useState('');
   const q = search.trim();
-  const query = useOrdersInfiniteQuery({ q: q || undefined, status: status || undefined });
+  const filter = status === 'awaited' || status === 'late' ? ({ delivery: status } as const) : { status: status || undefined };
+  const query = useOrdersInfiniteQuery({ q: q || undefined, ...filter });
   const canRaise = can(user.role, 'books');
   return {
     query,

@@ -3,6 +3,7 @@ import {
   hasActivity,
   orderBody,
   type OrderBody,
+  type OrderedLine,
   type PurchaseOrder,
   type Receipt,
   type Vendor,
@@ -15,12 +16,13 @@ import { useSubmitItemMutation } from '@/data/endpoints/approvals';
 import { useVendorQuery } from '@/data/endpoints/vendors';
 import { toastPending } from '@/features/outbox';
 import { goBack, replaceWithRecord } from '@/navigation';
-import { BLANK_LINE, runningTotal, toOrderForm } from '../orderForm';
+import { BLANK_LINE, runningTotal, toOrderForm, toRepeatForm, toTypedLine } from '../orderForm';
 import { wasApproved } from '../orderLook';
+import { useLastAddress } from './useLastAddress';
 
 type Step = 'draft' | 'submit';
 
-export function useOrderEditor(opened?: PurchaseOrder) {
+export function useOrderEditor(opened?: PurchaseOrder, repeated?: PurchaseOrder) {
   const { company } = useMe();
   // A refresh must not move the version under the form, or it would overwrite an edit made elsewhere.
   const [stored, setStored] = useState(opened);
@@ -30,9 +32,9 @@ export function useOrderEditor(opened?: PurchaseOrder) {
   const [saved, setSaved] = useState<{ id?: string }>();
   const form = useForm<OrderBody>({
     resolver: zodResolver(orderBody),
-    defaultValues: toOrderForm(stored, company),
+    defaultValues: repeated ? toRepeatForm(repeated, company) : toOrderForm(stored, company),
   });
-  const { control, formState, handleSubmit, reset, setError, setValue } = form;
+  const { control, formState, getValues, handleSubmit, reset, setError, setValue } = form;
   const { fields, append, remove } = useFieldArray({ control, name: 'lines', keyName: 'key' });
   const [vendorId, currency, attachmentIds = []] = useWatch({
     control,
@@ -86,6 +88,7 @@ export function useOrderEditor(opened?: PurchaseOrder) {
       setRunning(undefined);
     });
 
+  useLastAddress(control, setValue);
   const isRevision = !!stored && wasApproved(stored);
   const forgetRate = () => setValue('fxRate', null);
   return {
@@ -100,6 +103,12 @@ export function useOrderEditor(opened?: PurchaseOrder) {
       return { key, index, onRemove: fields.length > 1 && !isUsed ? () => remove(index) : undefined };
     }),
     addLine: () => append(BLANK_LINE as OrderBody['lines'][number]),
+    addBought: (line: Omit<OrderedLine, 'id'>) => {
+      // A last line with no price is the one that was being filled in.
+      const last = fields.length - 1;
+      if (!Number.isFinite(getValues(`lines.${last}.unitPrice`))) remove(last);
+      append(toTypedLine(line), { shouldFocus: false });
+    },
     attachmentIds,
     toggleAttachment: ({ id }: Receipt) => {
       const others = attachmentIds.filter((attached) => attached !== id);

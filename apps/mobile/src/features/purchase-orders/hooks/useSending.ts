@@ -1,18 +1,24 @@
+import type { PurchaseOrder } from '@payables/domain';
 import { useState } from 'react';
 import { toast } from '@/components';
 import { showFailure } from '@/data';
-import { useChangePortalLinkMutation } from '@/data/endpoints/orders';
+import { useChangePortalLinkMutation, useOrderQuery } from '@/data/endpoints/orders';
 
 type Step = 'send' | 'revoke-link';
 
-export function useSending(id: string) {
+const POLL_MS = 2_000;
+
+export function useSending({ id, sending }: PurchaseOrder) {
   const [changeLink, { isLoading: busy }] = useChangePortalLinkMutation();
   const [asking, setAsking] = useState<Step>();
+  useOrderQuery(id, { skip: sending?.mail?.state !== 'waiting', pollingInterval: POLL_MS, skipPollingIfUnfocused: true });
   const take = async (step: Step) => {
-    const { error } = await changeLink({ id, step });
-    if (error) return showFailure(error);
+    const { data, error } = await changeLink({ id, step });
+    if (!data) return showFailure(error);
     setAsking(undefined);
-    toast.success(step === 'send' ? 'Link ready' : 'Link revoked');
+    const mail = data.sending?.mail;
+    if (step === 'revoke-link') toast.success('Link revoked');
+    else toast.success(mail ? `Sending to ${mail.to}` : 'Link ready');
   };
   return { busy, asking, setAsking, send: () => take('send'), revoke: () => take('revoke-link') };
 }

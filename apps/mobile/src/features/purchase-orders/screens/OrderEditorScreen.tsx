@@ -6,6 +6,7 @@ import { StyleSheet, View } from 'react-native';
 import {
   Button,
   Card,
+  Copy,
   DateField,
   DraftButtons,
   LeaveGuard,
@@ -13,12 +14,14 @@ import {
   NumberField,
   Page,
   PickField,
+  TextField,
   TotalBar,
 } from '@/components';
 import { ReceiptStrip } from '@/features/receipts';
 import { VendorField } from '@/features/vendors';
 import { space } from '@/theme';
 import { OrderLineFields } from '../components/OrderLineFields';
+import { Suggestions } from '../components/Suggestions';
 import { WithOrder } from '../components/WithOrder';
 import { useOrderEditor } from '../hooks/useOrderEditor';
 import { runningTotal } from '../orderForm';
@@ -26,11 +29,12 @@ import { runningTotal } from '../orderForm';
 const currencies = CURRENCIES.map((code) => ({ value: code, label: code }));
 
 export function OrderEditorScreen() {
-  const { id } = useLocalSearchParams<{ id?: string }>();
-  if (!id) return <OrderEditor />;
+  const { id, again } = useLocalSearchParams<{ id?: string; again?: string }>();
+  const source = id ?? again;
+  if (!source) return <OrderEditor />;
   return (
-    <WithOrder id={id} title="Edit PO">
-      {(order) => <OrderEditor order={order} />}
+    <WithOrder id={source} title={id ? 'Edit PO' : 'New PO'}>
+      {(order) => (id ? <OrderEditor order={order} /> : <OrderEditor repeated={order} />)}
     </WithOrder>
   );
 }
@@ -41,8 +45,8 @@ function RunningTotal({ control, currency }: { control: Control<OrderBody>; curr
   return <TotalBar currency={currency} amount={runningTotal(lines, currency)} />;
 }
 
-function OrderEditor({ order }: { order?: PurchaseOrder }) {
-  const { control, currency, isRevision, running, ...editor } = useOrderEditor(order);
+function OrderEditor({ order, repeated }: { order?: PurchaseOrder; repeated?: PurchaseOrder }) {
+  const { control, currency, isRevision, running, ...editor } = useOrderEditor(order, repeated);
   const footer = (
     <>
       <RunningTotal control={control} currency={currency} />
@@ -54,7 +58,7 @@ function OrderEditor({ order }: { order?: PurchaseOrder }) {
       {isRevision && (
         <Notice
           title="A revision needs approval again"
-          message="Until then no goods can be received, and invoices match against the lines that were last approved."
+          message="Saving it ends the vendor’s link. Until it is approved, deliveries and invoices count against the last approved lines."
         />
       )}
       <Card variant="form">
@@ -84,8 +88,18 @@ function OrderEditor({ order }: { order?: PurchaseOrder }) {
       {editor.lines.map(({ key, ...line }) => (
         <OrderLineFields key={key} control={control} currency={currency} {...line} />
       ))}
+      <Suggestions control={control} onPick={editor.addBought} />
       <Button label="Add line" icon={Plus} variant="outlined" onPress={editor.addLine} />
+      <Card variant="form">
+        <TextField control={control} name="deliveryAddress" label="Delivery address (optional)" multiline />
+        <TextField control={control} name="vendorNote" label="Note to the vendor (optional)" multiline />
+      </Card>
       <ReceiptStrip recordId={editor.orderId} chosenIds={editor.attachmentIds} onToggle={editor.toggleAttachment} />
+      {editor.attachmentIds.length > 0 && (
+        <Copy variant="small" muted>
+          Attachments stay private until you tick “Share with the vendor” on the saved PO.
+        </Copy>
+      )}
       <LeaveGuard when={editor.unsaved} />
     </Page>
   );

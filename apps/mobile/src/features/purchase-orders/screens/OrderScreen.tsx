@@ -1,7 +1,7 @@
 import { isOpenOrder, type PurchaseOrder } from '@payables/domain';
 import ClipboardList from 'lucide-react-native/icons/clipboard-list';
 import Pencil from 'lucide-react-native/icons/pencil';
-import { Button, Card, Loaded, Notice, Page, Pair, RecordHead, RoundButton } from '@/components';
+import { Button, Loaded, Notice, Page, RecordHead, RoundButton } from '@/components';
 import {
   ActivitySection,
   ApprovalActions,
@@ -9,13 +9,17 @@ import {
   hasApprovalActions,
   ApprovalNotices,
 } from '@/features/approvals';
-import { formatAmount, formatDate } from '@/format';
+import { formatAmount } from '@/format';
 import { Attachments } from '../components/Attachments';
+import { Changes } from '../components/Changes';
 import { Deliveries } from '../components/Deliveries';
 import { OrderEndings } from '../components/OrderEndings';
 import { OrderInvoices } from '../components/OrderInvoices';
 import { OrderLines } from '../components/OrderLines';
+import { OrderTimeline } from '../components/OrderTimeline';
+import { Particulars } from '../components/Particulars';
 import { Sending } from '../components/Sending';
+import { VendorAnswer } from '../components/VendorAnswer';
 import { useOrder, type OrderPage } from '../hooks/useOrder';
 import { awaitsGoods, pillsOf, statusLook, timingOf, wasApproved } from '../orderLook';
 
@@ -42,9 +46,8 @@ export function OrderScreen() {
 }
 
 function OrderView({ order, page }: { order: PurchaseOrder; page: OrderPage }) {
-  const { baseCurrency, today } = page.company;
-  const timing = timingOf(order, today);
-  const rate = order.currency !== baseCurrency && order.fxRate;
+  const timing = timingOf(order, page.company.today);
+  const footerReceives = awaitsGoods(order) && !hasApprovalActions(order);
   return (
     <>
       <RecordHead
@@ -58,21 +61,20 @@ function OrderView({ order, page }: { order: PurchaseOrder; page: OrderPage }) {
       {page.readyToClose && (
         <Notice tone="good" message="Everything is received and billed, so this PO can be closed." />
       )}
+      <VendorAnswer order={order} />
+      <Changes order={order} />
       <Sending order={order} />
-      <Card>
-        <Pair label="Raised" value={formatDate(order.createdAt)} />
-        <Pair label="Delivery date" value={formatDate(order.deliveryDate)} />
-        {!!rate && <Pair label="Exchange rate" value={`1 ${order.currency} = ${rate} ${baseCurrency}`} />}
-      </Card>
       <OrderLines order={order} showBilled={page.seesBooks} />
+      <Particulars order={order} page={page} />
       {wasApproved(order) && <Deliveries order={order} />}
-      {page.may('receive') && !awaitsGoods(order) && (
-        <Button label="Return goods" variant="outlined" onPress={page.receive} />
+      {page.may('receive') && !footerReceives && (
+        <Button label={awaitsGoods(order) ? 'Receive goods' : 'Return goods'} variant="outlined" onPress={page.receive} />
       )}
       {page.seesBooks && (
         <>
           <OrderInvoices poId={order.id} />
-          <Attachments receiptIds={order.attachmentIds} />
+          <Attachments order={order} />
+<OrderTimeline poId={order.id} />
           <ApprovalTrail kind="purchase_order" item={order} />
           <ActivitySection kind="purchase_order" item={order} />
           <OrderEndings page={page} />

@@ -1,0 +1,20 @@
+import type { OrderChange, PurchaseOrder } from '@payables/domain';
+import { Card, Row, Section } from '@/components';
+
+function spellChange({ from, to }: OrderChange) {
+  if (from === null) return `Added: ${to}`;
+  return to === null ? `Removed: ${from}` : `${from} → ${to}`;
+}
+
+export function Changes({ order: { changes, revision } }: { order: PurchaseOrder }) {
+  if (changes.length === 0) return null;
+  return (
+    <Section small title={`Changed since revision ${revision - 1}`}>
+      <Card variant="rows">
+        {changes.map((change, place) => (
+          <Row key={place} title={change.what} note={spellChange(change)} />
+        ))}
+      </Card>
+    </Section>
+  );
+}
