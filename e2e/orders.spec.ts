@@ -1,5 +1,6 @@
 import type { Page } from '@playwright/test';
-import { expect, field, press, see, signIn, tab, test } from './support/index.ts';
+import { invoicePicture } from './support/invoice-picture.ts';
+import { daysAfter, expect, field, press, see, signIn, tab, test } from './support/index.ts';
 
 async function fillLine(page: Page, line: number, [desc, qty, price]: [string, string, string]) {
   const fields = page.getByRole('group', { name: `Line ${line}` });
@@ -74,6 +75,54 @@ test('a revision keeps what has arrived, and needs approval again', async ({ pag
   await press(page, 'Submit PO');
   await see(page, 'Revision 2');
   await see(page, '6 of 6 received');
+  await see(page, '10 × 20.00 → 6 × 20.00');
+  await press(page, 'Receive goods');
+  await see(page, '4 of 10 still to come');
+});
+
+test('a late delivery is found by its filter, and recorded with a photo', async ({ page, browser, firm }) => {
+  const vendor = await firm.vendor();
+  await firm.order(vendor, [[10, 20]], { deliveryDate: daysAfter(firm.today, -3) });
+  await firm.order(vendor, [[1, 5]]);
+  const note = { vendor: vendor.name, number: 'DN-1', date: firm.today, lines: [], tax: 0 };
+  const buffer = await invoicePicture(browser, note);
+  await signIn(page, await firm.hire('employee'));
+  await tab(page, 'POs').click();
+  await page.getByRole('radio', { name: 'Late' }).click();
+  await see(page, '3 days late');
+  await expect(page.getByRole('button', { name: /PO-1002/ })).toHaveCount(0);
+
+  await press(page, /PO-1001/);
+  await press(page, 'Receive goods');
+  const chooser = page.waitForEvent('filechooser');
+  await press(page, 'Choose from photos');
+  await (await chooser).setFiles({ name: 'note.png', mimeType: 'image/png', buffer });
+  await see(page, 'Remove photo');
+  await press(page, 'Receive all');
+  await press(page, /^Received /);
+  await expect(page.getByRole('dialog').getByRole('img').first()).toBeVisible();
+  expect((await firm.clerk.get('/goods-receipts')).items).toMatchObject([{ photoId: expect.any(String) }]);
+});
+
+test('a clerk orders again, and adds a line that was bought before', async ({ page, firm }) => {
+  const vendor = await firm.vendor();
+  await firm.order(vendor, [[10, 20]], { deliveryAddress: '4 Mill Lane' });
+  await firm.order(vendor, [[12, 1.25, 'Brass hinges']]);
+  await signIn(page, firm.clerk);
+  await openFirstOrder(page);
+  const saved = page.waitForEvent('download');
+  await press(page, 'Share the PDF');
+  expect((await saved).suggestedFilename()).toBe('PO-1001.pdf');
+
+  await press(page, 'Order again');
+  await press(page, 'Add line');
+  await press(page, /^Brass hinges/);
+  await field(page, 'Note to the vendor (optional)').fill('Rear dock');
+  await press(page, 'Save draft');
+  await see(page, 'PO-1003');
+  expect((await firm.clerk.get('/purchase-orders?status=draft')).items).toMatchObject([
+    { total: 215, deliveryAddress: '4 Mill Lane', vendorNote: 'Rear dock', lines: [{ qty: 10 }, { qty: 12 }] },
+  ]);
 });
 
 test('new bank details take effect once a second person confirms them', async ({ page, firm }) => {

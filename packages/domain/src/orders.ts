@@ -89,13 +89,15 @@ export interface OrderTerms {
 const orderChangeSchema = z.object({ what: z.string(), from: z.string().nullable(), to: z.string().nullable() });
 export type OrderChange = z.infer<typeof orderChangeSchema>;
 
+/** `paidQty` is what is on invoices that are settled in full. */
+const followedLines = z.array(orderLineSchema.extend({ paidQty: z.number() }));
+
 export const orderSchema = approvableSchema.extend({
   number: z.string(),
   revision: z.number(),
   vendorId: z.string(),
   vendorName: z.string(),
-  /** `paidQty` is what is on invoices that are settled in full. */
-  lines: z.array(orderLineSchema.extend({ paidQty: z.number() })),
+  lines: followedLines,
   total: z.number(),
   currency: z.string(),
   fxRate: z.number().nullable(),
@@ -108,7 +110,7 @@ export const orderSchema = approvableSchema.extend({
   /** Against the revision before. */
   changes: z.array(orderChangeSchema),
   /** Only while a revision waits: the last approved lines, which goods are received against. */
-  linesInForce: z.array(orderLineSchema).optional(),
+  linesInForce: followedLines.optional(),
   attachmentIds: z.array(z.string()),
   /** The attachments that the vendor can open. */
   sharedAttachmentIds: z.array(z.string()),

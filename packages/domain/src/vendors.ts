@@ -21,7 +21,7 @@ export type Terms = z.infer<typeof termsSchema>;
 export const DEFAULT_TERMS: Terms = { netDays: 30 };
 
 export function spellTerms({ netDays, discountPercent, discountDays }: Terms) {
-  const due = netDays === 0 ? 'on receipt' : `net ${netDays} days`;
+  const due = netDays === 0 ? 'Due on receipt' : `Net ${netDays} days`;
   return discountPercent && discountDays ? `${due}, or ${discountPercent}% off within ${discountDays} days` : due;
 }
 

@@ -23,7 +23,6 @@ section { background: var(--card); border-radius: 20px; padding: 20px }
 a { color: var(--good) }
 small, dt, legend { display: block; color: var(--grey); font-size: .875rem }
 dl { display: grid; grid-template-columns: 1fr 1fr; gap: 16px }
-dd::first-letter { text-transform: uppercase }
 li + li { border-top: 1px solid var(--rule); padding-top: 12px }
 ins { color: var(--text); font-weight: 600; text-decoration: none }
 nav, .actions, .buyer { display: flex; align-items: center; gap: 12px }

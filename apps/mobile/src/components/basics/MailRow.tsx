@@ -5,7 +5,8 @@ import { formatDateTime } from '@/format';
 import { Row } from './Row';
 
 function describe({ state, to, problem, sentAt }: MailState) {
-  if (state === 'sent') return { title: 'Emailed', note: `${to}\n${formatDateTime(sentAt ?? '')}`, tone: 'good' } as const;
+  if (state === 'sent')
+    return { title: 'Emailed', note: `${to}\n${formatDateTime(sentAt ?? '')}`, tone: 'good' } as const;
   if (state === 'failed') return { title: 'Email failed', note: `${to}\n${problem}`, tone: 'bad' } as const;
   const note = problem ? `${to}\n${problem} It will be tried again.` : to;
   return { title: 'Sending…', note, tone: 'waiting' } as const;

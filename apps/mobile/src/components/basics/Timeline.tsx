@@ -4,7 +4,13 @@ import { radius, space, usePalette, type Tone } from '@/theme';
 import { Card } from './Card';
 import { Copy } from './Copy';
 
-export function Timeline({ events, tone = 'neutral' }: { events: readonly { id: string; summary: string; at: string }[]; tone?: Tone }) {
+export function Timeline({
+  events,
+  tone = 'neutral',
+}: {
+  events: readonly { id: string; summary: string; at: string }[];
+  tone?: Tone;
+}) {
   const palette = usePalette();
   return (
     <Card>

@@ -3,7 +3,13 @@ import { api } from '../api';
 import { paged, type Cursor, type ListPage } from '../paged';
 
 /** The filters of GET /purchase-orders, so `status` is comma-separated. */
-export type OrderFilters = { status?: string; delivery?: 'awaited' | 'late'; q?: string; vendorId?: string; limit?: number };
+export type OrderFilters = {
+  status?: string;
+  delivery?: 'awaited' | 'late';
+  q?: string;
+  vendorId?: string;
+  limit?: number;
+};
 
 // A delivery or a revision runs the match of the PO's invoices again.
 const AFFECTED = ['Order', 'Invoice', 'Receipt', 'Waiting', 'Dashboard', 'Activity'] as const;

@@ -1,4 +1,12 @@
-import { addDays, linesTotal, toAmount, type Company, type OrderBody, type OrderedLine, type PurchaseOrder } from '@payables/domain';
+import {
+  addDays,
+  linesTotal,
+  toAmount,
+  type Company,
+  type OrderBody,
+  type OrderedLine,
+  type PurchaseOrder,
+} from '@payables/domain';
 import type { DeepPartial } from 'react-hook-form';
 
 type TypedLine = Partial<OrderBody['lines'][number]>;
@@ -7,7 +15,12 @@ const USUAL_LEAD_DAYS = 14;
 
 export const BLANK_LINE: TypedLine = { desc: '', qty: 1, accountCode: '' };
 
-export const toTypedLine = ({ desc, qty, unitPrice, accountCode }: Omit<OrderedLine, 'id'>) => ({ desc, qty, unitPrice, accountCode });
+export const toTypedLine = ({ desc, qty, unitPrice, accountCode }: Omit<OrderedLine, 'id'>) => ({
+  desc,
+  qty,
+  unitPrice,
+  accountCode,
+});
 
 export function toOrderForm(order: PurchaseOrder | undefined, company: Company): DeepPartial<OrderBody> {
   if (!order) {
@@ -23,7 +36,14 @@ export function toOrderForm(order: PurchaseOrder | undefined, company: Company):
 /** "Order again": the same goods at the same prices, with a new date, no rate and none of the attachments. */
 export function toRepeatForm(order: PurchaseOrder, company: Company): DeepPartial<OrderBody> {
   const { vendorId, currency, deliveryAddress, vendorNote } = order;
-  return { ...toOrderForm(undefined, company), vendorId, currency, deliveryAddress, vendorNote, lines: order.lines.map(toTypedLine) };
+  return {
+    ...toOrderForm(undefined, company),
+    vendorId,
+    currency,
+    deliveryAddress,
+    vendorNote,
+    lines: order.lines.map(toTypedLine),
+  };
 }
 
 const orZero = (figure?: number) => (figure !== undefined && Number.isFinite(figure) ? figure : 0);

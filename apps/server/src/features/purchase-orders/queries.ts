@@ -3,6 +3,7 @@ import {
   can,
   hasActivity,
   isOpenOrder,
+  type OrderLine,
   type orderQuery,
   orderSchema,
   type PurchaseOrder,
@@ -64,18 +65,19 @@ async function presentOrders(scope: Scope, stored: OrderRow[]): Promise<Purchase
   const nameOf = await vendorNames(scope, vendorIds);
   const receipts = await receiptsLinkedTo(scope, ids);
   const paid = await paidQuantities(scope, ids);
+  const withPaid = (line: OrderLine) => ({ ...line, paidQty: paid[line.id] ?? 0 });
   const dispatchOf = await dispatches(scope, orders);
   return (await withApprovals(scope, orderApproval, orders)).map(({ row, shared }) => ({
     ...row,
     ...shared,
     ...dispatchOf(row),
     vendorName: nameOf(row.vendorId),
-    lines: withProgress(row, row.lines).map((line) => ({ ...line, paidQty: paid[line.id] ?? 0 })),
+    lines: withProgress(row, row.lines).map(withPaid),
     total: toAmount(row.total, row.currency),
     attachmentIds: receipts.filter(({ linkedId }) => linkedId === row.id).map(({ id }) => id),
     sharedAttachmentIds: fromJson(row.sharedIds),
     changes: changesSince(previousOf(row), row),
-    linesInForce: awaitsRevision(row) ? linesInForce(row) : undefined,
+    linesInForce: awaitsRevision(row) ? linesInForce(row).map(withPaid) : undefined,
     actions: [...shared.actions, ...ownActions(scope, row)],
   }));
 }

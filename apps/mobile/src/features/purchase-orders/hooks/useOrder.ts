@@ -34,7 +34,8 @@ export function useOrder() {
     edit: () => router.push({ pathname: '/order/edit', params: { id } }),
     receive: () => router.push({ pathname: '/order/receive', params: { id } }),
     orderAgain: () => router.push({ pathname: '/order/edit', params: { again: id } }),
-    sharePdf: () => shareDownload(query.refetch, `/purchase-orders/${id}/pdf`, `${order?.number}.pdf`, 'application/pdf'),
+    sharePdf: () =>
+      shareDownload(query.refetch, `/purchase-orders/${id}/pdf`, `${order?.number}.pdf`, 'application/pdf'),
     asking,
     setAsking,
     ending,

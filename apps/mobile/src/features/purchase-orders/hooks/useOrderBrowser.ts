@@ -20,7 +20,8 @@ export function useOrderBrowser() {
   const [search, setSearch] = useState('');
   const [status, setStatus] = useState('');
   const q = search.trim();
-  const filter = status === 'awaited' || status === 'late' ? ({ delivery: status } as const) : { status: status || undefined };
+  const filter =
+    status === 'awaited' || status === 'late' ? ({ delivery: status } as const) : { status: status || undefined };
   const query = useOrdersInfiniteQuery({ q: q || undefined, ...filter });
   const canRaise = can(user.role, 'books');
   return {

@@ -11,7 +11,11 @@ const POLL_MS = 2_000;
 export function useSending({ id, sending }: PurchaseOrder) {
   const [changeLink, { isLoading: busy }] = useChangePortalLinkMutation();
   const [asking, setAsking] = useState<Step>();
-  useOrderQuery(id, { skip: sending?.mail?.state !== 'waiting', pollingInterval: POLL_MS, skipPollingIfUnfocused: true });
+  useOrderQuery(id, {
+    skip: sending?.mail?.state !== 'waiting',
+    pollingInterval: POLL_MS,
+    skipPollingIfUnfocused: true,
+  });
   const take = async (step: Step) => {
     const { data, error } = await changeLink({ id, step });
     if (!data) return showFailure(error);

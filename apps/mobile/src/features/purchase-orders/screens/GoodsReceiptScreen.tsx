@@ -20,7 +20,13 @@ export function GoodsReceiptScreen() {
   const { id } = useLocalSearchParams<{ id: string }>();
   return (
     <WithOrder id={id} title={TITLE}>
-      {(order) => (order.actions.includes('receive') ? <GoodsReceiptForm order={{ ...order, lines: order.linesInForce ?? order.lines }} /> : <NotOpen order={order} />)}
+      {(order) =>
+        order.actions.includes('receive') ? (
+          <GoodsReceiptForm order={{ ...order, lines: order.linesInForce ?? order.lines }} />
+        ) : (
+          <NotOpen order={order} />
+        )
+      }
     </WithOrder>
   );
 }
@@ -58,7 +64,15 @@ function GoodsReceiptForm({ order }: { order: PurchaseOrder }) {
       {form.canTurn && (
         <Segments<Direction> label="Direction" options={directions} value={form.direction} onChange={form.turn} />
       )}
-      {!isReturn && <Button label="Receive all" icon={CheckCheck} variant="outlined" disabled={form.saving} onPress={form.receiveAll} />}
+      {!isReturn && (
+        <Button
+          label="Receive all"
+          icon={CheckCheck}
+          variant="outlined"
+          disabled={form.saving}
+          onPress={form.receiveAll}
+        />
+      )}
       <Card variant="form">
         {form.lines.map(({ key, index, line, movable }) =>
           movable > 0 ? (

@@ -68,13 +68,17 @@ function OrderView({ order, page }: { order: PurchaseOrder; page: OrderPage }) {
       <Particulars order={order} page={page} />
       {wasApproved(order) && <Deliveries order={order} />}
       {page.may('receive') && !footerReceives && (
-        <Button label={awaitsGoods(order) ? 'Receive goods' : 'Return goods'} variant="outlined" onPress={page.receive} />
+        <Button
+          label={awaitsGoods(order) ? 'Receive goods' : 'Return goods'}
+          variant="outlined"
+          onPress={page.receive}
+        />
       )}
       {page.seesBooks && (
         <>
           <OrderInvoices poId={order.id} />
           <Attachments order={order} />
-<OrderTimeline poId={order.id} />
+          <OrderTimeline poId={order.id} />
           <ApprovalTrail kind="purchase_order" item={order} />
           <ActivitySection kind="purchase_order" item={order} />
           <OrderEndings page={page} />
