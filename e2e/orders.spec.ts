@@ -125,6 +125,20 @@ test('a clerk orders again, and adds a line that was bought before', async ({ pa
   ]);
 });
 
+test('a clerk ticks an attachment to share it with the vendor', async ({ page, browser, firm }) => {
+  const quote = await invoicePicture(browser, { vendor: 'Alder', number: 'Q-7', date: firm.today, lines: [], tax: 0 });
+  const receipt = await firm.clerk.post('/receipts', { fileKey: await firm.clerk.upload(quote), merchant: 'Quote 7' });
+  const order = await firm.order(await firm.vendor(), [[10, 20]], { attachmentIds: [receipt.id] });
+  const { portalUrl } = await firm.clerk.post(`/purchase-orders/${order.id}/send`);
+  await signIn(page, firm.clerk);
+  await openFirstOrder(page);
+  const tick = page.getByRole('checkbox', { name: /^Share with the vendor/ });
+  await tick.click();
+  await expect(tick).toBeChecked();
+  await page.goto(portalUrl);
+  await expect(page.getByRole('link', { name: 'Quote 7' })).toBeVisible();
+});
+
 test('new bank details take effect once a second person confirms them', async ({ page, firm }) => {
   const vendor = await firm.vendor({ name: 'Alder Supply', bankCode: '011000015', accountNumber: '4410923857' });
   await signIn(page, firm.payer);

@@ -8,28 +8,12 @@ import {
   toAmount,
 } from '@payables/domain';
 import { linesInForce } from '#features/purchase-orders';
-import { html, type Markup } from './html.ts';
-import { clipped } from './parts.ts';
+import { html } from './html.ts';
+import { clipped, inParts } from './parts.ts';
 import type { Visit } from './visit.ts';
 
-/** A long order is shown in parts of about this size, so that no page passes 30 kB. */
 const PART_BYTES = 10_000;
 const CHANGE_BYTES = 4000;
-
-function inParts(rows: Markup[], bytes: number) {
-  const parts: Markup[][] = [];
-  let room = 0;
-  for (const row of rows) {
-    const size = Buffer.byteLength(row.source);
-    if (size > room) {
-      parts.push([]);
-      room = bytes;
-    }
-    parts.at(-1)?.push(row);
-    room -= size;
-  }
-  return parts;
-}
 
 function lineRow(line: OrderLine, currency: string) {
   const received = `${spellQty(line.receivedQty)} of ${spellQty(line.qty)} received`;

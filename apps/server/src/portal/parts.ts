@@ -1,6 +1,6 @@
 // What the portal's pages are made of.
 import { dayIn, type Reason, spellDay } from '@payables/domain';
-import { html, type Part } from './html.ts';
+import { html, type Markup, type Part } from './html.ts';
 import type { Visit } from './visit.ts';
 
 /** A form that was refused, to be shown again with what was typed. */
@@ -19,6 +19,22 @@ export const clipped = (text: string, most: number) => {
   const letters = [...text];
   return letters.length > most ? `${letters.slice(0, most).join('')}…` : text;
 };
+
+/** Splits rows into runs of at most `bytes`, so that no page passes 30 kB. */
+export function inParts(rows: Markup[], bytes: number) {
+  const parts: Markup[][] = [];
+  let room = 0;
+  for (const row of rows) {
+    const size = Buffer.byteLength(row.source);
+    if (size > room) {
+      parts.push([]);
+      room = bytes;
+    }
+    parts.at(-1)?.push(row);
+    room -= size;
+  }
+  return parts;
+}
 
 export const fact = (label: string, value: Part) =>
   html`<div>

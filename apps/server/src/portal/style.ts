@@ -48,6 +48,7 @@ button, .button { border: 1px solid transparent; border-radius: 26px; background
 :is(button, .button, summary):active { opacity: .7 }
 summary { padding: 11px 0; color: var(--grey); cursor: pointer } details form { padding-bottom: 12px }
 .grey { color: var(--grey) } .good { color: var(--good) } .bad { color: var(--bad) } .info { color: var(--info) }
+@page { margin: 18mm }
 @media print {
   body { background: none; font-size: 10pt }
   main { display: block; max-width: none; padding: 0 }

@@ -146,6 +146,7 @@ test('the largest order comes in pages under 30 kB that hold every line', async 
     for (const [name] of page.matchAll(/Part \d+/g)) seen.add(name);
   }
   expect(seen.size).toBe(500);
+  expect(Buffer.byteLength(await read(order, '/invoice'))).toBeLessThan(30_000);
 });
 
 test('a link that sends too often is slowed, and others are not', async () => {

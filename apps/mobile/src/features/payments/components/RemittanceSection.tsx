@@ -1,24 +1,11 @@
-import { can, type MailState, type Payment } from '@payables/domain';
+import { can, type Payment } from '@payables/domain';
 import FileText from 'lucide-react-native/icons/file-text';
 import Mail from 'lucide-react-native/icons/mail';
-import { Button, Card, Loaded, Row, Section } from '@/components';
-import { showFailure, useMe } from '@/data';
+import { Button, Card, Loaded, MailRow, Row, Section } from '@/components';
+import { shareDownload, showFailure, useMe } from '@/data';
 import { useRemittanceQuery, useSendRemittanceMutation } from '@/data/endpoints/payments';
-import { formatDateTime } from '@/format';
-import { shareDownload } from '../shareDownload';
 
 const POLL_MS = 2_000;
-
-function describeMail({ state, to, problem, sentAt }: MailState) {
-  if (state === 'sent')
-    return { title: 'Emailed', note: `${to}\n${formatDateTime(sentAt ?? '')}`, tone: 'good' } as const;
-  if (state === 'failed') return { title: 'Email failed', note: `${to}\n${problem}`, tone: 'bad' } as const;
-  return {
-    title: 'Sending…',
-    note: problem ? `${to}\n${problem} It will be tried again.` : to,
-    tone: 'waiting',
-  } as const;
-}
 
 export function RemittanceSection({ payment: { id, status, payeeName } }: { payment: Payment }) {
   const pays = can(useMe().user.role, 'treasury');
@@ -39,7 +26,15 @@ export function RemittanceSection({ payment: { id, status, payeeName } }: { paym
             note: status === 'paid' ? emailTo : `Goes to ${emailTo} once paid`,
             tone: 'neutral',
           } as const;
-          const offersEmail = pays && emailTo && mail?.state !== 'waiting';
+          const offer = pays && emailTo && mail?.state !== 'waiting' && (
+            <Button
+              label={mail ? 'Resend' : 'Email now'}
+              variant="text"
+              size="small"
+              loading={isLoading}
+              onPress={email}
+            />
+          );
           return (
             <Card variant="rows">
               <Row
@@ -50,22 +45,10 @@ export function RemittanceSection({ payment: { id, status, payeeName } }: { paym
                   shareDownload(query.refetch, `/payments/${id}/remittance/pdf`, fileName, 'application/pdf')
                 }
               />
-              {!!(mail ?? emailTo) && (
-                <Row
-                  icon={Mail}
-                  {...(mail ? describeMail(mail) : unsent)}
-                  right={
-                    offersEmail && (
-                      <Button
-                        label={mail ? 'Resend' : 'Email now'}
-                        variant="text"
-                        size="small"
-                        loading={isLoading}
-                        onPress={email}
-                      />
-                    )
-                  }
-                />
+              {mail ? (
+                <MailRow mail={mail} right={offer} />
+              ) : (
+                !!emailTo && <Row icon={Mail} {...unsent} right={offer} />
               )}
             </Card>
           );

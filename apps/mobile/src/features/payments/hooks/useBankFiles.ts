@@ -1,12 +1,11 @@
 import type { BankFile } from '@payables/domain';
-import { showFailure } from '@/data';
+import { shareDownload, showFailure } from '@/data';
 import {
   useBankFilesInfiniteQuery,
   useImportBankReportMutation,
   useSourceAccountsQuery,
 } from '@/data/endpoints/payments';
 import { pickAnyFile } from '@/platform/pickers';
-import { shareDownload } from '../shareDownload';
 
 export function useBankFiles() {
   const files = useBankFilesInfiniteQuery();

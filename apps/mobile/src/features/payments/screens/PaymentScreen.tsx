@@ -1,7 +1,7 @@
 import { can, type Payment } from '@payables/domain';
 import { useLocalSearchParams } from 'expo-router';
 import Banknote from 'lucide-react-native/icons/banknote';
-import { Card, Loaded, Page, Pair, RecordHead, Row, Section } from '@/components';
+import { Card, Loaded, Page, Pair, RecordHead, Row, Section, Timeline } from '@/components';
 import { useMe } from '@/data';
 import { useSourceAccountsQuery } from '@/data/endpoints/payments';
 import { formatAmount, formatDate } from '@/format';
@@ -9,7 +9,6 @@ import { openRecord } from '@/navigation';
 import { PaymentActions } from '../components/PaymentActions';
 import { PaymentNotices } from '../components/PaymentNotices';
 import { RemittanceSection } from '../components/RemittanceSection';
-import { Timeline } from '../components/Timeline';
 import { useLivePayment } from '../hooks/useLivePayment';
 import { isLive, METHOD_NAMES, STATUS_PILLS } from '../wording';
 

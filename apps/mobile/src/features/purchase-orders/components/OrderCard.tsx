@@ -7,13 +7,14 @@ import { pillsOf, statusLook, timingOf } from '../orderLook';
 
 export function OrderCard({ order, today }: { order: PurchaseOrder; today: Day }) {
   const timing = timingOf(order, today);
+  const isLate = timing.tone === 'bad';
   return (
     <RecordCard
       title={order.vendorName}
       note={`${order.number} · ${order.lines.map(({ desc }) => desc).join(', ')}`}
-      pills={pillsOf(order)}
+      pills={isLate ? [{ label: 'Late', tone: 'bad' }, ...pillsOf(order)] : pillsOf(order)}
       icon={ClipboardList}
-      tone={timing.tone === 'bad' ? 'bad' : statusLook[order.status].tone}
+      tone={isLate ? 'bad' : statusLook[order.status].tone}
       amount={formatAmount(order.total, order.currency)}
       date={timing.text}
       dateTone={timing.tone}
