@@ -26,6 +26,7 @@ export const formatDay = (date: string) => dayjs(date).format('MMM D');
 export const formatWeekday = (date: string) => dayjs(date).format('ddd');
 export const formatPeriod = ({ from, to }: { from: string; to: string }) =>
   from === to ? formatDay(from) : `${formatDay(from)} to ${formatDay(to)}`;
+export const formatMonth = (month: string) => dayjs(month).format('MMM YYYY');
 export const formatDateTime = (time: string) => dayjs(time).format('MMM D, YYYY, h:mm A');
 export const formatCount = (count: number, noun: string) => `${count} ${noun}${count === 1 ? '' : 's'}`;
 

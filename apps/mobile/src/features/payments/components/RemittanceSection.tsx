@@ -41,9 +41,7 @@ export function RemittanceSection({ payment: { id, status, payeeName } }: { paym
                 icon={FileText}
                 title="Share the PDF"
                 note={`Tells ${payeeName} what this covers`}
-                onPress={() =>
-                  shareDownload(query.refetch, `/payments/${id}/remittance/pdf`, fileName, 'application/pdf')
-                }
+                onPress={() => shareDownload(`/payments/${id}/remittance/pdf`, fileName, 'application/pdf')}
               />
               {mail ? (
                 <MailRow mail={mail} right={offer} />

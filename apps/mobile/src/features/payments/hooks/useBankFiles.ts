@@ -13,12 +13,7 @@ export function useBankFiles() {
   const [sendReport, report] = useImportBankReportMutation();
 
   const share = ({ id, fileName }: BankFile) =>
-    shareDownload(
-      files.refetch,
-      `/bank-files/${id}/content`,
-      fileName,
-      fileName.endsWith('.xml') ? 'application/xml' : 'text/plain',
-    );
+    shareDownload(`/bank-files/${id}/content`, fileName, fileName.endsWith('.xml') ? 'application/xml' : 'text/plain');
 
   const importReport = async () => {
     const file = await pickAnyFile();

@@ -34,8 +34,7 @@ export function useOrder() {
     edit: () => router.push({ pathname: '/order/edit', params: { id } }),
     receive: () => router.push({ pathname: '/order/receive', params: { id } }),
     orderAgain: () => router.push({ pathname: '/order/edit', params: { again: id } }),
-    sharePdf: () =>
-      shareDownload(query.refetch, `/purchase-orders/${id}/pdf`, `${order?.number}.pdf`, 'application/pdf'),
+    sharePdf: () => shareDownload(`/purchase-orders/${id}/pdf`, `${order?.number}.pdf`, 'application/pdf'),
     asking,
     setAsking,
     ending,

@@ -2,6 +2,7 @@ import { can, limitOf } from '@payables/domain';
 import type { Href } from 'expo-router';
 import Banknote from 'lucide-react-native/icons/banknote';
 import Bell from 'lucide-react-native/icons/bell';
+import BookOpen from 'lucide-react-native/icons/book-open';
 import Building from 'lucide-react-native/icons/building';
 import ChartLine from 'lucide-react-native/icons/chart-line';
 import CalendarClock from 'lucide-react-native/icons/calendar-clock';
@@ -99,6 +100,13 @@ export function useMoreMenu() {
           note: 'Scheduled, on their way and paid',
           icon: Banknote,
           href: '/payments',
+          shown: can(user.role, 'books'),
+        },
+        {
+          title: 'Month end',
+          note: 'Aging, accruals, statements and exports',
+          icon: BookOpen,
+          href: '/reports',
           shown: can(user.role, 'books'),
         },
         {

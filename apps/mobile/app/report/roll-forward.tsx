@@ -1,0 +1,1 @@
+export { RollForwardScreen as default } from '@/features/reports';

@@ -1,0 +1,1 @@
+export { UnbilledScreen as default } from '@/features/reports';
