@@ -1,16 +1,12 @@
-import type { IntakeAddress, IntakeBody, Invoice, Review, ReviewPage } from '@payables/domain';
+import type { IntakeAddress, Invoice, Review, ReviewPage } from '@payables/domain';
 import { api } from '../api';
 import { paged, type Cursor } from '../paged';
 
-export const intakeApi = api.injectEndpoints({
+const intakeApi = api.injectEndpoints({
   endpoints: (build) => ({
     toReview: build.infiniteQuery<ReviewPage, void, Cursor>({ ...paged('/intake'), providesTags: ['Invoice'] }),
     reviewCounts: build.query<ReviewPage, void>({ query: () => '/intake?limit=1', providesTags: ['Invoice'] }),
     review: build.query<Review, string>({ query: (id) => `/intake/${id}` }),
-    admitDraft: build.mutation<Invoice, IntakeBody>({
-      query: (body) => ({ url: '/invoices/intake', method: 'POST', body }),
-      invalidatesTags: ['Invoice'],
-    }),
     readAgain: build.mutation<Invoice, string>({
       query: (id) => ({ url: `/intake/${id}/read`, method: 'POST' }),
       invalidatesTags: ['Invoice'],

@@ -7,4 +7,4 @@ export { Thumbnail } from './components/Thumbnail';
 export { CaptureScreen } from './screens/CaptureScreen';
 export { FileDrop } from './components/FileDrop';
 export { QueuedUploads } from './components/QueuedUploads';
-export { queueFiles, useUploadQueue } from './uploadQueue';
+export { queueFiles } from './queueFiles';

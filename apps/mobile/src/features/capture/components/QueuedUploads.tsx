@@ -1,43 +1,34 @@
-import FileX from 'lucide-react-native/icons/file-x';
-import X from 'lucide-react-native/icons/x';
+import { useState } from 'react';
 
-import { Button, Card, Progress, RoundButton, Row } from '@/components';
+import { Button, Card, Notice, Progress } from '@/components';
+import { sendOutbox, useOnline, useOutbox, useQueued } from '@/data';
+import { usePendingCards } from '@/features/outbox';
 import { formatCount } from '@/format';
 
-import { canRetry, removeQueued, retryFailed, useUploadQueue } from '../uploadQueue';
-
-/** How far a batch of files has got, and those that did not go up. */
+/** How far a batch of files has got, and those that the server refused. */
 export function QueuedUploads() {
-  const queue = useUploadQueue();
-  const sending = queue.find(({ state }) => state.step === 'sending')?.state;
-  const failed = queue.flatMap(({ id, file, state }) => (state.step === 'failed' ? [{ id, file, ...state }] : []));
-  const finished = failed.length + queue.filter(({ state }) => state.step === 'done').length;
-  const retries = queue.filter(canRetry).length;
+  const online = useOnline();
+  const [sending, delay] = [useOutbox('sending'), useOutbox('delay')];
+  const refused = usePendingCards(['capture'], ({ parked }) => !!parked);
+  const left = useQueued(['capture']).filter(({ parked }) => !parked).length;
+  const [batch, setBatch] = useState(left);
+  if (left > batch || (left === 0 && batch > 0)) setBatch(left);
+
+  const files = formatCount(left, 'file');
+  const heldUp = !online ? 'They go up when you are online.' : !sending && delay;
   return (
     <>
-      {finished < queue.length && (
-        <Card>
-          <Progress
-            share={(finished + (sending?.step === 'sending' ? sending.share : 0)) / queue.length}
-            label={`Uploading ${finished + 1} of ${queue.length}`}
-          />
-        </Card>
-      )}
-      {retries > 0 && <Button label={`Retry ${formatCount(retries, 'file')}`} onPress={retryFailed} />}
-      {failed.length > 0 && (
-        <Card variant="rows">
-          {failed.map(({ id, file, message }) => (
-            <Row
-              key={id}
-              icon={FileX}
-              tone="bad"
-              title={file.name}
-              note={`Not uploaded. ${message}`}
-              right={<RoundButton bare icon={X} label={`Dismiss ${file.name}`} onPress={() => removeQueued(id)} />}
-            />
-          ))}
-        </Card>
-      )}
+      {left > 0 &&
+        (heldUp ? (
+          <Notice tone="waiting" title={`${files} waiting to upload`} message={heldUp}>
+            {online && <Button label="Try again" variant="outlined" size="small" onPress={() => void sendOutbox()} />}
+          </Notice>
+        ) : (
+          <Card>
+            <Progress label={`Uploading, ${files} left`} share={(batch - left + (sending?.share ?? 0)) / batch} />
+          </Card>
+        ))}
+      {refused}
     </>
   );
 }

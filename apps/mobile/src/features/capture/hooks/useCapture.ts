@@ -8,7 +8,7 @@ import { queueReceipt } from '@/features/outbox';
 import { goBack } from '@/navigation';
 import { pickDocuments, pickPhotos, type LocalFile } from '@/platform/pickers';
 
-import { queueFiles } from '../uploadQueue';
+import { queueFiles } from '../queueFiles';
 import { useUpload } from './useUpload';
 
 export function useCapture() {
@@ -37,7 +37,7 @@ export function useCapture() {
   const sendAsPages = (picked: LocalFile[]) => send(picked.length > 0 ? [...pages, ...picked].slice(0, MAX_FILES) : []);
 
   function sendAsDrafts(files: LocalFile[]) {
-    queueFiles(files);
+    void queueFiles(files);
     router.replace('/to-review');
   }
 

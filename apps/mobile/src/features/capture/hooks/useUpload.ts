@@ -1,6 +1,6 @@
 import { useRef, useState } from 'react';
 
-import { toFailure, uploadFile, type ApiFailure } from '@/data';
+import { toFailure, uploadFile } from '@/data';
 import type { LocalFile } from '@/platform/localFile';
 
 export type UploadState =
@@ -8,12 +8,6 @@ export type UploadState =
 
 /** The server has judged the file itself, so sending it again cannot help. */
 const REFUSALS = [413, 415, 422];
-
-export const failedUpload = ({ status, message, reasons }: ApiFailure): UploadState => ({
-  step: 'failed',
-  message: reasons[0]?.message ?? message,
-  canRetry: !REFUSALS.includes(status),
-});
 
 /** Uploads files in order, then hands their keys to `onUploaded`. A retry skips the files that have arrived. */
 export function useUpload(onUploaded: (fileKeys: string[]) => unknown) {
@@ -36,7 +30,8 @@ export function useUpload(onUploaded: (fileKeys: string[]) => unknown) {
       await onUploaded(fileKeys);
       setState({ step: 'idle' });
     } catch (error) {
-      setState(failedUpload(toFailure(error)));
+      const { status, message, reasons } = toFailure(error);
+      setState({ step: 'failed', message: reasons[0]?.message ?? message, canRetry: !REFUSALS.includes(status) });
     }
   }
 

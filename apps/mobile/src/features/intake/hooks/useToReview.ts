@@ -30,9 +30,9 @@ export function useToReview() {
   const open = (id: string) => router.push({ pathname: '/invoice/edit', params: { id } });
   const add = (picking: Promise<LocalFile[]>) =>
     picking
-      .then(queueFiles, () => toast.error('Those files could not be opened. Choose others.'))
       // An iPhone cannot show a picker over a sheet that is closing.
-      .finally(() => setAdding(false));
+      .finally(() => setAdding(false))
+      .then(queueFiles, () => toast.error('Those files could not be opened. Choose others.'));
 
   return {
     query,

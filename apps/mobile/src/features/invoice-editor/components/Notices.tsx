@@ -24,7 +24,9 @@ export function ReadingNotice({ editor: { reading, unsure, missing } }: { editor
       </Notice>
     );
   }
+  const { unreadPages = [] } = state.reading;
   const tasks = [
+    unreadPages.length > 0 && `Pages not read: ${unreadPages.join(', ')}.`,
     unsure.length > 0 && `Unsure: ${spell(unsure)}.`,
     missing.length > 0 && `Still needed: ${spell(missing)}.`,
   ].filter(Boolean);

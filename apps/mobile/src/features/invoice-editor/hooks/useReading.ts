@@ -15,12 +15,24 @@ export function useReading(fileKeys: string[], form: UseFormReturn<InvoiceForm>,
   const [readInvoice] = useReadInvoiceMutation();
   const [state, setState] = useState<ReadingState>({ step: fileKeys.length > 0 ? 'reading' : 'none' });
 
+  // A long scan is read in several turns, each of which goes on from the last.
+  async function readToTheEnd(
+    fileKey: string,
+    unreadBefore = Infinity,
+  ): Promise<{ data?: InvoiceReading; error?: unknown }> {
+    const answer = await readInvoice(fileKey);
+    const unread = answer.data?.unreadPages?.length ?? 0;
+    if (unread === 0 || unread >= unreadBefore) return answer;
+    const further = await readToTheEnd(fileKey, unread);
+    return further.data ? further : answer;
+  }
+
   // In turn, since the server reads in turn and each page has its own time limit.
   async function read(): Promise<ReadingState> {
     const pages: { fileKey: string; reading: InvoiceReading }[] = [];
     let fault: string | undefined;
     for (const fileKey of fileKeys) {
-      const { data, error } = await readInvoice(fileKey);
+      const { data, error } = await readToTheEnd(fileKey);
       if (data) {
         pages.push({ fileKey, reading: data });
         continue;

@@ -15,7 +15,7 @@ import { useInvoiceBrowser } from '../hooks/useInvoiceBrowser';
 const capture = { label: 'Capture invoice', onPress: () => router.push('/capture?for=invoice') };
 
 function takeDropped(files: LocalFile[]) {
-  queueFiles(files);
+  void queueFiles(files);
   router.push('/to-review');
 }
 
