@@ -51,7 +51,8 @@ test('the sample company has records in each state, and a second start adds none
 
 test('a sample invoice reads back from its own picture', async () => {
   const clerk = await signIn('clerk@demo.test');
-  const [{ imageId, number, vendorId, issueDate, total, poId }] = (await clerk.get('/invoices?status=draft')).items;
+  const { items } = await clerk.get('/invoices?status=draft');
+  const { imageId, number, vendorId, issueDate, total, poId } = items.find(({ arrival }) => !arrival);
   const reading = await clerk.post('/invoices/extract', { fileKey: imageId });
   expect(reading).toMatchObject({ number, vendorId, issueDate, total, poId });
 });
