@@ -6,6 +6,7 @@ import {
   confirmRun,
   enterPin,
   expect,
+  field,
   Firm,
   openMailbox,
   press,
@@ -84,4 +85,17 @@ test('an ACH return takes an invoice back to approved, with the reason in plain 
   await see(page, 'Review 1 payment · $500.00');
   await page.goto(`${server.url}/invoice/${invoice.id}`);
   await see(page, 'Approved');
+});
+
+test("the payer's word settles a whole ACH file", async ({ page }) => {
+  const firm = await Firm.open(server.url);
+  await firm.openAccount(ACH_ACCOUNT);
+  const invoice = await firm.approved(await firm.vendor(US_BANK), [[10, 50]]);
+  await exportInvoice(page, firm, invoice, '$500.00');
+  await press(page, 'All were paid');
+  await field(page, 'How you know').fill('On the statement');
+  await press(page, 'Confirm with PIN');
+  await enterPin(page);
+  await see(page, /1 paid$/);
+  expect((await firm.reread(invoice)).status).toBe('paid');
 });

@@ -69,6 +69,7 @@ export const {
   useBankFilesInfiniteQuery,
   useBankFilePreviewQuery,
   useExportBankFileMutation,
+  useResolveBankFileMutation,
   useImportBankReportMutation,
   usePinStateQuery,
   useSetPinMutation,
@@ -144,6 +145,10 @@ export const {
     }),
     exportBankFile: build.mutation<BankFile, z.infer<typeof bankFileBody>>({
       query: (body) => ({ url: '/bank-files', method: 'POST', body }),
+      invalidatesTags: MONEY_TAGS,
+    }),
+    resolveBankFile: build.mutation<BankFile, { id: string } & z.infer<typeof resolveBody>>({
+      query: ({ id, ...body }) => ({ url: `/bank-files/${id}/resolve`, method: 'POST', body }),
       invalidatesTags: MONEY_TAGS,
     }),
     importBankReport: build.mutation<BankReportResult, FileToSend>({

@@ -37,6 +37,9 @@ export function pillsOf(invoice: Invoice): PillProps[] {
   const pills: (PillProps | false)[] = [
     isCreditNote(invoice) && { label: 'Credit note', tone: 'info' },
     isCreditNote(invoice) && status === 'paid' ? { label: 'Used up', tone: 'good' } : statusLook[status],
+    !isCreditNote(invoice) &&
+      status === 'approved' &&
+      invoice.balance < invoice.total && { label: 'Part-paid', tone: 'info' },
     matchPill(invoice),
     warnings.length > 0 &&
       (status === 'draft' || status === 'pending_approval') && {

@@ -1,9 +1,18 @@
 import { type BankFile, toAmount } from '@payables/domain';
 import { fromJson } from '#platform/database/json';
 import type { BankFileRow } from '#platform/database/tables/index';
+import { notFound } from '#platform/errors';
 import type { Scope } from '#platform/scope';
 
+export const loadBankFile = ({ db }: Scope, id: string) =>
+  db
+    .selectFrom('bankFiles')
+    .selectAll()
+    .where('id', '=', id)
+    .executeTakeFirstOrThrow(() => notFound('bank file'));
+
 export async function presentBankFile({ db }: Scope, file: Omit<BankFileRow, 'sealedContent'>): Promise<BankFile> {
+  const { id, sourceAccountId, fileName, currency, createdAt } = file;
   const counts = await db
     .selectFrom('payments')
     .select(({ fn }) => ['status', fn.countAll<number>().as('count')])
@@ -12,7 +21,11 @@ export async function presentBankFile({ db }: Scope, file: Omit<BankFileRow, 'se
     .execute();
   const countOf = (wanted: string) => counts.find(({ status }) => status === wanted)?.count ?? 0;
   return {
-    ...file,
+    id,
+    sourceAccountId,
+    fileName,
+    currency,
+    createdAt,
     paymentIds: fromJson(file.paymentIds),
     paidCount: countOf('paid'),
     failedCount: countOf('failed'),

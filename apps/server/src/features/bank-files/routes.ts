@@ -6,15 +6,16 @@ import {
   pageOf,
   pageQuery,
   paymentRunSchema,
+  resolveBody,
 } from '@payables/domain';
 import { presentPayments } from '#features/payments';
 import { requirePin } from '#features/pins';
 import { readPage } from '#platform/database/listing';
-import { notFound } from '#platform/errors';
 import { command, download, query } from '#platform/http/route';
 import { exportBankFile, readyToFile } from './export-file.ts';
 import { importReport, receiveReport } from './import-report.ts';
-import { presentBankFile } from './present.ts';
+import { loadBankFile, presentBankFile } from './present.ts';
+import { resolveBankFile } from './resolve-file.ts';
 
 const access = 'treasury';
 
@@ -53,18 +54,23 @@ export const bankFileRoutes = [
     guard: requirePin,
     run: (tx, { body }) => exportBankFile(tx, body.sourceAccountId, body.through),
   }),
+  command({
+    path: '/bank-files/:id/resolve',
+    summary: "Mark a file's unanswered transfers as paid or failed on the payer's word",
+    access,
+    body: resolveBody,
+    response: bankFileSchema,
+    guard: requirePin,
+    run: (tx, { params, body }) => resolveBankFile(tx, params.id, body.outcome, body.note),
+  }),
   download({
     path: '/bank-files/:id/content',
     summary: 'Download a bank file, the same bytes each time',
     access,
-    async run({ db, services }, { params }) {
-      const file = await db
-        .selectFrom('bankFiles')
-        .selectAll()
-        .where('id', '=', params.id)
-        .executeTakeFirstOrThrow(() => notFound('bank file'));
+    async run(scope, { params }) {
+      const file = await loadBankFile(scope, params.id);
       return {
-        bytes: Buffer.from(services.secrets.unseal(file.sealedContent)),
+        bytes: Buffer.from(scope.services.secrets.unseal(file.sealedContent)),
         mediaType: file.fileName.endsWith('.xml') ? 'application/xml' : 'text/plain',
       };
     },

@@ -7,3 +7,4 @@ export { encloseRemittance } from './remittance-advice.ts';
 export { paymentRoutes } from './routes.ts';
 export { holdOn, isUnsent, sendDuePayments } from './send-payment.ts';
 export { allocationsOf, loadPayee } from './sources.ts';
+export { resolvePayment } from './steer-payment.ts';

@@ -16,6 +16,7 @@ export async function dropLapsedDiscounts(tx: CompanyTx, payment: PaymentRow) {
   await tx.db.updateTable('allocations').set({ discount: NO_MONEY }).where('id', 'in', ids).execute();
   const owed = spellMoney(sumMoney(lapsed.map(({ discount }) => discount)), payment.currency);
   const summary = `Sent after the last discount day, so ${owed} of ${lapsed.map(({ label }) => label).join(', ')} is still to pay`;
-  await alertPayers(tx, payment, 'payment.discount_lapsed', 'Discount missed', `${summary}.`);
+  // Whoever exports or releases it was warned on the screen.
+  if (!tx.user) await alertPayers(tx, payment, 'payment.discount_lapsed', 'Discount missed', `${summary}.`);
   return recordEvent(tx, payment, { type: 'payment.discount_lapsed', summary }, { status: payment.status });
 }

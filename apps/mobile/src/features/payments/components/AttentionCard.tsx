@@ -17,7 +17,7 @@ const LOOKS = {
   unanswered: {
     icon: Hourglass,
     tone: 'waiting',
-    advice: "Import your bank's report, or check your statement and mark each as paid or failed.",
+    advice: "Import your bank's report, or check your statement and mark them as paid, a whole file at once.",
   },
   failed: { icon: CircleX, tone: 'bad', advice: 'Open each to see why it failed, and to pay it again.' },
 } as const;

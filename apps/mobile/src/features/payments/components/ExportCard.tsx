@@ -1,16 +1,14 @@
-import { addDays, BANK_NOTICE_DAYS, type BankFile, type SourceAccount } from '@payables/domain';
+import { addDays, BANK_NOTICE_DAYS, type BankFile, type Payment, type SourceAccount } from '@payables/domain';
 import { useState } from 'react';
-import { View } from 'react-native';
 import { Button, Card, Copy, Loaded, Notice, Pair, Row, Segments, Sheet, toast } from '@/components';
 import { useMe } from '@/data';
 import { useBankFilePreviewQuery, useExportBankFileMutation } from '@/data/endpoints/payments';
 import { formatAmount, formatCount, formatDay } from '@/format';
 import { openRecord } from '@/navigation';
-import { space } from '@/theme';
 import { addUp } from '../runPlan';
 import { PinPad } from './PinPad';
 
-const FIRST_FEW = 5;
+const FIRST_FEW = 3;
 const REACH = [
   { value: 0, label: 'Through today' },
   { value: BANK_NOTICE_DAYS, label: `Next ${BANK_NOTICE_DAYS} days` },
@@ -21,11 +19,10 @@ export function ExportCard({ account, onMade }: { account: SourceAccount; onMade
   const { today } = useMe().company;
   const [days, setDays] = useState(0);
   const [prompt, setPrompt] = useState<string>();
-  const [showsAll, setShowsAll] = useState(false);
   const scope = { sourceAccountId: account.id, through: addDays(today, days) };
   const preview = useBankFilePreviewQuery(scope);
   const [exportFile] = useExportBankFileMutation();
-  const money = (amount: number) => formatAmount(amount, account.currency);
+  const sum = (amounts: number[]) => formatAmount(addUp(amounts, account.currency), account.currency);
   const make = async (pin: string) => {
     const { data, error } = await exportFile({ ...scope, pin });
     if (!data) return error;
@@ -34,66 +31,61 @@ export function ExportCard({ account, onMade }: { account: SourceAccount; onMade
     onMade(data);
   };
   return (
-    <Card>
-      <Copy role="heading" variant="strong">
-        {account.name}
-      </Copy>
-      <Segments label="Pay dates to include" options={REACH} value={days} onChange={setDays} />
-      <Loaded query={{ ...preview, data: preview.currentData }}>
-        {({ payments }) => {
-          if (payments.length === 0) return <Copy muted>No transfers wait for a file.</Copy>;
-          const count = formatCount(payments.length, 'transfer');
-          const total = money(
-            addUp(
-              payments.map(({ amount }) => amount),
-              account.currency,
-            ),
-          );
-          const lapsed = addUp(
-            payments.map(({ lapsedDiscount }) => lapsedDiscount),
-            account.currency,
-          );
-          const late = payments.filter(({ lapsedDiscount }) => lapsedDiscount > 0).map(({ payeeName }) => payeeName);
-          const listed = showsAll ? payments : payments.slice(0, FIRST_FEW);
-          return (
-            <>
-              {listed.map(({ id, payeeName, payeeAccount, payDate, amount }) => (
-                <View key={id} style={{ marginHorizontal: -space.lg, marginVertical: -space.sm }}>
-                  <Row
-                    title={payeeName}
-                    note={`${payeeAccount} · ${formatDay(payDate > today ? payDate : today)}`}
-                    value={money(amount)}
-                    onPress={() => openRecord('payment', id)}
+    <>
+      <Card>
+        <Copy role="heading" variant="strong">
+          {account.name}
+        </Copy>
+        <Segments label="Pay dates to include" options={REACH} value={days} onChange={setDays} />
+        <Loaded query={{ ...preview, data: preview.currentData }}>
+          {({ payments }) => {
+            if (payments.length === 0) return <Copy muted>No transfers wait for a file.</Copy>;
+            const count = formatCount(payments.length, 'transfer');
+            const total = sum(payments.map(({ amount }) => amount));
+            const lapsed = payments.map(({ lapsedDiscount }) => lapsedDiscount).filter((amount) => amount > 0);
+            return (
+              <>
+                <Pair strong label={count} value={total} />
+                {lapsed.length > 0 && (
+                  <Notice
+                    tone="waiting"
+                    message={`${formatCount(lapsed.length, 'transfer')} missed the last discount day. Exporting now leaves ${sum(lapsed)} still to pay.`}
                   />
-                </View>
-              ))}
-              {listed.length < payments.length && (
+                )}
                 <Button
-                  label={`Show all ${payments.length}`}
-                  variant="text"
-                  size="small"
-                  onPress={() => setShowsAll(true)}
+                  label="Export file"
+                  onPress={() => setPrompt(`${count}, ${total} in all. They cannot be cancelled afterwards.`)}
                 />
-              )}
-              {lapsed > 0 && (
-                <Notice
-                  tone="waiting"
-                  title="The last discount day has passed"
-                  message={`Exporting now leaves ${money(lapsed)} still to pay to ${[...new Set(late)].join(', ')}.`}
-                />
-              )}
-              <Pair strong label={count} value={total} />
-              <Button
-                label="Export file"
-                onPress={() => setPrompt(`${count}, ${total} in all. They cannot be cancelled afterwards.`)}
-              />
-            </>
-          );
-        }}
-      </Loaded>
+              </>
+            );
+          }}
+        </Loaded>
+      </Card>
+      {!!preview.currentData?.payments.length && <Preview payments={preview.currentData.payments} today={today} />}
       <Sheet visible={!!prompt} title="Export bank file" onClose={() => setPrompt(undefined)}>
         <PinPad prompt={prompt ?? ''} onPin={make} />
       </Sheet>
+    </>
+  );
+}
+
+function Preview({ payments, today }: { payments: Payment[]; today: string }) {
+  const [showsAll, setShowsAll] = useState(false);
+  const listed = showsAll ? payments : payments.slice(0, FIRST_FEW);
+  return (
+    <Card variant="rows">
+      {listed.map(({ id, payeeName, payeeAccount, payDate, amount, currency, lapsedDiscount }) => (
+        <Row
+          key={id}
+          title={payeeName}
+          note={`${payeeAccount} · ${formatDay(payDate > today ? payDate : today)}${lapsedDiscount ? ' · Discount missed' : ''}`}
+          value={formatAmount(amount, currency)}
+          onPress={() => openRecord('payment', id)}
+        />
+      ))}
+      {listed.length < payments.length && (
+        <Button label={`Show all ${payments.length}`} variant="text" size="small" onPress={() => setShowsAll(true)} />
+      )}
     </Card>
   );
 }

@@ -9,8 +9,9 @@ import {
 } from '@/data/endpoints/payments';
 import { formatAmount } from '@/format';
 import { PinPad } from './PinPad';
+import { type Outcome, ResolveSheet } from './ResolveSheet';
 
-type Step = { name: 'cancel' | 'release' } | { name: 'resolve'; outcome: 'paid' | 'failed'; note?: string };
+type Step = { name: 'cancel' | 'release' } | { name: 'resolve'; outcome: Outcome };
 
 export function PaymentActions({ payment }: { payment: Payment }) {
   const { id, actions, status, attention, payeeName } = payment;
@@ -33,8 +34,6 @@ export function PaymentActions({ payment }: { payment: Payment }) {
     (outcome) => actions.includes('resolve') && (outcome !== status || attention?.code === 'paid_after_failed'),
   );
   const what = `${formatAmount(payment.amount, payment.currency)} to ${payeeName}`;
-  const resolving = step?.name === 'resolve' ? step : undefined;
-  const note = resolving?.note;
   return (
     <>
       {actions.includes('release') && <Button label="Release payment" onPress={() => setStep({ name: 'release' })} />}
@@ -65,30 +64,8 @@ export function PaymentActions({ payment }: { payment: Payment }) {
           onPin={(pin) => finish(release({ id, pin }), 'Payment released')}
         />
       </Sheet>
-      {resolving && !note && (
-        <ReasonSheet
-          visible
-          title={`Mark as ${resolving.outcome}`}
-          label="How you know"
-          confirmLabel="Confirm with PIN"
-          message={
-            resolving.outcome === 'paid'
-              ? 'Check your bank statement first.'
-              : 'Check with your bank first. What this payment covers can then be paid again.'
-          }
-          onConfirm={(text) => setStep({ ...resolving, note: text })}
-          onClose={close}
-        />
-      )}
-      {resolving && note && (
-        <Sheet visible title={`Mark as ${resolving.outcome}`} onClose={close}>
-          <PinPad
-            prompt={what}
-            onPin={(pin) =>
-              finish(resolve({ id, pin, note, outcome: resolving.outcome }), `Marked as ${resolving.outcome}`)
-            }
-          />
-        </Sheet>
+      {step?.name === 'resolve' && (
+        <ResolveSheet outcome={step.outcome} what={what} resolve={(word) => resolve({ id, ...word })} onClose={close} />
       )}
     </>
   );

@@ -17,7 +17,8 @@ export function ReviewSheet({ review, onPin, onClose }: { review: Review; onPin:
       <Pair strong label="Total" value={money(total)} />
       <Pair label="Credits applied" tone="good" value={credited ? money(credited) : null} />
       <Pair label="Discounts save" tone="good" value={saving ? money(saving) : null} />
-      <Pair label={`${account.name} afterwards`} tone={after < 0 ? 'bad' : undefined} value={money(after)} />
+      <Pair label="From" value={account.name} />
+      <Pair label="Balance afterwards" tone={after < 0 ? 'bad' : undefined} value={money(after)} />
       {after < 0 && <Notice tone="waiting" message="This is more than the account's recorded balance." />}
       <Button label="Confirm with PIN" size="footer" onPress={() => setAgreed(true)} />
     </>

@@ -7,7 +7,7 @@ import { usePaymentsInfiniteQuery } from '@/data/endpoints/payments';
 import { formatAmount, formatDate } from '@/format';
 import { openRecord } from '@/navigation';
 import { pollWhile, useMoneyRefresh } from '../hooks/useLivePayment';
-import { isLive, STATUS_PILLS } from '../wording';
+import { isLive, STATUS_PILLS, wayOf } from '../wording';
 
 /** The payments of one invoice or expense. `owed` is what no finished payment has covered, or 0 if it is not payable. */
 export function SourcePayments({ sourceId, owed }: { sourceId: string; owed: number }) {
@@ -28,13 +28,13 @@ export function SourcePayments({ sourceId, owed }: { sourceId: string; owed: num
     <Section small title="Payments">
       {shares.length > 0 && (
         <Card variant="rows">
-          {shares.map(({ payment: { id, status, paidOn, payDate, currency }, share }) => (
+          {shares.map(({ payment: { id, status, paidOn, payDate, currency, ...way }, share }) => (
             <Row
               key={id}
               icon={Banknote}
               tone={STATUS_PILLS[status].tone}
               title={`Payment ${status}`}
-              note={formatDate(paidOn ?? payDate)}
+              note={`${wayOf(way)} · ${formatDate(paidOn ?? payDate)}`}
               value={formatAmount(share, currency)}
               onPress={() => openRecord('payment', id)}
             />

@@ -23,7 +23,11 @@ export function TickLine({ label, amount, whole, isTicked, isLocked, onToggle, c
   const Mark = isLocked ? Lock : isTicked ? CircleCheck : Circle;
   return (
     <Tap role="checkbox" aria-checked={isTicked} disabled={isLocked} onPress={onToggle} style={styles.line}>
-      <Mark size={24} color={isTicked ? palette.accent : palette.muted} />
+      <Mark
+        size={24}
+        color={isTicked ? palette.accent : palette.muted}
+        fill={isTicked ? palette.tones.good.tint : 'none'}
+      />
       <View style={styles.words}>
         <Copy variant="label">{label}</Copy>
         {children}

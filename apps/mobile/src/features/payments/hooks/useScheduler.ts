@@ -105,7 +105,8 @@ export function useScheduler({ payables, accounts, preselected, plan }: RunStart
     setTicked(new Set());
     const [first, second] = data.payments;
     toast.success(first ? `${formatCount(data.payments.length, 'payment')} confirmed` : 'Credits applied');
-    if (second) router.replace('/payments');
+    const needsFile = data.payments.some(({ attention }) => attention?.code === 'needs_bank_file');
+    if (second) router.replace(needsFile ? '/payments?attention=unsent' : '/payments');
     else if (first) replaceWithRecord('payment', first.id);
   };
 

@@ -3,6 +3,7 @@ import { router } from 'expo-router';
 import FileText from 'lucide-react-native/icons/file-text';
 import { View } from 'react-native';
 import { Button, Card, Copy, Notice, Page, PagedList, Pill, Row, Section, Sheet } from '@/components';
+import { itemsOf } from '@/data';
 import { openRecord } from '@/navigation';
 import { BankFileCard } from '../components/BankFileCard';
 import { ExportCard } from '../components/ExportCard';
@@ -26,6 +27,11 @@ export function BankFilesScreen() {
       {accounts?.map((account) => (
         <ExportCard key={account.id} account={account} onMade={share} />
       ))}
+      {itemsOf(files.data).length > 0 && (
+        <Copy role="heading" variant="overline" muted>
+          Files made
+        </Copy>
+      )}
     </>
   );
   return (

@@ -1,0 +1,46 @@
+import { useState } from 'react';
+import { ReasonSheet, Sheet, toast } from '@/components';
+import { PinPad } from './PinPad';
+
+export type Outcome = 'paid' | 'failed';
+
+interface Props {
+  outcome: Outcome;
+  /** What the word is about. */
+  what: string;
+  resolve: (word: { outcome: Outcome; note: string; pin: string }) => Promise<{ error?: unknown }>;
+  onClose: () => void;
+}
+
+const CAUTIONS = {
+  paid: 'Check your bank statement first.',
+  failed: 'Check with your bank first that the money has not left and will not. It can then be paid again.',
+};
+
+/** Takes the payer's word: how they know, then the PIN. */
+export function ResolveSheet({ outcome, what, resolve, onClose }: Props) {
+  const [note, setNote] = useState<string>();
+  const sheet = { visible: true, title: `Mark as ${outcome}`, onClose };
+  if (!note) {
+    return (
+      <ReasonSheet
+        {...sheet}
+        label="How you know"
+        confirmLabel="Confirm with PIN"
+        message={`${what}. ${CAUTIONS[outcome]}`}
+        onConfirm={setNote}
+      />
+    );
+  }
+  const confirm = async (pin: string) => {
+    const { error } = await resolve({ outcome, note, pin });
+    if (error) return error;
+    toast.success(`Marked as ${outcome}`);
+    onClose();
+  };
+  return (
+    <Sheet {...sheet}>
+      <PinPad prompt={what} onPin={confirm} />
+    </Sheet>
+  );
+}
