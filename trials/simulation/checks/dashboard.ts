@@ -46,8 +46,9 @@ function tilesIn(value: unknown): Tile[] {
 export async function checkLists(world: World) {
   const { viewer, dashboard } = await openDashboard(world);
   for (const tile of tilesIn(dashboard)) {
-    const rows = await readAll<{ baseBalance?: number; baseAmount?: number }>(world, tile.list, viewer);
-    const amounts = rows.map((row) => cents(row.baseBalance ?? row.baseAmount ?? NaN));
-    insistSums(`the figure for ${tile.list}`, tile, amounts);
+    const rows = await readAll<{ baseBalance?: number; baseAmount?: number; amount: number }>(world, tile.list, viewer);
+    const amounts = rows.map((row) => cents(row.baseBalance ?? row.baseAmount ?? row.amount));
+    if (tile.amount === undefined) insistEqual('dashboard', `the count for ${tile.list}`, tile.count, rows.length);
+    else insistSums(`the figure for ${tile.list}`, tile, amounts);
   }
 }
