@@ -5,7 +5,7 @@ export { DataProvider } from './DataProvider';
 export { hasReason, OFFLINE, toFailure, type ApiFailure, type FailureReason } from './failure';
 export { authHeaders, uploadFile, useMediaSource, type MediaSource } from './media';
 export { filesOf, isWaitingFile, timeOf, type OutboxEntry, type OutboxItem, type OutboxKind } from './outbox/item';
-export { discardItem, enqueue, holdItem, keepFile, retryItem } from './outbox/queue';
+export { discardItem, enqueue, enqueueForEditor, holdItem, keepFile, retryItem } from './outbox/queue';
 export { sendOutbox } from './outbox/send';
 export { discardForm, useKeptForm } from './outbox/useKeptForm';
 export { useOutbox, useQueued } from './outbox/useOutbox';

@@ -1,11 +1,11 @@
 // Sends one item: its files, then its record. Any step can be repeated, since each has a stored Idempotency-Key.
 import type { InvoiceBody, InvoiceReading } from '@payables/domain';
-import { waitingFileUri } from '@/platform/waitingFiles';
+import { deleteWaitingFile, waitingFileUri } from '@/platform/waitingFiles';
 import type { ApiFailure } from '../failure';
 import { uploadFile } from '../media';
 import { request } from '../request';
 import { filesOf, isWaitingFile, referencesIn, withRealIds, type OutboxItem, type OutboxKind } from './item';
-import { arrivalShelf, changeItem, itemShelf, noteArrival, showTo } from './shelves';
+import { arrivalShelf, changeItem, itemShelf, noteArrival, removeItem, showTo, storeItem } from './shelves';
 import { outboxChanged } from './slice';
 
 export type Arrived = { id?: string; version?: number };
@@ -55,10 +55,29 @@ async function printedAccount(id: string, { imageId, extraImageIds = [] }: Invoi
   return undefined;
 }
 
-/** Gives the record, or nothing if the item was meanwhile discarded or opened for editing. Throws an ApiFailure. */
+/** The screens that will take a capture into the editor once its files are up. With none, it becomes a draft. */
+export const takers = new Map<string, (fileKeys: string[]) => void>();
+
+async function handOver(userId: string, item: OutboxItem, fileKeys: string[]): Promise<undefined> {
+  await removeItem(userId, item.id);
+  const take = takers.get(item.id);
+  // Its screen was closed at that very moment.
+  if (!take) return void (await storeItem(userId, item));
+  take(fileKeys);
+  await Promise.all(filesOf(item).map(deleteWaitingFile));
+}
+
+/** Gives the record, or nothing if the item was meanwhile discarded or taken into a form. Throws an ApiFailure. */
 export async function deliver(userId: string, listed: OutboxItem): Promise<Arrived | undefined> {
   const ids = new Map<string, string | undefined>();
   for (const reference of referencesIn(listed.body)) ids.set(reference, await realId(userId, listed, reference));
+
+  if (takers.has(listed.id))
+    return handOver(
+      userId,
+      listed,
+      [...ids.values()].flatMap((id) => id ?? []),
+    );
 
   const isAsListed = ({ parked, body }: OutboxItem) => !parked && JSON.stringify(body) === JSON.stringify(listed.body);
   const item = await changeItem(userId, listed.id, (now) => (isAsListed(now) ? { inDoubt: true } : undefined));

@@ -5,7 +5,7 @@ import { isOnline } from '../connection';
 import type { ApiFailure } from '../failure';
 import { STORAGE_FAILURE } from '../storage/shelf';
 import { store } from '../store';
-import { printedAccounts } from './deliver';
+import { printedAccounts, takers } from './deliver';
 import { newReference, type OutboxEntry, type OutboxItem } from './item';
 import { awaited, sendOutbox, type Outcome } from './send';
 import { changeItem, openUserId, removeItem, removeWithFiles, storeItem } from './shelves';
@@ -43,6 +43,17 @@ function storeEntry(entry: OutboxEntry, replaces?: OutboxItem): Promise<OutboxIt
 export async function enqueue(entry: OutboxEntry): Promise<void> {
   await storeEntry(entry);
   void sendOutbox();
+}
+
+/**
+ * Queues an invoice's pages, and gives their file keys to `take` in place of making a draft of them. After `letGo`,
+ * or if the app is closed first, they become a draft like any other capture.
+ */
+export async function enqueueForEditor(entry: OutboxEntry, take: (fileKeys: string[]) => void) {
+  const { id } = await storeEntry(entry);
+  takers.set(id, take);
+  void sendOutbox();
+  return { id, letGo: () => void takers.delete(id) };
 }
 
 /**
