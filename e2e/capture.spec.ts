@@ -55,13 +55,16 @@ test('with the camera denied, capture explains, links to settings and offers pho
 
 test('camera pages survive a failed upload and a failed reading', async ({ page, firm }) => {
   await page.context().grantPermissions(['camera']);
-  await page.route('**/api/media', (route) => route.abort(), { times: 1 });
+  await page.route('**/api/media', (route) => route.abort());
   await page.route('**/api/invoices/extract', (route) => route.abort());
   await signIn(page, firm.clerk);
   await openCapture(page);
 
-  for (const step of ['Take photo', 'Retake', 'Take photo', 'Add page', 'Take photo', 'Use 2 pages', 'Try again'])
+  for (const step of ['Take photo', 'Retake', 'Take photo', 'Add page', 'Take photo', 'Use 2 pages'])
     await button(page, step).click();
+  await button(page, 'Try again').click();
+  await see(page, 'The upload failed');
+  await page.unroute('**/api/media');
   await see(page, 'This document was not read');
   await expect(field(page, 'Invoice number')).toHaveValue('');
 

@@ -1,6 +1,7 @@
 import type { Page } from '@playwright/test';
 import { button, expect, field, Firm, inView, press, sampleUser, see } from './support/index.ts';
 import { signIn, startServer, tab, test } from './support/index.ts';
+import { invoicePicture } from './support/invoice-picture.ts';
 
 async function goOffline(page: Page) {
   await page.context().setOffline(true);
@@ -84,6 +85,57 @@ test('with the server gone, the app reloads on its dashboard, lists and details,
   expect(paths.filter((path) => /^\/(api|portal)/.test(path))).toEqual([]);
 });
 
+test('an invoice captured offline outlasts a reload, and is read on arrival', async ({ page, browser, firm }) => {
+  const printed = { vendor: 'Alder Creek Timber', number: 'AC-2041', tax: 0, date: firm.today };
+  const buffer = await invoicePicture(browser, { ...printed, lines: [[12, 18.5, 'Oak boards']] });
+  await prepare(page, firm.clerk);
+  await goOffline(page);
+  await press(page, 'Capture invoice');
+  const chooser = page.waitForEvent('filechooser');
+  await press(page, 'Choose from photos');
+  await (await chooser).setFiles({ name: 'page.png', mimeType: 'image/png', buffer });
+  await see(page, 'Pending');
+  await page.reload();
+  await see(page, 'Pending');
+
+  await goOnline(page);
+  await expect
+    .poll(async () => (await firm.clerk.get('/invoices')).items, { timeout: 60_000 })
+    .toMatchObject([{ status: 'draft', number: 'AC-2041', total: 222 }]);
+});
+
+test('an invoice whose upload is cut off by closing the app still arrives', async ({ page, firm }) => {
+  await page.context().grantPermissions(['camera']);
+  await signIn(page, firm.clerk);
+  await page.route('**/api/media', () => {}, { times: 1 });
+  for (const step of ['Capture invoice', 'Take photo']) await press(page, step);
+  const uploading = page.waitForRequest('**/api/media');
+  await press(page, /^Use /);
+  await uploading;
+  await page.goto('/');
+  await expect.poll(async () => (await firm.clerk.get('/invoices')).items).toMatchObject([{ status: 'draft' }]);
+});
+
+test('an invoice typed offline is kept when Submit is refused, and goes up as a draft', async ({ page, firm }) => {
+  await firm.vendor({ name: 'Alder Creek' });
+  await prepare(page, firm.clerk);
+  await goOffline(page);
+  await tab(page, 'Invoices').click();
+  await press(page, 'Type in an invoice');
+  await press(page, /^Vendor:/);
+  await page.getByRole('searchbox', { name: 'Search or add a vendor' }).fill('creek');
+  await page.getByRole('dialog').getByText('Alder Creek').click();
+  await field(page, 'Invoice number').fill('AC-7');
+  await press(page, 'Submit');
+  await expect(page.getByRole('alert').filter({ hasText: "You're offline" })).toBeVisible();
+  await press(page, 'Save draft');
+  await button(page, /Invoice AC-7.*Pending/).waitFor();
+  await goOnline(page);
+  await expect
+    .poll(async () => (await firm.clerk.get('/invoices')).items)
+    .toMatchObject([{ status: 'draft', number: 'AC-7', vendorName: 'Alder Creek' }]);
+});
+
 test('a delivery with a photo is recorded offline, and two tabs send it once', async ({ page, context, firm }) => {
   await firm.order(await firm.vendor(), [[10, 20, 'Oak boards']]);
   await prepare(page, firm.clerk);
@@ -160,7 +212,7 @@ test('a draft that was changed meanwhile is parked, and its fix keeps both chang
 
 test('a half-filled form outlasts the app, until it is discarded', async ({ page, firm }) => {
   await signIn(page, firm.clerk);
-  for (const [path, name] of Object.entries({ '/ticket/new': 'Subject' })) {
+  for (const [path, name] of Object.entries({ '/ticket/new': 'Subject', '/invoice/edit': 'Invoice number' })) {
     await page.goto(path);
     await field(page, name).fill('Half done');
     await stored(page, path);

@@ -71,7 +71,7 @@ export function Page({
                 onPress={onBack}
               />
             )}
-            <View style={styles.fill}>
+            <View style={[styles.fill, !!oldest && isTab && styles.aged]}>
               <Copy
                 role="heading"
                 variant={isTab ? 'display' : 'title'}
@@ -122,6 +122,7 @@ const styles = StyleSheet.create({
     minHeight: size.topBar,
     paddingHorizontal: space.lg,
   },
+  aged: { paddingTop: space.xs, paddingBottom: space.sm },
   actions: { flexDirection: 'row', justifyContent: 'flex-end', gap: space.sm, minWidth: size.target },
   header: { gap: space.sm, paddingHorizontal: space.lg, paddingBottom: space.sm },
   content: { flexGrow: 1, gap: space.lg, padding: space.lg, paddingTop: space.sm, paddingBottom: space.xxxl },

@@ -63,7 +63,7 @@ export const cacheMiddleware: Middleware<object, { api: ApiState }> = (store) =>
     if (failure === 403 || failure === 404) dropAnswers(key);
     else if (data === undefined && (failure === 0 || failure >= 500)) {
       const lent = kept ?? answerFromLists(endpoint, args);
-      if (lent) store.dispatch(answersRestored({ [key]: entryOf(lent) }));
+      if (lent) store.dispatch(answersRestored({ [key]: { ...entryOf(lent), startedTimeStamp: Date.now() } }));
     }
   }
   return result;

@@ -21,14 +21,6 @@ export const invoicesApi = api.injectEndpoints({
       query: (body) => ({ url: '/invoices/check', method: 'POST', body }),
       keepUnusedDataFor: 0,
     }),
-    createInvoice: build.mutation<Invoice, InvoiceBody>({
-      query: (body) => ({ url: '/invoices', method: 'POST', body }),
-      invalidatesTags: AFFECTED,
-    }),
-    updateInvoice: build.mutation<Invoice, InvoiceBody & { id: string; version: number }>({
-      query: ({ id, ...body }) => ({ url: `/invoices/${id}`, method: 'PATCH', body }),
-      invalidatesTags: AFFECTED,
-    }),
     deleteInvoice: build.mutation<unknown, string>({
       query: (id) => ({ url: `/invoices/${id}`, method: 'DELETE' }),
       invalidatesTags: AFFECTED,
@@ -56,8 +48,6 @@ export const {
   useInvoicesInfiniteQuery,
   useInvoiceQuery,
   useCheckInvoiceQuery,
-  useCreateInvoiceMutation,
-  useUpdateInvoiceMutation,
   useDeleteInvoiceMutation,
   useVoidInvoiceMutation,
   useApplyCreditMutation,

@@ -1,6 +1,6 @@
 export { OutboxStrip } from './components/OutboxStrip';
 export { PendingPill, usePendingCards } from './components/PendingCard';
 export { SignOutButton } from './components/SignOutButton';
-export { queueInvoice, queueReceipt } from './queueCapture';
+export { keepPages, queueReceipt } from './queueCapture';
 export { OutboxScreen } from './screens/OutboxScreen';
 export { openOutbox, toastPending } from './wording';

@@ -1,4 +1,4 @@
-import { enqueue, keepFile } from '@/data';
+import { enqueue, keepFile, type OutboxEntry } from '@/data';
 import { formatCount } from '@/format';
 import type { LocalFile } from '@/platform/localFile';
 
@@ -6,9 +6,9 @@ export async function queueReceipt(file: LocalFile): Promise<void> {
   await enqueue({ kind: 'receipt', body: { fileKey: await keepFile(file) }, summary: { title: 'Receipt' } });
 }
 
-/** The pages of one invoice. It becomes a draft to review, and is read when it arrives. */
-export async function queueInvoice(pages: LocalFile[]): Promise<void> {
+/** Stores the pages of one invoice, and gives the entry that makes a draft of them. */
+export async function keepPages(pages: LocalFile[]): Promise<OutboxEntry> {
   const fileKeys = await Promise.all(pages.map(keepFile));
   const summary = { title: 'Captured invoice', note: formatCount(pages.length, 'page') };
-  await enqueue({ kind: 'capture', body: { fileKeys }, summary });
+  return { kind: 'capture', body: { fileKeys }, summary };
 }

@@ -3,7 +3,7 @@ import ImageOff from 'lucide-react-native/icons/image-off';
 import { useState } from 'react';
 import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 
-import { useMediaSource } from '@/data';
+import { useMediaSource, useOnline } from '@/data';
 import { usePalette } from '@/theme';
 
 /** The top of a file's first page, cropped to fill `style`. */
@@ -11,6 +11,13 @@ export function Thumbnail({ fileKey, style }: { fileKey: string; style?: StylePr
   const palette = usePalette();
   const source = useMediaSource(fileKey, 1);
   const [failedSource, setFailedSource] = useState<typeof source>();
+  // A picture that failed offline gets another try with the connection.
+  const online = useOnline();
+  const [wasOnline, setWasOnline] = useState(online);
+  if (online !== wasOnline) {
+    setWasOnline(online);
+    if (online) setFailedSource(undefined);
+  }
   return (
     <View aria-hidden style={[styles.frame, { backgroundColor: palette.inset }, style]}>
       {source && source === failedSource ? (

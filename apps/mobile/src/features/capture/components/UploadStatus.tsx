@@ -3,15 +3,18 @@ import { StyleSheet, View } from 'react-native';
 import { Button, Notice, Progress } from '@/components';
 import { space } from '@/theme';
 
-import type { Upload } from '../hooks/useUpload';
+import type { UploadState } from '../hooks/useUpload';
 
-export function UploadStatus({ upload: { state, retry, discard } }: { upload: Upload }) {
+type Upload = { state: UploadState; retry: () => void; discard: () => void; sendLater?: () => void };
+
+export function UploadStatus({ upload: { state, retry, discard, sendLater } }: { upload: Upload }) {
   if (state.step === 'idle') return null;
   if (state.step === 'failed') {
     return (
       <View style={styles.stack}>
         <Notice tone="bad" title="The upload failed" message={state.message} />
         {state.canRetry && <Button label="Try again" onPress={retry} />}
+        {state.canRetry && sendLater && <Button label="Send it later" variant="outlined" onPress={sendLater} />}
         <Button label="Choose another" variant="outlined" onPress={discard} />
       </View>
     );

@@ -4,35 +4,38 @@ import { useEffect, useState } from 'react';
 
 import { toast } from '@/components';
 import { showFailure } from '@/data';
-import { queueReceipt } from '@/features/outbox';
+import { queueReceipt, toastPending } from '@/features/outbox';
 import { goBack } from '@/navigation';
 import { pickDocuments, pickPhotos, type LocalFile } from '@/platform/pickers';
 
 import { queueFiles } from '../queueFiles';
-import { useUpload } from './useUpload';
+import { usePageUpload } from './usePageUpload';
 
 export function useCapture() {
   const subject = useLocalSearchParams<{ for?: string }>().for === 'receipt' ? 'receipt' : 'invoice';
   const [pages, setPages] = useState<LocalFile[]>([]);
   const [aiming, setAiming] = useState(true);
-  const [savedKeys, setSavedKeys] = useState<string[]>();
-
-  const upload = useUpload(setSavedKeys);
+  const upload = usePageUpload();
+  const { fileKeys, left } = upload;
+  const [receiptSaved, setReceiptSaved] = useState(false);
 
   async function send(files: LocalFile[]) {
     if (subject === 'invoice' || !files[0]) return upload.send(files);
     await queueReceipt(files[0]).then(() => {
       toast.success('Receipt saved');
-      setSavedKeys([]);
+      setReceiptSaved(true);
     }, showFailure);
   }
 
   // In an effect, so that an upload that ends after the screen was closed moves nobody.
   useEffect(() => {
-    if (!savedKeys) return;
-    if (subject === 'receipt') goBack();
-    else router.replace({ pathname: '/invoice/edit', params: { fileKeys: savedKeys.join(',') } });
-  }, [savedKeys, subject]);
+    if (receiptSaved) goBack();
+    else if (fileKeys) router.replace({ pathname: '/invoice/edit', params: { fileKeys: fileKeys.join(',') } });
+    else if (left) {
+      toastPending();
+      router.dismissTo('/invoices');
+    }
+  }, [receiptSaved, fileKeys, left]);
 
   const sendAsPages = (picked: LocalFile[]) => send(picked.length > 0 ? [...pages, ...picked].slice(0, MAX_FILES) : []);
 
@@ -48,7 +51,7 @@ export function useCapture() {
     pages,
     aiming,
     upload,
-    hasUnsavedWork: !savedKeys && (pages.length > 0 || upload.state.step !== 'idle'),
+    hasUnsavedWork: !upload.isStored && pages.length > 0,
     canAddPage: pages.length < MAX_FILES,
     keepPhoto(photo: LocalFile) {
       if (subject === 'receipt') return void send([photo]);

@@ -37,5 +37,3 @@ export function useUpload(onUploaded: (fileKeys: string[]) => unknown) {
 
   return { state, files, send, retry: () => send(files), discard: () => setState({ step: 'idle' }) };
 }
-
-export type Upload = ReturnType<typeof useUpload>;

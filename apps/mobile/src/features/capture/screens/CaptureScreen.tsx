@@ -20,7 +20,9 @@ export function CaptureScreen() {
       <View style={styles.stage}>
         <CaptureStep capture={capture} />
       </View>
-      {capture.subject === 'invoice' && !capture.hasUnsavedWork && <FileDrop onDrop={capture.sendAsDrafts} />}
+      {capture.subject === 'invoice' && capture.pages.length + capture.upload.files.length === 0 && (
+        <FileDrop onDrop={capture.sendAsDrafts} />
+      )}
       <LeaveGuard when={capture.hasUnsavedWork} />
     </Page>
   );

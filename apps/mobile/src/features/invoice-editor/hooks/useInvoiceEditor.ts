@@ -9,7 +9,7 @@ import { useOrderQuery, useOrdersInfiniteQuery } from '@/data/endpoints/orders';
 import { useVendorQuery } from '@/data/endpoints/vendors';
 
 import { missingFields, unsureFields, type PrintedField } from '../documentReading';
-import { blankLine, bodyOf, differenceOf, formOf, linesPlusTax, unbilledLines, type InvoiceForm } from '../invoiceForm';
+import { blankLine, bodyOf, differenceOf, linesPlusTax, unbilledLines, type InvoiceForm } from '../invoiceForm';
 import { useArrivedReading } from './useArrivedReading';
 import { useLiveCheck } from './useLiveCheck';
 import { useReading } from './useReading';
@@ -38,7 +38,7 @@ export function useInvoiceEditor({ values: start, invoice, capturedKeys }: Edito
   const { vendorId, poId, issueDate } = values;
 
   const walk = useReviewWalk(invoice);
-  const saving = useSaving(invoice, form, walk.findNext);
+  const saving = useSaving(invoice, form, walk.findNext, { values: start, isCaptured: capturedKeys.length > 0 });
   const captured = useReading(capturedKeys, form, start);
   const arrived = useArrivedReading(saving.stored, form, saving.setStored);
   const reading = walk.arrival ? arrived : captured;
@@ -77,7 +77,6 @@ export function useInvoiceEditor({ values: start, invoice, capturedKeys }: Edito
   const read = reading.state.step === 'read' ? reading.state : undefined;
   const spotOf = (name: PrintedField | undefined) => name && read?.spots[name];
   const difference = differenceOf(values);
-  const untouched = invoice && saving.stored ? formOf(saving.stored) : start;
 
   function linkOrder(picked: PurchaseOrder | undefined) {
     if (picked) setValue('currency', picked.currency);
@@ -118,8 +117,7 @@ export function useInvoiceEditor({ values: start, invoice, capturedKeys }: Edito
     difference,
     busy: saving.busy,
     discard: saving.discard,
-    hasUnsavedWork:
-      !saving.finished && (capturedKeys.length > 0 || JSON.stringify(values) !== JSON.stringify(untouched)),
+    hasUnsavedWork: saving.unsaved,
     vendorPicked(picked: Vendor) {
       if (order && order.vendorId !== picked.id) setValue('poId', null);
       if (!currencyChosen && !read?.reading.currency) setValue('currency', picked.currency);

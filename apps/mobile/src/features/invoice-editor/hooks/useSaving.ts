@@ -1,18 +1,16 @@
 import { incompleteReasons, invoiceBody, toMoney, type Invoice, type InvoiceBody, type Reason } from '@payables/domain';
 import { router } from 'expo-router';
 import { useEffect, useState } from 'react';
-import type { Path, UseFormReturn } from 'react-hook-form';
+import { useWatch, type Path, type UseFormReturn } from 'react-hook-form';
 
 import { toast } from '@/components';
-import { showFailure, toFailure } from '@/data';
+import { isOnline, OFFLINE, showFailure, toFailure, useKeptForm } from '@/data';
 import { useSubmitItemMutation } from '@/data/endpoints/approvals';
-import {
-  useCreateInvoiceMutation,
-  useDeleteInvoiceMutation,
-  useUpdateInvoiceMutation,
-} from '@/data/endpoints/invoices';
+import { useDeleteInvoiceMutation } from '@/data/endpoints/invoices';
+import { toastPending } from '@/features/outbox';
+import { goBack } from '@/navigation';
 
-import type { InvoiceForm } from '../invoiceForm';
+import { formOf, type InvoiceForm } from '../invoiceForm';
 import { openDraft } from './useReviewWalk';
 
 export type Intent = 'draft' | 'submit';
@@ -40,24 +38,31 @@ export function useSaving(
   existing: Invoice | undefined,
   form: UseFormReturn<InvoiceForm>,
   findNext: () => Promise<string | undefined>,
+  start: { values: InvoiceForm; isCaptured: boolean },
 ) {
-  const [create] = useCreateInvoiceMutation();
-  const [update] = useUpdateInvoiceMutation();
   const [remove] = useDeleteInvoiceMutation();
   const [submit] = useSubmitItemMutation();
   // A refused submit leaves a draft behind, which the next try must edit rather than repeat.
   const [stored, setStored] = useState(existing);
   const [busy, setBusy] = useState<Intent | 'delete'>();
-  const [finished, setFinished] = useState<{ nextId?: string }>();
+  const [finished, setFinished] = useState<{ nextId?: string; isPending?: boolean }>();
+
+  const values = useWatch({ control: form.control });
+  const untouched = existing && stored ? formOf(stored) : start.values;
+  const unsaved = !finished && (start.isCaptured || JSON.stringify(values) !== JSON.stringify(untouched));
+  const title = `${values.kind === 'credit_note' ? 'Credit note' : 'Invoice'} ${values.number ?? ''}`.trim();
+  const kept = useKeptForm(form, { pathname: '/invoice/edit', title, recordId: existing?.id, unsaved });
 
   // Leaving waits for a render, so that the guard against losing work has stood down.
   const openId = finished ? stored?.id : undefined;
   const nextId = finished?.nextId;
+  const isPending = finished?.isPending;
   useEffect(() => {
+    if (isPending) return goBack();
     if (!openId) return;
     if (existing) openDraft(nextId);
     else router.replace({ pathname: '/invoice/[id]', params: { id: openId } });
-  }, [openId, existing, nextId]);
+  }, [openId, existing, nextId, isPending]);
 
   function refuse(error: unknown) {
     showFailure(error, form.setError);
@@ -67,7 +72,12 @@ export function useSaving(
   }
 
   async function store(body: InvoiceBody, intent: Intent) {
-    const draft = await (stored ? update({ ...body, id: stored.id, version: stored.version }) : create(body)).unwrap();
+    const summary = { title, note: 'Draft', amount: body.total ?? undefined, currency: body.currency ?? undefined };
+    const draft = await kept.send<Invoice>({ kind: 'invoice', body, over: stored, summary });
+    if (!draft) {
+      toastPending(intent);
+      return setFinished({ isPending: true });
+    }
     setStored(draft);
     if (intent === 'submit') await submit({ kind: 'invoice', id: draft.id }).unwrap();
     toast.success(intent === 'submit' ? 'Submitted for approval' : 'Draft saved');
@@ -87,6 +97,7 @@ export function useSaving(
 
   /** `blockers` are refusals that the server has already foretold; heeding them leaves no stray draft. */
   async function save(body: InvoiceBody, currency: string, intent: Intent, blockers: Reason[]) {
+    if (intent === 'submit' && !isOnline()) return showFailure(OFFLINE);
     const faults = faultsOf(body, currency, intent);
     const reasons = faults.length === 0 && intent === 'submit' ? blockers : faults;
     if (reasons.length > 0) return refuse({ status: 422, message: '', reasons });
@@ -95,5 +106,5 @@ export function useSaving(
     setBusy(undefined);
   }
 
-  return { save, discard, busy, finished: !!finished, stored, setStored };
+  return { save, discard, busy, unsaved, stored, setStored };
 }

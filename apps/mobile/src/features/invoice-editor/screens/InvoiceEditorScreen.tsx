@@ -4,7 +4,7 @@ import { Redirect, useLocalSearchParams } from 'expo-router';
 import { useState } from 'react';
 
 import { LoadFailure, Page, Spinner } from '@/components';
-import { useMe } from '@/data';
+import { useMe, useSettled } from '@/data';
 import { useInvoiceQuery } from '@/data/endpoints/invoices';
 
 import { EditorLayout } from '../components/EditorLayout';
@@ -18,7 +18,7 @@ export function InvoiceEditorScreen() {
   // The form starts once. Later refreshes of the record must not pull it from under the person typing.
   const [source, setSource] = useState<Invoice>();
   const query = useInvoiceQuery(sourceId && !source ? sourceId : skipToken);
-  if (!source && query.data && !query.isFetching) setSource(query.data);
+  if (useSettled(query) && !source && query.data && !query.isFetching) setSource(query.data);
 
   if (!sourceId) return <Editor values={blankForm(company.baseCurrency)} capturedKeys={fileKeys?.split(',') ?? []} />;
   // A colleague may have submitted it since the list was drawn.

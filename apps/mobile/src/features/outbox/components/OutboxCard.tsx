@@ -1,16 +1,26 @@
-import type { ReactNode } from 'react';
+import { Image } from 'expo-image';
+import { useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Button, Card, Copy, Disc, Notice, Progress, type IconType } from '@/components';
-import { useOutbox, type OutboxItem } from '@/data';
-import { space } from '@/theme';
+import { filesOf, useMediaSource, useOutbox, type OutboxItem } from '@/data';
+import { radius, size, space } from '@/theme';
 import type { OutboxActions } from '../hooks/useOutboxActions';
 import { ICONS, noteOf } from '../wording';
 import { PendingPill } from './PendingCard';
 
-export function CardHead(props: { icon: IconType; title: string; note: string; children?: ReactNode }) {
+type HeadProps = { icon: IconType; title: string; note: string; file?: string; children?: ReactNode };
+
+export function CardHead(props: HeadProps) {
+  const picture = useMediaSource(props.file);
+  // A PDF is no picture, and gets the icon.
+  const [undrawn, setUndrawn] = useState<string>();
   return (
     <View style={styles.head}>
-      <Disc icon={props.icon} tone="neutral" />
+      {picture && undrawn !== props.file ? (
+        <Image source={picture} accessibilityLabel="" onError={() => setUndrawn(props.file)} style={styles.picture} />
+      ) : (
+        <Disc icon={props.icon} tone="neutral" />
+      )}
       <View style={styles.words}>
         <Copy variant="strong" numberOfLines={2}>
           {props.title}
@@ -35,7 +45,7 @@ export function OutboxCard({ item, actions }: { item: OutboxItem; actions: Outbo
   const isConflict = parked?.cause === 'conflict' && mayEdit;
   return (
     <Card>
-      <CardHead icon={ICONS[item.kind]} title={item.summary.title} note={noteOf(item)}>
+      <CardHead icon={ICONS[item.kind]} title={item.summary.title} note={noteOf(item)} file={filesOf(item)[0]}>
         <PendingPill item={item} />
       </CardHead>
       {parked && <Notice tone="bad" message={parked.message + (isConflict ? CONFLICT_ADVICE : '')} />}
@@ -61,6 +71,7 @@ export function OutboxCard({ item, actions }: { item: OutboxItem; actions: Outbo
 
 const styles = StyleSheet.create({
   head: { flexDirection: 'row', alignItems: 'center', gap: space.md },
+  picture: { width: size.target, height: size.target, borderRadius: radius.md },
   words: { flex: 1 },
   buttons: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'flex-end', gap: space.sm },
 });

@@ -3,7 +3,7 @@ import { outstandingQty, type OrderLine, type PurchaseOrder } from '@payables/do
 import { useEffect, useState } from 'react';
 import { useFieldArray, useForm, useWatch } from 'react-hook-form';
 import { toast } from '@/components';
-import { showFailure, useKeptForm } from '@/data';
+import { showFailure, useKeptForm, useQueued } from '@/data';
 import { toastPending } from '@/features/outbox';
 import { goBack } from '@/navigation';
 import { blankLines, goodsFormSchema, toGoodsReceiptBody, type Direction, type GoodsForm } from '../goodsForm';
@@ -28,6 +28,9 @@ export function useGoodsReceipt(order: PurchaseOrder) {
   const unsaved = formState.isDirty && !done;
   const title = `${isReturn ? 'Return' : 'Delivery'} for ${order.number}`;
   const kept = useKeptForm(form, { pathname: '/order/receive', title, unsaved });
+  const unsent = useQueued(['goodsReceipt']).filter(
+    ({ body, parked }) => !parked && 'poId' in body && body.poId === order.id,
+  );
 
   // Leaves only after a render without the guard on unsaved changes.
   useEffect(() => {
@@ -76,6 +79,7 @@ export function useGoodsReceipt(order: PurchaseOrder) {
       void save();
     },
     unsaved,
+    hasUnsent: unsent.length > 0 && !formState.isSubmitting && !done,
     saving: formState.isSubmitting,
     save,
   };

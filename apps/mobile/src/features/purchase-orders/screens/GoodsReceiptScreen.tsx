@@ -3,7 +3,19 @@ import { useLocalSearchParams } from 'expo-router';
 import CheckCheck from 'lucide-react-native/icons/check-check';
 import PackageX from 'lucide-react-native/icons/package-x';
 import { View } from 'react-native';
-import { Button, Card, Copy, Empty, LeaveGuard, NumberField, Page, Pair, Segments, TextField } from '@/components';
+import {
+  Button,
+  Card,
+  Copy,
+  Empty,
+  LeaveGuard,
+  Notice,
+  NumberField,
+  Page,
+  Pair,
+  Segments,
+  TextField,
+} from '@/components';
 import { PhotoField } from '@/features/capture';
 import { replaceWithRecord } from '@/navigation';
 import { WithOrder } from '../components/WithOrder';
@@ -61,6 +73,12 @@ function GoodsReceiptForm({ order }: { order: PurchaseOrder }) {
           {`${order.number} · ${isReturn ? 'Enter what goes back, or was counted by mistake' : 'Enter what arrived'}`}
         </Copy>
       </View>
+      {form.hasUnsent && (
+        <Notice
+          tone="waiting"
+          message="You recorded goods for this PO that have not gone up yet. The quantities here leave them out."
+        />
+      )}
       {form.canTurn && (
         <Segments<Direction> label="Direction" options={directions} value={form.direction} onChange={form.turn} />
       )}

@@ -93,7 +93,7 @@ export function ReceiptStrip({ recordId, chosenIds, onToggle }: Props) {
 
 const styles = StyleSheet.create({
   strip: { gap: space.md, alignItems: 'center' },
-  receipt: { width: 96 },
+  receipt: { width: 96, alignSelf: 'flex-start' },
   picture: { height: 104, marginBottom: space.xs, borderRadius: radius.lg, borderWidth: 2 },
   tick: { position: 'absolute', top: space.sm, right: space.sm },
 });
