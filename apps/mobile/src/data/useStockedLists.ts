@@ -3,6 +3,7 @@ import { useEffect } from 'react';
 import { AppState } from 'react-native';
 import { useOnline } from './connection';
 import { expensesApi } from './endpoints/expenses';
+import { intakeApi } from './endpoints/intake';
 import { invoicesApi } from './endpoints/invoices';
 import { ordersApi } from './endpoints/orders';
 import { receiptsApi } from './endpoints/receipts';
@@ -25,6 +26,7 @@ function stock(keepsBooks: boolean): void {
   void dispatch(expensesApi.endpoints.expenses.initiate(undefined, UNLESS_RECENT));
   if (!keepsBooks) return;
   void dispatch(invoicesApi.endpoints.invoices.initiate({}, UNLESS_RECENT));
+  void dispatch(intakeApi.endpoints.toReview.initiate(undefined, UNLESS_RECENT));
   void dispatch(vendorsApi.endpoints.vendors.initiate({ limit: MOST_ROWS }, UNLESS_RECENT));
 }
 

@@ -10,7 +10,8 @@ type QueryCall = { type?: string; queryCacheKey: string; endpointName: string; o
 
 /** Shown while the server is asked. Any other answer may start a form, and is lent only once the server has failed. */
 const SHOWN_AT_ONCE = new Set([
-  ...['dashboard', 'forecast', 'expectedDeliveries', 'waiting', 'alerts', 'itemActivity', 'goodsReceipts', 'vendors'],
+  ...['dashboard', 'forecast', 'expectedDeliveries', 'waiting', 'alerts', 'toReview'],
+  ...['itemActivity', 'goodsReceipts', 'vendors'],
   ...['invoice', 'order', 'expense', 'receipt', 'payment', 'ticket'].flatMap((record) => [record, `${record}s`]),
 ]);
 

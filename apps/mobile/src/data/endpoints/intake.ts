@@ -2,7 +2,7 @@ import type { IntakeAddress, Invoice, Review, ReviewPage } from '@payables/domai
 import { api } from '../api';
 import { paged, type Cursor } from '../paged';
 
-const intakeApi = api.injectEndpoints({
+export const intakeApi = api.injectEndpoints({
   endpoints: (build) => ({
     toReview: build.infiniteQuery<ReviewPage, void, Cursor>({ ...paged('/intake'), providesTags: ['Invoice'] }),
     reviewCounts: build.query<ReviewPage, void>({ query: () => '/intake?limit=1', providesTags: ['Invoice'] }),

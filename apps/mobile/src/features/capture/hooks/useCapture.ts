@@ -33,7 +33,7 @@ export function useCapture() {
     else if (fileKeys) router.replace({ pathname: '/invoice/edit', params: { fileKeys: fileKeys.join(',') } });
     else if (left) {
       toastPending();
-      router.dismissTo('/invoices');
+      router.replace('/to-review');
     }
   }, [receiptSaved, fileKeys, left]);
 
