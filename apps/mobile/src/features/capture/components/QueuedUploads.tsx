@@ -5,11 +5,11 @@ import { sendOutbox, useOnline, useOutbox, useQueued } from '@/data';
 import { usePendingCards } from '@/features/outbox';
 import { formatCount } from '@/format';
 
-/** How far a batch of files has got, and those that the server refused. */
+/** How far a batch of files has got, and a card for each that has not gone up. */
 export function QueuedUploads() {
   const online = useOnline();
   const [sending, delay] = [useOutbox('sending'), useOutbox('delay')];
-  const refused = usePendingCards(['capture'], ({ parked }) => !!parked);
+  const cards = usePendingCards(['capture']);
   const left = useQueued(['capture']).filter(({ parked }) => !parked).length;
   const [batch, setBatch] = useState(left);
   if (left > batch || (left === 0 && batch > 0)) setBatch(left);
@@ -28,7 +28,7 @@ export function QueuedUploads() {
             <Progress label={`Uploading, ${files} left`} share={(batch - left + (sending?.share ?? 0)) / batch} />
           </Card>
         ))}
-      {refused}
+      {cards}
     </>
   );
 }
