@@ -1,6 +1,6 @@
 import type { Page } from '@playwright/test';
 import { invoicePicture } from './support/invoice-picture.ts';
-import { daysAfter, expect, field, press, see, signIn, tab, test } from './support/index.ts';
+import { daysAfter, expect, field, inView, press, see, signIn, tab, test } from './support/index.ts';
 
 async function fillLine(page: Page, line: number, [desc, qty, price]: [string, string, string]) {
   const fields = page.getByRole('group', { name: `Line ${line}` });
@@ -156,6 +156,6 @@ test('new bank details take effect once a second person confirms them', async ({
   await field(page, 'How did you check them?').fill('Called the number on the contract');
   await press(page, 'Confirm');
   await see(page, 'Bank details confirmed');
-  await expect(page.getByText('•••• 3857')).toHaveCount(0);
+  await expect(inView(page, '•••• 3857')).toHaveCount(0);
   await see(page, '•••• 6354');
 });
