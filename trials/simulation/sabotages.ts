@@ -48,9 +48,9 @@ export const SABOTAGES: Record<string, Sabotage & { caughtBy: Rule }> = {
     replace: 'dueDate >= dueFrom && dueDate < dueTo',
     caughtBy: 'dashboard',
   },
-  'a figure opens a wider list than it sums': {
-    find: '/payments?status=scheduled',
-    replace: '/payments?status=scheduled,processing',
+  'a figure opens another list than it sums': {
+    find: /(waitingOnMe: .*)'\/approvals'/,
+    replace: "$1'/invoices?status=pending_approval'",
     caughtBy: 'dashboard',
   },
   'a transfer enters every bank file': {
