@@ -15,7 +15,7 @@ async function giveReason(page: Page, reason: string, confirm: string) {
   await button(page, confirm).click();
 }
 
-test('billing 8 with 6 received is an exception, which only an override with a reason gets past', async ({
+test('acceptance 3: billing 8 with 6 received is an exception, which only an override with a reason gets past', async ({
   page,
   firm,
 }) => {
@@ -49,7 +49,7 @@ test('billing 8 with 6 received is an exception, which only an override with a r
   });
 });
 
-test('against a PO price of 100, 101.50 matches and 103 is an exception', async ({ page, firm }) => {
+test('acceptance 4: against a PO price of 100, 101.50 matches and 103 is an exception', async ({ page, firm }) => {
   const vendor = await firm.vendor();
   const order = await firm.order(vendor, [[2, 100]]);
   await firm.receive(order, 2);

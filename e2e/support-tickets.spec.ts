@@ -8,7 +8,11 @@ async function openFromMore(page: Page, name: RegExp) {
   await button(page, name).click();
 }
 
-test('a new ticket is open, and a support reply moves it and alerts its author', async ({ page, browser, firm }) => {
+test('acceptance 10: a new ticket is open, and a support reply moves it and alerts its author', async ({
+  page,
+  browser,
+  firm,
+}) => {
   const subject = `Export ${firm.id.slice(-6)}`;
   await signIn(page, firm.clerk);
   const buffer = await page.screenshot();
@@ -42,7 +46,7 @@ test('a new ticket is open, and a support reply moves it and alerts its author',
   await desk.close();
 });
 
-test('a module is new until it is opened, also after a restart', async ({ page, firm }) => {
+test('acceptance 11: a module is new until it is opened, also after a restart', async ({ page, firm }) => {
   await signIn(page, firm.admin);
   await openFromMore(page, /^Modules/);
   await expect(inView(page, 'New')).toHaveCount(5);

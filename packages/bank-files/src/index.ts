@@ -4,4 +4,5 @@ export { type Answer, type BankReport, UnreadableReport } from './report.ts';
 export { readBankReport } from './read-report.ts';
 export type { Transfer, TransferFile } from './transfer-file.ts';
 export { readStatement } from './statements/read-statement.ts';
-export { UnreadableStatement } from './statements/statement.ts';
+export { UnreadableFile } from './table.ts';
+export { readVendorList, type VendorCells } from './vendor-list.ts';

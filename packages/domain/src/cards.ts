@@ -1,6 +1,6 @@
 import * as z from 'zod';
 import { daysBetween } from './dates.ts';
-import { dayText, foldText, idText, nameText, pageQuery, signedAmount } from './fields.ts';
+import { dayText, foldText, idText, importResultSchema, nameText, pageQuery, signedAmount } from './fields.ts';
 
 export const MAX_STATEMENT_ROWS = 50_000;
 export const cardDigits = z.string('Enter the last 4 digits.').regex(/^\d{4}$/, 'Enter the last 4 digits.');
@@ -42,11 +42,7 @@ export type StatementFields = z.infer<typeof statementFields>;
 const statementRow = z.object({ date: z.string(), merchant: z.string(), amount: z.number() });
 export type StatementRow = z.infer<typeof statementRow>;
 
-export const statementResultSchema = z.object({
-  imported: z.number(),
-  /** Rows that the card already has. */
-  skipped: z.number(),
-  leftOut: z.array(z.object({ row: z.number(), text: z.string() })),
+export const statementResultSchema = importResultSchema.extend({
   firstRows: z.array(statementRow),
   /** Absent where the file labels charges and credits itself. */
   spending: statementChoices.shape.spending,

@@ -71,6 +71,8 @@ export const expenseSchema = approvableSchema.extend({
   receiptIds: z.array(z.string()),
   /** The pictures of `receiptIds`, in the same order. */
   fileKeys: z.array(z.string()),
+  /** The card transaction that one of its receipts is paired with. */
+  cardTxnId: z.string().nullable(),
   status: z.enum(EXPENSE_STATUSES),
 });
 export type Expense = z.infer<typeof expenseSchema>;

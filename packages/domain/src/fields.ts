@@ -76,3 +76,11 @@ export const foldText = (value: string) =>
     .normalize('NFKD')
     .replace(/[\u0300-\u036f]/g, '')
     .toLowerCase();
+
+/** What importing a file did, or would do. `skipped` rows are on file already; each row left out is listed. */
+export const importResultSchema = z.object({
+  imported: z.number(),
+  skipped: z.number(),
+  leftOut: z.array(z.object({ row: z.number(), text: z.string() })),
+});
+export type ImportResult = z.infer<typeof importResultSchema>;

@@ -3,6 +3,8 @@ import {
   countryCode,
   currencyCode,
   emailText,
+  idText,
+  importResultSchema,
   nameText,
   pageQuery,
   percentFigure,
@@ -43,6 +45,21 @@ export const vendorPatch = vendorBody.extend({ active: z.boolean() }).partial();
 export const bankConfirmBody = z.object({ note: reasonText, requestedAt: shortText.optional() });
 /** GET /vendors, by name */
 export const vendorQuery = pageQuery.extend({ q: shortText.optional() });
+
+/** GET /vendors/twins. `except` is the vendor being edited. */
+export const vendorTwinQuery = z.object({ name: shortText, email: shortText.optional(), except: idText.optional() });
+export type VendorTwinQuery = z.infer<typeof vendorTwinQuery>;
+export const vendorTwinsSchema = z.object({ items: z.array(z.object({ id: z.string(), name: z.string() })) });
+export type VendorTwins = z.infer<typeof vendorTwinsSchema>;
+
+export const MAX_IMPORTED_VENDORS = 5000;
+
+/** POST /vendors/import and /preview, with the multipart `file`. */
+export const vendorImportSchema = importResultSchema.extend({
+  unusedColumns: z.array(z.string()),
+  firstRows: z.array(vendorBody.extend({ email: z.string().nullish() })),
+});
+export type VendorImport = z.infer<typeof vendorImportSchema>;
 
 export const vendorSchema = z.object({
   id: z.string(),

@@ -35,6 +35,7 @@ export { SearchField } from './fields/SearchField';
 export { SwitchField } from './fields/SwitchField';
 export { TextField } from './fields/TextField';
 export { Empty, type EmptyProps } from './frames/Empty';
+export { ImportSummary } from './frames/ImportSummary';
 export { Loaded, LoadFailure, Spinner, type QueryState } from './frames/Loaded';
 export { Page, type PageProps } from './frames/Page';
 export { PagedList, type PagedQuery } from './frames/PagedList';

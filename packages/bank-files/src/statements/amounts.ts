@@ -1,5 +1,5 @@
 import { foldText, type StatementChoices } from '@payables/domain';
-import { UnreadableStatement } from './statement.ts';
+import { UnreadableFile } from '../table.ts';
 
 const WITH_POINT = /^(\d*|[1-9]\d{0,2}(,\d{2,3})*,\d{3})(\.\d+)?$/;
 const WITH_COMMA = /^(\d*|[1-9]\d{0,2}(\.\d{3})+)(,\d+)?$/;
@@ -19,13 +19,13 @@ export function hasDecimalComma(cells: string[], chosen: StatementChoices['decim
   const pointOnly = readings.find(({ point, comma }) => point !== undefined && comma === undefined);
   const commaOnly = readings.find(({ point, comma }) => comma !== undefined && point === undefined);
   if (pointOnly && commaOnly)
-    throw new UnreadableStatement(
+    throw new UnreadableFile(
       `This file mixes decimal marks: ${pointOnly.cell} and ${commaOnly.cell}. Export it again.`,
     );
   if (pointOnly || commaOnly) return !!commaOnly;
   const doubt = readings.find(({ point, comma }) => point !== comma);
   if (doubt && !chosen)
-    throw new UnreadableStatement(`In ${doubt.cell}, is the decimal mark a point or a comma?`, 'decimalMark');
+    throw new UnreadableFile(`In ${doubt.cell}, is the decimal mark a point or a comma?`, 'decimalMark');
   return chosen === 'comma';
 }
 
@@ -43,5 +43,5 @@ export function spendingSign(rows: { amount: number; cells: string[] }[]) {
   const oneSign = credits.length > 0 && [0, 1].includes(positiveShare(moved));
   if (!oneSign && share >= CLEAR_SHARE) return 'positive';
   if (!oneSign && share <= 1 - CLEAR_SHARE) return 'negative';
-  throw new UnreadableStatement('Does this file show money spent as positive or negative amounts?', 'spending');
+  throw new UnreadableFile('Does this file show money spent as positive or negative amounts?', 'spending');
 }

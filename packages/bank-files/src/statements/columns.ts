@@ -1,7 +1,7 @@
 import { foldText } from '@payables/domain';
 import { isAmount } from './amounts.ts';
 import { isDate } from './dates.ts';
-import { UnreadableStatement } from './statement.ts';
+import { UnreadableFile } from '../table.ts';
 
 /** Places in a row, or -1. */
 export type Columns = Record<'date' | 'merchant' | 'amount' | 'debit' | 'credit' | 'direction', number>;
@@ -41,7 +41,7 @@ export function findColumns(header: string[], dated: string[][]): Columns {
     named(places, /^(merchant|payee)( name)?$/, /^desc|beschreibung|details|libelle|concepto/) ??
     [...places].sort((a, b) => letters(b) - letters(a))[0];
   if (date === undefined || amount === undefined || merchant === undefined) {
-    throw new UnreadableStatement(
+    throw new UnreadableFile(
       'The columns are not clear. Head them Date, Description and Amount (or Debit and Credit).',
     );
   }

@@ -1,45 +1,18 @@
 import type { StatementChoices } from '@payables/domain';
-import { parse } from 'csv-parse/sync';
+import { readTable, UnreadableFile } from '../table.ts';
 import { amountFrom, hasDecimalComma, isAmount, spendingSign } from './amounts.ts';
 import { findColumns } from './columns.ts';
 import { dayFrom, isDate, isDayFirst } from './dates.ts';
-import { limitRows, type Statement, tidyMerchant, UnreadableStatement } from './statement.ts';
+import { limitRows, type Statement, tidyMerchant } from './statement.ts';
 
 const isEntry = (cells: string[]) => cells.some(isDate) && cells.some(isAmount);
 
-function split(text: string, delimiter: string, to?: number) {
-  const options = {
-    delimiter,
-    to,
-    record_delimiter: ['\r\n', '\n', '\r'],
-    relax_column_count: true,
-    relax_quotes: true,
-  };
-  return parse(text, options).map((cells) => cells.map((cell) => cell.trim()));
-}
-
-function readTable(text: string) {
-  const entriesWith = (delimiter: string) => {
-    try {
-      return split(text, delimiter, 60).filter(isEntry).length;
-    } catch {
-      return 0;
-    }
-  };
-  const [delimiter = ','] = [';', '\t', '|', ','].sort((a, b) => entriesWith(b) - entriesWith(a));
-  try {
-    return split(text, delimiter);
-  } catch {
-    throw new UnreadableStatement('A quotation mark in this file is never closed. Export it again.');
-  }
-}
-
 export function readCsv(text: string, choices: StatementChoices): Statement {
-  const table = readTable(text);
+  const table = readTable(text, (rows) => rows.filter(isEntry).length);
   const filled = (cells: string[]) => cells.filter(Boolean).length;
   const start = table.findIndex((cells) => filled(cells) >= 3 && isEntry(cells));
   if (start < 0)
-    throw new UnreadableStatement(
+    throw new UnreadableFile(
       'No rows with a date, a description and an amount were found. Choose a CSV or OFX statement.',
     );
   const headerAt = table.slice(0, start).findLastIndex((cells) => filled(cells) >= 3 && !cells.some(isDate));

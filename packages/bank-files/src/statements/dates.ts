@@ -1,5 +1,5 @@
 import { dayText, type StatementChoices } from '@payables/domain';
-import { UnreadableStatement } from './statement.ts';
+import { UnreadableFile } from '../table.ts';
 
 const MONTHS = ['jan', 'feb', 'mar', 'apr', 'may', 'jun', 'jul', 'aug', 'sep', 'oct', 'nov', 'dec'];
 const PARTS = /^(\d{1,4}|[a-z]{3,9})[-/. ]+(\d{1,2}|[a-z]{3,9})[-/., ]+(\d{1,4})(?:,?[ t]\d{1,2}:.*)?$/;
@@ -25,12 +25,10 @@ export function isDayFirst(cells: string[], chosen: StatementChoices['dateOrder'
   const dayOnly = readings.find(({ day, month }) => day && !month);
   const monthOnly = readings.find(({ day, month }) => month && !day);
   if (dayOnly && monthOnly)
-    throw new UnreadableStatement(
-      `This file mixes date orders: ${dayOnly.cell} and ${monthOnly.cell}. Export it again.`,
-    );
+    throw new UnreadableFile(`This file mixes date orders: ${dayOnly.cell} and ${monthOnly.cell}. Export it again.`);
   if (dayOnly || monthOnly) return !!dayOnly;
   const doubt = readings.find(({ day, month }) => day !== month);
   if (doubt && !chosen)
-    throw new UnreadableStatement(`In ${doubt.cell}, does the day or the month come first?`, 'dateOrder');
+    throw new UnreadableFile(`In ${doubt.cell}, does the day or the month come first?`, 'dateOrder');
   return chosen === 'day_first';
 }

@@ -1,6 +1,7 @@
 import { parseSync } from 'ofx-js';
 import { dayFrom } from './dates.ts';
-import { limitRows, type Statement, tidyMerchant, UnreadableStatement } from './statement.ts';
+import { limitRows, type Statement, tidyMerchant } from './statement.ts';
+import { UnreadableFile } from '../table.ts';
 
 type Entry = Partial<Record<'DTUSER' | 'DTPOSTED' | 'TRNAMT' | 'NAME' | 'MEMO', unknown>>;
 
@@ -17,13 +18,13 @@ function parseEntries(text: string) {
   try {
     return entriesIn(parseSync(text).OFX);
   } catch {
-    throw new UnreadableStatement('This OFX file is damaged. Download it again.');
+    throw new UnreadableFile('This OFX file is damaged. Download it again.');
   }
 }
 
 export function readOfx(text: string): Statement {
   const entries = parseEntries(text);
-  if (entries.length === 0) throw new UnreadableStatement('This OFX file holds no transactions.');
+  if (entries.length === 0) throw new UnreadableFile('This OFX file holds no transactions.');
   limitRows(entries.length);
   const statement: Statement = { rows: [], leftOut: [] };
   entries.forEach((entry, index) => {

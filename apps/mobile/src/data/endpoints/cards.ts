@@ -1,25 +1,14 @@
-import { appendFile, type FileToSend } from '@/platform/formFile';
+import type { FileToSend } from '@/platform/formFile';
 import type { CardEntry, CardTransaction, PairCandidate, StatementFields, StatementResult } from '@payables/domain';
 import { api } from '../api';
-import { toFailure } from '../failure';
 import { paged, type Cursor, type ListPage } from '../paged';
-import { request } from '../request';
+import { postFile } from '../postFile';
 
 export type CardFilter = 'unpaired' | 'paired';
 export type StatementUpload = { step: 'preview' | 'import'; file: FileToSend; fields: StatementFields };
 
 const PATH = '/card-transactions';
 const invalidatesTags = ['Card'] as const;
-
-async function sendStatement({ step, file, fields }: StatementUpload) {
-  const body = new FormData();
-  for (const [name, value] of Object.entries(fields)) if (value) body.append(name, value);
-  await appendFile(body, 'file', file);
-  return request<StatementResult>(
-    { url: `${PATH}/${step}`, method: 'POST', body },
-    { identity: file.uri + JSON.stringify(fields) },
-  );
-}
 
 export const {
   useChargesInfiniteQuery,
@@ -56,11 +45,7 @@ export const {
       invalidatesTags,
     }),
     sendStatement: build.mutation<StatementResult, StatementUpload>({
-      queryFn: (upload) =>
-        sendStatement(upload).then(
-          (data) => ({ data }),
-          (error: unknown) => ({ error: toFailure(error) }),
-        ),
+      queryFn: ({ step, file, fields }) => postFile(`${PATH}/${step}`, file, fields),
       invalidatesTags: (_result, _error, { step }) => (step === 'import' ? invalidatesTags : []),
     }),
   }),

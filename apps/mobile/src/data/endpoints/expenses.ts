@@ -9,7 +9,11 @@ export const expensesApi = api.injectEndpoints({
       providesTags: ['Expense'],
     }),
     expense: build.query<Expense, string>({ query: (id) => `/expenses/${id}`, providesTags: ['Expense'] }),
+    deleteExpense: build.mutation<unknown, string>({
+      query: (id) => ({ url: `/expenses/${id}`, method: 'DELETE' }),
+      invalidatesTags: ['Expense', 'Receipt'],
+    }),
   }),
 });
 
-export const { useExpensesInfiniteQuery, useExpenseQuery } = expensesApi;
+export const { useExpensesInfiniteQuery, useExpenseQuery, useDeleteExpenseMutation } = expensesApi;

@@ -1,6 +1,8 @@
-import type { Vendor, VendorBody } from '@payables/domain';
+import type { Vendor, VendorBody, VendorImport, VendorTwinQuery, VendorTwins } from '@payables/domain';
+import type { FileToSend } from '@/platform/formFile';
 import { api } from '../api';
 import { paged, type Cursor, type ListPage } from '../paged';
+import { postFile } from '../postFile';
 
 // Invoices and POs show their vendor's name, and invoices are checked against its bank account.
 const AFFECTED = ['Vendor', 'Invoice', 'Order', 'Activity'] as const;
@@ -12,6 +14,14 @@ export const vendorsApi = api.injectEndpoints({
       providesTags: ['Vendor'],
     }),
     vendor: build.query<Vendor, string>({ query: (id) => `/vendors/${id}`, providesTags: ['Vendor'] }),
+    vendorTwins: build.query<VendorTwins, VendorTwinQuery>({
+      query: (params) => ({ url: '/vendors/twins', params }),
+      keepUnusedDataFor: 0,
+    }),
+    sendVendorList: build.mutation<VendorImport, { step: 'preview' | 'import'; file: FileToSend }>({
+      queryFn: ({ step, file }) => postFile(`/vendors/${step}`, file),
+      invalidatesTags: (_result, _error, { step }) => (step === 'import' ? ['Vendor'] : []),
+    }),
     createVendor: build.mutation<Vendor, VendorBody>({
       query: (body) => ({ url: '/vendors', method: 'POST', body }),
       invalidatesTags: ['Vendor', 'Activity'],
@@ -33,6 +43,8 @@ export const vendorsApi = api.injectEndpoints({
 export const {
   useVendorsInfiniteQuery,
   useVendorQuery,
+  useVendorTwinsQuery,
+  useSendVendorListMutation,
   useCreateVendorMutation,
   useUpdateVendorMutation,
   useSettleBankChangeMutation,

@@ -46,6 +46,7 @@ export const ROUTES = {
     'ticket/new',
     'vendors',
     'vendor/edit',
+    'vendor/import',
     'waiting',
     'settings/approval-rules',
     'settings/audit-log',

@@ -17,6 +17,12 @@ function scoreName(printed: string, known: string): number {
   return Math.max(0.94 * likeness(read, stored), isShortForm ? MIN_LIKENESS : 0);
 }
 
+/** Equal for names that differ only in case, spacing or legal form. */
+export const vendorKey = (name: string) => tradingName(name).replace(/[^\p{L}\p{N}]/gu, '') || name;
+
+export const isSameVendor = (first: string, second: string) =>
+  Math.max(scoreName(first, second), scoreName(second, first)) >= MIN_LIKENESS;
+
 /** The vendor that a printed name means, whatever its case, legal form or a misread letter. */
 export function findVendor<Vendor extends { name: string }>(printed: string, vendors: Vendor[]) {
   const [best, next] = vendors

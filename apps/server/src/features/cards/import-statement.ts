@@ -1,4 +1,4 @@
-import { readStatement, UnreadableStatement } from '@payables/bank-files';
+import { readStatement, UnreadableFile } from '@payables/bank-files';
 import { foldText, MAX_TOTAL, statementFields, type StatementResult, toAmount } from '@payables/domain';
 import type { FastifyRequest } from 'fastify';
 import { audit } from '#platform/audit';
@@ -32,7 +32,7 @@ export async function receiveStatement({ db }: Scope, request: FastifyRequest) {
   try {
     return { cardLast4, choices, ...readStatement(bytes, choices) };
   } catch (cause) {
-    if (!(cause instanceof UnreadableStatement)) throw cause;
+    if (!(cause instanceof UnreadableFile)) throw cause;
     throw broken(cause.choice ? 'ambiguous' : 'unreadable', cause.message, cause.choice ?? 'file');
   }
 }

@@ -20,17 +20,28 @@ export async function loadExpense(scope: Scope, id: string) {
 
 const ownerName = async (scope: Scope, row: ExpenseRow) => (await scope.people()).get(row.createdBy)?.name ?? '';
 
+/** One that has been decided on stays, since a trail is never erased. */
+const isDeletable = ({ actions, approvals }: Pick<Expense, 'actions' | 'approvals'>) =>
+  actions.includes('edit') && approvals.length === 0;
+
 async function presentExpenses(scope: Scope, rows: ExpenseRow[]): Promise<Expense[]> {
   const receipts = await receiptsLinkedTo(
     scope,
     rows.map(({ id }) => id),
   );
+  const charges = await scope.db
+    .selectFrom('cardTransactions')
+    .select(['id', 'receiptId'])
+    .where('receiptId', 'in', ['', ...receipts.map(({ id }) => id)])
+    .execute();
   return Promise.all(
     (await withApprovals(scope, expenseApproval, rows)).map(async ({ row, shared }) => {
       const attached = receipts.filter(({ linkedId }) => linkedId === row.id);
       return {
         ...row,
         ...shared,
+        actions: isDeletable(shared) ? [...shared.actions, 'delete'] : shared.actions,
+        cardTxnId: charges.find(({ receiptId }) => attached.some(({ id }) => id === receiptId))?.id ?? null,
         userId: row.createdBy,
         userName: await ownerName(scope, row),
         amount: toAmount(row.total, row.currency),

@@ -1,7 +1,7 @@
 import { expenseBody, expensePatch, expenseSchema, pageOf, pageQuery } from '@payables/domain';
-import { command, query } from '#platform/http/route';
+import { command, nothing, query } from '#platform/http/route';
 import { listExpenses, readExpense } from './queries.ts';
-import { createExpense, editExpense } from './save-expense.ts';
+import { createExpense, deleteExpense, editExpense } from './save-expense.ts';
 
 const expense = { access: 'member', response: expenseSchema } as const;
 
@@ -35,5 +35,13 @@ export const expenseRoutes = [
     summary: 'Edit a draft or rejected expense',
     body: expensePatch,
     run: (tx, { params, body }) => editExpense(tx, params.id, body),
+  }),
+  command({
+    method: 'DELETE',
+    path: '/expenses/:id',
+    summary: 'Delete a draft expense, which frees its receipts',
+    access: 'member',
+    response: nothing,
+    run: (tx, { params }) => deleteExpense(tx, params.id),
   }),
 ];

@@ -1,6 +1,6 @@
 import { type ExpenseBody, type expensePatch, spellMoney, toAmount } from '@payables/domain';
 import type * as z from 'zod';
-import { isEditable, openApproval, rateFor, requireEditor } from '#features/approvals';
+import { dropApproval, isEditable, openApproval, rateFor, requireEditor } from '#features/approvals';
 import { linkReceipts } from '#features/receipts';
 import { enteredMoney } from '#platform/amounts';
 import { audit, changesBetween } from '#platform/audit';
@@ -75,4 +75,16 @@ export async function editExpense(tx: Tx, id: string, patch: z.infer<typeof expe
     changes,
   });
   return readExpense(tx, id);
+}
+
+export async function deleteExpense(tx: Tx, id: string) {
+  const { actions, category } = await readExpense(tx, id);
+  if (!actions.includes('delete'))
+    throw broken('not_deletable', 'Only your own draft that nobody has decided on can be deleted.');
+  await linkReceipts(tx, { type: 'expense', id }, [], 'receiptIds');
+  await tx.db.deleteFrom('expenses').where('id', '=', id).execute();
+  await dropApproval(tx, id);
+  const summary = `Deleted the draft expense for ${category}`;
+  await audit(tx, { refType: 'expense', refId: id, action: 'expense.deleted', summary });
+  return {};
 }

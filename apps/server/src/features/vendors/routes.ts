@@ -4,16 +4,21 @@ import {
   pageOf,
   pageQuery,
   vendorBody,
+  vendorImportSchema,
   vendorPatch,
   vendorQuery,
   vendorSchema,
+  vendorTwinQuery,
+  vendorTwinsSchema,
 } from '@payables/domain';
 import { command, query } from '#platform/http/route';
 import { listBankHistory } from './bank-history.ts';
 import { createVendor } from './create-vendor.ts';
 import { editVendor } from './edit-vendor.ts';
+import { importVendors, planVendorImport, receiveVendorList } from './import-vendors.ts';
 import { listVendors, loadVendor, readVendor } from './queries.ts';
 import { confirmBankChange, declineBankChange } from './settle-bank-change.ts';
+import { findTwins } from './twins.ts';
 
 export const vendorRoutes = [
   query({
@@ -23,6 +28,30 @@ export const vendorRoutes = [
     query: vendorQuery,
     response: pageOf(vendorSchema),
     run: (scope, input) => listVendors(scope, input.query),
+  }),
+  query({
+    path: '/vendors/twins',
+    summary: 'List the vendors on file that may be the one with this name or email',
+    access: 'books',
+    query: vendorTwinQuery,
+    response: vendorTwinsSchema,
+    run: (scope, { query }) => findTwins(scope, query),
+  }),
+  query({
+    method: 'POST',
+    path: '/vendors/preview',
+    summary: 'Show what importing a CSV list of vendors would add',
+    access: 'books',
+    response: vendorImportSchema,
+    run: async (scope, { request }) => (await planVendorImport(scope, await receiveVendorList(request))).result,
+  }),
+  command({
+    path: '/vendors/import',
+    summary: 'Import a CSV list of vendors: multipart file',
+    access: 'books',
+    response: vendorImportSchema,
+    prepare: (_scope, { request }) => receiveVendorList(request),
+    run: (tx, _input, received) => importVendors(tx, received),
   }),
   query({
     path: '/vendors/:id',

@@ -1,10 +1,9 @@
 import type { StatementChoices } from '@payables/domain';
-import { Button, Card, Notice, Page, Pair, Row, Section, TextField } from '@/components';
+import { Button, Card, ImportSummary, Notice, Page, Row, TextField } from '@/components';
 import { useMe } from '@/data';
 import { formatAmount, formatDate } from '@/format';
 import { useStatementImport } from '../hooks/useStatementImport';
 
-const LISTED_ROWS = 100;
 const ANSWERS: Record<keyof StatementChoices, Record<string, StatementChoices>> = {
   dateOrder: { 'Day first': { dateOrder: 'day_first' }, 'Month first': { dateOrder: 'month_first' } },
   decimalMark: { 'Point, as in 12.50': { decimalMark: 'point' }, 'Comma, as in 12,50': { decimalMark: 'comma' } },
@@ -48,49 +47,30 @@ export function StatementScreen() {
         </Notice>
       )}
       {result && (
-        <>
-          <Card>
-            <Pair label="File" value={statement.fileName} />
-            <Pair label="New" value={String(result.imported)} />
-            <Pair label="Already imported" value={String(result.skipped)} />
-            <Pair label="Left out" value={String(result.leftOut.length)} />
+        <ImportSummary fileName={statement.fileName} result={result} leftOutTitle="Left out: no date or amount">
+          <Notice
+            message={`Purchases should be positive here, and refunds negative. Amounts are taken as ${company.baseCurrency}.`}
+          >
+            {result.spending && (
+              <Button
+                label="Swap the signs"
+                variant="outlined"
+                size="small"
+                onPress={() => answer({ spending: result.spending === 'positive' ? 'negative' : 'positive' })}
+              />
+            )}
+          </Notice>
+          <Card variant="rows">
+            {result.firstRows.map((row, place) => (
+              <Row
+                key={place}
+                title={row.merchant}
+                note={formatDate(row.date)}
+                value={formatAmount(row.amount, company.baseCurrency)}
+              />
+            ))}
           </Card>
-          {result.imported > 0 && (
-            <Section title="First rows">
-              <Notice
-                message={`Purchases should be positive here, and refunds negative. Amounts are taken as ${company.baseCurrency}.`}
-              >
-                {result.spending && (
-                  <Button
-                    label="Swap the signs"
-                    variant="outlined"
-                    size="small"
-                    onPress={() => answer({ spending: result.spending === 'positive' ? 'negative' : 'positive' })}
-                  />
-                )}
-              </Notice>
-              <Card>
-                {result.firstRows.map((row, place) => (
-                  <Row
-                    key={place}
-                    title={row.merchant}
-                    note={formatDate(row.date)}
-                    value={formatAmount(row.amount, company.baseCurrency)}
-                  />
-                ))}
-              </Card>
-            </Section>
-          )}
-          {result.leftOut.length > 0 && (
-            <Section title="Left out: no date or amount">
-              <Card>
-                {result.leftOut.slice(0, LISTED_ROWS).map(({ row, text }) => (
-                  <Row key={row} title={`Row ${row}`} note={text} />
-                ))}
-              </Card>
-            </Section>
-          )}
-        </>
+        </ImportSummary>
       )}
     </Page>
   );

@@ -13,6 +13,7 @@ import {
 import { DocumentView } from '@/features/capture';
 import { SourcePayments } from '@/features/payments';
 import { formatAmount, formatDate } from '@/format';
+import { DeleteExpense } from '../components/DeleteExpense';
 import { PAID_BY, STATUS_PILLS } from '../wording';
 
 export function ExpenseScreen() {
@@ -43,6 +44,7 @@ export function ExpenseScreen() {
               <Pair label="Date" value={formatDate(expense.date)} />
               <Pair label="Paid by" value={PAID_BY[expense.paidBy]} />
               <Pair label="Exchange rate" value={expense.fxRate === 1 ? null : expense.fxRate?.toString()} />
+              <Pair label="Card statement" value={expense.cardTxnId && 'Paired'} />
               <Pair label="Receipts" value={String(expense.fileKeys.length || 'None')} />
             </Card>
             <SourcePayments
@@ -52,6 +54,7 @@ export function ExpenseScreen() {
             {expense.fileKeys.length > 0 && <DocumentView fileKeys={expense.fileKeys} />}
             <ApprovalTrail kind="expense" item={expense} />
             <ActivitySection kind="expense" item={expense} />
+            {expense.actions.includes('delete') && <DeleteExpense id={expense.id} />}
           </>
         )}
       </Loaded>

@@ -1,7 +1,7 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import type { Vendor } from '@payables/domain';
 import { useEffect, useState } from 'react';
-import { useForm } from 'react-hook-form';
+import { useForm, useWatch } from 'react-hook-form';
 import { toast } from '@/components';
 import { showFailure, useMe } from '@/data';
 import { useCreateVendorMutation, useUpdateVendorMutation } from '@/data/endpoints/vendors';
@@ -16,6 +16,7 @@ export function useVendorEditor(vendor: Vendor | undefined) {
     resolver: zodResolver(vendorFormSchema),
     defaultValues: toVendorForm(vendor, company.baseCurrency),
   });
+  const [name, email] = useWatch({ control, name: ['name', 'email'] });
   const [done, setDone] = useState(false);
   // Leaves only after a render without the guard on unsaved changes.
   useEffect(() => {
@@ -32,5 +33,13 @@ export function useVendorEditor(vendor: Vendor | undefined) {
       showFailure(error, setError);
     }
   });
-  return { control, unsaved: formState.isDirty && !done, save, saving: formState.isSubmitting };
+  // A vendor on file is looked at again only once its name or email changes.
+  const isKnown = name === vendor?.name && email === (vendor.email ?? '');
+  return {
+    control,
+    typed: isKnown ? null : { name, email },
+    unsaved: formState.isDirty && !done,
+    save,
+    saving: formState.isSubmitting,
+  };
 }

@@ -18,6 +18,7 @@ import { useVendorQuery } from '@/data/endpoints/vendors';
 import { space } from '@/theme';
 import { BankChangeNotice } from '../components/BankChangeNotice';
 import { BankSection } from '../components/BankSection';
+import { TwinNotice } from '../components/TwinNotice';
 import { useVendorEditor } from '../hooks/useVendorEditor';
 
 const currencies = CURRENCIES.map((code) => ({ value: code, label: code }));
@@ -34,7 +35,7 @@ export function VendorEditorScreen() {
 }
 
 function VendorEditor({ vendor }: { vendor?: Vendor }) {
-  const { control, unsaved, save, saving } = useVendorEditor(vendor);
+  const { control, typed, unsaved, save, saving } = useVendorEditor(vendor);
   return (
     <Page
       title={vendor?.name ?? 'New vendor'}
@@ -44,6 +45,7 @@ function VendorEditor({ vendor }: { vendor?: Vendor }) {
       {vendor && <BankChangeNotice vendor={vendor} />}
       <Card variant="form">
         <TextField control={control} name="name" label="Name" autoCapitalize="words" />
+        {typed && <TwinNotice {...typed} except={vendor?.id} />}
         <TextField
           control={control}
           name="email"

@@ -1,8 +1,9 @@
 import type { Vendor } from '@payables/domain';
 import { router } from 'expo-router';
+import FileUp from 'lucide-react-native/icons/file-up';
 import ShieldAlert from 'lucide-react-native/icons/shield-alert';
 import Store from 'lucide-react-native/icons/store';
-import { Card, Fab, Page, PagedList, Row, SearchField } from '@/components';
+import { Card, Fab, Page, PagedList, RoundButton, Row, SearchField } from '@/components';
 import { useVendorSearch } from '../hooks/useVendorSearch';
 import { describeTerms } from '../vendorForm';
 
@@ -29,6 +30,7 @@ export function VendorListScreen() {
     <Page
       title="Vendors"
       scroll={false}
+      actions={<RoundButton icon={FileUp} label="Import vendors" onPress={() => router.push('/vendor/import')} />}
       header={<SearchField label="Search vendors" value={search} onChange={setSearch} />}
       fab={<Fab label="New vendor" onPress={addVendor} />}
     >

@@ -1,0 +1,1 @@
+export { VendorImportScreen as default } from '@/features/vendors';

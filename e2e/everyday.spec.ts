@@ -1,0 +1,111 @@
+import { button, daysAfter, expect, field, inView, press, see, signIn, tab, test } from './support/index.ts';
+
+const PICTURE = Buffer.from(
+  'iVBORw0KGgoAAAANSUhEUgAAAAIAAAACAQAAAABazTCJAAAADElEQVQI12M4wHAAAAMEAYHFO6KpAAAAAElFTkSuQmCC',
+  'base64',
+);
+
+const addReceipt = async (person, fields) =>
+  person.post('/receipts', {
+    fileKey: await person.upload(PICTURE),
+    merchant: 'Harbour Cafe',
+    amount: 18.4,
+    ...fields,
+  });
+
+async function chooseFile(page, label, content) {
+  const [chooser] = await Promise.all([page.waitForEvent('filechooser'), press(page, label)]);
+  await chooser.setFiles({ name: 'export.csv', mimeType: 'text/csv', buffer: Buffer.from(content, 'latin1') });
+}
+
+async function fillExpense(page) {
+  await page.goto('/expense/edit');
+  await page.getByRole('checkbox', { name: /Harbour Cafe/ }).click();
+  await expect(field(page, 'Amount')).toHaveValue(/^18\.40?$/);
+  await press(page, /^Category/);
+  await page.getByText('Meals', { exact: true }).click();
+}
+
+test('acceptance 5: an approver is not offered their own expense to approve', async ({ page, firm }) => {
+  await addReceipt(firm.approver, { date: firm.today });
+  await signIn(page, firm.approver);
+  await fillExpense(page);
+  await press(page, 'Submit for approval');
+  await expect(button(page, 'Recall')).toBeVisible();
+  await expect(button(page, 'Approve')).toHaveCount(0);
+
+  const { pathname } = new URL(page.url());
+  await signIn(page, firm.admin);
+  await page.goto(pathname);
+  await expect(button(page, 'Approve')).toBeVisible();
+});
+
+test('acceptance 9: a receipt on an expense shows as attached, and cannot be deleted', async ({ page, firm }) => {
+  const receipt = await addReceipt(firm.clerk, { date: firm.today });
+  await signIn(page, firm.clerk);
+  await fillExpense(page);
+  await press(page, 'Save draft');
+  await expect(button(page, 'Delete draft')).toBeVisible();
+  const expensePage = page.url();
+
+  await page.goto('/receipts');
+  await page.getByRole('radio', { name: 'Attached' }).click();
+  await press(page, /Harbour Cafe/);
+  await press(page, 'Delete receipt');
+  await press(page, 'Delete');
+  await see(page, /attached to an expense/);
+  expect((await firm.clerk.get(`/receipts/${receipt.id}`)).linkedTo.type).toBe('expense');
+
+  await page.goto(expensePage);
+  await press(page, 'Delete draft');
+  await press(page, 'Delete');
+  await see(page, 'Draft deleted');
+  expect((await firm.clerk.get(`/receipts/${receipt.id}`)).linkedTo).toBeNull();
+});
+
+test('a statement that leaves its date order open asks, and a charge is paired with its receipt', async ({
+  page,
+  firm,
+}) => {
+  const receipt = await addReceipt(firm.clerk, { date: '2026-03-02', merchant: 'Café Münster' });
+  const claim = { category: 'Meals', amount: 18.4, currency: 'USD', date: daysAfter(firm.today, -1) };
+  const expense = await firm.clerk.post('/expenses', { ...claim, paidBy: 'company_card', receiptIds: [receipt.id] });
+  await signIn(page, firm.clerk);
+  await tab(page, 'More').click();
+  await press(page, /^Cards/);
+  await press(page, 'Import');
+  await field(page, 'Last 4 digits of the card').fill('4417');
+  await chooseFile(
+    page,
+    'Choose a CSV or OFX file',
+    'Date;Description;Amount\n02/03/2026;CAFÉ MÜNSTER;18,40\n04/03/2026;Rail fare;61,00\n',
+  );
+  await press(page, 'Day first');
+  await see(page, 'Mar 2, 2026');
+  await press(page, 'Import');
+
+  await press(page, /CAFÉ MÜNSTER/);
+  await see(page, 'Suggested');
+  await press(page, 'Pair');
+  await page.getByRole('radio', { name: 'Unpaired' }).click();
+  await expect(inView(page, 'CAFÉ MÜNSTER')).toHaveCount(0);
+  await see(page, 'Rail fare');
+  const [paired] = (await firm.clerk.get('/card-transactions?filter=paired')).items;
+  expect((await firm.clerk.get(`/expenses/${expense.id}`)).cardTxnId).toBe(paired.id);
+});
+
+test('vendors are imported after a preview, and a twin is pointed out as it is typed', async ({ page, firm }) => {
+  await signIn(page, firm.clerk);
+  await tab(page, 'More').click();
+  await press(page, /^Vendors/);
+  await press(page, 'Import vendors');
+  await chooseFile(page, 'Choose a CSV file', 'Vendor,Terms,IBAN\nAlder Timber Ltd,Net 45,x\nBirch Glass,soon,y\n');
+  await see(page, 'Not imported: IBAN.');
+  await see(page, /Birch Glass · “soon”/);
+  await press(page, 'Import');
+  await see(page, 'Alder Timber Ltd');
+
+  await press(page, 'New vendor');
+  await field(page, 'Name').fill('Alder timber');
+  await expect(button(page, 'Open Alder Timber Ltd')).toBeVisible();
+});
