@@ -19,7 +19,7 @@ const NOT_TEXT = 'This is not a text file. Save it as CSV and try again.';
 export function textOf(bytes: Uint8Array) {
   const encoding = detect(bytes) ?? '';
   if (!iconv.encodingExists(encoding)) throw new UnreadableFile(NOT_TEXT);
-  const text = iconv.decode(bytes, encoding);
+  const text = iconv.decode(Buffer.from(bytes), encoding);
   if (text.includes('\0')) throw new UnreadableFile(NOT_TEXT);
   return text;
 }

@@ -45,7 +45,7 @@ export const {
       invalidatesTags,
     }),
     sendStatement: build.mutation<StatementResult, StatementUpload>({
-      queryFn: ({ step, file, fields }) => postFile(`${PATH}/${step}`, file, fields),
+      queryFn: ({ step, file, fields }) => postFile<StatementResult>(`${PATH}/${step}`, file, fields),
       invalidatesTags: (_result, _error, { step }) => (step === 'import' ? invalidatesTags : []),
     }),
   }),

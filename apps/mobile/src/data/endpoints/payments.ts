@@ -21,10 +21,11 @@ import type {
   staffBankBody,
 } from '@payables/domain';
 import type * as z from 'zod';
-import { appendFile, type FileToSend } from '@/platform/formFile';
+import type { FileToSend } from '@/platform/formFile';
 import { api } from '../api';
 import { toFailure } from '../failure';
 import { paged, type Cursor, type ListPage } from '../paged';
+import { postFile } from '../postFile';
 import { request } from '../request';
 
 /** What changes when money moves. */
@@ -41,12 +42,6 @@ async function readAll<Item>(url: string): Promise<Item[]> {
     cursor = page.nextCursor ?? undefined;
   } while (cursor);
   return items;
-}
-
-async function sendReport(file: FileToSend): Promise<BankReportResult> {
-  const body = new FormData();
-  await appendFile(body, 'file', file);
-  return request({ url: '/bank-reports', method: 'POST', body }, { identity: file.uri });
 }
 
 const settle = <Data>(work: Promise<Data>) =>
@@ -152,7 +147,7 @@ export const {
       invalidatesTags: MONEY_TAGS,
     }),
     importBankReport: build.mutation<BankReportResult, FileToSend>({
-      queryFn: (file) => settle(sendReport(file)),
+      queryFn: (file) => postFile<BankReportResult>('/bank-reports', file),
       invalidatesTags: MONEY_TAGS,
     }),
     pinState: build.query<PinState, void>({ query: () => '/me/pin', providesTags: ['Pin'] }),

@@ -19,7 +19,7 @@ export const vendorsApi = api.injectEndpoints({
       keepUnusedDataFor: 0,
     }),
     sendVendorList: build.mutation<VendorImport, { step: 'preview' | 'import'; file: FileToSend }>({
-      queryFn: ({ step, file }) => postFile(`/vendors/${step}`, file),
+      queryFn: ({ step, file }) => postFile<VendorImport>(`/vendors/${step}`, file),
       invalidatesTags: (_result, _error, { step }) => (step === 'import' ? ['Vendor'] : []),
     }),
     createVendor: build.mutation<Vendor, VendorBody>({
