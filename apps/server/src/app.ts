@@ -17,6 +17,7 @@ import { paymentRoutes } from '#features/payments';
 import { orderApproval, orderRoutes } from '#features/purchase-orders';
 import { receiptRoutes } from '#features/receipts';
 import { reportRoutes } from '#features/reports';
+import { restoreReviewRoutes } from '#features/restore-review';
 import { sourceAccountRoutes } from '#features/source-accounts';
 import { staffBankRoutes } from '#features/staff-banks';
 import { cardRoutes } from '#features/cards';
@@ -53,6 +54,7 @@ const routes = [
   sourceAccountRoutes,
   paymentRoutes,
   bankFileRoutes,
+  restoreReviewRoutes,
   ticketRoutes,
   cardRoutes,
 ].flat();

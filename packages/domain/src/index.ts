@@ -28,3 +28,4 @@ export * from './reports.ts';
 export * from './forecast.ts';
 export * from './projection.ts';
 export * from './cash-plan.ts';
+export * from './restore-review.ts';

@@ -1,9 +1,16 @@
+import { backup, restore } from './backup.ts';
 import type { Command } from './command.ts';
+import { moveToPostgres } from './move-to-postgres.ts';
+import { resetPassword } from './reset-password.ts';
 import { demo, start } from './serve.ts';
 
 const commands = new Map<string, Command>([
   ['start', start],
   ['demo', demo],
+  ['backup', backup],
+  ['restore', restore],
+  ['move-to-postgres', moveToPostgres],
+  ['reset-password', resetPassword],
 ]);
 
 const callOf = (name: string, { takes }: Command) => [name, ...takes].join(' ');

@@ -12,7 +12,9 @@ async function serve(mode: Mode) {
   const services = await openServices(settings);
   const app = await createApp(services, fileURLToPath(new URL('web', import.meta.url)));
   if (settings.isDemo) await seedDemo(app, services);
-  await app.listen({ port: settings.port, host: settings.host });
+  await app.listen({ port: settings.port, host: settings.host }).catch((error: NodeJS.ErrnoException) => {
+    throw error.syscall ? new Error(`Settings HOST and PORT: ${error.message}`) : error;
+  });
   const stopWork = startBackgroundWork(services, (error) =>
     app.log.error({ stack: (error as Error).stack }, 'background work failed'),
   );

@@ -3,6 +3,7 @@ import { existsSync } from 'node:fs';
 import { readFile } from 'node:fs/promises';
 import { join } from 'node:path';
 import { writeDurably } from './files.ts';
+import type { Settings } from './settings.ts';
 
 const NONCE_BYTES = 12;
 const TAG_BYTES = 16;
@@ -10,12 +11,17 @@ const TAG_BYTES = 16;
 export const newToken = () => randomBytes(32).toString('base64url');
 export const sha256 = (content: string | Uint8Array) => createHash('sha256').update(content).digest('hex');
 
-export const keyFile = (dataDir: string) => join(dataDir, 'secret.key');
+const keyFile = ({ dataDir }: Settings) => join(dataDir, 'secret.key');
 
-/** The keys stay outside the database, so that a copy of the database alone gives no bank account away. */
-export async function openSecrets(dataDir: string) {
-  if (!existsSync(keyFile(dataDir))) await writeDurably(keyFile(dataDir), randomBytes(64));
-  const keys = await readFile(keyFile(dataDir));
+export const newKey = () => randomBytes(64);
+
+/** The key stays outside the database, so that a copy of the database alone gives no bank account away. */
+export const findKey = async (settings: Settings): Promise<Buffer | null> =>
+  settings.secretKey ?? (existsSync(keyFile(settings)) ? readFile(keyFile(settings)) : null);
+
+export const storeKey = (settings: Settings, key: Buffer) => writeDurably(keyFile(settings), key).then(() => key);
+
+export function secretsFrom(keys: Buffer) {
   const [sealingKey, signingKey] = [keys.subarray(0, 32), keys.subarray(32)];
   return {
     /** Encrypts text for storage. */

@@ -1,4 +1,4 @@
-export { firstAccountLink, issueLink } from './links.ts';
+export { firstAccountLink, issueLink, storeResetLink } from './links.ts';
 export { toUser } from './queries.ts';
 export { accountRoutes, serverInfoRoute } from './routes.ts';
 export { endSessions } from './sessions.ts';

@@ -1,7 +1,7 @@
 // Links that work once: a server's first account, invites and password resets. Only their hashes are stored.
 import { addMinutes, DAY_MINUTES, type Invitation, type OneTimeLink } from '@payables/domain';
 import type { Database } from '#platform/database/open';
-import type { OneTimeLinkRow } from '#platform/database/tables/index';
+import type { OneTimeLinkRow, UserRow } from '#platform/database/tables/index';
 import { broken } from '#platform/errors';
 import { newToken, sha256 } from '#platform/secrets';
 import type { Services } from '#platform/services';
@@ -41,6 +41,14 @@ export async function firstAccountLink(services: Services) {
   const { link, row } = newLink(services, 'first_account');
   await db.deleteFrom('oneTimeLinks').where('purpose', '=', 'first_account').execute();
   await db.insertInto('oneTimeLinks').values(row).execute();
+  return link.url;
+}
+
+/** For whoever runs the server, so no member is its author. It replaces the user's earlier links. */
+export async function storeResetLink(services: Services, trx: Database, { id, companyId }: UserRow) {
+  const { link, row } = newLink(services, 'reset');
+  await trx.deleteFrom('oneTimeLinks').where('userId', '=', id).execute();
+  await trx.insertInto('oneTimeLinks').values({ ...row, userId: id, companyId }).execute();
   return link.url;
 }
 

@@ -8,6 +8,7 @@ import type { PaymentRow, StoredBank } from '#platform/database/tables/index';
 import { broken } from '#platform/errors';
 import { newId } from '#platform/ids';
 import type { Scope } from '#platform/scope';
+import { refuseWhilePaused } from '#platform/sending-pause';
 import type { Tx } from '#platform/write';
 import { presentBankFile } from './present.ts';
 
@@ -57,6 +58,7 @@ async function asTransfer(tx: Tx, payment: PaymentRow, reference: string): Promi
 }
 
 export async function exportBankFile(tx: Tx, sourceAccountId: string, through?: Day) {
+  refuseWhilePaused(tx);
   const { rail, currency, originatorId, bank, name } = await loadSourceAccount(tx, sourceAccountId);
   const payments = await readyToFile(tx, sourceAccountId, through);
   if (payments.length === 0) throw broken('nothing_to_export', `No transfer from ${name} is waiting for a bank file.`);

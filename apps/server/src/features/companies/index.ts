@@ -1,1 +1,2 @@
 export { companyRoutes } from './routes.ts';
+export { issueConsoleResetLink } from './console-reset-link.ts';

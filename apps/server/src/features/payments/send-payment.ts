@@ -2,6 +2,7 @@ import type { Reason } from '@payables/domain';
 import { fromJson } from '#platform/database/json';
 import type { PaymentRow } from '#platform/database/tables/index';
 import type { CompanyScope } from '#platform/scope';
+import { sendingPause } from '#platform/sending-pause';
 import type { CompanyTx } from '#platform/write';
 import { dropLapsedDiscounts } from './lapsed-discounts.ts';
 import { PROVIDERS } from './providers.ts';
@@ -17,6 +18,8 @@ export const isUnsent = ({ status, providerRef }: PaymentRow) =>
 /** What has changed since the payer confirmed this payment, so that it must not leave. */
 export async function holdOn(scope: CompanyScope, payment: PaymentRow): Promise<Reason | null> {
   if (payment.bank) {
+    const pause = sendingPause(scope);
+    if (pause) return pause;
     const payee = await loadPayee(scope, payment.payeeType, payment.payeeId);
     const obstacle = transferObstacle(payee);
     if (obstacle) return obstacle;

@@ -1,27 +1,31 @@
-// The one module that knows how SQLite and PostgreSQL differ.
+// Connects to SQLite or PostgreSQL. What else differs between them is in engines.ts.
 import { join } from 'node:path';
 import Sqlite from 'better-sqlite3';
-import { type Dialect, Kysely, Migrator, PostgresDialect, SqliteDialect } from 'kysely';
+import { type Dialect, Kysely, PostgresDialect, sql, SqliteDialect } from 'kysely';
 import { LRUCache } from 'lru-cache';
 import type { Settings } from '../settings.ts';
-import { migrationsFor } from './migrations/index.ts';
 import type { AllTables } from './tables/index.ts';
 
 export type Database = Kysely<AllTables>;
 
+/** A server that freezes or is cut off inside a write gives up its company's lock after this long. */
+const ABANDONED_AFTER_MS = 60_000;
+
+export const sqliteFile = (dataDir: string) => join(dataDir, 'payables.db');
+
+/** Changes nothing in the database: `migrate` makes and upgrades its tables. */
 export async function openDatabase({ databaseUrl, dataDir }: Settings): Promise<Database> {
-  const db = new Kysely<AllTables>({
-    dialect: databaseUrl ? await postgres(databaseUrl) : sqlite(join(dataDir, 'payables.db')),
-  });
-  const migrations = migrationsFor(databaseUrl ? 'postgres' : 'sqlite');
-  const { error } = await new Migrator({ db, provider: { getMigrations: async () => migrations } }).migrateToLatest();
-  if (error) {
-    await db.destroy();
-    throw new Error(`The database could not be opened: ${error instanceof Error ? error.message : error}`, {
-      cause: error,
+  try {
+    const db = new Kysely<AllTables>({
+      dialect: databaseUrl ? await postgres(databaseUrl) : sqlite(sqliteFile(dataDir)),
     });
+    await sql`select 1`.execute(db);
+    return db;
+  } catch (error) {
+    const { message, code } = error as NodeJS.ErrnoException;
+    const setting = databaseUrl ? 'DATABASE_URL' : 'DATA_DIR';
+    throw new Error(`Setting ${setting}: the database could not be opened: ${message || code}`, { cause: error });
   }
-  return db;
 }
 
 function sqlite(path: string): Dialect {
@@ -38,10 +42,14 @@ async function postgres(connectionString: string): Promise<Dialect> {
   const { default: pg } = await import('pg');
   pg.types.setTypeParser(pg.types.builtins.INT8, Number);
   pg.types.setTypeParser(pg.types.builtins.NUMERIC, Number);
-  const pool = new pg.Pool({ connectionString, connectionTimeoutMillis: 10_000 });
-  // The pool replaces a dropped idle connection; unheard, the event would end the process.
+  const pool = new pg.Pool({
+    connectionString,
+    connectionTimeoutMillis: 10_000,
+    keepAlive: true,
+    idle_in_transaction_session_timeout: ABANDONED_AFTER_MS,
+  });
+  // The pool replaces a dropped connection, and a query in hand fails; unheard, either event would end the process.
   pool.on('error', (error) => console.error(`Database connection lost: ${error.message}`));
-  // One that drops while in use fails its queries, which report it, and raises the event as well.
-  pool.on('connect', (client) => client.on('error', () => undefined));
+  pool.on('connect', (client) => client.on('error', () => {}));
   return new PostgresDialect({ pool });
 }

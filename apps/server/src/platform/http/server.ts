@@ -10,17 +10,18 @@ import { notFound } from '../errors.ts';
 import type { Services } from '../services.ts';
 import { answerError } from './answer-error.ts';
 import type { Route } from './route.ts';
+import { sharedRateStore } from './shared-rate-store.ts';
 
 /** An upload past the limit is still read this far, so that the client sees its 413. */
 const DRAINED_UPLOAD_BYTES = 25 * 1024 * 1024;
-const REQUESTS_A_MINUTE = 6000;
 
 /** A portal link is a credential, so its path is cut short too. */
 const pathOf = ({ url }: { url: string }) => url.replace(/\?.*|(?<=\/portal\/).*/is, '');
 
 export async function createServer(services: Services, routes: Route[], webFolder?: string) {
-  const { logLevel, isDemo } = services.settings;
+  const { logLevel, isDemo, databaseUrl, trustProxy, requestsAMinute } = services.settings;
   const app = Fastify({
+    trustProxy,
     bodyLimit: 4 * 1024 * 1024,
     // No query, header or body is logged, since links and tokens travel there.
     logger: { level: logLevel, serializers: { req: (request) => ({ method: request.method, url: pathOf(request) }) } },
@@ -49,7 +50,9 @@ export async function createServer(services: Services, routes: Route[], webFolde
       },
     },
   });
-  if (!isDemo) await app.register(rateLimit, { max: REQUESTS_A_MINUTE, timeWindow: 60_000 });
+  // SQLite has one server, which counts in memory.
+  const counting = databaseUrl && { store: sharedRateStore(services.db), skipOnError: true };
+  if (!isDemo) await app.register(rateLimit, { max: requestsAMinute, timeWindow: 60_000, ...counting });
   await app.register(multipart, { limits: { fileSize: DRAINED_UPLOAD_BYTES, files: 1, parts: 10 } });
   await app.register(swagger, {
     transform: jsonSchemaTransform,

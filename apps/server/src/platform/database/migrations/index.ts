@@ -11,6 +11,7 @@ import { paymentFollowUp } from './009-payment-follow-up.ts';
 import { orderingInDepth } from './010-ordering.ts';
 import { forecastTables } from './011-forecast.ts';
 import { ledgerTables } from './015-ledger.ts';
+import { operationTables } from './013-operations.ts';
 import { type Engine, script } from './script.ts';
 
 /** A released migration is never edited. Add the next one. */
@@ -27,4 +28,5 @@ export const migrationsFor = (engine: Engine): Record<string, Migration> => ({
   '010-ordering': script(engine, orderingInDepth),
   '011-forecast': script(engine, forecastTables),
   '015-ledger': script(engine, ledgerTables),
+  '013-operations': script(engine, operationTables),
 });

@@ -13,6 +13,8 @@ export interface CompanyRow {
   secondApproverAbove: number | null;
   /** How far the company's business clock is ahead of the real one. Only the demo moves it. */
   clockOffsetMs: number;
+  /** While sending is paused after a restore: when the backup was taken. */
+  restoredFrom: string | null;
   createdAt: string;
 }
 

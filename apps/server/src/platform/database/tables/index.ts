@@ -88,6 +88,7 @@ export interface AllTables extends UserTables {
   users: UserRow;
   oneTimeLinks: OneTimeLinkRow;
   signInFailures: SignInFailureRow;
+  rateCounts: { key: string; taken: number; endsAt: number };
   /** One reader and one mailbox serve every company. */
   arrivals: ArrivalRow & { companyId: string };
   intakeAddresses: IntakeAddressRow & { companyId: string };

@@ -3,7 +3,7 @@ import type { Flag, Json } from '../json.ts';
 
 export interface InstallationRow {
   id: number;
-  mode: 'real' | 'demo';
+  mode: 'real' | 'demo' | 'moved';
   keyCheck: string;
 }
 

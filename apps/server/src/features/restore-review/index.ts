@@ -1,0 +1,2 @@
+export { announcePause, pauseSending } from './pause.ts';
+export { restoreReviewRoutes } from './routes.ts';
