@@ -1,19 +1,16 @@
-import { randomUUID } from 'node:crypto';
-import { mkdtemp, rm } from 'node:fs/promises';
-import { tmpdir } from 'node:os';
-import { join } from 'node:path';
-import pg from 'pg';
-import { afterAll, beforeAll } from 'vitest';
+import { rm } from 'node:fs/promises';
+import { afterAll, afterEach, beforeAll } from 'vitest';
 import { readNextArrival } from '#features/intake';
 import { sendWaitingMail } from '#platform/mail/send';
-import { openServices } from '#platform/services';
-import { readSettings } from '#platform/settings';
 import { writeUnattended } from '#platform/write';
-import { createApp } from '../src/app.ts';
 import { enclosures, sweeps } from '../src/background.ts';
+import { serve } from './serve.ts';
+import { newSettings } from './settings.ts';
 
 export * from './firm.ts';
 export * from './mailbox.ts';
+export * from './serve.ts';
+export * from './settings.ts';
 export * from './pdf-text.ts';
 export * from './papers.ts';
 
@@ -22,30 +19,17 @@ export const PIXEL = Buffer.from(
   'base64',
 );
 
-/** A new database on the PostgreSQL server at TEST_DATABASE_URL, where that is set. */
-async function newDatabaseUrl() {
-  if (!process.env.TEST_DATABASE_URL) return undefined;
-  const name = `test_${randomUUID().replaceAll('-', '')}`;
-  const client = new pg.Client(process.env.TEST_DATABASE_URL);
-  await client.connect();
-  await client.query(`create database ${name}`).finally(() => client.end());
-  return Object.assign(new URL(process.env.TEST_DATABASE_URL), { pathname: name }).href;
-}
-
 /** Runs a real server with data of its own for the tests of one file. Has `url` and `services` once they start. */
 export function useServer(variables = {}) {
-  let app;
+  let running;
   let aheadMs = 0;
   let settings;
   const start = async () => {
-    server.services = await openServices(settings, () => new Date(Date.now() + aheadMs));
-    app = await createApp(server.services);
-    server.url = await app.listen({ host: '127.0.0.1', port: Number(server.url?.split(':')[2] ?? 0) });
+    const port = Number(server.url?.split(':')[2] ?? 0);
+    running = await serve(settings, { port, clock: () => new Date(Date.now() + aheadMs) });
+    Object.assign(server, { url: running.url, services: running.services });
   };
-  const stop = async () => {
-    await app.close();
-    await server.services.close();
-  };
+  const stop = () => running.stop();
   const server = {
     restart: () => stop().then(start),
     /** Sends the mail that is due, as the running server does each second. */
@@ -67,14 +51,12 @@ export function useServer(variables = {}) {
     },
   };
   beforeAll(async () => {
-    const DATA_DIR = await mkdtemp(join(tmpdir(), 'payables-test-'));
-    settings = readSettings('real', {
-      DATA_DIR,
-      DATABASE_URL: await newDatabaseUrl(),
-      OPEN_SIGN_UP: 'true',
-      ...variables,
-    });
+    settings = await newSettings(variables);
     await start();
+  });
+  afterEach(async ({ task }) => {
+    const { tasks } = task.suite ?? task.file;
+    if (tasks.indexOf(task) + 1 >= tasks.length / 2) await running.loseTwin();
   });
   afterAll(async () => {
     await stop();

@@ -11,7 +11,8 @@ import type { Settings } from '#platform/settings';
 import { writeUnattended } from '#platform/write';
 import { type Command, currentSettings, withDatabase, withExistingDatabase, withInstallation } from './command.ts';
 
-export const describeTally = ({ rows, files }: Tally) => `${rows} rows and ${files} ${files === 1 ? 'upload' : 'uploads'}`;
+export const describeTally = ({ rows, files }: Tally) =>
+  `${rows} rows and ${files} ${files === 1 ? 'upload' : 'uploads'}`;
 
 export function refuseIfLost({ lost }: Tally) {
   if (lost.length > 0) throw new Error(`These uploads are missing or damaged, and were left out:\n${lost.join('\n')}`);

@@ -22,12 +22,17 @@ export async function withDatabase<Result>(settings: Settings, work: (db: Databa
 /** Opening SQLite would make an empty database, where a mistyped DATA_DIR should be told. */
 export function withExistingDatabase<Result>(settings: Settings, work: (db: Database) => Promise<Result>) {
   if (!settings.databaseUrl && !existsSync(sqliteFile(settings.dataDir)))
-    throw new Error(`There is no installation in ${settings.dataDir}. Set DATA_DIR and DATABASE_URL as the server has them.`);
+    throw new Error(
+      `There is no installation in ${settings.dataDir}. Set DATA_DIR and DATABASE_URL as the server has them.`,
+    );
   return withDatabase(settings, work);
 }
 
 /** Opens the installation that the settings point to for one piece of work. A server may be running on it. */
-export async function withInstallation<Result>(work: (services: Services) => Promise<Result>, settings = currentSettings()) {
+export async function withInstallation<Result>(
+  work: (services: Services) => Promise<Result>,
+  settings = currentSettings(),
+) {
   const { mode, pending } = await withExistingDatabase(settings, (db) => requireInstallation(db, settings));
   // Upgrading here could change the tables under a running server of the older release.
   if (pending.length > 0) throw new Error('This data is from an older release. Start the server once, to upgrade it.');

@@ -20,7 +20,9 @@ export async function findInstallation(db: Database, settings: Settings) {
   const key = await findKey(settings);
   if (!key || keyCheckOf(key) !== stored.keyCheck) {
     const source = settings.secretKey ? 'SECRET_KEY' : `The secret.key in ${settings.dataDir}`;
-    throw new Error(`${source} ${key ? 'does not belong to this database' : 'is missing'}. Put the original in DATA_DIR or SECRET_KEY.`);
+    throw new Error(
+      `${source} ${key ? 'does not belong to this database' : 'is missing'}. Put the original in DATA_DIR or SECRET_KEY.`,
+    );
   }
   return { pending, found: { mode: stored.mode, key } };
 }
@@ -36,7 +38,9 @@ async function backUpBefore(migration: string, settings: Settings, key: Buffer) 
   const file = join(settings.dataDir, 'backups', `before-${migration}.tar.gz`);
   // A connection of its own, as the snapshot cannot be taken inside the upgrade's transaction.
   const db = await openDatabase(settings);
-  await inSnapshot(db, (snapshot) => writeArchive(file, partsOf(snapshot, key, null, newTally()))).finally(() => db.destroy());
+  await inSnapshot(db, (snapshot) => writeArchive(file, partsOf(snapshot, key, null, newTally()))).finally(() =>
+    db.destroy(),
+  );
   console.log(`Upgrading the database. It was first backed up to ${file}`);
 }
 
@@ -51,6 +55,9 @@ export const prepareInstallation = (db: Database, settings: Settings) =>
     await migrate(trx, pending);
     if (found) return found.key;
     const key = (await findKey(settings)) ?? (await storeKey(settings, newKey()));
-    await trx.insertInto('installation').values({ id: 1, mode, keyCheck: keyCheckOf(key) }).execute();
+    await trx
+      .insertInto('installation')
+      .values({ id: 1, mode, keyCheck: keyCheckOf(key) })
+      .execute();
     return key;
   });

@@ -21,7 +21,10 @@ const environment = z.object({
   S3_ACCESS_KEY: z.string().default(''),
   S3_SECRET_KEY: z.string().default(''),
   S3_REGION: z.string().default('us-east-1'),
-  SECRET_KEY: z.string().regex(/^[A-Za-z0-9+/]{86}==$/, 'must be 64 bytes in base64').optional(),
+  SECRET_KEY: z
+    .string()
+    .regex(/^[A-Za-z0-9+/]{86}==$/, 'must be 64 bytes in base64')
+    .optional(),
   TRUST_PROXY: z
     .string()
     .transform((list) => list.split(',').map((proxy) => proxy.trim()))
@@ -55,7 +58,14 @@ export function readSettings(mode: Mode, variables: NodeJS.ProcessEnv) {
     smtpUrl: SMTP_URL,
     mailFrom: MAIL_FROM ?? `payables@${PUBLIC_URL ? new URL(PUBLIC_URL).hostname : 'localhost.localdomain'}`,
     imap: parsed.data.IMAP_URL ? imapSettings(parsed.data.IMAP_URL, parsed.data.IMAP_ADDRESS) : undefined,
-    s3: S3_URL ? { url: S3_URL.replace(/\/+$/, ''), accessKeyId: S3_ACCESS_KEY, secretAccessKey: S3_SECRET_KEY, region: S3_REGION } : undefined,
+    s3: S3_URL
+      ? {
+          url: S3_URL.replace(/\/+$/, ''),
+          accessKeyId: S3_ACCESS_KEY,
+          secretAccessKey: S3_SECRET_KEY,
+          region: S3_REGION,
+        }
+      : undefined,
     secretKey: SECRET_KEY ? Buffer.from(SECRET_KEY, 'base64') : undefined,
     trustProxy: TRUST_PROXY,
     requestsAMinute: REQUESTS_A_MINUTE,

@@ -3,6 +3,7 @@ import { createHash } from 'node:crypto';
 import rateLimit from '@fastify/rate-limit';
 import type { FastifyError, FastifyInstance, FastifyReply, FastifyRequest } from 'fastify';
 import { signedLinkId } from '#features/purchase-orders';
+import { sharedCounting } from '#platform/http/shared-rate-store';
 import type { Services } from '#platform/services';
 import { plainPage } from './frame.ts';
 import type { Markup } from './html.ts';
@@ -43,6 +44,7 @@ export async function guardPortal(portal: FastifyInstance, services: Services) {
     (_request, body: string, done) => done(null, new URLSearchParams(body)),
   );
   await portal.register(rateLimit, {
+    ...sharedCounting(services, 'portal'),
     timeWindow: 60_000,
     max: (request) => (isCostly(request) ? COSTLY_A_MINUTE : PAGES_A_MINUTE),
     // By link, since behind a proxy all vendors share one address. Whoever has no true link is counted by address.

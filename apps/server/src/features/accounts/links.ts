@@ -48,7 +48,10 @@ export async function firstAccountLink(services: Services) {
 export async function storeResetLink(services: Services, trx: Database, { id, companyId }: UserRow) {
   const { link, row } = newLink(services, 'reset');
   await trx.deleteFrom('oneTimeLinks').where('userId', '=', id).execute();
-  await trx.insertInto('oneTimeLinks').values({ ...row, userId: id, companyId }).execute();
+  await trx
+    .insertInto('oneTimeLinks')
+    .values({ ...row, userId: id, companyId })
+    .execute();
   return link.url;
 }
 

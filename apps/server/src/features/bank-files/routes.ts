@@ -12,6 +12,7 @@ import { presentPayments } from '#features/payments';
 import { requirePin } from '#features/pins';
 import { readPage } from '#platform/database/listing';
 import { command, download, query } from '#platform/http/route';
+import { refuseWhilePaused } from '#platform/sending-pause';
 import { exportBankFile, readyToFile } from './export-file.ts';
 import { importReport, receiveReport } from './import-report.ts';
 import { loadBankFile, presentBankFile } from './present.ts';
@@ -68,6 +69,7 @@ export const bankFileRoutes = [
     summary: 'Download a bank file, the same bytes each time',
     access,
     async run(scope, { params }) {
+      refuseWhilePaused(scope);
       const file = await loadBankFile(scope, params.id);
       return {
         bytes: Buffer.from(scope.services.secrets.unseal(file.sealedContent)),

@@ -27,7 +27,11 @@ export async function announcePause(tx: CompanyTx) {
 
 export async function resumeSending(tx: Tx) {
   if (!tx.company.restoredFrom) throw broken('not_paused', 'Sending is not paused.');
-  const company = await tx.db.updateTable('companies').set({ restoredFrom: null }).returningAll().executeTakeFirstOrThrow();
+  const company = await tx.db
+    .updateTable('companies')
+    .set({ restoredFrom: null })
+    .returningAll()
+    .executeTakeFirstOrThrow();
   await tx.db
     .updateTable('mail')
     .set({ nextTryAt: tx.services.clock().toISOString() })

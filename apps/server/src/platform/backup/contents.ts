@@ -35,7 +35,12 @@ function absentIfMissing(error: NodeJS.ErrnoException) {
  * The installation as `snapshot` sees it; with no `files`, without its uploads. An upload is stored before its row
  * and never changed, so those that the snapshot names can be read while the server goes on.
  */
-export async function* partsOf(snapshot: Database, key: Buffer, files: FileStore | null, tally: Tally): AsyncGenerator<Part> {
+export async function* partsOf(
+  snapshot: Database,
+  key: Buffer,
+  files: FileStore | null,
+  tally: Tally,
+): AsyncGenerator<Part> {
   const takenAt = new Date().toISOString();
   yield jsonPart(PARTS.manifest, { format: 1, takenAt, migrations: await appliedMigrations(snapshot) });
   yield { path: PARTS.key, bytes: key };

@@ -49,7 +49,7 @@ export async function* readTable(trx: Database, name: string): AsyncGenerator<An
     await sql`close whole_table`.execute(trx);
     return;
   }
-  for (let after = 0; ; ) {
+  for (let after = 0; ;) {
     const { rows } = await sql<AnyRow>`
       select rowid as _place, * from ${table} where rowid > ${after} order by rowid limit ${BATCH_ROWS}`.execute(trx);
     if (rows.length === 0) return;

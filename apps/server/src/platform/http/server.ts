@@ -10,7 +10,7 @@ import { notFound } from '../errors.ts';
 import type { Services } from '../services.ts';
 import { answerError } from './answer-error.ts';
 import type { Route } from './route.ts';
-import { sharedRateStore } from './shared-rate-store.ts';
+import { sharedCounting } from './shared-rate-store.ts';
 
 /** An upload past the limit is still read this far, so that the client sees its 413. */
 const DRAINED_UPLOAD_BYTES = 25 * 1024 * 1024;
@@ -19,7 +19,7 @@ const DRAINED_UPLOAD_BYTES = 25 * 1024 * 1024;
 const pathOf = ({ url }: { url: string }) => url.replace(/\?.*|(?<=\/portal\/).*/is, '');
 
 export async function createServer(services: Services, routes: Route[], webFolder?: string) {
-  const { logLevel, isDemo, databaseUrl, trustProxy, requestsAMinute } = services.settings;
+  const { logLevel, isDemo, trustProxy, requestsAMinute } = services.settings;
   const app = Fastify({
     trustProxy,
     bodyLimit: 4 * 1024 * 1024,
@@ -50,9 +50,12 @@ export async function createServer(services: Services, routes: Route[], webFolde
       },
     },
   });
-  // SQLite has one server, which counts in memory.
-  const counting = databaseUrl && { store: sharedRateStore(services.db), skipOnError: true };
-  if (!isDemo) await app.register(rateLimit, { max: requestsAMinute, timeWindow: 60_000, ...counting });
+  if (!isDemo)
+    await app.register(rateLimit, {
+      max: requestsAMinute,
+      timeWindow: 60_000,
+      ...sharedCounting(services, 'requests'),
+    });
   await app.register(multipart, { limits: { fileSize: DRAINED_UPLOAD_BYTES, files: 1, parts: 10 } });
   await app.register(swagger, {
     transform: jsonSchemaTransform,

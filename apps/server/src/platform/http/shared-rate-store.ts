@@ -2,6 +2,7 @@
 import type { FastifyRateLimitStore, FastifyRateLimitStoreCtor } from '@fastify/rate-limit';
 import { LRUCache } from 'lru-cache';
 import type { Database } from '../database/open.ts';
+import type { Services } from '../services.ts';
 
 /** A server draws a hundredth of a limit at a time, so a large limit costs few queries and a small one is exact. */
 const DRAWS_IN_A_LIMIT = 100;
@@ -17,8 +18,11 @@ interface Allowance {
 
 type Counted = (error: Error | null, result?: { current: number; ttl: number }) => void;
 
-export function sharedRateStore(db: Database): FastifyRateLimitStoreCtor {
-  const allowances = new LRUCache<string, Allowance>({ max: 10_000, memoMethod: () => ({ used: 0, last: 0, endsAt: 0 }) });
+function sharedRateStore(db: Database, name: string): FastifyRateLimitStoreCtor {
+  const allowances = new LRUCache<string, Allowance>({
+    max: 10_000,
+    memoMethod: () => ({ used: 0, last: 0, endsAt: 0 }),
+  });
   let tidiedAt = 0;
 
   async function draw(key: string, windowMs: number, size: number): Promise<Allowance> {
@@ -30,7 +34,9 @@ export function sharedRateStore(db: Database): FastifyRateLimitStoreCtor {
     const { taken, endsAt } = await db
       .insertInto('rateCounts')
       .values({ key, taken: size, endsAt: now + windowMs })
-      .onConflict((conflict) => conflict.column('key').doUpdateSet((row) => ({ taken: row('rateCounts.taken', '+', size) })))
+      .onConflict((conflict) =>
+        conflict.column('key').doUpdateSet((row) => ({ taken: row('rateCounts.taken', '+', size) })),
+      )
       .returningAll()
       .executeTakeFirstOrThrow();
     return { used: taken - size, last: taken, endsAt };
@@ -52,12 +58,16 @@ export function sharedRateStore(db: Database): FastifyRateLimitStoreCtor {
       void count(`${scope} ${key}`, windowMs, max).then((result) => done(null, result), done),
     child(options) {
       const { method, url } = (options as { routeInfo?: { method?: string; url?: string } }).routeInfo ?? {};
-      return storeFor(`${method} ${url}`);
+      return storeFor(`${name} ${method} ${url}`);
     },
   });
 
   // The plugin calls this with `new`.
   return function () {
-    return storeFor('all');
+    return storeFor(name);
   } as unknown as FastifyRateLimitStoreCtor;
 }
+
+/** Options for each registration of the rate limiter, by a name of its own. SQLite has one server, which counts in memory. */
+export const sharedCounting = ({ db, settings }: Services, name: string) =>
+  settings.databaseUrl ? { store: sharedRateStore(db, name), skipOnError: true } : {};
