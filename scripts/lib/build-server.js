@@ -1,21 +1,18 @@
-import { existsSync, mkdirSync, renameSync, writeFileSync } from 'node:fs';
+import { mkdirSync, renameSync, writeFileSync } from 'node:fs';
 import { join } from 'node:path';
+import { copyOnnxruntime, ONNXRUNTIME_ENTRY } from './copy-onnxruntime.js';
 import { freshness } from './freshness.js';
 import { root, step } from './run.js';
-
-/** A package that npm nested in a workspace, because of a version clash, cannot be found from dist/. */
-const isNested = (path) =>
-  ['apps/server', 'packages/domain', 'packages/reader'].some((workspace) =>
-    existsSync(join(root, workspace, 'node_modules', path)),
-  );
+import { isBundled } from './runtime-packages.js';
 
 /** Bundles the workspace's own code and leaves npm packages, some of them native, in node_modules. */
 const npmPackagesExternal = {
   name: 'npm-packages-external',
   setup: (build) =>
-    build.onResolve({ filter: /^[\w@]/ }, ({ path }) =>
-      path.startsWith('@payables/') || isNested(path) ? undefined : { path, external: true },
-    ),
+    build.onResolve({ filter: /^[\w@]/ }, ({ path }) => {
+      if (path === 'onnxruntime-node') return { path: ONNXRUNTIME_ENTRY, external: true };
+      return isBundled(path) ? undefined : { path, external: true };
+    }),
 };
 
 async function bundle() {
@@ -36,6 +33,7 @@ async function bundle() {
     plugins: [npmPackagesExternal],
   });
   mkdirSync(join(root, 'dist'), { recursive: true });
+  copyOnnxruntime();
   for (const { path, contents } of outputFiles) {
     writeFileSync(`${path}.next`, contents, { mode: 0o755 });
     renameSync(`${path}.next`, path);

@@ -16,6 +16,7 @@ export function openRecord(refType: string, id: string): void {
   if (refType === 'intake') return router.push('/to-review');
   if (refType === 'user') return router.push('/settings/people');
   if (refType === 'payments') return router.push({ pathname: '/payments', params: { attention: id } });
+  if (refType === 'restore') return router.push('/restore-review');
   if (refType === 'bank_file') return router.push('/bank-files');
   if (refType === 'source_account') return router.push('/source-accounts');
   if (refType === 'forecast') return router.push({ pathname: '/forecast', params: { accountId: id } });

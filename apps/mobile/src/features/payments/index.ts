@@ -1,3 +1,4 @@
+export { PinPad } from './components/PinPad';
 export { SourcePayments } from './components/SourcePayments';
 export { BankFilesScreen } from './screens/BankFilesScreen';
 export { DemoSettingsScreen } from './screens/DemoSettingsScreen';

@@ -28,6 +28,7 @@ export const ROUTES = {
     'payments',
     'payment/[id]',
     'bank-files',
+    'restore-review',
     'source-accounts',
     'staff-bank',
     'settings/pin',

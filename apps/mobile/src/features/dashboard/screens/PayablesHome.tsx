@@ -1,6 +1,7 @@
 import Camera from 'lucide-react-native/icons/camera';
 import { Card, Fab, Loaded, Page, Row, Section, type PageProps } from '@/components';
 import { ProjectedBalance } from '@/features/forecast';
+import { SendingPausedNotice } from '@/features/restore-review';
 import { DueChart } from '../components/DueChart';
 import { DueHero } from '../components/DueHero';
 import { FirstSteps } from '../components/FirstSteps';
@@ -18,6 +19,7 @@ export function PayablesHome(top: Pick<PageProps, 'title' | 'actions'>) {
       onRefresh={home.refresh}
       fab={<Fab icon={Camera} label="Capture invoice" onPress={home.captureInvoice} />}
     >
+      <SendingPausedNotice />
       <Loaded query={home.query}>
         {(figures) => (
           <>

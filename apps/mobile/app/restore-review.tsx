@@ -1,0 +1,1 @@
+export { RestoreReviewScreen as default } from '@/features/restore-review';

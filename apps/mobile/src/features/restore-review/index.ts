@@ -1,0 +1,2 @@
+export { SendingPausedNotice } from './components/SendingPausedNotice';
+export { RestoreReviewScreen } from './screens/RestoreReviewScreen';
