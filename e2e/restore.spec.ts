@@ -25,7 +25,10 @@ test('after a restore, a payer reviews the payments in flight and resumes sendin
     await press(page, 'Resume sending');
     await enterPin(page);
     await see(page, 'Sending is on');
-    const file = await new Person(url, firm.payer).post('/bank-files', { sourceAccountId: firm.account.id, pin: PIN });
+    const file = await new Person(url, { accessToken: firm.payer.accessToken }).post('/bank-files', {
+      sourceAccountId: firm.account.id,
+      pin: PIN,
+    });
     expect(file.total).toBe(75.25);
   } finally {
     await stop();

@@ -35,7 +35,10 @@ test('a restore equals its source, and sends nothing until a payer has confirmed
   expect(copy.auditLog).toEqual(expect.arrayContaining(source.auditLog));
 
   const { url, services } = await served(target);
-  const [payer, clerk] = [new Person(url, firm.payer), new Person(url, firm.clerk)];
+  const [payer, clerk] = [
+    new Person(url, { accessToken: firm.payer.accessToken }),
+    new Person(url, { accessToken: firm.clerk.accessToken }),
+  ];
   expect(await clerk.get('/restore-review')).toEqual({ restoredFrom: takenAt });
   expect((await payer.try('POST', '/bank-files', { sourceAccountId: facts.accountId, pin: PIN })).codes).toEqual([
     'sending_paused',

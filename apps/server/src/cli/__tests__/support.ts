@@ -44,11 +44,11 @@ export async function expectSmallCompany(url, facts) {
 
   expect(await listed('/invoices', 'total', 'status')).toEqual([
     '12 draft',
-    '199.98 approved',
+    '199.98 scheduled',
     '433.33 approved',
     '520 pending_approval',
-    '723 approved',
-    '75.25 approved',
+    '723 scheduled',
+    '75.25 scheduled',
   ]);
   expect(await listed('/payments', 'amount', 'status', 'payeeName')).toEqual([
     '100 paid Łódź Timber',
