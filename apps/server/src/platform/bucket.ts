@@ -7,7 +7,7 @@ export async function openBucket({ url, ...account }: NonNullable<Settings['s3']
   const { AwsClient } = await import('aws4fetch');
   const client = new AwsClient({ ...account, service: 's3', retries: 3 });
 
-  async function send(method: string, name: string, body?: Uint8Array) {
+  async function send(method: string, name: string, body?: Uint8Array<ArrayBuffer>) {
     const reply = await client.fetch(`${url}/${name}`, { method, body, signal: AbortSignal.timeout(TIMEOUT_MS) });
     const bytes = Buffer.from(await reply.arrayBuffer());
     if (reply.ok) return bytes;
@@ -23,7 +23,7 @@ export async function openBucket({ url, ...account }: NonNullable<Settings['s3']
   });
   return {
     put: async (companyId: string, sha256: string, bytes: Uint8Array) =>
-      void (await send('PUT', `${companyId}/${sha256}`, bytes)),
+      void (await send('PUT', `${companyId}/${sha256}`, new Uint8Array(bytes))),
     get: (companyId: string, sha256: string) => send('GET', `${companyId}/${sha256}`),
   };
 }
