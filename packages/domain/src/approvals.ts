@@ -1,6 +1,6 @@
 // What invoices, POs and expenses share. Each has POST /things/:id/{submit,recall,approve,reject}.
 import * as z from 'zod';
-import { idText, longText, pageOf, reasonSchema, reasonText, versionNumber } from './fields.ts';
+import { idText, longText, pageOf, reasonSchema, reasonText, versionNumber, listTotals } from './fields.ts';
 
 export const ITEM_KINDS = ['invoice', 'purchase_order', 'expense'] as const;
 export type ItemKind = (typeof ITEM_KINDS)[number];
@@ -75,7 +75,7 @@ export const waitingItemSchema = z.object({
 });
 export type WaitingItem = z.infer<typeof waitingItemSchema>;
 /** GET /approvals: what waits on the caller, oldest first. */
-export const waitingPage = pageOf(waitingItemSchema);
+export const waitingPage = pageOf(waitingItemSchema).extend({ totals: listTotals.nullable() });
 
 /** POST /approvals/approve */
 export const bulkApproveBody = z.object({

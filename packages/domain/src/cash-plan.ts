@@ -1,6 +1,6 @@
 // Other pay dates for approved invoices, and what they would do to the forecast.
 import { cashToSettle, type Debt } from './allocation.ts';
-import { addDays, type Day, daysBetween } from './dates.ts';
+import { addDays, type Day, daysBetween, isWeekend } from './dates.ts';
 import type { Planning } from './forecast.ts';
 import { type Money, NO_MONEY, subtractMoney, sumMoney, toAmount, toMoney } from './money.ts';
 import { dailyBalances, notBefore, outlookOf, type Projection } from './projection.ts';
@@ -80,6 +80,10 @@ export function tryPlan(planning: Planning, payDates: PayDates) {
 }
 export type PlanOutcome = ReturnType<typeof tryPlan>;
 
+/** When to pay for a discount: its last day, or the Friday before, since banks send nothing at the weekend. */
+export const discountPayDate = (today: Day, until: Day): Day =>
+  until > today && isWeekend(until) ? discountPayDate(today, addDays(until, -1)) : until;
+
 /** A plan while it is being made. */
 class Draft {
   readonly payDates: PayDates = {};
@@ -138,7 +142,8 @@ function bridgeDips(draft: Draft) {
 function takeDiscounts(draft: Draft) {
   const yieldOf = ({ discount, available }: Bill) => (discount?.amount ?? 0) / available;
   for (const bill of [...draft.bills].sort((a, b) => yieldOf(b) - yieldOf(a))) {
-    if (bill.discount && bill.discount.until < draft.dateOf(bill)) draft.moveIfSafe(bill, bill.discount.until);
+    if (bill.discount && bill.discount.until < draft.dateOf(bill))
+      draft.moveIfSafe(bill, discountPayDate(draft.today, bill.discount.until));
   }
 }
 

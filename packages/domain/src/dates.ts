@@ -18,6 +18,8 @@ export const spellDay = (day: Day) =>
 
 export const daysBetween = (from: Day, to: Day) => (Date.parse(to) - Date.parse(from)) / DAY_MS;
 
+export const isWeekend = (day: Day) => [0, 6].includes(new Date(day).getUTCDay());
+
 const calendars = new Map<string, Intl.DateTimeFormat>();
 
 /** The date on the wall in `timeZone` at `instant`. Throws on an unknown zone. */

@@ -63,6 +63,10 @@ export interface ListPage<Item> {
   nextCursor: string | null;
 }
 
+/** What all the pages of a list come to. */
+export const listTotals = z.object({ count: z.number(), amount: z.number(), currency: z.string() });
+export type TotalledPage<Item> = ListPage<Item> & { totals: z.infer<typeof listTotals> | null };
+
 /** A query parameter such as `status=draft,rejected`. */
 export const commaList = <const Value extends string>(values: readonly Value[]) =>
   z

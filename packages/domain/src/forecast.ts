@@ -1,6 +1,6 @@
 import * as z from 'zod';
 import { tileSchema } from './dashboard.ts';
-import { amountFigure, dayText, idText, nameText, pageOf, pageQuery } from './fields.ts';
+import { amountFigure, dayText, idText, nameText, pageOf, pageQuery, listTotals } from './fields.ts';
 
 /** The parts of what will leave, surest first. */
 export const LAYERS = ['scheduled', 'approved', 'awaiting', 'ordered', 'expenses'] as const;
@@ -121,7 +121,7 @@ export type CashEntry = z.infer<typeof cashEntrySchema>;
 
 /** Also GET /discounts, where `amount` is the saving and `date` its last day. `totals` covers all pages. */
 export const cashEntryPage = pageOf(cashEntrySchema).extend({
-  totals: z.object({ count: z.number(), amount: z.number(), currency: z.string() }),
+  totals: listTotals,
 });
 export type CashEntryPage = z.infer<typeof cashEntryPage>;
 

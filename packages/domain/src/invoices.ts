@@ -17,6 +17,7 @@ import {
   reasonSchema,
   shortText,
   versionNumber,
+  listTotals,
 } from './fields.ts';
 import { arrivalSchema } from './intake.ts';
 
@@ -166,7 +167,7 @@ export type Invoice = z.infer<typeof invoiceSchema>;
 
 /** `totals` covers all pages, in base currency, and comes with the first page of an `owed` list. */
 export const invoicePage = pageOf(invoiceSchema).extend({
-  totals: z.object({ count: z.number(), amount: z.number(), currency: z.string() }).nullable(),
+  totals: listTotals.nullable(),
 });
 export type InvoicePage = z.infer<typeof invoicePage>;
 

@@ -12,6 +12,7 @@ import {
   reasonText,
   shortText,
   signedAmount,
+  listTotals,
 } from './fields.ts';
 import { creditBody } from './invoices.ts';
 import { mailStateSchema } from './mail.ts';
@@ -223,6 +224,8 @@ export const paymentSchema = z.object({
   createdAt: z.string(),
 });
 export type Payment = z.infer<typeof paymentSchema>;
+/** `totals` is in base currency, and comes with the first page of payments that are scheduled or need attention. */
+export const paymentPage = pageOf(paymentSchema).extend({ totals: listTotals.nullable() });
 export const paymentRunSchema = z.object({ payments: z.array(paymentSchema) });
 
 /** GET /payments/:id/remittance; POST emails it again. GET /payments/:id/remittance/pdf is the advice itself. */

@@ -60,6 +60,10 @@ test('a suggestion delays the one bill that bridges a dip, and takes only the di
   });
 });
 
+test('a discount that ends on a Sunday is paid on the Friday', () => {
+  expect(suggestPlan(planning(1000, 0, [['a', 30, 500, [10, 4]]]))).toEqual({ a: '2027-01-08' });
+});
+
 test('nothing is delayed for a dip that never ends', () => {
   const start = planning(1000, 900, [['a', 10, 500]]);
   expect(suggestPlan(start)).toEqual({ a: day(10) });

@@ -70,7 +70,7 @@ export function BalanceCurve({ today, currency, balances, minimum, before, heigh
           {reading}
         </Copy>
         <Copy variant="caption" muted>
-          {[before && '··· Before', minimum !== null && `- - Minimum ${formatShort(minimum)}`]
+          {[before && '· · · Before', minimum !== null && `– – Minimum ${formatShort(minimum)}`]
             .filter(Boolean)
             .join('   ')}
         </Copy>

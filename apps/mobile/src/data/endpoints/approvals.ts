@@ -5,6 +5,7 @@ import {
   type BulkResult,
   type ItemKind,
   type WaitingItem,
+  TotalledPage,
 } from '@payables/domain';
 import { api } from '../api';
 import { paged, type Cursor, type ListPage } from '../paged';
@@ -26,7 +27,7 @@ const AFFECTED = ['Invoice', 'Order', 'Expense', 'Receipt', 'Waiting', 'Dashboar
 
 const approvalsApi = api.injectEndpoints({
   endpoints: (build) => ({
-    waiting: build.infiniteQuery<ListPage<WaitingItem>, void, Cursor>({
+    waiting: build.infiniteQuery<TotalledPage<WaitingItem>, void, Cursor>({
       ...paged('/approvals'),
       providesTags: ['Waiting'],
     }),

@@ -19,6 +19,7 @@ import type {
   pinBody,
   resolveBody,
   staffBankBody,
+  TotalledPage,
 } from '@payables/domain';
 import type * as z from 'zod';
 import type { FileToSend } from '@/platform/formFile';
@@ -85,7 +86,7 @@ export const {
       queryFn: () => settle(readAll<Payable>('/payables')),
       providesTags: ['Payment', 'Invoice', 'Expense', 'Vendor'],
     }),
-    payments: build.infiniteQuery<ListPage<Payment>, PaymentFilters, Cursor>({
+    payments: build.infiniteQuery<TotalledPage<Payment>, PaymentFilters, Cursor>({
       ...paged<PaymentFilters>('/payments'),
       providesTags: ['Payment'],
     }),

@@ -55,7 +55,6 @@ export const readPlan = (text = ''): RunTerms['plan'] =>
 
 export const addUp = (amounts: number[], currency: string) =>
   toAmount(sumMoney(amounts.map((amount) => toMoney(amount, currency))), currency);
-export const isWeekend = (day: Day) => [0, 6].includes(new Date(day).getUTCDay());
 
 export function openDiscount({ discount, pastDiscount }: Payable, on: Day) {
   const offer = discount ?? pastDiscount;

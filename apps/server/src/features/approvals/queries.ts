@@ -11,6 +11,7 @@ import {
   toMoney,
   type WaitingItem,
 } from '@payables/domain';
+import { baseTotals } from '#platform/amounts';
 import { fromJson } from '#platform/database/json';
 import { readPage } from '#platform/database/listing';
 import type { ApprovalRow, ItemRow } from '#platform/database/tables/index';
@@ -103,7 +104,7 @@ export async function listWaiting(scope: Scope, types: ItemTypes, page: PageQuer
       flagged: fromJson(warnings).length > 0 || type.exceptions?.exist(row) === true,
     });
   }
-  return { items: listed, nextCursor };
+  return { items: listed, nextCursor, totals: page.cursor ? null : baseTotals(scope, await waitingTotals(scope)) };
 }
 
 export async function previewRoute(scope: Scope, amount: number) {

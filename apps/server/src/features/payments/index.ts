@@ -1,7 +1,7 @@
 export { chasePayments } from './chase-payments.ts';
 export { dropLapsedDiscounts } from './lapsed-discounts.ts';
 export { sumPayments } from './filter-payments.ts';
-export { presentPayment, presentPayments, scheduledTotals } from './queries.ts';
+export { presentPayment, presentPayments } from './queries.ts';
 export { hasEvent, hearAnswer, loadPayment, recordEvent } from './record-event.ts';
 export { encloseRemittance } from './remittance-advice.ts';
 export { paymentRoutes } from './routes.ts';

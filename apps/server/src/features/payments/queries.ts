@@ -12,6 +12,7 @@ import {
   toAmount,
 } from '@payables/domain';
 import type * as z from 'zod';
+import { baseTotals } from '#platform/amounts';
 import { fromJson } from '#platform/database/json';
 import { readPage } from '#platform/database/listing';
 import type { PaymentRow } from '#platform/database/tables/index';
@@ -93,10 +94,10 @@ export const presentPayment = async (scope: Scope, row: PaymentRow) =>
 
 export async function listPayments(scope: Scope, query: z.infer<typeof paymentQuery>) {
   const { items, nextCursor } = await readPage((await filterPayments(scope, query)).rows, query, ['id'], 'desc');
-  return { items: await presentPayments(scope, items), nextCursor };
+  const isSummed = !query.cursor && (query.attention || query.status?.join() === 'scheduled');
+  const totals = isSummed ? baseTotals(scope, await sumPayments(scope, query)) : null;
+  return { items: await presentPayments(scope, items), nextCursor, totals };
 }
-
-export const scheduledTotals = (scope: Scope) => sumPayments(scope, { status: ['scheduled'] });
 
 export async function readAttention(scope: Scope): Promise<AttentionTotals> {
   const totalOf = async (attention: PaymentAttention) => {

@@ -1,9 +1,9 @@
 import {
   attentionSchema,
-  pageOf,
   pageQuery,
   payablePage,
   paymentBody,
+  paymentPage,
   paymentQuery,
   paymentRunBody,
   paymentRunSchema,
@@ -39,7 +39,7 @@ export const paymentRoutes = [
     summary: 'List payments',
     access: 'books',
     query: paymentQuery,
-    response: pageOf(paymentSchema),
+    response: paymentPage,
     run: (scope, { query }) => listPayments(scope, query),
   }),
   query({

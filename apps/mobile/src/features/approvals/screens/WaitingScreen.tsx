@@ -10,6 +10,7 @@ import { useWaiting } from '../hooks/useWaiting';
 export function WaitingScreen() {
   const waiting = useWaiting();
   const count = waiting.ticked.length;
+  const totals = waiting.query.data?.pages[0]?.totals;
   return (
     <Page
       title="Waiting on me"
@@ -45,6 +46,7 @@ export function WaitingScreen() {
     >
       <PagedList
         query={waiting.query}
+        header={totals?.count ? <TotalBar {...totals} label={formatCount(totals.count, 'item')} /> : null}
         renderItem={(item) => (
           <WaitingCard item={item} ticked={waiting.isTicked(item)} onToggle={() => waiting.toggle(item)} />
         )}

@@ -14,7 +14,8 @@ export function usePayablesHome() {
   const forecast = useForecastQuery({}, { skip: !pays });
   const concerns = data && role ? concernsOf(role, data, forecast.data) : [];
   // An approver's work is the first tile, so nothing goes above it.
-  const urgent = role === 'approver' ? undefined : concerns[0];
+  const urgent =
+    role === 'approver' ? [] : concerns.filter(({ tone }, place) => place === 0 || (pays && tone === 'bad'));
   return {
     // The last period's figures may stand in while the next loads, but not once it has failed.
     query: { data: error ? currentData : data, error, refetch },
@@ -23,7 +24,7 @@ export function usePayablesHome() {
     horizon,
     setHorizon,
     urgent,
-    concerns: concerns.filter((concern) => concern !== urgent),
+    concerns: concerns.filter((concern) => !urgent.includes(concern)),
     decidesFirst: role === 'approver',
     mayInvite: pays,
     captureInvoice: () => router.push('/capture?for=invoice'),

@@ -7,7 +7,7 @@ import { DueHero } from '../components/DueHero';
 import { FirstSteps } from '../components/FirstSteps';
 import { HorizonTotals } from '../components/HorizonTotals';
 import { Tiles } from '../components/Tiles';
-import { UrgentStrip } from '../components/UrgentStrip';
+import { Urgent } from '../components/Urgent';
 import { usePayablesHome } from '../hooks/usePayablesHome';
 
 export function PayablesHome(top: Pick<PageProps, 'title' | 'actions'>) {
@@ -24,7 +24,7 @@ export function PayablesHome(top: Pick<PageProps, 'title' | 'actions'>) {
         {(figures) => (
           <>
             <DueHero figures={figures} />
-            {home.urgent && <UrgentStrip concern={home.urgent} />}
+            {home.urgent.length > 0 && <Urgent concerns={home.urgent} />}
             {home.decidesFirst && <Tiles figures={figures} />}
             {figures.started.invoices ? (
               <>

@@ -1,5 +1,5 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import { addDays, type Day, dayText, notBefore, type Planning } from '@payables/domain';
+import { addDays, type Day, dayText, discountPayDate, notBefore, type Planning } from '@payables/domain';
 import { useForm } from 'react-hook-form';
 import * as z from 'zod';
 import { Button, Card, Copy, DateField, Row, Sheet } from '@/components';
@@ -32,7 +32,11 @@ export function PayDateSheet({
       </Copy>
       <Card variant="rows">
         {bill.discount &&
-          choice('Take the discount', bill.discount.until, `Saves ${formatAmount(bill.discount.amount, currency)}`)}
+          choice(
+            'Take the discount',
+            discountPayDate(today, bill.discount.until),
+            `Saves ${formatAmount(bill.discount.amount, currency)}`,
+          )}
         {choice(bill.dueDate < today ? 'Today' : 'On its due date', onTime)}
         {choice('A week later', addDays(onTime, 7))}
         {choice('Two weeks later', addDays(onTime, 14))}

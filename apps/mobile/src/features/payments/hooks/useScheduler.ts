@@ -1,4 +1,4 @@
-import { addDays, foldText, MAX_RUN, type Payable, type SourceAccount } from '@payables/domain';
+import { addDays, foldText, MAX_RUN, type Payable, type SourceAccount, isWeekend } from '@payables/domain';
 import { router } from 'expo-router';
 import { useState } from 'react';
 import { toast } from '@/components';
@@ -8,7 +8,6 @@ import { replaceWithRecord } from '@/navigation';
 import {
   addUp,
   groupBy,
-  isWeekend,
   lineOf,
   obstacleOf,
   openDiscount,

@@ -2,8 +2,8 @@ import { PAYMENT_STATUSES, type Payment } from '@payables/domain';
 import { router } from 'expo-router';
 import Banknote from 'lucide-react-native/icons/banknote';
 import FileText from 'lucide-react-native/icons/file-text';
-import { Chips, Fab, Page, PagedList, RecordCard, RoundButton, SearchField } from '@/components';
-import { formatAmount, formatDate } from '@/format';
+import { Chips, Fab, Page, PagedList, RecordCard, RoundButton, SearchField, TotalBar } from '@/components';
+import { formatAmount, formatCount, formatDate } from '@/format';
 import { openRecord } from '@/navigation';
 import { AttentionCard } from '../components/AttentionCard';
 import { usePaymentList } from '../hooks/usePaymentList';
@@ -18,6 +18,7 @@ export function PaymentsScreen() {
   const pressing = attention && { value: { attention }, label: ATTENTION_NAMES[attention] };
   const chosen = pressing ?? STATUSES.find(({ value }) => value.status === status) ?? all;
   const isFiltered = chosen !== all || !!search;
+  const totals = list.query.data?.pages[0]?.totals;
   return (
     <Page
       title="Payments"
@@ -32,6 +33,7 @@ export function PaymentsScreen() {
             value={chosen.value}
             onChange={list.show}
           />
+          {!!totals?.count && <TotalBar {...totals} label={formatCount(totals.count, 'payment')} />}
         </>
       }
       fab={pays && <Fab label="Pay bills" onPress={() => router.push('/pay')} />}

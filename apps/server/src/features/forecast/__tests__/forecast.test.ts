@@ -1,3 +1,4 @@
+import { discountPayDate } from '@payables/domain';
 import { expect, test } from 'vitest';
 import { daysAfter, Firm, useServer } from '#testing';
 
@@ -110,11 +111,11 @@ test('a suggested plan, once scheduled, gives the forecast that it promised', as
 
   const plan = await payer.get('/forecast/plan/suggestion');
   expect(plan).toMatchObject({
-    payDates: { [offered.id]: day(5), [large.id]: day(15) },
+    payDates: { [offered.id]: discountPayDate(firm.today, day(5)), [large.id]: day(15) },
     delayed: [{ id: large.id, daysLate: 5 }],
     discountsWon: 2,
   });
-  await pay(offered, 98, 5, { takeDiscount: true });
+  await pay(offered, 98, 0, { payDate: plan.payDates[offered.id], takeDiscount: true });
   await pay(large, 700, 15);
   expect(await payer.get('/forecast')).toMatchObject({ lowest: plan.lowest, firstUnder: null });
   expect((await payer.get('/forecast/plan')).bills).toEqual([]);

@@ -4,8 +4,18 @@ import { Copy, Tap } from '@/components';
 import { radius, space, usePalette } from '@/theme';
 import type { Concern } from '../attention';
 
-/** The one thing to see to first. */
-export function UrgentStrip({ concern: { title, note, value, icon: Icon, tone, onPress } }: { concern: Concern }) {
+/** What to see to before anything else. */
+export function Urgent({ concerns }: { concerns: Concern[] }) {
+  return (
+    <View style={{ gap: space.sm }}>
+      {concerns.map((concern) => (
+        <Strip key={concern.title} concern={concern} />
+      ))}
+    </View>
+  );
+}
+
+function Strip({ concern: { title, note, value, icon: Icon, tone, onPress } }: { concern: Concern }) {
   const { ink, tint } = usePalette().tones[tone];
   return (
     <Tap onPress={onPress} style={[styles.strip, { backgroundColor: tint }]}>
@@ -24,6 +34,13 @@ export function UrgentStrip({ concern: { title, note, value, icon: Icon, tone, o
 }
 
 const styles = StyleSheet.create({
-  strip: { flexDirection: 'row', alignItems: 'center', gap: space.md, padding: space.md, borderRadius: radius.lg },
+  strip: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.md,
+    paddingHorizontal: space.md,
+    paddingVertical: space.sm,
+    borderRadius: radius.lg,
+  },
   words: { flex: 1 },
 });
