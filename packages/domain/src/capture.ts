@@ -48,6 +48,16 @@ export const invoiceReadingSchema = z
   .extend({ evidence });
 export type InvoiceReading = z.infer<typeof invoiceReadingSchema>;
 
+/** Asks for a long scan again for as long as each answer leaves fewer pages unread. */
+export async function readOn<Answer>(ask: () => Promise<Answer>, unreadIn: (answer: Answer) => number[] | undefined) {
+  for (let left = Infinity; ;) {
+    const answer = await ask();
+    const unread = unreadIn(answer)?.length ?? 0;
+    if (unread === 0 || unread >= left) return answer;
+    left = unread;
+  }
+}
+
 export const receiptReadingSchema = z
   .object({ merchant: z.string(), date: z.string(), amount: z.number(), currency: z.string() })
   .partial()

@@ -1,4 +1,5 @@
 import type { InvoiceReading, ReceiptReading } from '@payables/domain';
+import { fillGaps, hasGaps } from './einvoice/fill-gaps.ts';
 import { findEInvoice, layOut, parseEInvoice, toReading } from './einvoice/index.ts';
 import { withPdf, type Pdf } from './files/pdf.ts';
 import { decodePicture, toJpeg, type Raster } from './files/raster.ts';
@@ -101,9 +102,14 @@ export const jobs = {
       case 'pdf':
         return withPdf(bytes, async (pdf) => {
           const stated = findEInvoice(pdf.attachments());
-          return stated
-            ? { ...toReading(stated), pageCount: pdf.pageCount }
-            : readPrintedPdf(pdf, bytes, context, turnMs);
+          if (!stated) return readPrintedPdf(pdf, bytes, context, turnMs);
+          const reading = { ...toReading(stated), pageCount: pdf.pageCount };
+          if (!hasGaps(stated)) return reading;
+          const printed = await readPrintedPdf(pdf, bytes, context, turnMs).catch((error: unknown) => {
+            if (error instanceof Unreadable) return undefined;
+            throw error;
+          });
+          return printed ? fillGaps(stated, reading, printed) : reading;
         });
       case 'picture': {
         const picture = await decodePicture(bytes);

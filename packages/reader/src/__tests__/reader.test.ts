@@ -73,6 +73,15 @@ describe('e-invoices', { timeout: 60_000 }, () => {
     });
   });
 
+  it('takes from the print the due date and lines that the XML leaves out', async () => {
+    const totalsOnly = Buffer.from(cii.toString().replace('20.10', '16.60').replace('120.60', '182.60'));
+    const hybrid = await makePdf((pdf) => {
+      drawInvoice(pdf);
+      pdf.file(totalsOnly, { name: 'factur-x.xml' });
+    });
+    expect(await read(hybrid)).toMatchObject({ number: 'AV-9', dueDate: '2026-04-15', lines: INVOICE_FIELDS.lines });
+  });
+
   it('draws XML as a page that can be read', async () => {
     expect(await read(await reader.renderPage(ubl(), 1))).toMatchObject({ number: '0071', total: 72 });
     await expect(reader.renderPage(ubl(), 2)).rejects.toMatchObject({ reason: 'no-such-page' });

@@ -1,5 +1,5 @@
-import type { InvoiceReading } from '@payables/domain';
-import type { DocumentReading } from '@payables/reader';
+import { type InvoiceReading, readOn } from '@payables/domain';
+import { type DocumentReading, Unreadable } from '@payables/reader';
 import type { Lessons } from '#platform/database/tables/index';
 import type { CompanyScope } from '#platform/scope';
 import { applyLessons } from './apply-lessons.ts';
@@ -17,13 +17,9 @@ async function readDocument(
 ) {
   const takeTurn = () =>
     services.reader.readInvoice(bytes, { companyName: company.name, country: company.country, today, vendorNames });
-  let reading = await takeTurn();
-  for (
-    let left = Infinity;
-    !user && reading.unreadPages && reading.unreadPages.length < left;
-    reading = await takeTurn()
-  )
-    left = reading.unreadPages.length;
+  if (user) return takeTurn();
+  const reading = await readOn(takeTurn, ({ unreadPages }) => unreadPages);
+  if (reading.unreadPages) throw new Unreadable('slow');
   return reading;
 }
 
