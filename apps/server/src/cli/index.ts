@@ -3,12 +3,14 @@ import type { Command } from './command.ts';
 import { moveToPostgres } from './move-to-postgres.ts';
 import { resetPassword } from './reset-password.ts';
 import { demo, start } from './serve.ts';
+import { verify } from './verify.ts';
 
 const commands = new Map<string, Command>([
   ['start', start],
   ['demo', demo],
   ['backup', backup],
   ['restore', restore],
+  ['verify', verify],
   ['move-to-postgres', moveToPostgres],
   ['reset-password', resetPassword],
 ]);

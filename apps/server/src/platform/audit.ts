@@ -1,4 +1,5 @@
 import { type Activity, foldText } from '@payables/domain';
+import { headAt, linkAfter, type Unchained } from './audit-chain.ts';
 import { toJson } from './database/json.ts';
 import { newId } from './ids.ts';
 import type { CompanyTx } from './write.ts';
@@ -13,12 +14,41 @@ export interface AuditEntry {
   changes?: Activity['changes'];
 }
 
-export async function audit({ db, user, now }: CompanyTx, { changes = [], ...entry }: AuditEntry): Promise<Activity> {
-  const activity = { ...entry, id: newId(), at: now, userId: user?.id ?? null, userName: user?.name ?? 'Payables' };
-  const searchText = foldText(`${activity.userName} ${entry.action} ${entry.summary}`);
-  await db
+/** As either engine gives it back, which is what must be sealed: with no NUL and no half of a surrogate pair. */
+const storable = (text: string) => Buffer.from(text).toString().replaceAll('\0', '');
+
+/**
+ * Moves the company's head on to this entry. The head came with the company's lock, so this is one statement, unless
+ * a savepoint was rolled back or another scope of the same transaction has written since.
+ */
+async function takeNextLink({ db, company, services }: CompanyTx, entry: Unchained) {
+  const { sign } = services.secrets;
+  for (;;) {
+    const link = linkAfter(sign, company.id, company, entry);
+    const head = headAt(sign, link);
+    const { numUpdatedRows } = await db
+      .updateTable('companies')
+      .set(head)
+      .where('auditHead', '=', company.auditHead)
+      .executeTakeFirstOrThrow();
+    if (numUpdatedRows > 0) {
+      Object.assign(company, head);
+      return link;
+    }
+    Object.assign(
+      company,
+      await db.selectFrom('companies').select(['auditLength', 'auditHead']).executeTakeFirstOrThrow(),
+    );
+  }
+}
+
+export async function audit(tx: CompanyTx, { changes = [], ...entry }: AuditEntry): Promise<Activity> {
+  const [userName, summary] = [storable(tx.user?.name ?? 'Payables'), storable(entry.summary)];
+  const activity = { ...entry, id: newId(), at: tx.now, userId: tx.user?.id ?? null, userName, summary };
+  const row = { ...activity, changes: toJson(changes), searchText: foldText(`${userName} ${entry.action} ${summary}`) };
+  await tx.db
     .insertInto('auditLog')
-    .values({ ...activity, changes: toJson(changes), searchText })
+    .values({ ...row, ...(await takeNextLink(tx, row)) })
     .execute();
   return { ...activity, changes };
 }

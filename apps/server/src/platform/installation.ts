@@ -4,11 +4,13 @@ import { writeArchive } from './backup/archive.ts';
 import { newTally, partsOf } from './backup/contents.ts';
 import { inSnapshot, withSchemaLock } from './database/engines.ts';
 import { appliedMigrations, migrate, pendingMigrations } from './database/migrate.ts';
+import { AUDIT_CHAIN, keyCheck } from './database/migrations/017-audit-chain.ts';
 import { type Database, openDatabase } from './database/open.ts';
 import { findKey, newKey, secretsFrom, storeKey } from './secrets.ts';
 import type { Settings } from './settings.ts';
 
-const keyCheckOf = (key: Buffer) => secretsFrom(key).sign('installation');
+const keyCheckOf = (key: Buffer, pending: string[] = []) =>
+  keyCheck(secretsFrom(key).sign, !pending.includes(AUDIT_CHAIN));
 
 /** The mode of the data and the key that sealed it, or nothing for a new database. Throws if they cannot be served. */
 export async function findInstallation(db: Database, settings: Settings) {
@@ -18,7 +20,7 @@ export async function findInstallation(db: Database, settings: Settings) {
   if (!stored) return { pending, found: null };
   if (stored.mode === 'moved') throw new Error('This data was moved to PostgreSQL. Set DATABASE_URL.');
   const key = await findKey(settings);
-  if (!key || keyCheckOf(key) !== stored.keyCheck) {
+  if (!key || keyCheckOf(key, pending) !== stored.keyCheck) {
     const source = settings.secretKey ? 'SECRET_KEY' : `The secret.key in ${settings.dataDir}`;
     throw new Error(
       `${source} ${key ? 'does not belong to this database' : 'is missing'}. Put the original in DATA_DIR or SECRET_KEY.`,
@@ -52,7 +54,7 @@ export const prepareInstallation = (db: Database, settings: Settings) =>
     if (found && found.mode !== mode)
       throw new Error(`This is ${found.mode} data. Set DATA_DIR to another folder for ${mode} data.`);
     if (found && pending[0]) await backUpBefore(pending[0], settings, found.key);
-    await migrate(trx, pending);
+    await migrate(trx, pending, found?.key);
     if (found) return found.key;
     const key = (await findKey(settings)) ?? (await storeKey(settings, newKey()));
     await trx

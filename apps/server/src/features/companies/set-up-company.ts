@@ -1,6 +1,7 @@
 import { type companyBody, DEFAULT_APPROVAL_LIMITS } from '@payables/domain';
 import type * as z from 'zod';
 import { audit } from '#platform/audit';
+import { EMPTY_LOG } from '#platform/audit-chain';
 import { toJson } from '#platform/database/json';
 import type { Database } from '#platform/database/open';
 import { broken } from '#platform/errors';
@@ -22,6 +23,7 @@ export async function setUpCompany(
     .insertInto('companies')
     .values({
       ...details,
+      ...EMPTY_LOG,
       id: membership.companyId,
       timeZone,
       approvalLimits: toJson(DEFAULT_APPROVAL_LIMITS),

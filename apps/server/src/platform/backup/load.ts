@@ -59,7 +59,7 @@ export async function loadParts(trx: Database, settings: Settings, files: FileSt
     } else if (!isWhole) throw damaged(`${path} is damaged`);
   }
   if (!isWhole) throw damaged('it stops early');
-  await migrate(trx, later);
+  await migrate(trx, later, key);
   if (!keyInPlace) await storeKey(settings, key);
   return { ...tally, takenAt: manifest.takenAt };
 }

@@ -1,4 +1,5 @@
 import { sql } from 'kysely';
+import { secretsFrom } from '../secrets.ts';
 import { engineOf, listTables } from './engines.ts';
 import { migrationsFor } from './migrations/index.ts';
 import type { Database } from './open.ts';
@@ -27,9 +28,9 @@ export function pendingMigrations(applied: string[]) {
   return known.filter((name) => !applied.includes(name));
 }
 
-/** Call it under the schema lock, so that all of them take effect or none does. */
-export async function migrate(trx: Database, names: string[]) {
-  const [migrations, ledger] = [migrationsFor(engineOf(trx)), sql.table(LEDGER)];
+/** Call it under the schema lock, so that all of them take effect or none does. Tables that hold data need their key. */
+export async function migrate(trx: Database, names: string[], key?: Buffer) {
+  const [migrations, ledger] = [migrationsFor(engineOf(trx), key && secretsFrom(key).sign), sql.table(LEDGER)];
   await sql`create table if not exists ${ledger}
     (name varchar(255) not null primary key, timestamp varchar(255) not null)`.execute(trx);
   for (const name of names) {

@@ -1,4 +1,5 @@
 import type { Migration } from 'kysely';
+import type { Sign } from '../../audit-chain.ts';
 import { firstTables } from './001-first-tables.ts';
 import { paymentTables } from './002-payments.ts';
 import { ticketTables } from './003-tickets.ts';
@@ -12,10 +13,11 @@ import { orderingInDepth } from './010-ordering.ts';
 import { forecastTables } from './011-forecast.ts';
 import { ledgerTables } from './015-ledger.ts';
 import { operationTables } from './013-operations.ts';
+import { AUDIT_CHAIN, auditChain } from './017-audit-chain.ts';
 import { type Engine, script } from './script.ts';
 
 /** A released migration is never edited. Add the next one. */
-export const migrationsFor = (engine: Engine): Record<string, Migration> => ({
+export const migrationsFor = (engine: Engine, sign: Sign | null = null): Record<string, Migration> => ({
   '001-first-tables': script(engine, firstTables(engine)),
   '002-payments': script(engine, paymentTables),
   '003-tickets': script(engine, ticketTables),
@@ -29,4 +31,5 @@ export const migrationsFor = (engine: Engine): Record<string, Migration> => ({
   '011-forecast': script(engine, forecastTables),
   '015-ledger': script(engine, ledgerTables),
   '013-operations': script(engine, operationTables),
+  [AUDIT_CHAIN]: auditChain(engine, sign),
 });

@@ -1,7 +1,13 @@
 import type { Role } from '@payables/domain';
 import type { Flag, Json } from '../json.ts';
 
-export interface CompanyRow {
+/** Where the company's audit log ends. */
+export interface AuditHead {
+  auditLength: number;
+  auditHead: string;
+}
+
+export interface CompanyRow extends AuditHead {
   id: string;
   name: string;
   baseCurrency: string;

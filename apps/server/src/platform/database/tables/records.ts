@@ -25,6 +25,9 @@ export interface AuditRow {
   summary: string;
   changes: Json<Activity['changes']>;
   searchText: string;
+  /** In the company's chain, from 1. */
+  place: number;
+  seal: string;
 }
 
 export interface NotificationRow {
