@@ -19,14 +19,18 @@ export const PIXEL = Buffer.from(
   'base64',
 );
 
-/** Runs a real server with data of its own for the tests of one file. Has `url` and `services` once they start. */
-export function useServer(variables = {}) {
+/**
+ * Runs a real server with data of its own for the tests of one file. Has `url` and `services` once they start.
+ * Tests that replace a part of `services` pass `alone`, so that no second server takes their requests.
+ */
+export function useServer(variables = {}, { alone = false } = {}) {
   let running;
   let aheadMs = 0;
   let settings;
   const start = async () => {
     const port = Number(server.url?.split(':')[2] ?? 0);
     running = await serve(settings, { port, clock: () => new Date(Date.now() + aheadMs) });
+    if (alone) await running.loseTwin();
     Object.assign(server, { url: running.url, services: running.services });
   };
   const stop = () => running.stop();

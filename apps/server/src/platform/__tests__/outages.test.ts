@@ -2,7 +2,7 @@ import { sql } from 'kysely';
 import { expect, onTestFinished, test, vi } from 'vitest';
 import { Firm, useServer } from '#testing';
 
-const server = useServer({ LOG_LEVEL: 'silent' });
+const server = useServer({ LOG_LEVEL: 'silent' }, { alone: true });
 
 test.skipIf(process.env.TEST_DATABASE_URL)('a full database says so, and works again once it has room', async () => {
   const { payer } = await Firm.open(server.url);

@@ -3,7 +3,7 @@ import { writeUnattended } from '#platform/write';
 import { Firm, invoicePdf, useServer } from '#testing';
 import { admitDraft, readNextArrival } from '../index.ts';
 
-const server = useServer();
+const server = useServer({}, { alone: true });
 const VENDOR = 'Kestrel Lumber';
 
 async function arrive(bytes?: Buffer) {

@@ -7,7 +7,7 @@ import { fetchMail } from '../index.ts';
 
 const imap = hasDovecot ? await startDovecot() : undefined;
 afterAll(() => imap?.stop());
-const server = useServer({ IMAP_URL: imap?.url });
+const server = useServer({ IMAP_URL: imap?.url }, { alone: true });
 
 const picture = (width: number, height: number) =>
   sharp({ create: { width, height, channels: 3, background: 'white' } })
