@@ -1,5 +1,5 @@
-import { type Money, spellMoney, statusByBalance, subtractMoney, sumMoney } from '@payables/domain';
-import { postInvoice } from '#features/ledger';
+import { type Money, NO_MONEY, spellMoney, statusByBalance, subtractMoney, sumMoney } from '@payables/domain';
+import { netBalance, postInvoice } from '#features/ledger';
 import { enteredMoney } from '#platform/amounts';
 import { audit } from '#platform/audit';
 import type { InvoiceRow } from '#platform/database/tables/index';
@@ -57,6 +57,9 @@ export async function takeBackCredit(tx: Tx, id: string, creditId: string, reaso
   await tx.db.updateTable('credits').set(undone).where('id', '=', creditId).execute();
   const amount = spellMoney(credit.amount, invoice.currency);
   const summary = `Took back ${amount} of ${nameOf(note)} from ${nameOf(invoice)}: ${reason}`;
-  for (const row of [invoice, note])
-    await storeBalance(tx, row, sumMoney([row.balance, credit.amount]), { action: 'invoice.credit_undone', summary });
+  const entry = { action: 'invoice.credit_undone', summary };
+  // On an overpaid invoice, the credit may have covered nothing.
+  const owed = await netBalance(tx, invoice);
+  await storeBalance(tx, invoice, owed > 0 ? owed : NO_MONEY, entry);
+  await storeBalance(tx, note, sumMoney([note.balance, credit.amount]), entry);
 }

@@ -1,4 +1,4 @@
 export { bringForward } from './bring-forward.ts';
 export { postAccrual } from './post-accrual.ts';
-export { postInvoice } from './post-invoice.ts';
+export { netBalance, postInvoice } from './post-invoice.ts';
 export { STILL_STANDING } from './standing.ts';

@@ -61,6 +61,10 @@ async function effectsOn({ db, company, today }: CompanyTx, row: InvoiceRow): Pr
   ];
 }
 
+/** The document's balance by its records. Unlike the stored one, it goes below zero where it was overpaid. */
+export const netBalance = async (tx: CompanyTx, row: InvoiceRow) =>
+  sumMoney((await effectsOn(tx, row)).map(({ amount }) => amount));
+
 /** What must be entered for the ledger to show `effects`. */
 function differences(effects: Effect[], posted: LedgerRow[], today: Day) {
   const byCause = new Map<string, Effect>();

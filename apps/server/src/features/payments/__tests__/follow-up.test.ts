@@ -1,5 +1,7 @@
 import { beforeEach, expect, test } from 'vitest';
+import { writeUnattended } from '#platform/write';
 import { daysAfter, Firm, PASSWORD, PIN, useServer } from '#testing';
+import { hearAnswer, loadPayment } from '../record-event.ts';
 
 const BANK = { bankCode: '021000021', accountNumber: '55501234' };
 const server = useServer();
@@ -115,6 +117,21 @@ test('a run applies its credits first, and keeps none of them when it is refused
   expect((await firm.reread(note)).balance).toBe(40);
   expect((await run(58.8)).status).toBe(201);
   expect(await firm.reread(invoice)).toMatchObject({ status: 'scheduled', balance: 60, available: 0 });
+});
+
+test('taking a credit back from an overpaid invoice leaves nothing to pay again', async () => {
+  const payment = await pay(100);
+  await exportFile();
+  await resolve(payment, 'failed');
+  const note = await firm.approved(vendor, [[1, 30]], { kind: 'credit_note' });
+  const { credits } = await firm.clerk.post(`/invoices/${invoice.id}/credits`, { creditNoteId: note.id, amount: 30 });
+  await writeUnattended(server.services, firm.id, async (tx) =>
+    hearAnswer(tx, await loadPayment(tx, payment.id), { id: 'late', outcome: 'paid' }),
+  );
+  await resolve(payment, 'paid');
+  await firm.clerk.post(`/invoices/${invoice.id}/credits/${credits[0].id}/undo`, { reason: 'It was paid in full' });
+  expect(await firm.reread(invoice)).toMatchObject({ status: 'paid', balance: 0, available: 0 });
+  expect((await firm.reread(note)).balance).toBe(30);
 });
 
 test('a new balance still lacks the unsent transfers, and already holds an earlier cheque', async () => {
