@@ -1,4 +1,5 @@
 import { intakeAddressSchema, intakeBody, invoiceSchema, pageQuery, reviewPage, reviewSchema } from '@payables/domain';
+import { addAuthor } from '#features/approvals';
 import { readInvoice } from '#features/invoices';
 import { broken } from '#platform/errors';
 import { command, query } from '#platform/http/route';
@@ -26,8 +27,12 @@ export const intakeRoutes = [
     creates: true,
     body: intakeBody,
     response: invoiceSchema,
-    run: async (tx, { body }) =>
-      readInvoice(tx, await admitDraft(tx, { ...body, source: 'upload', sender: tx.user.name })),
+    async run(tx, { body }) {
+      const id = await admitDraft(tx, { ...body, source: 'upload', sender: tx.user.name });
+      // The file decides every figure, so whoever chose it must not approve it.
+      await addAuthor(tx, id);
+      return readInvoice(tx, id);
+    },
   }),
   query({
     path: '/intake',

@@ -90,6 +90,14 @@ describe('arrived drafts', { timeout: 60_000 }, () => {
     expect(await firm.clerk.get('/intake')).toMatchObject({ count: 0, items: [] });
   });
 
+  it('cannot be approved by whoever uploaded them', async () => {
+    const { firm, fileKey } = await arrive();
+    const { id } = await firm.approver.post('/invoices/intake', { fileKeys: [fileKey] });
+    await server.readArrivals();
+    const { version } = await firm.clerk.post(`/invoices/${id}/submit`);
+    expect((await firm.approver.try('POST', `/invoices/${id}/approve`, { version })).codes).toEqual(['self_approval']);
+  });
+
   it("are made once for a repeated request, and never of another company's file", async () => {
     const { firm, fileKey, draft } = await arrive();
     const send = (to: Firm) =>
