@@ -1,5 +1,5 @@
 import { afterAll, beforeEach, expect, test } from 'vitest';
-import { mailAbout, queueMail } from '#platform/mail/queue';
+import { mailAbout, queueMail, withdrawMail } from '#platform/mail/queue';
 import { sendWaitingMail } from '#platform/mail/send';
 import { writeUnattended } from '#platform/write';
 import { Firm, openMailbox, useServer } from '#testing';
@@ -47,4 +47,18 @@ test('a refused address is given up at once', async () => {
   mailbox.refusal = 550;
   await server.sendMail();
   expect(await state()).toMatchObject({ state: 'failed', problem: expect.stringContaining('Check the address') });
+});
+
+test('a letter that is withdrawn while an earlier one is being sent stays unsent', async () => {
+  await queued('first@example.test', { enclosure: 'note' });
+  server.passMs(1000);
+  const { id } = await Firm.open(server.url);
+  const letter = { to: 'second@example.test', refType: 'note', refId: 'n2', subject: 'Hello', text: 'Hi' };
+  await writeUnattended(server.services, id, (tx) => queueMail(tx, letter));
+  async function note() {
+    await writeUnattended(server.services, id, (tx) => withdrawMail(tx, ['n2']));
+    return { filename: 'note.txt', content: Buffer.from('enclosed') };
+  }
+  await sendWaitingMail(server.services, { note });
+  expect([mailbox.to('first@example.test').length, mailbox.to(letter.to).length]).toEqual([1, 0]);
 });

@@ -23,13 +23,14 @@ const update = ({ db }: Services, { companyId, id }: Outgoing, changes: Partial<
 
 const inMinutes = ({ clock }: Services, minutes: number) => addMinutes(clock(), minutes);
 
-/** Of several servers that see one letter, one wins it. */
+/** Of several servers that see one letter, one wins it, unless it was withdrawn while those before it went. */
 async function claim(services: Services, mail: Outgoing) {
   const { numUpdatedRows } = await update(services, mail, {
     attempts: mail.attempts + 1,
     nextTryAt: inMinutes(services, CLAIM_MINUTES),
   })
     .where('attempts', '=', mail.attempts)
+    .where('state', '=', 'waiting')
     .executeTakeFirstOrThrow();
   return numUpdatedRows > 0;
 }
@@ -83,6 +84,9 @@ export async function sendWaitingMail(services: Services, enclosures: Enclosures
         return afterFailure(services, mail, error as object);
       },
     );
-    await update(services, mail, outcome).execute();
+    // A letter that was withdrawn during a failed try gets no other.
+    await update(services, mail, outcome)
+      .$if(outcome.nextTryAt !== null, (rows) => rows.where('state', '=', 'waiting'))
+      .execute();
   }
 }
