@@ -64,8 +64,9 @@ async function unbilledOrders(scope: CompanyScope): Promise<Entry[]> {
   const rows = await scope.db
     .selectFrom('purchaseOrders as po')
     .innerJoin('vendors', 'vendors.id', 'po.vendorId')
-    .select(['po.id', 'number', 'name', 'terms', 'deliveryDate', 'approvedLines', 'billed', 'po.currency', 'fxRate'])
-    // While a revision is drafted or decided, the last approved lines stay in force.
+    .select(['po.id', 'number', 'name', 'terms', 'approvedLines', 'billed', 'po.currency', 'fxRate'])
+    // While a revision is drafted or decided, the last approved date and lines stay in force.
+    .select(({ fn }) => fn.coalesce('awaitedBy', 'deliveryDate').as('deliveryDate'))
     .where('status', 'in', [...OPEN_ORDER_STATUSES, 'draft', 'pending'])
     // Spares reading the many that are delivered and billed in full, but not closed.
     .where((po) => po('status', '<>', 'received').or('billed', '<>', po.ref('received')))

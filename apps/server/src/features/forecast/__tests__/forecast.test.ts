@@ -135,3 +135,10 @@ test("balances are for payers, and one company cannot name another's account or 
   await firm.payer.delete(`/inflows/${inflow.id}`);
   expect((await firm.payer.get('/inflows')).items).toEqual([]);
 });
+
+test('a revision moves an order only once it is approved', async () => {
+  const { firm, payer, day } = await openFirm();
+  const { id, version } = await firm.order(await firm.vendor({ terms: { netDays: 30 } }), [[10, 20]]);
+  await firm.clerk.patch(`/purchase-orders/${id}`, { version, deliveryDate: day(200) });
+  expect((await payer.get('/forecast/entries?flow=ordered')).items).toMatchObject([{ date: day(37), amount: 200 }]);
+});
