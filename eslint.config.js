@@ -83,8 +83,12 @@ export default defineConfig(
   boundary(`${SERVER}/platform/**`, noFeatures),
   featureBoundaries(`${SERVER}/features`, { regex: '/demo/', message: 'Features never import the demo.' }),
 
-  boundary(`${APP}/app/**`, { regex: '^(?!@/features/[^/]+$)', message: 'Routes import only feature indexes.' }),
+  boundary(`${APP}/app/**`, {
+    regex: '^(?!@/(features/[^/]+|screens/screen)$)',
+    message: 'A route only names its screen.',
+  }),
   boundary(`${APP}/src/**`, noServerCode, noRoutes, noFeatures),
+  boundary(`${APP}/src/screens/**`, noServerCode, noRoutes),
   boundary(`${APP}/src/{data,platform}/**`, noServerCode, noRoutes, noFeatures, {
     regex: '^(@/|(\\.\\./)+)(components|theme)(/|$)',
     message: 'Data and platform code import no UI.',

@@ -1,1 +1,3 @@
-export { AlertsScreen as default } from '@/features/alerts';
+import { screen } from '@/screens/screen';
+
+export default screen('AlertsScreen');

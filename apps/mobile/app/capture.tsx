@@ -1,1 +1,3 @@
-export { CaptureScreen as default } from '@/features/capture';
+import { screen } from '@/screens/screen';
+
+export default screen('CaptureScreen');

@@ -1,1 +1,3 @@
-export { CardsScreen as default } from '@/features/cards';
+import { screen } from '@/screens/screen';
+
+export default screen('CardsScreen');

@@ -1,1 +1,3 @@
-export { CompanySetupScreen as default } from '@/features/company';
+import { screen } from '@/screens/screen';
+
+export default screen('CompanySetupScreen');

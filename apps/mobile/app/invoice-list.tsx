@@ -1,1 +1,3 @@
-export { FilteredInvoicesScreen as default } from '@/features/invoices';
+import { screen } from '@/screens/screen';
+
+export default screen('FilteredInvoicesScreen');

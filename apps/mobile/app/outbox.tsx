@@ -1,1 +1,3 @@
-export { OutboxScreen as default } from '@/features/outbox';
+import { screen } from '@/screens/screen';
+
+export default screen('OutboxScreen');

@@ -1,1 +1,3 @@
-export { PaymentsScreen as default } from '@/features/payments';
+import { screen } from '@/screens/screen';
+
+export default screen('PaymentsScreen');

@@ -1,1 +1,3 @@
-export { ReportsScreen as default } from '@/features/reports';
+import { screen } from '@/screens/screen';
+
+export default screen('ReportsScreen');

@@ -1,1 +1,3 @@
-export { ResetPasswordScreen as default } from '@/features/auth';
+import { screen } from '@/screens/screen';
+
+export default screen('ResetPasswordScreen');

@@ -1,1 +1,3 @@
-export { RestoreReviewScreen as default } from '@/features/restore-review';
+import { screen } from '@/screens/screen';
+
+export default screen('RestoreReviewScreen');

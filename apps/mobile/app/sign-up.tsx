@@ -1,1 +1,3 @@
-export { SignUpScreen as default } from '@/features/auth';
+import { screen } from '@/screens/screen';
+
+export default screen('SignUpScreen');

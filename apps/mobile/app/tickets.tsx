@@ -1,1 +1,3 @@
-export { TicketsScreen as default } from '@/features/support';
+import { screen } from '@/screens/screen';
+
+export default screen('TicketsScreen');

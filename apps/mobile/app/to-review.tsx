@@ -1,1 +1,3 @@
-export { ToReviewScreen as default } from '@/features/intake';
+import { screen } from '@/screens/screen';
+
+export default screen('ToReviewScreen');

@@ -1,1 +1,3 @@
-export { VendorListScreen as default } from '@/features/vendors';
+import { screen } from '@/screens/screen';
+
+export default screen('VendorListScreen');

@@ -1,1 +1,3 @@
-export { WaitingScreen as default } from '@/features/approvals';
+import { screen } from '@/screens/screen';
+
+export default screen('WaitingScreen');

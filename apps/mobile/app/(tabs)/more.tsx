@@ -1,1 +1,3 @@
-export { MoreScreen as default } from '@/features/settings';
+import { screen } from '@/screens/screen';
+
+export default screen('MoreScreen');

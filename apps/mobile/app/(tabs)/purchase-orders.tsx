@@ -1,1 +1,3 @@
-export { OrderListScreen as default } from '@/features/purchase-orders';
+import { screen } from '@/screens/screen';
+
+export default screen('OrderListScreen');

@@ -1,1 +1,3 @@
-export { ReceiptGalleryScreen as default } from '@/features/receipts';
+import { screen } from '@/screens/screen';
+
+export default screen('ReceiptGalleryScreen');

@@ -1,1 +1,3 @@
-export { ExpenseEditorScreen as default } from '@/features/expenses';
+import { screen } from '@/screens/screen';
+
+export default screen('ExpenseEditorScreen');

@@ -1,1 +1,3 @@
-export { InflowScreen as default } from '@/features/forecast';
+import { screen } from '@/screens/screen';
+
+export default screen('InflowScreen');

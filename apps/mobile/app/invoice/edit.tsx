@@ -1,1 +1,3 @@
-export { InvoiceEditorScreen as default } from '@/features/invoice-editor';
+import { screen } from '@/screens/screen';
+
+export default screen('InvoiceEditorScreen');

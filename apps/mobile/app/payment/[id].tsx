@@ -1,1 +1,3 @@
-export { PaymentScreen as default } from '@/features/payments';
+import { screen } from '@/screens/screen';
+
+export default screen('PaymentScreen');

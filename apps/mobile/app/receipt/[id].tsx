@@ -1,1 +1,3 @@
-export { ReceiptScreen as default } from '@/features/receipts';
+import { screen } from '@/screens/screen';
+
+export default screen('ReceiptScreen');

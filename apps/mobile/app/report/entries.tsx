@@ -1,1 +1,3 @@
-export { EntriesScreen as default } from '@/features/reports';
+import { screen } from '@/screens/screen';
+
+export default screen('EntriesScreen');

@@ -1,1 +1,3 @@
-export { RollForwardScreen as default } from '@/features/reports';
+import { screen } from '@/screens/screen';
+
+export default screen('RollForwardScreen');

@@ -1,1 +1,3 @@
-export { SpendScreen as default } from '@/features/reports';
+import { screen } from '@/screens/screen';
+
+export default screen('SpendScreen');

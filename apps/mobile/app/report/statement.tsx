@@ -1,1 +1,3 @@
-export { StatementScreen as default } from '@/features/reports';
+import { screen } from '@/screens/screen';
+
+export default screen('VendorStatementScreen');

@@ -1,1 +1,3 @@
-export { UnbilledScreen as default } from '@/features/reports';
+import { screen } from '@/screens/screen';
+
+export default screen('UnbilledScreen');

@@ -1,1 +1,3 @@
-export { ApprovalRulesScreen as default } from '@/features/settings';
+import { screen } from '@/screens/screen';
+
+export default screen('ApprovalRulesScreen');

@@ -1,1 +1,3 @@
-export { InviteScreen as default } from '@/features/settings';
+import { screen } from '@/screens/screen';
+
+export default screen('InviteScreen');

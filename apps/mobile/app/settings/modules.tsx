@@ -1,1 +1,3 @@
-export { ModulesScreen as default } from '@/features/modules';
+import { screen } from '@/screens/screen';
+
+export default screen('ModulesScreen');

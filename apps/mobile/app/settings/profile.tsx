@@ -1,1 +1,3 @@
-export { ProfileScreen as default } from '@/features/settings';
+import { screen } from '@/screens/screen';
+
+export default screen('ProfileScreen');

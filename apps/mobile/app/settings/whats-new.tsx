@@ -1,1 +1,3 @@
-export { WhatsNewScreen as default } from '@/features/modules';
+import { screen } from '@/screens/screen';
+
+export default screen('WhatsNewScreen');

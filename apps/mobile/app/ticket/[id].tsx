@@ -1,1 +1,3 @@
-export { TicketScreen as default } from '@/features/support';
+import { screen } from '@/screens/screen';
+
+export default screen('TicketScreen');

@@ -1,1 +1,3 @@
-export { NewTicketScreen as default } from '@/features/support';
+import { screen } from '@/screens/screen';
+
+export default screen('NewTicketScreen');

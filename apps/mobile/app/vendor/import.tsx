@@ -1,1 +1,3 @@
-export { VendorImportScreen as default } from '@/features/vendors';
+import { screen } from '@/screens/screen';
+
+export default screen('VendorImportScreen');

@@ -1,3 +1,2 @@
 export { AlertsBell } from './components/AlertsBell';
 export { useAlertPolling } from './hooks/useAlertPolling';
-export { AlertsScreen } from './screens/AlertsScreen';

@@ -2,4 +2,3 @@ export { ActivitySection } from './components/ActivitySection';
 export { ApprovalActions, hasApprovalActions } from './components/ApprovalActions';
 export { ApprovalNotices, Warnings } from './components/ApprovalNotices';
 export { ApprovalTrail } from './components/ApprovalTrail';
-export { WaitingScreen } from './screens/WaitingScreen';

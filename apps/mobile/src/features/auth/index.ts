@@ -1,4 +1,2 @@
 export { WelcomePage } from './components/WelcomePage';
-export { ResetPasswordScreen } from './screens/ResetPasswordScreen';
 export { SignInScreen } from './screens/SignInScreen';
-export { SignUpScreen } from './screens/SignUpScreen';

@@ -4,7 +4,6 @@ export { DocumentView } from './components/DocumentView';
 export type { Spot } from './components/PagePicture';
 export { PhotoField } from './components/PhotoField';
 export { Thumbnail } from './components/Thumbnail';
-export { CaptureScreen } from './screens/CaptureScreen';
 export { FileDrop } from './components/FileDrop';
 export { QueuedUploads } from './components/QueuedUploads';
 export { queueFiles } from './queueFiles';

@@ -1,4 +1,1 @@
 export { ExpenseCard } from './components/ExpenseCard';
-export { ExpenseEditorScreen } from './screens/ExpenseEditorScreen';
-export { ExpenseScreen } from './screens/ExpenseScreen';
-export { ExpensesScreen } from './screens/ExpensesScreen';

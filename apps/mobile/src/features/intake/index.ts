@@ -1,4 +1,3 @@
 export { arrivalNote, sourceIcon } from './arrivalLook';
 export { ToReviewLink } from './components/ToReviewLink';
 export { useReviewCount } from './hooks/useReviewCount';
-export { ToReviewScreen } from './screens/ToReviewScreen';

@@ -1,4 +1,1 @@
 export { statusLook } from './invoiceLook';
-export { FilteredInvoicesScreen } from './screens/FilteredInvoicesScreen';
-export { InvoiceScreen } from './screens/InvoiceScreen';
-export { InvoicesScreen } from './screens/InvoicesScreen';

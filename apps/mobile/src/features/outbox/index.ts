@@ -2,5 +2,4 @@ export { OutboxStrip } from './components/OutboxStrip';
 export { PendingPill, usePendingCards } from './components/PendingCard';
 export { SignOutButton } from './components/SignOutButton';
 export { keepPages, queueReceipt } from './queueCapture';
-export { OutboxScreen } from './screens/OutboxScreen';
 export { openOutbox, toastPending } from './wording';

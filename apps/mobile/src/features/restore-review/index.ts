@@ -1,2 +1,1 @@
 export { SendingPausedNotice } from './components/SendingPausedNotice';
-export { RestoreReviewScreen } from './screens/RestoreReviewScreen';

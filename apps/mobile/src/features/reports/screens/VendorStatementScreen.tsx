@@ -10,7 +10,7 @@ import { ExportButton } from '../components/ExportButton';
 import { RollForwardCard } from '../components/RollForwardCard';
 import { usePeriod } from '../hooks/useReportDates';
 
-export function StatementScreen() {
+export function VendorStatementScreen() {
   const { vendorId } = useLocalSearchParams<{ vendorId?: string }>();
   const period = usePeriod('year');
   const { control } = useForm({ values: { vendorId } });

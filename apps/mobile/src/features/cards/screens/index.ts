@@ -1,0 +1,3 @@
+export { CardEntryScreen } from './CardEntryScreen';
+export { CardsScreen } from './CardsScreen';
+export { StatementScreen } from './StatementScreen';

@@ -1,0 +1,2 @@
+export { CompanyDetailsScreen } from './CompanyDetailsScreen';
+export { CompanySetupScreen } from './CompanySetupScreen';

@@ -1,0 +1,3 @@
+export { ExpenseEditorScreen } from './ExpenseEditorScreen';
+export { ExpenseScreen } from './ExpenseScreen';
+export { ExpensesScreen } from './ExpensesScreen';

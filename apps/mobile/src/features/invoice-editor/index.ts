@@ -1,1 +1,0 @@
-export { InvoiceEditorScreen } from './screens/InvoiceEditorScreen';

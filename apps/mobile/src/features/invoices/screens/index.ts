@@ -1,0 +1,3 @@
+export { FilteredInvoicesScreen } from './FilteredInvoicesScreen';
+export { InvoiceScreen } from './InvoiceScreen';
+export { InvoicesScreen } from './InvoicesScreen';

@@ -1,0 +1,2 @@
+export { ModulesScreen } from './ModulesScreen';
+export { WhatsNewScreen } from './WhatsNewScreen';

@@ -1,0 +1,4 @@
+export { GoodsReceiptScreen } from './GoodsReceiptScreen';
+export { OrderEditorScreen } from './OrderEditorScreen';
+export { OrderListScreen } from './OrderListScreen';
+export { OrderScreen } from './OrderScreen';

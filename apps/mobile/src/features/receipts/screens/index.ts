@@ -1,0 +1,2 @@
+export { ReceiptGalleryScreen } from './ReceiptGalleryScreen';
+export { ReceiptScreen } from './ReceiptScreen';

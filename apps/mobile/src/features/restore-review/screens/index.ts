@@ -1,0 +1,1 @@
+export { RestoreReviewScreen } from './RestoreReviewScreen';

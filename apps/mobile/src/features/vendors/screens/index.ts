@@ -1,0 +1,3 @@
+export { VendorEditorScreen } from './VendorEditorScreen';
+export { VendorImportScreen } from './VendorImportScreen';
+export { VendorListScreen } from './VendorListScreen';
