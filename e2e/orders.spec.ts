@@ -51,7 +51,8 @@ test('an employee receives part, then the rest, then returns some', async ({ pag
   await see(page, '6 of 10 received');
 
   await press(page, 'Receive goods');
-  await press(page, 'Receive all');
+  await press(page, 'Everything arrived');
+  await press(page, 'Record delivery');
   await see(page, '10 of 10 received');
 
   await press(page, 'Return goods');
@@ -98,7 +99,8 @@ test('a late delivery is found by its filter, and recorded with a photo', async 
   await press(page, 'Choose from photos');
   await (await chooser).setFiles({ name: 'note.png', mimeType: 'image/png', buffer });
   await see(page, 'Remove photo');
-  await press(page, 'Receive all');
+  await press(page, 'Everything arrived');
+  await press(page, 'Record delivery');
   await press(page, /^Received /);
   await expect(page.getByRole('dialog').getByRole('img').first()).toBeVisible();
   expect((await firm.clerk.get('/goods-receipts')).items).toMatchObject([{ photoId: expect.any(String) }]);

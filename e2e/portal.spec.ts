@@ -52,7 +52,8 @@ test('a PO goes by email to a vendor without scripts, who invoices it and sees i
     await page.reload();
     await see(page, 'Acknowledged by Order desk');
     await press(page, 'Receive goods');
-    await press(page, 'Receive all');
+    await press(page, 'Everything arrived');
+    await press(page, 'Record delivery');
     await see(page, '12 of 12 received');
 
     await vendor.reload();

@@ -82,6 +82,8 @@ export const invitationSchema = z.object({
   email: z.string().nullable(),
   role: role.nullable(),
   companyName: z.string().nullable(),
+  /** The email has an account with no company, which signs in and calls POST /auth/join. */
+  hasAccount: z.boolean(),
 });
 export type Invitation = z.infer<typeof invitationSchema>;
 /** POST /auth/reset-password → session */
@@ -116,6 +118,17 @@ export const companyPatch = companyBody
 
 /** POST /companies/:id/invites → link */
 export const inviteBody = z.object({ email: emailText, role, approvalLimit: amountFigure.nullish() });
+/** GET /companies/:id/invites: those not yet used, newest first. */
+export const openInviteSchema = z.object({
+  id: z.string(),
+  email: z.string(),
+  role,
+  approvalLimit: z.number().nullable(),
+  expiresAt: z.string(),
+  expired: z.boolean(),
+  canRevoke: z.boolean(),
+});
+export type OpenInvite = z.infer<typeof openInviteSchema>;
 /** An invite, or the answer of POST /users/:id/reset-link. Works once. */
 export const linkSchema = z.object({ token: z.string(), url: z.string(), expiresAt: z.string() });
 export type OneTimeLink = z.infer<typeof linkSchema>;

@@ -52,22 +52,32 @@ export type StatementResult = z.infer<typeof statementResultSchema>;
 /** POST /card-transactions/:id/pair */
 export const pairBody = z.object({ receiptId: idText });
 
-export const pairCandidateSchema = z.object({
+/** GET /card-transactions/:id/receipt */
+export const cardReceiptSchema = z.object({
   id: z.string(),
   merchant: z.string().nullable(),
   amount: z.number().nullable(),
+  currency: z.string().nullable(),
   date: z.string().nullable(),
-  suggested: z.boolean(),
+  fileKey: z.string(),
+  ownerName: z.string(),
 });
+export type CardReceipt = z.infer<typeof cardReceiptSchema>;
+
+export const pairCandidateSchema = cardReceiptSchema.extend({ suggested: z.boolean() });
 export type PairCandidate = z.infer<typeof pairCandidateSchema>;
 
 const POSTING_DAYS = 5;
 const TIP_SHARE = 0.25;
 export const SUGGESTED_SCORE = 4;
 
-/** An equal amount is suggested when the date or merchant agrees; an amount with a tip on it needs both. */
-export function pairScore(charge: StatementRow, receipt: Pick<PairCandidate, 'merchant' | 'amount' | 'date'>) {
-  const extra = receipt.amount ? Math.abs(charge.amount) / receipt.amount - 1 : Infinity;
+/**
+ * An equal amount is suggested when the date or merchant agrees; an amount with a tip on it needs both. An amount in
+ * another currency says nothing.
+ */
+export function pairScore(charge: StatementRow & { currency: string }, receipt: CardReceipt) {
+  const isComparable = (receipt.currency ?? charge.currency) === charge.currency;
+  const extra = receipt.amount && isComparable ? Math.abs(charge.amount) / receipt.amount - 1 : Infinity;
   const gap = receipt.date ? Math.abs(daysBetween(receipt.date, charge.date)) : Infinity;
   const words = foldText(receipt.merchant ?? '').match(/\p{L}{4,}/gu) ?? [];
   const forAmount = extra === 0 ? 3 : extra > 0 && extra <= TIP_SHARE ? 1 : 0;

@@ -18,6 +18,7 @@ export const receiptPatch = z
   .object({
     merchant: shortText.nullable(),
     amount: amountFigure.nullable(),
+    currency: currencyCode.nullable(),
     date: dayText.nullable(),
     paidByCard: z.boolean(),
   })
@@ -33,6 +34,8 @@ export const receiptSchema = z.object({
   fileKey: z.string(),
   merchant: z.string().nullable(),
   amount: z.number().nullable(),
+  /** Null where it was neither read nor entered. */
+  currency: z.string().nullable(),
   date: z.string().nullable(),
   paidByCard: z.boolean(),
   linkedTo: z.object({ type: z.enum(['purchase_order', 'expense']), id: z.string() }).nullable(),

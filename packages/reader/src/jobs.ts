@@ -2,7 +2,7 @@ import type { InvoiceReading, ReceiptReading } from '@payables/domain';
 import { fillGaps, hasGaps } from './einvoice/fill-gaps.ts';
 import { findEInvoice, layOut, parseEInvoice, toReading } from './einvoice/index.ts';
 import { withPdf, type Pdf } from './files/pdf.ts';
-import { decodePicture, toJpeg, type Raster } from './files/raster.ts';
+import { decodePicture, toJpeg, toThumbnail, type Raster } from './files/raster.ts';
 import { formatOf, scanFile } from './files/scan-file.ts';
 import { scanPdf } from './files/scan-pdf.ts';
 import { typeset } from './files/typeset.ts';
@@ -128,10 +128,10 @@ export const jobs = {
     return format === 'xml' ? layOut(parseEInvoice(bytes)).length : 1;
   },
 
-  /** A page, counted from 1, as a JPEG. */
-  async renderPage(bytes: Uint8Array, page: number): Promise<Buffer> {
+  /** A page, counted from 1, as a JPEG. A thumbnail is a small square of its top. */
+  async renderPage(bytes: Uint8Array, page: number, size: 'full' | 'thumbnail' = 'full'): Promise<Buffer> {
     const raster = await drawPage(bytes, page - 1);
     if (!raster) throw new Unreadable('no-such-page');
-    return toJpeg(raster);
+    return size === 'full' ? toJpeg(raster) : toThumbnail(raster);
   },
 };

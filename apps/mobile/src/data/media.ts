@@ -49,9 +49,9 @@ function useWaitingSource(name: string | undefined): MediaSource | undefined {
   return source?.cacheKey === name ? source : undefined;
 }
 
-/** A stored file, or one page of it as a picture. A file that is still on the device is its own picture. */
-export function useMediaSource(fileKey: string | null | undefined, page?: number) {
-  const part = page === undefined ? '' : `/pages/${page}`;
+/** A stored file, or one page or a thumbnail of it as a picture. A file that is still on the device is its own picture. */
+export function useMediaSource(fileKey: string | null | undefined, page?: number | 'thumbnail') {
+  const part = page === undefined ? '' : page === 'thumbnail' ? '/thumbnail' : `/pages/${page}`;
   const waiting = fileKey && isWaitingFile(fileKey) ? fileKey : undefined;
   const local = useWaitingSource(waiting);
   return useFileSource(fileKey && !waiting ? `/media/${fileKey}${part}` : undefined) ?? local;

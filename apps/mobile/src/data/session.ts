@@ -100,6 +100,12 @@ export const signIn = (body: z.infer<typeof signInBody>) => enter('/auth/sign-in
 
 export const signUp = (body: z.infer<typeof signUpBody>) => enter('/auth/sign-up', body);
 
+/** Accepts an invite as whoever is signed in. */
+export async function joinCompany(token: string): Promise<void> {
+  await request({ url: '/auth/join', method: 'POST', body: { token } });
+  store.dispatch(sessionOpened(await fetchAccount()));
+}
+
 export const resetPassword = (body: z.infer<typeof resetPasswordBody>) => enter('/auth/reset-password', body);
 
 /** Works offline too: the tokens leave this device whether or not the server hears of it. */

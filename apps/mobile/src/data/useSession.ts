@@ -23,3 +23,5 @@ export function useMe(): Me {
   if (!known?.company) throw new Error('useMe needs a signed-in member of a company');
   return { user: known.user, company: known.company };
 }
+
+export const useSignedInEmail = () => useSelector(({ session }: StoreState) => session.account?.user.email);

@@ -29,6 +29,12 @@ export async function toRaster(image: Sharp): Promise<Raster> {
 export const toJpeg = (raster: Raster): Promise<Buffer> =>
   edit(raster).resize({ width: 1800, withoutEnlargement: true }).jpeg({ quality: 85 }).toBuffer();
 
+/** Enough for a gallery tile on a dense screen. */
+const THUMBNAIL_SIDE = 400;
+
+export const toThumbnail = (raster: Raster): Promise<Buffer> =>
+  edit(raster).resize(THUMBNAIL_SIDE, THUMBNAIL_SIDE, { position: 'top' }).jpeg({ quality: 70 }).toBuffer();
+
 async function openHeic(bytes: Uint8Array): Promise<Sharp> {
   const { default: decode } = await import('heic-decode');
   const { data, width, height } = await decode({ buffer: bytes });

@@ -1,5 +1,12 @@
 import type { FileToSend } from '@/platform/formFile';
-import type { CardEntry, CardTransaction, PairCandidate, StatementFields, StatementResult } from '@payables/domain';
+import type {
+  CardEntry,
+  CardReceipt,
+  CardTransaction,
+  PairCandidate,
+  StatementFields,
+  StatementResult,
+} from '@payables/domain';
 import { api } from '../api';
 import { paged, type Cursor, type ListPage } from '../paged';
 import { postFile } from '../postFile';
@@ -13,6 +20,7 @@ const invalidatesTags = ['Card'] as const;
 export const {
   useChargesInfiniteQuery,
   useCandidatesQuery,
+  usePairedReceiptQuery,
   useEnterChargeMutation,
   useDeleteChargeMutation,
   usePairChargeMutation,
@@ -26,6 +34,11 @@ export const {
     candidates: build.query<{ items: PairCandidate[] }, string>({
       query: (id) => `${PATH}/${id}/suggestions`,
       providesTags: ['Card', 'Receipt'],
+      keepUnusedDataFor: 0,
+    }),
+    pairedReceipt: build.query<CardReceipt, string>({
+      query: (id) => `${PATH}/${id}/receipt`,
+      providesTags: ['Receipt'],
       keepUnusedDataFor: 0,
     }),
     enterCharge: build.mutation<CardTransaction, CardEntry>({
@@ -42,7 +55,7 @@ export const {
         method: 'POST',
         body: { receiptId },
       }),
-      invalidatesTags,
+      invalidatesTags: [...invalidatesTags, 'Expense'],
     }),
     sendStatement: build.mutation<StatementResult, StatementUpload>({
       queryFn: ({ step, file, fields }) => postFile<StatementResult>(`${PATH}/${step}`, file, fields),

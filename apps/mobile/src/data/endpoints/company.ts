@@ -2,6 +2,7 @@ import type {
   Activity,
   Company,
   OneTimeLink,
+  OpenInvite,
   User,
   companyBody,
   companyPatch,
@@ -42,7 +43,15 @@ const companyApi = api.injectEndpoints({
     }),
     inviteMember: build.mutation<OneTimeLink, { companyId: string } & z.infer<typeof inviteBody>>({
       query: ({ companyId, ...body }) => ({ url: `/companies/${companyId}/invites`, method: 'POST', body }),
-      invalidatesTags: ['Activity'],
+      invalidatesTags: ['User', 'Activity'],
+    }),
+    openInvites: build.query<{ items: OpenInvite[] }, string>({
+      query: (companyId) => `/companies/${companyId}/invites`,
+      providesTags: ['User'],
+    }),
+    revokeInvite: build.mutation<unknown, { companyId: string; id: string }>({
+      query: ({ companyId, id }) => ({ url: `/companies/${companyId}/invites/${id}`, method: 'DELETE' }),
+      invalidatesTags: ['User', 'Activity'],
     }),
     updateMember: build.mutation<User, { id: string } & z.infer<typeof userPatch>>({
       query: ({ id, ...body }) => ({ url: `/users/${id}`, method: 'PATCH', body }),
@@ -64,6 +73,8 @@ export const {
   useUpdateCompanyMutation,
   useMembersQuery,
   useInviteMemberMutation,
+  useOpenInvitesQuery,
+  useRevokeInviteMutation,
   useUpdateMemberMutation,
   useCreateResetLinkMutation,
   useAuditLogInfiniteQuery,

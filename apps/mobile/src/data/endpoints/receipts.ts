@@ -17,6 +17,7 @@ async function fillFromPicture({ id, fileKey }: Receipt): Promise<Receipt> {
   const body: ReceiptDetails = {
     merchant: typed.merchant ? undefined : read.merchant,
     amount: typed.amount === null ? read.amount : undefined,
+    currency: typed.currency ? undefined : read.currency,
     date: typed.date ? undefined : read.date,
   };
   return request({ url: `/receipts/${id}`, method: 'PATCH', body });

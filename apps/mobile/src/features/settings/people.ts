@@ -13,7 +13,7 @@ const ROLE_DUTIES: Record<Role, string> = {
   employee: 'Files their own receipts and expenses, and receives goods',
   clerk: 'Enters invoices, POs and vendors',
   approver: 'Does what a clerk does, and approves up to a limit',
-  payer: 'Voids approved invoices, and approves if given a limit',
+  payer: 'Pays bills and watches cash flow, and approves if given a limit',
   admin: 'Does everything, and manages people and rules',
 };
 

@@ -75,5 +75,11 @@ export async function describeInvite(services: Services, token: string): Promise
     .select('name')
     .where('id', '=', companyId)
     .executeTakeFirst();
-  return { email, role, companyName: company?.name ?? null };
+  const account = await services.db
+    .selectFrom('users')
+    .select('id')
+    .where('email', '=', email ?? '')
+    .where('companyId', 'is', null)
+    .executeTakeFirst();
+  return { email, role, companyName: company?.name ?? null, hasAccount: !!account };
 }

@@ -16,6 +16,7 @@ import {
 import { nothing, open, personal } from '#platform/http/route';
 import { changePassword, resetPassword } from './change-password.ts';
 import { editProfile } from './edit-profile.ts';
+import { joinCompany } from './join-company.ts';
 import { describeInvite } from './links.ts';
 import { toUser } from './queries.ts';
 import { refreshSession, signOut } from './sessions.ts';
@@ -67,6 +68,13 @@ export const accountRoutes = [
     body: inviteLookupBody,
     response: invitationSchema,
     run: (services, { body }) => describeInvite(services, body.token),
+  }),
+  personal({
+    path: '/auth/join',
+    summary: 'Accept an invite with an account that has no company yet',
+    body: inviteLookupBody,
+    response: userSchema,
+    run: ({ services, caller }, { body }) => joinCompany(services, caller, body.token),
   }),
   open({
     path: '/auth/reset-password',

@@ -1,13 +1,12 @@
 import type { signUpBody } from '@payables/domain';
 import type * as z from 'zod';
-import { reroutePending } from '#features/approvals';
-import { audit } from '#platform/audit';
 import { toFlag, toJson } from '#platform/database/json';
 import { broken } from '#platform/errors';
 import { newId } from '#platform/ids';
 import { isMember } from '#platform/scope';
 import type { Services } from '#platform/services';
 import { lockCompany } from '#platform/write';
+import { membershipFrom, welcome, wrongEmail } from './join-company.ts';
 import { findLink, useUpLink } from './links.ts';
 import { hashNewPassword } from './passwords.ts';
 import { startSession } from './sessions.ts';
@@ -16,7 +15,7 @@ export async function signUp(services: Services, { email, password, name, invite
   const link = inviteToken ? await findLink(services, 'sign-up', inviteToken) : null;
   if (!link && !services.settings.signUpOpen)
     throw broken('invite_required', 'You need an invite to join. Ask your admin for a link.');
-  if (link?.email && link.email !== email) throw broken('wrong_email', `This invite is for ${link.email}.`, 'email');
+  if (link?.email && link.email !== email) throw wrongEmail(link);
   const passwordHash = await hashNewPassword(password);
 
   return services.db.transaction().execute(async (trx) => {
@@ -29,10 +28,7 @@ export async function signUp(services: Services, { email, password, name, invite
         email,
         name,
         passwordHash,
-        companyId: link?.companyId,
-        role: link?.role,
-        approvalLimit: link?.approvalLimit,
-        invitedBy: link?.createdBy,
+        ...membershipFrom(link),
         active: 1,
         isOperator: toFlag(link?.purpose === 'first_account'),
         pushEnabled: 1,
@@ -43,12 +39,7 @@ export async function signUp(services: Services, { email, password, name, invite
       .returningAll()
       .executeTakeFirstOrThrow(() => broken('email_taken', 'This email already has an account. Sign in.', 'email'));
 
-    if (locked && isMember(user)) {
-      const summary = `${name} joined as ${user.role}.`;
-      await audit({ ...locked, user }, { refType: 'user', refId: user.id, action: 'user.joined', summary });
-      // With no acting user, so that the newcomer is alerted to what now waits on them.
-      await reroutePending(locked);
-    }
+    if (locked && isMember(user)) await welcome(locked, user);
     return startSession(services, trx, user);
   });
 }

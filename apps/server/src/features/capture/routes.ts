@@ -2,7 +2,7 @@ import { extractBody, invoiceReadingSchema, receiptReadingSchema } from '@payabl
 import { Unreadable } from '@payables/reader';
 import type { FastifyRequest } from 'fastify';
 import { LRUCache } from 'lru-cache';
-import { readUpload } from '#features/media';
+import { readThumbnail, readUpload } from '#features/media';
 import { broken, notFound, Refusal } from '#platform/errors';
 import { download, query } from '#platform/http/route';
 import { extractInvoice } from './extract-invoice.ts';
@@ -46,6 +46,16 @@ export const captureRoutes = [
       const context = { country: scope.company.country, today: scope.today };
       return scope.services.reader.readReceipt(bytes, context).catch(refuseUnreadable(request));
     },
+  }),
+
+  download({
+    path: '/media/:fileKey/thumbnail',
+    summary: 'Draw the top of the first page as a small square JPEG',
+    access: 'member',
+    run: async (scope, { params, request }) => ({
+      bytes: await readThumbnail(scope, params.fileKey).catch(refuseUnreadable(request)),
+      mediaType: 'image/jpeg',
+    }),
   }),
 
   download({

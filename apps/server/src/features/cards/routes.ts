@@ -1,6 +1,7 @@
 import {
   cardEntryBody,
   cardQuery,
+  cardReceiptSchema,
   cardTransactionSchema,
   pageOf,
   pairBody,
@@ -10,7 +11,14 @@ import {
 import * as z from 'zod';
 import { command, nothing, query } from '#platform/http/route';
 import { importStatement, planImport, receiveStatement } from './import-statement.ts';
-import { deleteTransaction, enterTransaction, listCandidates, listTransactions, setReceipt } from './transactions.ts';
+import {
+  deleteTransaction,
+  enterTransaction,
+  listCandidates,
+  listTransactions,
+  readPairedReceipt,
+  setReceipt,
+} from './transactions.ts';
 
 const access = 'books';
 const response = cardTransactionSchema;
@@ -63,6 +71,13 @@ export const cardRoutes = [
     access,
     response: z.object({ items: z.array(pairCandidateSchema) }),
     run: (scope, { params }) => listCandidates(scope, params.id),
+  }),
+  query({
+    path: '/card-transactions/:id/receipt',
+    summary: 'Read the receipt that a transaction is paired with',
+    access,
+    response: cardReceiptSchema,
+    run: (scope, { params }) => readPairedReceipt(scope, params.id),
   }),
   command({
     path: '/card-transactions/:id/pair',

@@ -64,19 +64,32 @@ export async function deleteTransaction(tx: Tx, id: string) {
   return {};
 }
 
-/** A colleague's receipt is offered only once they have marked it paid by card or attached it to something. */
-const offeredReceipts = ({ db, user }: Scope) =>
+const cardReceipts = ({ db }: Scope) =>
   db
     .selectFrom('receipts')
     .leftJoin('cardTransactions', 'cardTransactions.receiptId', 'receipts.id')
+    .innerJoin('users', 'users.id', 'receipts.userId')
     .select([
       'receipts.id',
       'receipts.merchant',
       'receipts.amount',
+      'receipts.currency',
       'receipts.date',
+      'receipts.fileKey',
+      'users.name as ownerName',
       'cardTransactions.id as pairedWith',
-    ])
-    .where((is) => is.or([is('userId', '=', user.id), is('paidByCard', '=', 1), is('linkedId', 'is not', null)]));
+    ]);
+
+/** A colleague's receipt is offered only once they have marked it paid by card or attached it to something. */
+const offeredReceipts = (scope: Scope) =>
+  cardReceipts(scope).where((is) =>
+    is.or([is('userId', '=', scope.user.id), is('paidByCard', '=', 1), is('linkedId', 'is not', null)]),
+  );
+
+export const readPairedReceipt = (scope: Scope, id: string) =>
+  cardReceipts(scope)
+    .where('cardTransactions.id', '=', id)
+    .executeTakeFirstOrThrow(() => notFound('receipt'));
 
 export async function listCandidates(scope: Scope, id: string) {
   const charge = present(await load(scope, id));

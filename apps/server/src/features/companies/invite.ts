@@ -1,12 +1,13 @@
-import { can, type inviteBody } from '@payables/domain';
+import type { inviteBody } from '@payables/domain';
 import type * as z from 'zod';
 import { issueLink } from '#features/accounts';
 import { audit } from '#platform/audit';
 import { broken, forbidden } from '#platform/errors';
 import type { Tx } from '#platform/write';
+import { mayInvite } from './open-invites.ts';
 
 export async function invite(tx: Tx, { email, role, approvalLimit = null }: z.infer<typeof inviteBody>) {
-  if (!can(tx.user.role, 'administer') && (can(role, 'review') || approvalLimit !== null))
+  if (!mayInvite(tx, role, approvalLimit))
     throw forbidden('Only an admin can invite someone who approves or pays, or set a limit.');
   if (await tx.db.selectFrom('users').select('id').where('email', '=', email).executeTakeFirst())
     throw broken('already_member', 'This person is already in your company.', 'email');

@@ -4,16 +4,19 @@ import {
   companySchema,
   inviteBody,
   linkSchema,
+  openInviteSchema,
   pageOf,
   pageQuery,
   userPatch,
   userSchema,
 } from '@payables/domain';
-import { command, personal, query } from '#platform/http/route';
+import * as z from 'zod';
+import { command, nothing, personal, query } from '#platform/http/route';
 import { editCompany } from './edit-company.ts';
 import { editMember } from './edit-member.ts';
 import { invite } from './invite.ts';
 import { issueResetLink } from './issue-reset-link.ts';
+import { listOpenInvites, revokeInvite } from './open-invites.ts';
 import { listMembers, ownCompany, toCompany } from './queries.ts';
 import { setUpCompany } from './set-up-company.ts';
 
@@ -50,6 +53,21 @@ export const companyRoutes = [
     response: linkSchema,
     creates: true,
     run: (tx, { params, body }) => invite(ownCompany(tx, params.id), body),
+  }),
+  query({
+    path: '/companies/:id/invites',
+    summary: 'List the invites that nobody has used',
+    access: 'treasury',
+    response: z.object({ items: z.array(openInviteSchema) }),
+    run: async (scope, { params }) => ({ items: await listOpenInvites(ownCompany(scope, params.id)) }),
+  }),
+  command({
+    method: 'DELETE',
+    path: '/companies/:id/invites/:inviteId',
+    summary: 'Revoke an invite',
+    access: 'treasury',
+    response: nothing,
+    run: (tx, { params }) => revokeInvite(ownCompany(tx, params.id), params.inviteId),
   }),
   query({
     path: '/users',

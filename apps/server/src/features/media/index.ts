@@ -1,4 +1,5 @@
 export { mediaRoutes } from './routes.ts';
+export { readThumbnail } from './thumbnails.ts';
 export {
   acceptedType,
   isEInvoice,

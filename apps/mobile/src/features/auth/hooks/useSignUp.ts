@@ -1,40 +1,31 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import { signUpBody, type Invitation } from '@payables/domain';
-import { skipToken } from '@reduxjs/toolkit/query/react';
-import { router, useLocalSearchParams } from 'expo-router';
+import { signUpBody } from '@payables/domain';
+import { router } from 'expo-router';
 import { useEffect } from 'react';
 import { useForm } from 'react-hook-form';
-import { showFailure, signUp, toFailure } from '@/data';
-import { useInvitationQuery } from '@/data/endpoints/account';
-
-function greeting(invitation: Invitation | undefined) {
-  if (!invitation?.companyName) return { headline: 'Create your account', subline: 'Next, you set up your company.' };
-  return { headline: `Join ${invitation.companyName}`, subline: `You are invited with the ${invitation.role} role.` };
-}
+import { showFailure, signUp } from '@/data';
+import { useInvitation } from './useInvitation';
 
 export function useSignUp() {
-  const { token } = useLocalSearchParams<{ token?: string }>();
-  const invitation = useInvitationQuery(token || skipToken, { refetchOnFocus: false });
+  const { token, email, greeting, checking, ended } = useInvitation();
   const { control, handleSubmit, setError, setValue, formState } = useForm({
     resolver: zodResolver(signUpBody),
     defaultValues: { name: '', email: '', password: '' },
   });
 
-  const invitedEmail = invitation.data?.email;
   useEffect(() => {
-    if (invitedEmail) setValue('email', invitedEmail);
-  }, [invitedEmail, setValue]);
+    if (email) setValue('email', email);
+  }, [email, setValue]);
 
-  const failure = invitation.error && !invitation.data ? toFailure(invitation.error) : undefined;
   return {
-    ...greeting(invitation.data),
+    ...greeting,
     control,
-    checking: invitation.isLoading,
-    linkEnded: failure !== undefined && [404, 410, 422].includes(failure.status),
-    emailFixed: !!invitedEmail,
+    checking,
+    linkEnded: ended,
+    emailFixed: !!email,
     busy: formState.isSubmitting,
     submit: handleSubmit((values) =>
-      signUp({ ...values, inviteToken: token || undefined }).catch((error: unknown) => showFailure(error, setError)),
+      signUp({ ...values, inviteToken: token }).catch((error: unknown) => showFailure(error, setError)),
     ),
     openSignIn: () => router.replace('/sign-in'),
   };

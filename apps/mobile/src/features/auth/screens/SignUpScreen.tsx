@@ -1,11 +1,18 @@
 import Unlink from 'lucide-react-native/icons/unlink';
 import UserPlus from 'lucide-react-native/icons/user-plus';
 import { Button, Page, Spinner, TextField } from '@/components';
+import { useSignedInEmail } from '@/data';
+import { JoinForm } from '../components/JoinForm';
 import { LinkGate } from '../components/LinkGate';
 import { WelcomePage } from '../components/WelcomePage';
+import { useInvitation } from '../hooks/useInvitation';
 import { useSignUp } from '../hooks/useSignUp';
 
 export function SignUpScreen() {
+  const { token, email, hasAccount, greeting } = useInvitation();
+  const signedInAs = useSignedInEmail();
+  if (token && email && hasAccount && (!signedInAs || signedInAs === email))
+    return <JoinForm token={token} email={email} {...greeting} />;
   return (
     <LinkGate>
       <SignUpForm />

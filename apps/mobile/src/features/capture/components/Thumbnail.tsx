@@ -9,7 +9,7 @@ import { usePalette } from '@/theme';
 /** The top of a file's first page, cropped to fill `style`. */
 export function Thumbnail({ fileKey, style }: { fileKey: string; style?: StyleProp<ViewStyle> }) {
   const palette = usePalette();
-  const source = useMediaSource(fileKey, 1);
+  const source = useMediaSource(fileKey, 'thumbnail');
   const [failedSource, setFailedSource] = useState<typeof source>();
   // A picture that failed offline gets another try with the connection.
   const online = useOnline();

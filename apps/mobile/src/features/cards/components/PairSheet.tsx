@@ -1,9 +1,11 @@
 import type { CardTransaction } from '@payables/domain';
 import { useState } from 'react';
-import { Button, Copy, Loaded, Notice, Row, Section, Sheet, toast } from '@/components';
+import { Button, Copy, Loaded, Sheet, toast } from '@/components';
 import { showFailure } from '@/data';
 import { useCandidatesQuery, useDeleteChargeMutation, usePairChargeMutation } from '@/data/endpoints/cards';
 import { formatAmount, formatDate } from '@/format';
+import { Candidates } from './Candidates';
+import { PairedReceipt } from './PairedReceipt';
 
 export function PairSheet({ charge, onClose }: { charge: CardTransaction; onClose: () => void }) {
   const { id, currency, reconciled } = charge;
@@ -38,44 +40,16 @@ export function PairSheet({ charge, onClose }: { charge: CardTransaction; onClos
     <Sheet visible title={charge.merchant} onClose={onClose} footer={footer}>
       <Copy>{`${formatAmount(charge.amount, currency)} on ${formatDate(charge.date)}`}</Copy>
       {reconciled ? (
-        <Notice tone="good" message="This transaction is paired with a receipt." />
+        <PairedReceipt chargeId={id} />
       ) : (
         <Loaded query={candidates}>
-          {({ items }) =>
-            items.length === 0 ? (
-              <Notice message="No receipt is free to pair. Capture one, or ask the cardholder to mark theirs as paid by card." />
-            ) : (
-              [true, false]
-                .filter((suggested) => items.some((receipt) => receipt.suggested === suggested))
-                .map((suggested) => (
-                  <Section key={String(suggested)} title={suggested ? 'Suggested' : 'Choose a receipt'}>
-                    {items
-                      .filter((receipt) => receipt.suggested === suggested)
-                      .map((receipt) => (
-                        <Row
-                          key={receipt.id}
-                          title={receipt.merchant || 'Receipt'}
-                          note={[
-                            receipt.amount && formatAmount(receipt.amount, currency),
-                            receipt.date && formatDate(receipt.date),
-                          ]
-                            .filter(Boolean)
-                            .join(' · ')}
-                          right={
-                            <Button
-                              label="Pair"
-                              size="small"
-                              variant="outlined"
-                              disabled={pairing.isLoading}
-                              onPress={() => finish(pair({ id, receiptId: receipt.id }), 'Paired')}
-                            />
-                          }
-                        />
-                      ))}
-                  </Section>
-                ))
-            )
-          }
+          {({ items }) => (
+            <Candidates
+              receipts={items}
+              busy={pairing.isLoading}
+              onPair={(receiptId) => finish(pair({ id, receiptId }), 'Paired')}
+            />
+          )}
         </Loaded>
       )}
     </Sheet>

@@ -9,7 +9,16 @@ import { useSubmitItemMutation } from '@/data/endpoints/approvals';
 import { toastPending } from '@/features/outbox';
 import { goBack } from '@/navigation';
 
-export function useExpenseEditor(loaded?: Expense) {
+/** What a receipt can tell of its expense. */
+const toldBy = ({ amount, currency, date, paidByCard }: Receipt): Partial<ExpenseBody> => ({
+  ...(amount && { amount }),
+  ...(currency && { currency }),
+  ...(date && { date }),
+  ...(paidByCard && { paidBy: 'company_card' }),
+});
+
+/** `from` is the receipt that a new expense starts with. */
+export function useExpenseEditor(loaded?: Expense, from?: Receipt) {
   const { company } = useMe();
   // A refresh must not move the version under the form, or it would overwrite an edit made elsewhere.
   const [expense] = useState(loaded);
@@ -23,7 +32,8 @@ export function useExpenseEditor(loaded?: Expense) {
       currency: company.baseCurrency,
       date: company.today,
       paidBy: 'personal',
-      receiptIds: [],
+      receiptIds: from ? [from.id] : [],
+      ...(from && toldBy(from)),
     },
   });
   const [currency, receiptIds = []] = useWatch({ control: form.control, name: ['currency', 'receiptIds'] });
@@ -67,9 +77,8 @@ export function useExpenseEditor(loaded?: Expense) {
       changed,
     );
     if (chosen || form.getValues('amount') !== undefined) return;
-    if (receipt.amount) form.setValue('amount', receipt.amount, { ...changed, shouldValidate: true });
-    if (receipt.date) form.setValue('date', receipt.date, changed);
-    if (receipt.paidByCard) form.setValue('paidBy', 'company_card', changed);
+    for (const [name, value] of Object.entries(toldBy(receipt)))
+      form.setValue(name as keyof ExpenseBody, value, { ...changed, shouldValidate: true });
   };
 
   return {

@@ -1,4 +1,4 @@
-import { CURRENCIES, type Expense } from '@payables/domain';
+import { CURRENCIES, type Expense, type Receipt } from '@payables/domain';
 import { useLocalSearchParams } from 'expo-router';
 import { Controller } from 'react-hook-form';
 import { StyleSheet, View } from 'react-native';
@@ -16,6 +16,7 @@ import {
 } from '@/components';
 import { useSettled } from '@/data';
 import { useExpenseQuery } from '@/data/endpoints/expenses';
+import { useReceiptQuery } from '@/data/endpoints/receipts';
 import { ReceiptStrip } from '@/features/receipts';
 import { space } from '@/theme';
 import { useExpenseEditor } from '../hooks/useExpenseEditor';
@@ -26,19 +27,20 @@ const currencies = CURRENCIES.map(asChoice);
 const payers = Object.entries(PAID_BY).map(([value, label]) => ({ value, label }));
 
 export function ExpenseEditorScreen() {
-  const { id = '' } = useLocalSearchParams<{ id?: string }>();
-  const query = useExpenseQuery(id, { skip: !id });
-  const settled = useSettled(query);
-  if (!id || settled) return <ExpenseForm expense={query.data} />;
+  const { id = '', receiptId = '' } = useLocalSearchParams<{ id?: string; receiptId?: string }>();
+  const expense = useExpenseQuery(id, { skip: !id });
+  const receipt = useReceiptQuery(receiptId, { skip: !receiptId });
+  const settled = useSettled(expense);
+  if (id ? settled : !receiptId || receipt.data) return <ExpenseForm expense={expense.data} from={receipt.data} />;
   return (
-    <Page title="Edit expense" nav="close">
-      <Loaded query={{ ...query, data: undefined }}>{() => null}</Loaded>
+    <Page title={id ? 'Edit expense' : 'New expense'} nav="close">
+      <Loaded query={{ ...(id ? expense : receipt), data: undefined }}>{() => null}</Loaded>
     </Page>
   );
 }
 
-function ExpenseForm({ expense }: { expense?: Expense }) {
-  const { control, running, ...editor } = useExpenseEditor(expense);
+function ExpenseForm({ expense, from }: { expense?: Expense; from?: Receipt }) {
+  const { control, running, ...editor } = useExpenseEditor(expense, from);
   const categories = [...new Set(expense ? [...CATEGORIES, expense.category] : CATEGORIES)].map(asChoice);
   return (
     <Page

@@ -74,9 +74,10 @@ export function useGoodsReceipt(order: PurchaseOrder) {
       const line = order.lines.find(({ id }) => id === poLineId);
       return line ? [{ key, index, line, movable: movable(line) }] : [];
     }),
-    receiveAll: () => {
+    // It only fills the form: a delivery clears exceptions and frees payments, so a slip of the thumb must not record one.
+    fillAll: () => {
       replace(order.lines.map((line) => ({ poLineId: line.id, qty: movable(line) || null })));
-      void save();
+      clearErrors();
     },
     unsaved,
     hasUnsent: unsent.length > 0 && !formState.isSubmitting && !done,

@@ -84,11 +84,11 @@ function GoodsReceiptForm({ order }: { order: PurchaseOrder }) {
       )}
       {!isReturn && (
         <Button
-          label="Receive all"
+          label="Everything arrived"
           icon={CheckCheck}
           variant="outlined"
           disabled={form.saving}
-          onPress={form.receiveAll}
+          onPress={form.fillAll}
         />
       )}
       <Card variant="form">

@@ -6,7 +6,7 @@ import { ScrollView, StyleSheet, View } from 'react-native';
 import { Button, Copy, Disc, Loaded, Section, Tap } from '@/components';
 import { Thumbnail } from '@/features/capture';
 import { PendingPill } from '@/features/outbox';
-import { formatDay } from '@/format';
+import { formatAmount, formatDay } from '@/format';
 import { radius, space, usePalette } from '@/theme';
 import { useGallery } from '../hooks/useGallery';
 
@@ -64,7 +64,9 @@ export function ReceiptStrip({ recordId, chosenIds, onToggle }: Props) {
                     <PendingPill item={queued} />
                   ) : (
                     <Copy variant="caption" muted>
-                      {formatDay(receipt.date ?? receipt.createdAt)}
+                      {receipt.amount === null
+                        ? formatDay(receipt.date ?? receipt.createdAt)
+                        : formatAmount(receipt.amount, receipt.currency ?? '')}
                     </Copy>
                   )}
                 </Tap>

@@ -6,12 +6,12 @@ import { Card, Copy, Pill } from '@/components';
 import type { OutboxItem } from '@/data';
 import { Thumbnail } from '@/features/capture';
 import { openOutbox, PendingPill } from '@/features/outbox';
-import { formatDay } from '@/format';
+import { formatAmount, formatDay } from '@/format';
 import { openRecord } from '@/navigation';
 import { space } from '@/theme';
 
 export function ReceiptTile({ receipt, queued }: { receipt: Receipt; queued?: OutboxItem }) {
-  const { id, fileKey, merchant, amount, date, createdAt, linkedTo } = receipt;
+  const { id, fileKey, merchant, amount, currency, date, createdAt, linkedTo } = receipt;
   return (
     <Card onPress={queued ? openOutbox : () => openRecord('receipt', id)} style={styles.tile}>
       <Thumbnail fileKey={fileKey} style={styles.picture} />
@@ -20,8 +20,7 @@ export function ReceiptTile({ receipt, queued }: { receipt: Receipt; queued?: Ou
           {merchant || 'Receipt'}
         </Copy>
         <Copy variant="small" muted numberOfLines={1}>
-          {/* A receipt has no currency of its own, so its amount carries no symbol. */}
-          {amount !== null && `${amount.toLocaleString(undefined, { minimumFractionDigits: 2 })} · `}
+          {amount !== null && `${formatAmount(amount, currency ?? '')} · `}
           {formatDay(date ?? createdAt)}
         </Copy>
         {queued ? (

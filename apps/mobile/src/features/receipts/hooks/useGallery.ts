@@ -5,7 +5,7 @@ import { useReceiptsInfiniteQuery, type ReceiptFilter } from '@/data/endpoints/r
 
 export type GalleryReceipt = { receipt: Receipt; queued?: OutboxItem };
 
-const BLANK = { merchant: null, amount: null, date: null, paidByCard: false, linkedTo: null };
+const BLANK = { merchant: null, amount: null, currency: null, date: null, paidByCard: false, linkedTo: null };
 
 /** The receipts that are still in the outbox, under their ids there, and then the server's. */
 export function useGallery(filter: ReceiptFilter | undefined) {

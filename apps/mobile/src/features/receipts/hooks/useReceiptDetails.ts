@@ -4,15 +4,16 @@ import { useEffect, useState } from 'react';
 import { useForm, useFormState } from 'react-hook-form';
 
 import { toast } from '@/components';
-import { showFailure } from '@/data';
+import { showFailure, useMe } from '@/data';
 import { useDeleteReceiptMutation, useUpdateReceiptMutation } from '@/data/endpoints/receipts';
 import { goBack } from '@/navigation';
 
-export function useReceiptDetails({ id, merchant, amount, date, paidByCard }: Receipt) {
+export function useReceiptDetails({ id, merchant, amount, currency, date, paidByCard }: Receipt) {
+  const { baseCurrency } = useMe().company;
   const { control, handleSubmit, setError } = useForm({
     resolver: zodResolver(receiptPatch),
     // A reading that arrives while the page is open fills only the fields that were left alone.
-    values: { merchant, amount, date, paidByCard },
+    values: { merchant, amount, currency: currency ?? baseCurrency, date, paidByCard },
     resetOptions: { keepDirtyValues: true },
   });
   const { dirtyFields } = useFormState({ control });

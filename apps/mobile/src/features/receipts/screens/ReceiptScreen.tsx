@@ -1,7 +1,8 @@
-import type { Receipt } from '@payables/domain';
-import { useLocalSearchParams } from 'expo-router';
+import { CURRENCIES, type Receipt } from '@payables/domain';
+import { router, useLocalSearchParams } from 'expo-router';
 import Paperclip from 'lucide-react-native/icons/paperclip';
 import Trash2 from 'lucide-react-native/icons/trash-2';
+import Wallet from 'lucide-react-native/icons/wallet';
 
 import {
   Button,
@@ -12,6 +13,7 @@ import {
   Loaded,
   NumberField,
   Page,
+  PickField,
   RoundButton,
   Row,
   SwitchField,
@@ -24,6 +26,7 @@ import { openRecord } from '@/navigation';
 import { useReceiptDetails } from '../hooks/useReceiptDetails';
 
 const PICTURE_HEIGHT = 260;
+const currencies = CURRENCIES.map((code) => ({ value: code, label: code }));
 
 export function ReceiptScreen() {
   const query = useReceiptQuery(useLocalSearchParams<{ id: string }>().id);
@@ -56,11 +59,22 @@ function ReceiptDetails({ receipt }: { receipt: Receipt }) {
           />
         </Card>
       )}
+      {!linkedTo && !details.hasUnsavedWork && (
+        <Card variant="rows">
+          <Row
+            icon={Wallet}
+            title="File as an expense"
+            note="With this receipt attached"
+            onPress={() => router.push({ pathname: '/expense/edit', params: { receiptId: receipt.id } })}
+          />
+        </Card>
+      )}
       <Card variant="form">
         <TextField control={control} name="merchant" label="Merchant" />
         <NumberField control={control} name="amount" label="Amount" />
+        <PickField control={control} name="currency" label="Currency" options={currencies} />
         <DateField control={control} name="date" label="Date" optional />
-        <SwitchField control={control} name="paidByCard" label="Paid by card" />
+        <SwitchField control={control} name="paidByCard" label="Paid by company card" />
       </Card>
       <ConfirmSheet
         visible={details.confirming}

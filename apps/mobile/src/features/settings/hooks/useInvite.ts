@@ -1,5 +1,6 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import { can, inviteBody } from '@payables/domain';
+import { can, inviteBody, type Role } from '@payables/domain';
+import { useLocalSearchParams } from 'expo-router';
 import { useForm, useWatch } from 'react-hook-form';
 import { showFailure, useMe } from '@/data';
 import { useInviteMemberMutation } from '@/data/endpoints/company';
@@ -8,10 +9,15 @@ import { useLimitField } from './useLimitField';
 
 export function useInvite() {
   const { user, company } = useMe();
+  const again = useLocalSearchParams<{ email?: string; role?: Role; limit?: string }>();
   const [inviteMember, invite] = useInviteMemberMutation();
   const { control, handleSubmit, setError, reset } = useForm({
     resolver: zodResolver(inviteBody),
-    defaultValues: { email: '', role: 'clerk' as const },
+    defaultValues: {
+      email: again.email ?? '',
+      role: again.role ?? 'clerk',
+      approvalLimit: again.limit ? Number(again.limit) : undefined,
+    },
   });
   const role = useWatch({ control, name: 'role' });
   const limitField = useLimitField(role);
@@ -34,7 +40,7 @@ export function useInvite() {
     }),
     startOver: () => {
       invite.reset();
-      reset();
+      reset({ email: '', role: 'clerk' });
     },
   };
 }

@@ -4,6 +4,7 @@ import Users from 'lucide-react-native/icons/users';
 import { View } from 'react-native';
 import { Button, Card, Page, PagedList, Pill, Row, SearchField } from '@/components';
 import { forRole } from '../components/forRole';
+import { OpenInvites } from '../components/OpenInvites';
 import { usePeople } from '../hooks/usePeople';
 
 function PeoplePage() {
@@ -17,6 +18,7 @@ function PeoplePage() {
     >
       <PagedList
         query={list}
+        header={search ? null : <OpenInvites />}
         empty={{ icon: Users, title: 'Nobody matches', message: 'Try another name or email address.' }}
         renderItem={({ name, note, pill, open }) => (
           <Card variant="rows">

@@ -19,6 +19,7 @@ import { space } from '@/theme';
 import { BankChangeNotice } from '../components/BankChangeNotice';
 import { BankSection } from '../components/BankSection';
 import { TwinNotice } from '../components/TwinNotice';
+import { VendorRecords } from '../components/VendorRecords';
 import { useVendorEditor } from '../hooks/useVendorEditor';
 
 const currencies = CURRENCIES.map((code) => ({ value: code, label: code }));
@@ -43,6 +44,7 @@ function VendorEditor({ vendor }: { vendor?: Vendor }) {
       footer={<Button label="Save vendor" size="footer" loading={saving} onPress={save} />}
     >
       {vendor && <BankChangeNotice vendor={vendor} />}
+      {vendor && <VendorRecords vendor={vendor} />}
       <Card variant="form">
         <TextField control={control} name="name" label="Name" autoCapitalize="words" />
         {typed && <TwinNotice {...typed} except={vendor?.id} />}

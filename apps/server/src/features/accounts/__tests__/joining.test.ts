@@ -37,6 +37,7 @@ test('an invite gives its role and limit to its own email, once', async () => {
   const token = await invite(email, { role: 'approver', approvalLimit: 750 });
   expect((await attempt('/auth/invite', { token })).body).toEqual({
     email,
+    hasAccount: false,
     role: 'approver',
     companyName: 'Wren Press',
   });

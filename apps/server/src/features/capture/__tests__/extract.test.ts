@@ -168,5 +168,10 @@ describe('receipts and pages', { timeout: 60_000 }, () => {
       expect((await firm.clerk.try('GET', `/media/${fileKey}/pages/${page}`)).status).toBe(404);
     const { clerk: outsider } = await Firm.open(server.url);
     expect((await outsider.try('GET', `/media/${fileKey}/pages/1`)).status).toBe(404);
+    expect((await outsider.try('GET', `/media/${fileKey}/thumbnail`)).status).toBe(404);
+
+    const thumbnail = await firm.clerk.get(`/media/${fileKey}/thumbnail`);
+    expect(thumbnail.length).toBeLessThan(jpeg.length / 4);
+    expect(await firm.clerk.get(`/media/${fileKey}/thumbnail`)).toEqual(thumbnail);
   });
 });

@@ -28,10 +28,24 @@ test('a statement is asked about once, never doubled, and paired one to one', as
     { id: receiptId, suggested: true },
   ]);
   await clerk.post(`/card-transactions/${first.id}/pair`, { receiptId });
+  expect(await clerk.get(`/card-transactions/${first.id}/receipt`)).toMatchObject({
+    id: receiptId,
+    ownerName: 'Cleo Clerk',
+  });
+  expect((await clerk.try('GET', `/card-transactions/${second.id}/receipt`)).status).toBe(404);
   expect((await clerk.try('POST', `/card-transactions/${second.id}/pair`, { receiptId })).codes).toEqual([
     'already_paired',
   ]);
   expect((await clerk.try('DELETE', `/receipts/${receiptId}`)).codes).toEqual(['receipt_linked']);
   await clerk.post(`/card-transactions/${first.id}/unpair`);
   expect((await clerk.try('DELETE', `/receipts/${receiptId}`)).status).toBe(200);
+});
+
+test('the same figure in another currency is not suggested', async () => {
+  const { clerk, today: date } = await Firm.open(server.url);
+  const { id } = await clerk.post('/card-transactions', { cardLast4: '4242', merchant: 'Taxi', amount: 20, date });
+  await clerk.post('/receipts', { fileKey: await clerk.upload(PIXEL), amount: 20, currency: 'EUR', date });
+  expect((await clerk.get(`/card-transactions/${id}/suggestions`)).items).toMatchObject([
+    { currency: 'EUR', suggested: false },
+  ]);
 });

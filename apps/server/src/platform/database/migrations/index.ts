@@ -14,6 +14,7 @@ import { forecastTables } from './011-forecast.ts';
 import { ledgerTables } from './015-ledger.ts';
 import { operationTables } from './013-operations.ts';
 import { AUDIT_CHAIN, auditChain } from './017-audit-chain.ts';
+import { receiptCurrency } from './019-receipt-currency.ts';
 import { type Engine, script } from './script.ts';
 
 /** A released migration is never edited. Add the next one. */
@@ -32,4 +33,5 @@ export const migrationsFor = (engine: Engine, sign: Sign | null = null): Record<
   '015-ledger': script(engine, ledgerTables),
   '013-operations': script(engine, operationTables),
   [AUDIT_CHAIN]: auditChain(engine, sign),
+  '019-receipt-currency': script(engine, receiptCurrency),
 });

@@ -84,8 +84,9 @@ export interface ReceiptRow {
   userId: string;
   fileKey: string;
   merchant: string | null;
-  /** As printed; a receipt has no currency until an expense gives it one. */
+  /** As printed, in a currency that may not be known. */
   amount: number | null;
+  currency: string | null;
   date: string | null;
   paidByCard: Flag;
   linkedType: 'purchase_order' | 'expense' | null;

@@ -1,0 +1,1 @@
+export const receiptCurrency = ['alter table receipts add column currency text'];
