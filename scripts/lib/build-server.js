@@ -29,6 +29,8 @@ async function bundle() {
     platform: 'node',
     format: 'esm',
     target: 'node20',
+    // A bundled CommonJS package still calls `require` for the packages that are not bundled.
+    banner: { js: "const require = process.getBuiltinModule('node:module').createRequire(import.meta.url);" },
     write: false,
     plugins: [npmPackagesExternal],
   });
