@@ -82,7 +82,7 @@ export const invitationSchema = z.object({
   email: z.string().nullable(),
   role: role.nullable(),
   companyName: z.string().nullable(),
-  /** The email has an account with no company, which signs in and calls POST /auth/join. */
+  /** The email has an account with no company, which signs in and calls POST /me/join. */
   hasAccount: z.boolean(),
 });
 export type Invitation = z.infer<typeof invitationSchema>;

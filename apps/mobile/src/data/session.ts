@@ -102,7 +102,7 @@ export const signUp = (body: z.infer<typeof signUpBody>) => enter('/auth/sign-up
 
 /** Accepts an invite as whoever is signed in. */
 export async function joinCompany(token: string): Promise<void> {
-  await request({ url: '/auth/join', method: 'POST', body: { token } });
+  await request({ url: '/me/join', method: 'POST', body: { token } });
   store.dispatch(sessionOpened(await fetchAccount()));
 }
 

@@ -70,7 +70,7 @@ export const accountRoutes = [
     run: (services, { body }) => describeInvite(services, body.token),
   }),
   personal({
-    path: '/auth/join',
+    path: '/me/join',
     summary: 'Accept an invite with an account that has no company yet',
     body: inviteLookupBody,
     response: userSchema,

@@ -10,16 +10,16 @@ test('an account with no company accepts its own invite, once', async () => {
     firm.admin.post(`/companies/${firm.id}/invites`, { email, role: 'approver', approvalLimit: 90 });
   const { token } = await invite(early.email);
   expect(await early.post('/auth/invite', { token })).toMatchObject({ hasAccount: true });
-  expect((await stranger.try('POST', '/auth/join', { token })).codes).toEqual(['wrong_email']);
-  expect(await early.post('/auth/join', { token })).toMatchObject({
+  expect((await stranger.try('POST', '/me/join', { token })).codes).toEqual(['wrong_email']);
+  expect(await early.post('/me/join', { token })).toMatchObject({
     companyId: firm.id,
     role: 'approver',
     approvalLimit: 90,
   });
-  expect((await early.try('POST', '/auth/join', { token })).codes).toEqual(['invalid_link']);
+  expect((await early.try('POST', '/me/join', { token })).codes).toEqual(['invalid_link']);
 
   const { clerk: taken } = await Firm.open(server.url);
-  expect((await taken.try('POST', '/auth/join', await invite(taken.email))).codes).toEqual(['has_company']);
+  expect((await taken.try('POST', '/me/join', await invite(taken.email))).codes).toEqual(['has_company']);
 });
 
 test('open invites are listed, and revoked by whoever could have made them', async () => {
