@@ -15,6 +15,7 @@ import { command, download, query } from '#platform/http/route';
 import { refuseWhilePaused } from '#platform/sending-pause';
 import { exportBankFile, readyToFile } from './export-file.ts';
 import { importReport, receiveReport } from './import-report.ts';
+import { refuseIfPaidAgain } from './paid-again.ts';
 import { loadBankFile, presentBankFile } from './present.ts';
 import { resolveBankFile } from './resolve-file.ts';
 
@@ -71,6 +72,7 @@ export const bankFileRoutes = [
     async run(scope, { params }) {
       refuseWhilePaused(scope);
       const file = await loadBankFile(scope, params.id);
+      await refuseIfPaidAgain(scope, file.id);
       return {
         bytes: Buffer.from(scope.services.secrets.unseal(file.sealedContent)),
         mediaType: file.fileName.endsWith('.xml') ? 'application/xml' : 'text/plain',

@@ -71,9 +71,20 @@ async function unbilledOrders(scope: CompanyScope): Promise<Entry[]> {
     // Spares reading the many that are delivered and billed in full, but not closed.
     .where((po) => po('status', '<>', 'received').or('billed', '<>', po.ref('received')))
     .execute();
-  return rows.flatMap(({ id, number, name, terms, deliveryDate, approvedLines, billed, currency, fxRate }) => {
-    if (!approvedLines) return [];
-    const amount = unbilledValue(fromJson(approvedLines), fromJson(billed), currency);
+  const open = rows.map(({ approvedLines, billed, ...po }) => ({
+    ...po,
+    amount: unbilledValue(approvedLines ? fromJson(approvedLines) : [], fromJson(billed), po.currency),
+  }));
+  // A closed PO brings nothing more, but what it did bring is still to be paid for.
+  const closed = await scope.db
+    .selectFrom('accruals')
+    .innerJoin('purchaseOrders as po', 'po.id', 'accruals.poId')
+    .innerJoin('vendors', 'vendors.id', 'po.vendorId')
+    .select(['po.id', 'po.number', 'name', 'terms', 'deliveryDate', 'po.currency', 'fxRate', 'amount'])
+    .where('standsUntil', '>', scope.today)
+    .where('status', '=', 'closed')
+    .execute();
+  return [...open, ...closed].map(({ id, number, name, terms, deliveryDate, amount, currency, fxRate }) => {
     return {
       ...recordOf('purchase_order', id),
       flow: 'ordered',

@@ -4,6 +4,7 @@ import { fromJson, toJson } from '#platform/database/json';
 import type { PaymentRow } from '#platform/database/tables/index';
 import { notFound } from '#platform/errors';
 import { newId } from '#platform/ids';
+import { withdrawMail } from '#platform/mail/queue';
 import { notify, peopleWho } from '#platform/notify';
 import type { CompanyScope } from '#platform/scope';
 import type { CompanyTx } from '#platform/write';
@@ -43,6 +44,7 @@ export async function recordEvent(
   if (changes.status || changes.disputed !== undefined) await settleSources(tx, payment.id);
   const changed = { ...payment, ...changes, events };
   if (changed.status === 'paid' && payment.status !== 'paid') await mailRemittance(tx, changed);
+  if (changes.status === 'failed') await withdrawMail(tx, [payment.id]);
   return changed;
 }
 

@@ -137,3 +137,13 @@ test('a failed payment that was made again and then turns out paid is called pai
   await firm.payer.post(`/payments/${payment.id}/resolve`, { outcome: 'paid', note: 'On the statement', pin: PIN });
   expect((await firm.payer.get('/notifications')).items[0].title).toBe('Paid twice');
 });
+
+test('a file is withheld once its failed transfer has been paid again', async () => {
+  const { firm, invoice, payment } = await sepa();
+  const [file] = (await firm.payer.get('/bank-files')).items;
+  const download = () => firm.payer.try('GET', `/bank-files/${file.id}/content`);
+  await firm.payer.post(`/payments/${payment.id}/resolve`, { outcome: 'failed', note: 'Never uploaded', pin: PIN });
+  expect((await download()).status).toBe(200);
+  await firm.payer.post('/payments', firm.paymentBody([invoice], 120.5));
+  expect((await download()).codes).toEqual(['paid_again']);
+});

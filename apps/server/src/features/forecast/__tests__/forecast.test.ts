@@ -142,3 +142,11 @@ test('a revision moves an order only once it is approved', async () => {
   await firm.clerk.patch(`/purchase-orders/${id}`, { version, deliveryDate: day(200) });
   expect((await payer.get('/forecast/entries?flow=ordered')).items).toMatchObject([{ date: day(37), amount: 200 }]);
 });
+
+test('a closed PO still counts for what it delivered and has not billed', async () => {
+  const firm = await Firm.open(server.url);
+  const order = await firm.order(await firm.vendor(), [[10, 25]]);
+  await firm.receive(order, 6);
+  await firm.clerk.post(`/purchase-orders/${order.id}/close`, { reason: 'The rest is not coming' });
+  expect((await firm.payer.get('/forecast/entries')).items).toMatchObject([{ refId: order.id, amount: 150 }]);
+});

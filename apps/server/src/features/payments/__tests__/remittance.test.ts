@@ -1,5 +1,5 @@
 import { afterAll, expect, test } from 'vitest';
-import { daysAfter, Firm, openMailbox, pdfText, useServer } from '#testing';
+import { daysAfter, Firm, openMailbox, pdfText, PIN, useServer } from '#testing';
 
 const mailbox = await openMailbox();
 const server = useServer({ SMTP_URL: mailbox.url });
@@ -41,4 +41,12 @@ test('there is no advice before the money leaves, and no email without an addres
   expect(await firm.payer.get(path)).toMatchObject({ emailTo: null, mail: null });
   expect((await firm.payer.try('POST', path, {})).codes).toEqual(['no_email']);
   expect(await pdfText(await firm.payer.get(`${path}/pdf`))).toContain('paid separately');
+});
+
+test('an advice that has not gone yet is withdrawn when its payment is reversed', async () => {
+  const { firm, pay } = await payableFirm('elm@vendor.test');
+  const { id } = await pay(10);
+  await firm.payer.post(`/payments/${id}/resolve`, { outcome: 'failed', note: 'Wrong invoice', pin: PIN });
+  await server.sendMail();
+  expect(mailbox.to('elm@vendor.test')).toEqual([]);
 });
