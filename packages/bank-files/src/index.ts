@@ -1,5 +1,5 @@
 export { writeNacha } from './nacha.ts';
-export { writePain001 } from './pain001.ts';
+export { batchIdOf, writePain001 } from './pain001.ts';
 export { type Answer, type BankReport, UnreadableReport } from './report.ts';
 export { readBankReport } from './read-report.ts';
 export type { Transfer, TransferFile } from './transfer-file.ts';

@@ -1,8 +1,10 @@
 // An ACH file of credits: records of 94 characters, in blocks of ten.
-import { bankText, batchBy, type Transfer, type TransferFile } from './transfer-file.ts';
+import { groupBy } from '@payables/domain';
+import { bankText, listNumbers, type Transfer, type TransferFile } from './transfer-file.ts';
 
 const CREDITS_ONLY = '220';
 const CHECKING_CREDIT = '22';
+const ADDENDA_WIDTH = 80;
 const FILE_IDS = 'ABCDEFGHIJKLMNOPQRSTUVWXYZ0123456789';
 
 const blank = (width: number) => ' '.repeat(width);
@@ -27,30 +29,40 @@ function controlTotals(transfers: Transfer[]) {
   );
 }
 
-function entryRecords({ payee, amount, reference, remittance }: Transfer) {
+/** An addenda record takes X12 segments. Receivables systems post `RMR*IV` by themselves; a note holds more. */
+function addendaText({ numbers, isStaff }: Transfer) {
+  const segments = numbers.map((number) => `RMR*IV*${bankText(number)}\\`).join('');
+  const note = `NTE*PMT*${listNumbers(numbers, ADDENDA_WIDTH - 'NTE*PMT*\\'.length)}\\`;
+  return (isStaff || segments.length > ADDENDA_WIDTH ? note : segments).toUpperCase().padEnd(ADDENDA_WIDTH);
+}
+
+function entryRecords(transfer: Transfer) {
+  const { payee, amount, reference, numbers } = transfer;
   const entry = [
     '6',
     CHECKING_CREDIT,
     payee.bankCode,
     payee.accountNumber.padEnd(17),
     digits(amount, 10),
-    text(remittance, 15),
+    text(listNumbers(numbers, 15), 15),
     text(payee.name, 22),
     blank(2),
     '1',
     reference,
   ];
-  return [entry.join(''), `705${text(remittance, 80)}0001${reference.slice(-7)}`];
+  return [entry.join(''), `705${addendaText(transfer)}0001${reference.slice(-7)}`];
 }
 
 export function writeNacha({ payer, transfers, createdAt, earlierToday }: TransferFile) {
   const routing = payer.bankCode ?? '';
-  const companyId = (payer.originatorId ?? '').toUpperCase().padStart(10);
+  const companyId = text(payer.originatorId ?? '', 10);
+  // As the file's origin it stands where a routing number would, so nine digits follow a space.
+  const origin = companyId.trim().padStart(10);
   const time = createdAt.slice(11, 16).replace(':', '');
   const fileId = FILE_IDS[earlierToday % FILE_IDS.length];
-  const header = `101 ${routing}${companyId}${shortDate(createdAt)}${time}${fileId}094101${blank(23)}${text(payer.name, 23)}${blank(8)}`;
+  const header = `101 ${routing}${origin}${shortDate(createdAt)}${time}${fileId}094101${blank(23)}${text(payer.name, 23)}${blank(8)}`;
 
-  const batches = batchBy(transfers, ({ payDate, isStaff }) => `${payDate} ${isStaff}`);
+  const batches = [...groupBy(transfers, ({ payDate, isStaff }) => `${payDate} ${isStaff}`).values()];
   const body = batches.flatMap((batch, index) => {
     const [{ payDate, isStaff }] = batch;
     const purpose = isStaff ? `PPD${text('EXPENSES', 10)}` : `CCD${text('VENDOR PAY', 10)}`;

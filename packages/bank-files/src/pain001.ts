@@ -1,7 +1,8 @@
 // ISO 20022 customer credit transfer initiation, pain.001.001.09.
-import { minorDigits, type Money, sumMoney, toAmount } from '@payables/domain';
+import { groupBy, minorDigits, type Money, sumMoney, toAmount } from '@payables/domain';
 import { XMLBuilder } from 'fast-xml-parser';
-import { bankText, batchBy, type Party, type Transfer, type TransferFile } from './transfer-file.ts';
+import { isSEPACountry } from 'ibantools';
+import { bankText, listNumbers, type Party, type Transfer, type TransferFile } from './transfer-file.ts';
 
 const builder = new XMLBuilder({ ignoreAttributes: false, format: true });
 
@@ -14,40 +15,49 @@ const agent = ({ bankCode }: Party) => ({
   FinInstnId: bankCode ? { BICFI: bankCode } : { Othr: { Id: 'NOTPROVIDED' } },
 });
 
-/** A batch's id is the message id and the pay date, which is how a status report names it. */
+const isInSepa = (iban: string) => isSEPACountry(iban.slice(0, 2));
+
+/** How the bank's reports name a batch. Euros that leave SEPA go in a batch of their own, on other terms. */
+export const batchIdOf = (messageId: string, currency: string, payDate: string, payeeIban: string) =>
+  `${messageId}-${payDate}${currency === 'EUR' && !isInSepa(payeeIban) ? '-X' : ''}`;
+
 export function writePain001({ messageId, createdAt, currency, payer, transfers }: TransferFile) {
   const figure = (money: Money) => toAmount(money, currency).toFixed(minorDigits(currency));
   const totals = (batch: Transfer[]) => ({
     NbOfTxs: batch.length,
     CtrlSum: figure(sumMoney(batch.map(({ amount }) => amount))),
   });
-  const isSepa = currency === 'EUR';
+  const isSepa = ({ payee }: Transfer) =>
+    currency === 'EUR' && isInSepa(payer.accountNumber) && isInSepa(payee.accountNumber);
 
-  const PmtInf = batchBy(transfers, ({ payDate }) => payDate).map((batch) => ({
-    PmtInfId: `${messageId}-${batch[0].payDate}`,
+  const batches = groupBy(transfers, ({ payDate, payee }) =>
+    batchIdOf(messageId, currency, payDate, payee.accountNumber),
+  );
+  const PmtInf = [...batches].map(([PmtInfId, batch]) => ({
+    PmtInfId,
     PmtMtd: 'TRF',
     // Booked one by one, so that a statement names each payment.
     BtchBookg: false,
     ...totals(batch),
-    ...(isSepa && { PmtTpInf: { SvcLvl: { Cd: 'SEPA' } } }),
+    ...(isSepa(batch[0]) && { PmtTpInf: { SvcLvl: { Cd: 'SEPA' } } }),
     ReqdExctnDt: { Dt: batch[0].payDate },
     Dbtr: party(payer),
     DbtrAcct: account(payer),
     DbtrAgt: agent(payer),
-    ChrgBr: isSepa ? 'SLEV' : 'SHAR',
-    CdtTrfTxInf: batch.map(({ reference, amount, payee, remittance }) => ({
+    ChrgBr: isSepa(batch[0]) ? 'SLEV' : 'SHAR',
+    CdtTrfTxInf: batch.map(({ reference, amount, payee, numbers }) => ({
       PmtId: { EndToEndId: reference },
       Amt: { InstdAmt: { '@_Ccy': currency, '#text': figure(amount) } },
       ...(payee.bankCode && { CdtrAgt: agent(payee) }),
       Cdtr: party(payee),
       CdtrAcct: account(payee),
-      RmtInf: { Ustrd: bankText(remittance, 140) },
+      RmtInf: { Ustrd: listNumbers(numbers, 140) },
     })),
   }));
 
   const GrpHdr = {
     MsgId: messageId,
-    CreDtTm: `${createdAt.slice(0, 19)}Z`,
+    CreDtTm: createdAt,
     ...totals(transfers),
     InitgPty: { Nm: bankText(payer.name, 70) },
   };

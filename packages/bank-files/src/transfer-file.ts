@@ -1,4 +1,5 @@
 import type { Day, Money } from '@payables/domain';
+import anyAscii from 'any-ascii';
 
 export interface Party {
   name: string;
@@ -15,12 +16,13 @@ export interface Transfer {
   isStaff: boolean;
   amount: Money;
   payDate: Day;
-  /** The invoice numbers. */
-  remittance: string;
+  /** Of the invoices that it pays; for staff, what each expense was. */
+  numbers: string[];
 }
 
 export interface TransferFile {
   messageId: string;
+  /** On the company's clock, as YYYY-MM-DDThh:mm:ss. */
   createdAt: string;
   /** How many files this account made earlier on the same day. */
   earlierToday: number;
@@ -29,44 +31,17 @@ export interface TransferFile {
   transfers: Transfer[];
 }
 
-// Letters that Unicode does not split into a base and an accent.
-const PLAIN: Record<string, string> = {
-  ß: 'ss',
-  æ: 'ae',
-  Æ: 'AE',
-  œ: 'oe',
-  Œ: 'OE',
-  ø: 'o',
-  Ø: 'O',
-  ł: 'l',
-  Ł: 'L',
-  đ: 'd',
-  Đ: 'D',
-  ð: 'd',
-  Ð: 'D',
-  þ: 'th',
-  Þ: 'Th',
-  ı: 'i',
-  '&': '+',
-  '’': "'",
-};
-
 /** Text in the restricted Latin set of SEPA, which ACH takes too. */
-export const bankText = (text: string, length: number) =>
-  text
-    .normalize('NFKD')
-    .replace(/\p{M}/gu, '')
-    .replace(/[^A-Za-z0-9/?:().,'+ -]/gu, (character) => PLAIN[character] ?? ' ')
-    .replace(/\s+/g, ' ')
+export const bankText = (text: string, length?: number) =>
+  anyAscii(text)
+    .replaceAll('&', '+')
+    .replace(/[^A-Za-z0-9/?:().,'+-]+/g, ' ')
     .trim()
     .slice(0, length) || 'NOTPROVIDED';
 
-export function batchBy(transfers: Transfer[], keyOf: (transfer: Transfer) => string) {
-  const batches = new Map<string, [Transfer, ...Transfer[]]>();
-  for (const transfer of transfers) {
-    const batch = batches.get(keyOf(transfer));
-    if (batch) batch.push(transfer);
-    else batches.set(keyOf(transfer), [transfer]);
-  }
-  return [...batches.values()];
+/** As many whole numbers as fit. One that was cut short could name another of the payee's invoices. */
+export function listNumbers(numbers: string[], length: number) {
+  const plain = numbers.map((number) => bankText(number));
+  const lists = plain.map((_, left) => plain.slice(0, plain.length - left).join(', ') + (left ? ` +${left} more` : ''));
+  return lists.find((list) => list.length <= length) ?? 'See advice';
 }

@@ -32,6 +32,10 @@ export function dayIn(timeZone: string, instant: Date): Day {
   return `${year}-${month}-${day}`;
 }
 
+/** The date and time on the wall in `timeZone` at `instant`, as YYYY-MM-DDThh:mm:ss. */
+export const wallTimeIn = (timeZone: string, instant: Date) =>
+  `${dayIn(timeZone, instant)}T${instant.toLocaleTimeString('en-GB', { timeZone, hourCycle: 'h23' })}`;
+
 export function isTimeZone(timeZone: string) {
   try {
     new Intl.DateTimeFormat('en-US', { timeZone });

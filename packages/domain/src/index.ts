@@ -26,6 +26,7 @@ export * from './cards.ts';
 export * from './intake.ts';
 export * from './reports.ts';
 export * from './forecast.ts';
+export * from './grouping.ts';
 export * from './projection.ts';
 export * from './cash-plan.ts';
 export * from './restore-review.ts';

@@ -26,3 +26,39 @@ test('spaces after an ACH record do not hide the amount of a return', () => {
   const { answers } = read(records.map((record) => record.padEnd(97)).join('\n'));
   expect(answers).toMatchObject([{ reference: '091400600000001', amount: 123.54 }]);
 });
+
+const statement = (...entries) =>
+  read(
+    `<Document><BkToCstmrStmt><Stmt><Acct><Id><IBAN>DE1</IBAN></Id></Acct>${entries
+      .map(
+        (details) =>
+          `<Ntry><Amt>5</Amt><CdtDbtInd>DBIT</CdtDbtInd><Sts>BOOK</Sts><NtryDtls>${details}</NtryDtls></Ntry>`,
+      )
+      .join('')}</Stmt></BkToCstmrStmt></Document>`,
+  );
+const detail = (reference, more = '') => `<TxDtls><Refs><EndToEndId>${reference}</EndToEndId></Refs>${more}</TxDtls>`;
+
+test('a return inside a net debit is money coming back', () => {
+  const { answers } = statement(
+    detail('A', '<Amt>7</Amt>') +
+      detail('B', '<Amt>2</Amt><CdtDbtInd>CRDT</CdtDbtInd><RtrInf><Rsn><Cd>AC04</Cd></Rsn></RtrInf>'),
+  );
+  expect(answers).toMatchObject([
+    { reference: 'A', outcome: 'paid', amount: 7 },
+    { reference: 'B', outcome: 'failed', reason: 'The account is closed (AC04)' },
+  ]);
+});
+
+test('entries that name no payment are counted, not dropped', () => {
+  expect(statement('', detail('NOTPROVIDED'), detail('A'))).toMatchObject({
+    answers: [{ reference: 'A', amount: 5 }],
+    remarks: [{ why: expect.stringMatching(/^2 of the booked entries/) }],
+  });
+});
+
+test('a cancellation at the bank is told, and settles nothing', () => {
+  const { answers, remarks } = read(`<Document><CstmrPmtStsRpt><OrgnlGrpInfAndSts>
+    <OrgnlMsgId>M</OrgnlMsgId><GrpSts>CANC</GrpSts></OrgnlGrpInfAndSts></CstmrPmtStsRpt></Document>`);
+  expect(answers).toMatchObject([{ outcome: 'accepted' }]);
+  expect(remarks).toMatchObject([{ reference: 'M', why: expect.stringContaining('cancelled') }]);
+});

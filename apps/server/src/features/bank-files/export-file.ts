@@ -1,5 +1,5 @@
 import { type Transfer, writeNacha, writePain001 } from '@payables/bank-files';
-import { addDays, BANK_NOTICE_DAYS, type Day, spellMoney, sumMoney } from '@payables/domain';
+import { addDays, BANK_NOTICE_DAYS, type Day, spellMoney, sumMoney, wallTimeIn } from '@payables/domain';
 import { allocationsOf, dropLapsedDiscounts, holdOn, loadPayee, recordEvent } from '#features/payments';
 import { loadSourceAccount } from '#features/source-accounts';
 import { audit } from '#platform/audit';
@@ -53,7 +53,7 @@ async function asTransfer(tx: Tx, payment: PaymentRow, reference: string): Promi
     isStaff: payment.payeeType === 'employee',
     amount: payment.amount,
     payDate: bankDate(tx, payment),
-    remittance: (await allocationsOf(tx, [payment.id])).map(({ label }) => label).join(', '),
+    numbers: (await allocationsOf(tx, [payment.id])).map(({ label }) => label),
   };
 }
 
@@ -72,10 +72,11 @@ export async function exportBankFile(tx: Tx, sourceAccountId: string, through?: 
     .select(count)
     .where('bankFileId', 'is not', null)
     .executeTakeFirstOrThrow();
+  const namePrefix = `payments-${tx.today}-`;
   const today = await tx.db
     .selectFrom('bankFiles')
     .select(count)
-    .where('createdAt', '>=', tx.now.slice(0, 10))
+    .where('fileName', 'like', `${namePrefix}%`)
     .executeTakeFirstOrThrow();
   const payer = { name: tx.company.name, originatorId, ...unsealed(tx, bank) };
   const transfers: Transfer[] = [];
@@ -87,7 +88,8 @@ export async function exportBankFile(tx: Tx, sourceAccountId: string, through?: 
   const id = newId();
   const messageId = id.replaceAll('-', '').slice(-20).toUpperCase();
   const [writeFile, extension] = rail === 'nacha' ? [writeNacha, 'ach'] : [writePain001, 'xml'];
-  const content = writeFile({ messageId, createdAt: tx.now, earlierToday: today.count, currency, payer, transfers });
+  const createdAt = wallTimeIn(tx.company.timeZone, new Date(tx.now));
+  const content = writeFile({ messageId, createdAt, earlierToday: today.count, currency, payer, transfers });
   const file = {
     id,
     sourceAccountId,
@@ -95,7 +97,7 @@ export async function exportBankFile(tx: Tx, sourceAccountId: string, through?: 
     total,
     currency,
     createdAt: tx.now,
-    fileName: `payments-${tx.today}-${today.count + 1}.${extension}`,
+    fileName: `${namePrefix}${today.count + 1}.${extension}`,
     paymentIds: toJson(payments.map((payment) => payment.id)),
   };
   await tx.db

@@ -1,9 +1,10 @@
-import { type Answer, type BankReport, readBankReport, UnreadableReport } from '@payables/bank-files';
-import { type BankReportResult, toAmount } from '@payables/domain';
+import { type Answer, type BankReport, batchIdOf, readBankReport, UnreadableReport } from '@payables/bank-files';
+import { type BankReportResult, spellMoney, sumMoney, toAmount } from '@payables/domain';
 import type { FastifyRequest } from 'fastify';
 import { hasEvent, hearAnswer } from '#features/payments';
 import { audit } from '#platform/audit';
 import { fromJson } from '#platform/database/json';
+import type { PaymentRow } from '#platform/database/tables/index';
 import { broken } from '#platform/errors';
 import { uploadedBytes } from '#platform/http/upload';
 import type { Tx } from '#platform/write';
@@ -29,57 +30,76 @@ async function requireOwnAccount({ db, services }: Tx, { accounts }: BankReport)
   );
 }
 
-function paymentsNamed({ db }: Tx, { about, reference }: Answer) {
+async function paymentsNamed({ db, services }: Tx, { about, reference }: Answer) {
   const filed = db.selectFrom('payments').selectAll().where('bankFileId', 'is not', null);
   if (about === 'payment') return filed.where('providerRef', '=', reference).execute();
-  const [messageId = '', ...date] = reference.split('-');
-  const inFile = filed.where(
-    'bankFileId',
-    'in',
-    db.selectFrom('bankFiles').select('id').where('messageId', '=', messageId),
-  );
-  return (about === 'batch' ? inFile.where('payDate', '=', date.join('-')) : inFile).execute();
+  const [messageId = ''] = reference.split('-');
+  const file = db.selectFrom('bankFiles').select('id').where('messageId', '=', messageId);
+  const inFile = await filed.where('bankFileId', 'in', file).execute();
+  const batchOf = ({ currency, payDate, bank }: PaymentRow) =>
+    bank && batchIdOf(messageId, currency, payDate, services.secrets.unseal(fromJson(bank).sealedAccount));
+  return about === 'file' ? inFile : inFile.filter((payment) => batchOf(payment) === reference);
 }
+
+/** The payments that a booked amount is for. A batch's debit may leave out those that the bank refused. */
+function paymentsWorth(amount: number | undefined, payments: PaymentRow[]) {
+  const worth = (some: PaymentRow[]) => toAmount(sumMoney(some.map((row) => row.amount)), some[0]?.currency ?? '');
+  if (amount === undefined || amount === worth(payments)) return payments;
+  const standing = payments.filter(({ status }) => status !== 'failed');
+  return amount === worth(standing) ? standing : [];
+}
+
+function otherAmount({ about, amount = 0 }: Answer, payments: [PaymentRow, ...PaymentRow[]]) {
+  const [{ currency, payeeName }] = payments;
+  const sent = spellMoney(sumMoney(payments.map((row) => row.amount)), currency);
+  return `The bank says ${amount}, but the ${about === 'payment' ? `payment to ${payeeName}` : about} was ${sent}.`;
+}
+
+/** Such a refusal may be of a second upload, and calling the payment failed would have it paid again. */
+const isContradicted = ({ about, outcome, duplicate }: Answer, payment: PaymentRow) =>
+  outcome === 'failed' &&
+  (duplicate ? payment.status === 'paid' : about !== 'payment' && hasEvent(payment, 'statement:paid'));
 
 export async function importReport(tx: Tx, report: BankReport) {
   await requireOwnAccount(tx, report);
-  const { matched, unmatched }: BankReportResult = { matched: [], unmatched: [...report.remarks] };
+  const isStatement = report.accounts.length > 0;
+  const matched = new Map<string, BankReportResult['matched'][number]>();
+  const unmatched = [...report.remarks];
   const answeredFor = new Set<string>();
-  for (const answer of report.answers) {
-    const { about, reference, amount } = answer;
-    const payments = await paymentsNamed(tx, answer);
-    // Our ids are never used twice, so the bank has the first upload. Calling that failed would have it paid again.
-    if (answer.isRepeat && payments.length > 0) {
-      unmatched.push({ reference, why: `The bank refused a second copy of this ${about}. The first copy stands.` });
-      for (const { id } of payments) answeredFor.add(id);
+  // Money leaves before it comes back, in whatever order a statement lists the two.
+  const turnOf = ({ outcome }: Answer) => (isStatement && outcome === 'failed' ? 1 : 0);
+  for (const answer of report.answers.toSorted((a, b) => turnOf(a) - turnOf(b))) {
+    const { about, reference } = answer;
+    const leaveOut = (why: string) => unmatched.push({ reference, why });
+    const [first, ...others] = await paymentsNamed(tx, answer);
+    if (!first) {
+      leaveOut(`None of your bank files has this ${about}.`);
       continue;
     }
-    if (payments.length === 0) unmatched.push({ reference, why: `None of your bank files has this ${about}.` });
+    const named = paymentsWorth(answer.amount, [first, ...others]);
+    if (named.length === 0) leaveOut(otherAmount(answer, [first, ...others]));
     // What is said of a batch or file covers only the payments that nothing more exact was said of.
-    for (const payment of payments.filter(({ id }) => about === 'payment' || !answeredFor.has(id))) {
-      answeredFor.add(payment.id);
-      const sent = toAmount(payment.amount, payment.currency);
-      if (amount !== undefined && amount !== sent) {
-        unmatched.push({
-          reference,
-          why: `The bank says ${amount}, but the payment to ${payment.payeeName} was ${sent}.`,
-        });
-        continue;
-      }
-      if (about !== 'payment' && answer.outcome === 'failed' && hasEvent(payment, 'statement:paid')) {
-        unmatched.push({
-          reference,
-          why: `The bank refused this ${about}, but your statement shows the payment to ${payment.payeeName} as paid.`,
-        });
+    const payments = named.filter(({ id }) => about === 'payment' || !answeredFor.has(id));
+    for (const { id } of payments) answeredFor.add(id);
+    // Our ids are never used twice, so the bank has the first upload.
+    if (answer.duplicate === 'id') {
+      leaveOut(`The bank refused a second copy of this ${about}. The first copy stands.`);
+      continue;
+    }
+    for (const payment of payments) {
+      const { id: paymentId, payeeName } = payment;
+      if (isContradicted(answer, payment)) {
+        leaveOut(`The bank refused this ${about}, but the payment to ${payeeName} is known to be paid.`);
         continue;
       }
       // A return on a statement is news even after a status report has said the same.
-      const id = `${report.accounts.length > 0 ? 'statement' : 'status'}:${answer.outcome}`;
+      const id = `${isStatement ? 'statement' : 'status'}:${answer.outcome}`;
       const { status } = await hearAnswer(tx, payment, { ...answer, id });
-      matched.push({ paymentId: payment.id, payeeName: payment.payeeName, status, isNew: !hasEvent(payment, id) });
+      const isNew = !hasEvent(payment, id) || !!matched.get(paymentId)?.isNew;
+      matched.set(paymentId, { paymentId, payeeName, status, isNew });
     }
   }
-  const summary = `Imported a bank report: ${matched.length} matched, ${unmatched.length} not`;
+  const summary = `Imported a bank report: ${matched.size} matched, ${unmatched.length} not`;
   await audit(tx, { refType: 'company', refId: tx.company.id, action: 'bank_report.imported', summary });
-  return { matched, unmatched };
+  return { matched: [...matched.values()], unmatched };
 }

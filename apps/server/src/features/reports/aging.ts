@@ -5,6 +5,7 @@ import {
   AGES,
   type Aging,
   type Day,
+  groupBy,
   type Money,
   type OpenItemsFilter,
   type PageQuery,
@@ -12,7 +13,7 @@ import {
 import { sql } from 'kysely';
 import { readPage } from '#platform/database/listing';
 import type { Scope } from '#platform/scope';
-import { baseSum, figureOf, groupBy, largestFirst, presentRows, type Sum, vendorNamer } from './figures.ts';
+import { baseSum, figureOf, largestFirst, presentRows, type Sum, vendorNamer } from './figures.ts';
 
 function ageOn(asOf: Day) {
   const bands = Object.entries(AGE_BANDS).map(
@@ -57,7 +58,10 @@ export async function readAging(scope: Scope, asOf = scope.today): Promise<Aging
     return { total: figureOf(scope, parts), ages };
   }
   const named = await vendorNamer(scope, sums);
-  const vendors = groupBy(sums, ({ vendorId }) => vendorId).map(([id, parts]) => ({ ...named(id), ...aged(parts) }));
+  const vendors = [...groupBy(sums, ({ vendorId }) => vendorId)].map(([id, parts]) => ({
+    ...named(id),
+    ...aged(parts),
+  }));
   return { currency: scope.company.baseCurrency, asOf, ...aged(sums), vendors: vendors.sort(largestFirst) };
 }
 

@@ -1,5 +1,5 @@
 // What the reports share: sums in both currencies, vendors' names and the period asked for.
-import { type Figure, type Money, monthStart, type PeriodFilter, sumMoney, toAmount } from '@payables/domain';
+import { type Figure, groupBy, type Money, monthStart, type PeriodFilter, sumMoney, toAmount } from '@payables/domain';
 import { broken } from '#platform/errors';
 import type { Scope } from '#platform/scope';
 
@@ -9,15 +9,6 @@ export interface Sum {
   baseAmount: Money;
 }
 
-export function groupBy<Row>(rows: Row[], keyOf: (row: Row) => string) {
-  const groups = new Map<string, Row[]>();
-  for (const row of rows) {
-    const key = keyOf(row);
-    if (!groups.get(key)?.push(row)) groups.set(key, [row]);
-  }
-  return [...groups];
-}
-
 export const baseSum = ({ company }: Scope, sums: Sum[]) =>
   toAmount(sumMoney(sums.map(({ baseAmount }) => baseAmount)), company.baseCurrency);
 
@@ -25,7 +16,7 @@ export function figureOf(scope: Scope, sums: Sum[]): Figure {
   const foreign = sums.filter(({ currency }) => currency !== scope.company.baseCurrency);
   return {
     amount: baseSum(scope, sums),
-    foreign: groupBy(foreign, ({ currency }) => currency)
+    foreign: [...groupBy(foreign, ({ currency }) => currency)]
       .map(([currency, parts]) => ({
         currency,
         amount: toAmount(sumMoney(parts.map(({ amount }) => amount)), currency),

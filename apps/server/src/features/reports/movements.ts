@@ -3,6 +3,7 @@ import {
   addDays,
   type EntriesFilter,
   ENTRY_TYPES,
+  groupBy,
   type Money,
   type Movement,
   MOVEMENT_OF,
@@ -17,7 +18,7 @@ import { sql, type SqlBool } from 'kysely';
 import { readPage } from '#platform/database/listing';
 import type { Scope } from '#platform/scope';
 import { owedOn } from './aging.ts';
-import { figureOf, groupBy, largestFirst, periodOf, presentRows, type Sum, vendorNamer } from './figures.ts';
+import { figureOf, largestFirst, periodOf, presentRows, type Sum, vendorNamer } from './figures.ts';
 
 const dateOf = ({ movement }: EntriesFilter) => (movement === 'spend' ? 'issueDate' : 'day');
 
@@ -86,10 +87,10 @@ export async function readSpend(scope: Scope, filter: PeriodFilter): Promise<Spe
   const spent = sums.filter(({ amount, baseAmount }) => amount !== 0 || baseAmount !== 0);
   const byMonth = (parts: typeof sums) => ({
     total: figureOf(scope, parts),
-    months: groupBy(parts, ({ month }) => month).map(([month, some]) => ({ month, total: figureOf(scope, some) })),
+    months: [...groupBy(parts, ({ month }) => month)].map(([month, some]) => ({ month, total: figureOf(scope, some) })),
   });
   const named = await vendorNamer(scope, spent);
-  const vendors = groupBy(spent, ({ vendorId }) => vendorId).map(([id, parts]) => ({
+  const vendors = [...groupBy(spent, ({ vendorId }) => vendorId)].map(([id, parts]) => ({
     ...named(id),
     ...byMonth(parts),
   }));

@@ -2,6 +2,7 @@
 import {
   convertMoney,
   type ExportFilter,
+  groupBy,
   linesTotal,
   type Money,
   type PageQuery,
@@ -13,7 +14,7 @@ import { fromJson } from '#platform/database/json';
 import { readPage } from '#platform/database/listing';
 import type { Scope } from '#platform/scope';
 import { eachOf, type Rows, typed } from './csv.ts';
-import { groupBy, periodOf } from './figures.ts';
+import { periodOf } from './figures.ts';
 
 /** Live invoices and credit notes issued in the period. Each one's rows add up to its total, negated for a credit note. */
 export async function* invoiceLinesSheet(scope: Scope, filter: ExportFilter): Rows {
@@ -70,7 +71,7 @@ export async function* paymentsSheet(scope: Scope, filter: ExportFilter): Rows {
     const page = await readPage(payments, query, ['payDate', 'payments.id'], 'asc');
     const ids = ['', ...page.items.map(({ id }) => id)];
     const all = await scope.db.selectFrom('allocations').selectAll().where('paymentId', 'in', ids).execute();
-    const byPayment = new Map(groupBy(all, ({ paymentId }) => paymentId));
+    const byPayment = groupBy(all, ({ paymentId }) => paymentId);
     return { ...page, items: page.items.map((row) => ({ ...row, allocations: byPayment.get(row.id) ?? [] })) };
   }
 

@@ -3,6 +3,14 @@ import { daysAfter, Firm, PIN, useServer } from '#testing';
 
 const server = useServer();
 const OWN_IBAN = 'DE89370400440532013000';
+const ACH_ACCOUNT = { rail: 'nacha', bankCode: '011000015', accountNumber: '99001122', originatorId: '1234567890' };
+const US_BANK = { bankCode: '021000021', accountNumber: '55501234' };
+
+const reportTo = (firm) => (text) => {
+  const form = new FormData();
+  form.append('file', new Blob([text]), 'report');
+  return firm.payer.try('POST', '/bank-reports', form);
+};
 
 async function exported(currency, account, vendorBank) {
   const firm = await Firm.open(server.url, { baseCurrency: currency });
@@ -10,13 +18,8 @@ async function exported(currency, account, vendorBank) {
   const invoice = await firm.approved(await firm.vendor({ name: 'Łódź Meble & Syn', ...vendorBank }), [[1, 120.5]]);
   const { id } = await firm.payer.post('/payments', firm.paymentBody([invoice], 120.5));
   const file = await firm.payer.post('/bank-files', { sourceAccountId: firm.account.id, pin: PIN });
-  function report(text) {
-    const form = new FormData();
-    form.append('file', new Blob([text]), 'report');
-    return firm.payer.try('POST', '/bank-reports', form);
-  }
   const content = String(await firm.payer.get(`/bank-files/${file.id}/content`));
-  return { firm, invoice, report, content, payment: await firm.payer.get(`/payments/${id}`) };
+  return { firm, invoice, report: reportTo(firm), content, payment: await firm.payer.get(`/payments/${id}`) };
 }
 const sepa = () =>
   exported('EUR', { rail: 'pain001', accountNumber: OWN_IBAN }, { accountNumber: 'GB33BUKB20201555555555' });
@@ -26,11 +29,7 @@ const debit = (iban, reference, amount) => `<Document><BkToCstmrStmt><Stmt><Acct
   <NtryDtls><TxDtls><Refs><EndToEndId>${reference}</EndToEndId></Refs></TxDtls></NtryDtls></Ntry></Stmt></BkToCstmrStmt></Document>`;
 
 test('an ACH file is well formed, and its return reopens the invoice', async () => {
-  const { firm, invoice, payment, content, report } = await exported(
-    'USD',
-    { rail: 'nacha', bankCode: '011000015', accountNumber: '99001122', originatorId: '1234567890' },
-    { bankCode: '021000021', accountNumber: '55501234' },
-  );
+  const { firm, invoice, payment, content, report } = await exported('USD', ACH_ACCOUNT, US_BANK);
   const records = content.trimEnd().split('\r\n');
   expect(records.map(({ length }) => length)).toEqual(Array(10).fill(94));
   expect(records[2]).toBe(
@@ -146,4 +145,116 @@ test('a file is withheld once its failed transfer has been paid again', async ()
   expect((await download()).status).toBe(200);
   await firm.payer.post('/payments', firm.paymentBody([invoice], 120.5));
   expect((await download()).codes).toEqual(['paid_again']);
+});
+
+/** A file of one transfer of 10 to each IBAN. */
+async function batchTo(...ibans) {
+  const firm = await Firm.open(server.url, { baseCurrency: 'EUR' });
+  await firm.openAccount({ rail: 'pain001', accountNumber: OWN_IBAN });
+  for (const accountNumber of ibans) {
+    const invoice = await firm.approved(await firm.vendor({ accountNumber }), [[1, 10]]);
+    await firm.payer.post('/payments', firm.paymentBody([invoice], 10));
+  }
+  const { id } = await firm.payer.post('/bank-files', { sourceAccountId: firm.account.id, pin: PIN });
+  const content = String(await firm.payer.get(`/bank-files/${id}/content`));
+  const payments = async () => (await firm.payer.get(`/payments?bankFileId=${id}`)).items.toReversed();
+  return {
+    report: reportTo(firm),
+    payments,
+    statuses: async () => (await payments()).map(({ status }) => status),
+    batchIds: [...content.matchAll(/<PmtInfId>(.*?)</g)].map(([, batchId]) => batchId),
+  };
+}
+const [BRITISH, FRENCH, TURKISH] = [
+  'GB33BUKB20201555555555',
+  'FR1420041010050500013M02606',
+  'TR330006100519786457841326',
+];
+const status = (batch) =>
+  `<Document><CstmrPmtStsRpt><OrgnlPmtInfAndSts>${batch}</OrgnlPmtInfAndSts></CstmrPmtStsRpt></Document>`;
+const refusalOf = ({ providerRef }, code) =>
+  status(`<TxInfAndSts><OrgnlEndToEndId>${providerRef}</OrgnlEndToEndId><TxSts>RJCT</TxSts>
+    <StsRsnInf><Rsn><Cd>${code}</Cd></Rsn></StsRsnInf></TxInfAndSts>`);
+
+test('one debit for a whole batch pays the transfers that add up to it', async () => {
+  const { report, payments, statuses, batchIds } = await batchTo(BRITISH, FRENCH, FRENCH);
+  const batchDebit = (amount) =>
+    debit(OWN_IBAN, '', amount).replace(/<TxDtls>.*<\/TxDtls>/, `<Btch><PmtInfId>${batchIds[0]}</PmtInfId></Btch>`);
+  expect((await report(batchDebit(20))).body.unmatched).toMatchObject([
+    { why: 'The bank says 20, but the batch was 30.00 EUR.' },
+  ]);
+  await report(refusalOf((await payments())[1], 'AC04'));
+  await report(batchDebit(20));
+  expect(await statuses()).toEqual(['paid', 'failed', 'paid']);
+  expect((await payments())[1].attention).toBeNull();
+});
+
+test('a refused batch outside SEPA fails none of the same day within it', async () => {
+  const { report, statuses, batchIds } = await batchTo(FRENCH, TURKISH);
+  await report(status(`<OrgnlPmtInfId>${batchIds[1]}</OrgnlPmtInfId><PmtInfSts>RJCT</PmtInfSts>`));
+  expect(await statuses()).toEqual(['processing', 'failed']);
+});
+
+test('a statement that lists a return before its debit leaves the invoice to pay, not in doubt', async () => {
+  const { firm, payment, report } = await sepa();
+  const paid = debit(OWN_IBAN, payment.providerRef, 120.5);
+  const [entry] = /<Ntry>.*<\/Ntry>/s.exec(paid);
+  const { body } = await report(paid.replace(entry, entry.replace('DBIT', 'CRDT') + entry));
+  expect(body.matched).toMatchObject([{ status: 'failed', isNew: true }]);
+  expect((await firm.payer.get(`/payments/${payment.id}`)).actions).toEqual(['pay_again']);
+});
+
+test('a paid transfer is not reopened when the bank refuses a duplicate of it', async () => {
+  const { firm, invoice, payment, report } = await sepa();
+  await report(debit(OWN_IBAN, payment.providerRef, 120.5));
+  expect((await report(refusalOf(payment, 'AM05'))).body.unmatched).toHaveLength(1);
+  expect((await firm.reread(invoice)).status).toBe('paid');
+});
+
+test("the payer's late word dates a payment by the day it was sent", async () => {
+  const { firm, payment } = await sepa();
+  await server.passDays(firm, 9);
+  const word = { outcome: 'paid', note: 'On the statement', pin: PIN };
+  expect((await firm.payer.post(`/payments/${payment.id}/resolve`, word)).paidOn).toBe(firm.today);
+});
+
+test.each(['Pacific/Kiritimati', 'Pacific/Pago_Pago'])(
+  'files are dated and counted by the day in %s',
+  async (timeZone) => {
+    const firm = await Firm.open(server.url, { timeZone });
+    await firm.openAccount(ACH_ACCOUNT);
+    const invoice = await firm.approved(await firm.vendor(US_BANK), [[1, 20]]);
+    for (const [turn, letter] of ['A', 'B'].entries()) {
+      await firm.payer.post('/payments', firm.paymentBody([invoice], 10));
+      const { id, fileName } = await firm.payer.post('/bank-files', { sourceAccountId: firm.account.id, pin: PIN });
+      expect(fileName).toBe(`payments-${firm.today}-${turn + 1}.ach`);
+      const header = String(await firm.payer.get(`/bank-files/${id}/content`));
+      expect([header.slice(23, 29), header[33]]).toEqual([firm.today.slice(2).replaceAll('-', ''), letter]);
+    }
+  },
+);
+
+test('a corrected company id goes into the next file, and an account keeps the details that its files need', async () => {
+  const firm = await Firm.open(server.url);
+  await firm.openAccount(ACH_ACCOUNT);
+  const edit = (body) => firm.payer.try('PATCH', `/source-accounts/${firm.account.id}`, body);
+  expect((await edit({ originatorId: null })).codes).toEqual(['required']);
+  expect((await edit({ bankCode: '011000016' })).codes).toEqual(['invalid_bank_details']);
+  const { body } = await edit({ originatorId: '9876543210', accountNumber: firm.account.accountNumber });
+  expect(body).toMatchObject({ bankCode: '011000015', accountNumber: '•••• 1122' });
+  const invoice = await firm.approved(await firm.vendor(US_BANK), [[1, 20]]);
+  await firm.payer.post('/payments', firm.paymentBody([invoice], 20));
+  const { id } = await firm.payer.post('/bank-files', { sourceAccountId: firm.account.id, pin: PIN });
+  expect(String(await firm.payer.get(`/bank-files/${id}/content`))).toMatch(/^101 0110000159876543210/);
+});
+
+test('a transfer too large for ACH is refused by name, and nothing is stored', async () => {
+  const firm = await Firm.open(server.url);
+  await firm.openAccount(ACH_ACCOUNT);
+  const invoice = await firm.approved(await firm.vendor({ name: 'Shipyard', ...US_BANK }), [[1, 100_000_000]]);
+  const { body } = await firm.payer.try('POST', '/payments', firm.paymentBody([invoice], 100_000_000));
+  expect(body.reasons).toMatchObject([
+    { code: 'too_large', message: expect.stringMatching(/99,999,999.99.*Shipyard/) },
+  ]);
+  expect((await firm.payer.get('/payments')).items).toEqual([]);
 });
