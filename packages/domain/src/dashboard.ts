@@ -17,6 +17,8 @@ export const dashboardSchema = z.object({
   due: tileSchema,
   overdue: tileSchema,
   scheduled: tileSchema,
+  /** Approved invoices that are overdue or due within `DUE_SOON_DAYS`, and not yet scheduled. */
+  readyToPay: tileSchema,
   waitingOnMe: tileSchema,
   exceptions: tileSchema,
   /** Invoices that arrived and that nobody has checked, so their amounts are not known. */

@@ -78,6 +78,8 @@ export const forecastSchema = outlookSchema.extend({
   opening: z.number(),
   /** What each day closes at, from today. */
   balances: z.array(z.number()),
+  /** What goes out up to the lowest point. */
+  untilLowest: tileSchema,
   whole: periodSchema,
   weeks: z.array(periodSchema),
   /** Every account, each in its own currency. Without a `rate` to the base currency it is left out of the total. */

@@ -26,6 +26,8 @@ export const PIN_TRIES = 5;
 export const PIN_LOCK_MINUTES = 15;
 /** How early a scheduled transfer may enter a bank file. */
 export const BANK_NOTICE_DAYS = 5;
+/** How far ahead a run of due bills looks. */
+export const DUE_SOON_DAYS = 7;
 export const MAX_RUN = 500;
 /** How many invoices or expenses one payment can cover. */
 export const MAX_SOURCES = 200;
@@ -34,6 +36,11 @@ export const ANSWER_DAYS = 3;
 /** Due but not with the bank; with the bank but unanswered; failed and not paid again. */
 export const PAYMENT_ATTENTIONS = ['unsent', 'unanswered', 'failed'] as const;
 export type PaymentAttention = (typeof PAYMENT_ATTENTIONS)[number];
+export const ATTENTION_LABELS: Record<PaymentAttention, string> = {
+  unsent: 'Not sent yet',
+  unanswered: 'No answer yet',
+  failed: 'Failed payments',
+};
 
 const pin = z.string('Enter your PIN.').regex(/^\d{6}$/, 'A PIN has six digits.');
 const password = z.string('Enter your password.').min(1, 'Enter your password.').max(200);
@@ -82,8 +89,12 @@ export const sourceAccountBody = z.object({
   balance: signedAmount.nullish(),
 });
 export type SourceAccountBody = z.infer<typeof sourceAccountBody>;
-/** PATCH /source-accounts/:id. A new balance is dated today. */
-export const sourceAccountPatch = z.object({ name: nameText, balance: signedAmount }).partial();
+/** PATCH /source-accounts/:id. A new balance is dated today. The masked number, sent back, keeps the one on file. */
+export const sourceAccountPatch = sourceAccountBody
+  .pick({ name: true, bankCode: true, accountNumber: true, originatorId: true })
+  .extend({ balance: signedAmount, isMain: z.literal(true) })
+  .partial();
+export type SourceAccountPatch = z.infer<typeof sourceAccountPatch>;
 export const sourceAccountSchema = z.object({
   id: z.string(),
   name: z.string(),
@@ -95,6 +106,8 @@ export const sourceAccountSchema = z.object({
   originatorId: z.string().nullable(),
   balance: z.number(),
   balanceDate: z.string(),
+  /** Offered first for bills in its currency, and taken by the forecast to pay those not yet scheduled. */
+  isMain: z.boolean(),
   /** The balance, less the live payments made since it was entered. */
   projectedBalance: z.number(),
 });
@@ -170,6 +183,7 @@ export const resolveBody = z.object({ outcome: z.enum(['paid', 'failed']), note:
 export const paymentQuery = pageQuery.extend({
   status: commaList(PAYMENT_STATUSES).optional(),
   sourceId: idText.optional(),
+  bankFileId: idText.optional(),
   attention: z.enum(PAYMENT_ATTENTIONS).optional(),
   /** Part of the payee's name. */
   q: shortText.optional(),
@@ -224,7 +238,7 @@ export const paymentSchema = z.object({
   createdAt: z.string(),
 });
 export type Payment = z.infer<typeof paymentSchema>;
-/** `totals` is in base currency, and comes with the first page of payments that are scheduled or need attention. */
+/** `totals` is in base currency, and comes with the first page of payments that are scheduled, need attention or share a bank file. */
 export const paymentPage = pageOf(paymentSchema).extend({ totals: listTotals.nullable() });
 export const paymentRunSchema = z.object({ payments: z.array(paymentSchema) });
 

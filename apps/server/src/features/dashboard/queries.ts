@@ -1,6 +1,7 @@
 import {
   addDays,
   type Dashboard,
+  DUE_SOON_DAYS,
   dueWindows,
   type Horizon,
   HORIZONS,
@@ -79,6 +80,7 @@ export async function readDashboard(scope: Scope, horizon: Horizon): Promise<Das
     }),
     overdue: await invoices({ owed: 'true', dueTo: addDays(today, -1) }),
     scheduled: await payments({ status: ['scheduled'] }),
+    readyToPay: await invoices({ owed: 'true', status: ['approved'], dueTo: addDays(today, DUE_SOON_DAYS) }),
     exceptions: await invoices({ matchStatus: 'exception', status: ['pending_approval', 'approved', 'scheduled'] }),
     waitingOnMe: tileOf(await waitingTotals(scope), '/approvals'),
     toReview: { count: await countToReview(scope), list: '/intake' },

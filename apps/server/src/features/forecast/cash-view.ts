@@ -1,6 +1,7 @@
 // The forecast is read for one account in its own currency, or for all of them in the base currency.
 import { convertMoney, type Day, dayIn, type Flow, type Money, NO_MONEY } from '@payables/domain';
 import { lastApprovedRate } from '#features/approvals';
+import { isMainAmong, loadSourceAccounts } from '#features/source-accounts';
 import type { SourceAccountRow } from '#platform/database/tables/index';
 import { notFound } from '#platform/errors';
 import type { CompanyScope } from '#platform/scope';
@@ -20,19 +21,19 @@ export interface Movement {
 export interface CashAccount extends SourceAccountRow {
   balanceDate: Day;
   rate: number | null;
-  /** The first account in a currency is taken to pay whatever is not yet scheduled in it. */
+  /** The main account of a currency is taken to pay whatever is not yet scheduled in it. */
   paysBills: boolean;
 }
 
 export async function loadAccounts(scope: CompanyScope): Promise<CashAccount[]> {
   const { timeZone, baseCurrency } = scope.company;
-  const rows = await scope.db.selectFrom('sourceAccounts').selectAll().orderBy('id').execute();
+  const rows = await loadSourceAccounts(scope);
   return Promise.all(
     rows.map(async (row) => ({
       ...row,
       balanceDate: dayIn(timeZone, new Date(row.balanceAt)),
       rate: row.currency === baseCurrency ? 1 : await lastApprovedRate(scope, row.currency),
-      paysBills: rows.find(({ currency }) => currency === row.currency) === row,
+      paysBills: isMainAmong(rows, row),
     })),
   );
 }

@@ -1,4 +1,4 @@
-import { type Day, type MinimumBody, outlookOf, spellMoney, toMoney } from '@payables/domain';
+import { type Day, type MinimumBody, outlookOf, spellDay, spellMoney, toMoney } from '@payables/domain';
 import { enteredMoney } from '#platform/amounts';
 import { audit } from '#platform/audit';
 import { notify, peopleWho } from '#platform/notify';
@@ -38,7 +38,7 @@ export async function watchMinimums(tx: CompanyTx) {
       refType: 'forecast',
       refId: id,
       title: 'Cash falls under the minimum',
-      body: `The balance of ${nameOf(view)} falls under ${spellMoney(minimum, view.currency)} on ${firstUnder}. Its lowest point is ${low}.`,
+      body: `The balance of ${nameOf(view)} falls under ${spellMoney(minimum, view.currency)} on ${spellDay(firstUnder)}. Its lowest point is ${low}.`,
     });
   }
 }

@@ -42,8 +42,9 @@ export async function readForecast(scope: Scope, { accountId }: ForecastQuery): 
   }
 
   const sinceBalance = sum(held, { flow: 'received' }).amount - sum(held, { flow: 'sent' }).amount;
+  const outlook = outlookOf(projection);
   return {
-    ...outlookOf(projection),
+    ...outlook,
     currency: view.currency,
     today,
     balance: shown(projection.balance),
@@ -52,6 +53,7 @@ export async function readForecast(scope: Scope, { accountId }: ForecastQuery): 
     received: tile(held, { flow: 'received' }),
     opening: shown((projection.balance + sinceBalance) as Money),
     balances: projection.balances.map(shown),
+    untilLowest: tile(held, { from: today, to: outlook.lowest.day }),
     whole: period({ from: today, to: lastForecastDay(today) }),
     weeks: forecastWeeks(today).map(period),
     accounts: book.accounts.map(({ id, name, currency, rate, balance, balanceDate }) => ({

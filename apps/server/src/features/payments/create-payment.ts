@@ -19,7 +19,8 @@ import type { Tx } from '#platform/write';
 import { PROVIDERS } from './providers.ts';
 import { recordEvent } from './record-event.ts';
 import { sendIfDue } from './send-payment.ts';
-import { findSource, ownClaim, type Payee, type Source, transferObstacle } from './sources.ts';
+import { ownClaim, type Payee, transferObstacle } from './payees.ts';
+import { findSource, type Source } from './sources.ts';
 
 export async function createPayment(tx: Tx, order: PaymentOrder) {
   const { method, payDate } = order;
@@ -35,10 +36,12 @@ export async function createPayment(tx: Tx, order: PaymentOrder) {
 
   const discountOn = order.takeDiscount ? (order.paidOn ?? payDate) : null;
   const most = cashToSettle(sources, discountOn);
-  if (amount > most) throw broken('exceeds_balance', `Only ${spellMoney(most, currency)} is left to pay.`, 'amount');
+  if (amount > most)
+    throw broken('exceeds_balance', `Only ${spellMoney(most, currency)} is left to pay ${payee.name}.`, 'amount');
   const shares = allocate(amount, sources, discountOn);
   if (order.takeDiscount && shares.every(({ discount }) => discount === 0)) {
-    throw broken('no_discount', 'A discount needs the invoice paid in full by its last discount day.', 'takeDiscount');
+    const message = `A discount from ${payee.name} needs the invoice paid in full by its last discount day.`;
+    throw broken('no_discount', message, 'takeDiscount');
   }
 
   const payment = await tx.db
@@ -119,8 +122,10 @@ export function requireReachable(tx: Tx, { rail, name, currency }: SourceAccount
     throw broken('wrong_rail', `${name} cannot send a transfer to the account of ${payee.name}.`, 'sourceAccountId');
   }
   const most = provider.limit;
-  if (most && amount > most)
-    throw broken('too_large', `One transfer from ${name} carries at most ${spellMoney(most, currency)}.`, 'amount');
+  if (most && amount > most) {
+    const message = `One transfer from ${name} carries at most ${spellMoney(most, currency)}. Pay ${payee.name} in parts.`;
+    throw broken('too_large', message, 'amount');
+  }
   return toJson(payee.bank);
 }
 

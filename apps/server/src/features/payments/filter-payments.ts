@@ -40,10 +40,14 @@ export function needingAttention({ db, today }: CompanyScope, attention: Payment
 }
 
 /** The rows of a list. Figures sum these same rows, so a figure always equals its list. */
-export async function filterPayments(scope: CompanyScope, { status, sourceId, attention, q }: PaymentFilter) {
+export async function filterPayments(
+  scope: CompanyScope,
+  { status, sourceId, bankFileId, attention, q }: PaymentFilter,
+) {
   const { db } = scope;
   let rows = needingAttention(scope, attention).selectAll();
   if (status) rows = rows.where('status', 'in', status);
+  if (bankFileId) rows = rows.where('bankFileId', '=', bankFileId);
   if (sourceId)
     rows = rows.where('id', 'in', db.selectFrom('allocations').select('paymentId').where('sourceId', '=', sourceId));
   if (q) {

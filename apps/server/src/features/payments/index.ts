@@ -6,5 +6,6 @@ export { hasEvent, hearAnswer, loadPayment, recordEvent } from './record-event.t
 export { encloseRemittance } from './remittance-advice.ts';
 export { paymentRoutes } from './routes.ts';
 export { holdOn, isUnsent, sendDuePayments } from './send-payment.ts';
-export { allocationsOf, loadPayee } from './sources.ts';
+export { loadPayee } from './payees.ts';
+export { allocationsOf } from './settlement.ts';
 export { resolvePayment } from './steer-payment.ts';

@@ -3,7 +3,7 @@ import { type Day, NO_MONEY, spellMoney, sumMoney } from '@payables/domain';
 import type { AllocationRow, PaymentRow } from '#platform/database/tables/index';
 import type { CompanyTx } from '#platform/write';
 import { alertPayers, recordEvent } from './record-event.ts';
-import { allocationsOf } from './sources.ts';
+import { allocationsOf } from './settlement.ts';
 
 export const lapsedBy = (today: Day, shares: AllocationRow[]) =>
   shares.filter(({ discount, discountUntil }) => discount > 0 && discountUntil && discountUntil < today);

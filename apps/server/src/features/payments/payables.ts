@@ -5,7 +5,8 @@ import { readPage } from '#platform/database/listing';
 import { oldestFirst } from '#platform/ids';
 import type { Scope } from '#platform/scope';
 import { PROVIDERS } from './providers.ts';
-import { expenseSource, invoiceSource, ownClaim, type Source, transferObstacle } from './sources.ts';
+import { ownClaim, transferObstacle } from './payees.ts';
+import { expenseSource, invoiceSource, type Source } from './sources.ts';
 
 // Literals, so that the partial index applies.
 const openCreditNotes = ({ db }: Scope) =>

@@ -20,7 +20,8 @@ import type { Scope } from '#platform/scope';
 import { filterPayments, needingAttention, sumPayments } from './filter-payments.ts';
 import { lapsedBy } from './lapsed-discounts.ts';
 import { holdOn, isUnsent } from './send-payment.ts';
-import { allocationsOf, ownClaim } from './sources.ts';
+import { ownClaim } from './payees.ts';
+import { allocationsOf } from './settlement.ts';
 import { isResolvable } from './steer-payment.ts';
 
 async function attentionFor(scope: Scope, row: PaymentRow): Promise<Reason | null> {
@@ -94,7 +95,7 @@ export const presentPayment = async (scope: Scope, row: PaymentRow) =>
 
 export async function listPayments(scope: Scope, query: z.infer<typeof paymentQuery>) {
   const { items, nextCursor } = await readPage((await filterPayments(scope, query)).rows, query, ['id'], 'desc');
-  const isSummed = !query.cursor && (query.attention || query.status?.join() === 'scheduled');
+  const isSummed = !query.cursor && (query.attention || query.bankFileId || query.status?.join() === 'scheduled');
   const totals = isSummed ? baseTotals(scope, await sumPayments(scope, query)) : null;
   return { items: await presentPayments(scope, items), nextCursor, totals };
 }

@@ -9,7 +9,7 @@ import { notify, peopleWho } from '#platform/notify';
 import type { CompanyScope } from '#platform/scope';
 import type { CompanyTx } from '#platform/write';
 import { mailRemittance } from './remittance-mail.ts';
-import { settleSources } from './sources.ts';
+import { settleSources } from './settlement.ts';
 
 export const loadPayment = ({ db }: CompanyScope, id: string) =>
   db

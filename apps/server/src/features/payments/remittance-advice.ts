@@ -9,7 +9,7 @@ import type { CompanyScope } from '#platform/scope';
 import type { Tx } from '#platform/write';
 import { loadPayment } from './record-event.ts';
 import { adviceFileName, adviceNumber, mailRemittance, readRemittance } from './remittance-mail.ts';
-import { allocationsOf } from './sources.ts';
+import { allocationsOf } from './settlement.ts';
 
 /** Until the money has left, a payment can still be cancelled or lose its discount. */
 const hasLeft = ({ status, providerRef }: PaymentRow) => status === 'paid' || (status !== 'failed' && !!providerRef);

@@ -3,7 +3,7 @@ import type { PaymentRow } from '#platform/database/tables/index';
 import { mailAbout, queueMail } from '#platform/mail/queue';
 import type { CompanyScope } from '#platform/scope';
 import type { CompanyTx } from '#platform/write';
-import { loadPayee } from './sources.ts';
+import { loadPayee } from './payees.ts';
 
 const refType = 'remittance';
 

@@ -7,7 +7,9 @@ import type { CompanyTx } from '#platform/write';
 import { dropLapsedDiscounts } from './lapsed-discounts.ts';
 import { PROVIDERS } from './providers.ts';
 import { alertPayers, hasEvent, recordEvent } from './record-event.ts';
-import { allocationsOf, findSource, loadPayee, transferObstacle } from './sources.ts';
+import { loadPayee, transferObstacle } from './payees.ts';
+import { allocationsOf } from './settlement.ts';
+import { findSource } from './sources.ts';
 
 const WITH_THE_BANK = { type: 'payment.processing', summary: 'With the bank' };
 

@@ -1,4 +1,5 @@
 // What a payer can do to a payment once it exists.
+import { dayIn } from '@payables/domain';
 import { loadSourceAccount } from '#features/source-accounts';
 import type { PaymentRow } from '#platform/database/tables/index';
 import { broken, refuseIfAny } from '#platform/errors';
@@ -6,7 +7,8 @@ import type { Tx } from '#platform/write';
 import { requireReachable } from './create-payment.ts';
 import { alertPayers, loadPayment, recordEvent } from './record-event.ts';
 import { holdOn, isUnsent, sendIfDue } from './send-payment.ts';
-import { allocationsOf, isOverpaid, loadPayee, ownClaim } from './sources.ts';
+import { loadPayee, ownClaim } from './payees.ts';
+import { allocationsOf, isOverpaid } from './settlement.ts';
 
 export const isResolvable = (payment: PaymentRow) =>
   payment.status === 'paid' ||
@@ -50,12 +52,14 @@ export async function resolvePayment(tx: Tx, id: string, outcome: 'paid' | 'fail
   }
   if (outcome === 'failed' && !payment.disputed)
     await alertPayers(tx, payment, 'payment.failed', 'Payment failed', note);
+  const sentAt = payment.sentAt ?? tx.now;
+  // The word may come weeks after the money left.
   const result =
     outcome === 'paid'
-      ? { paidOn: tx.today, failureReason: null }
+      ? { paidOn: dayIn(tx.company.timeZone, new Date(sentAt)), failureReason: null }
       : { paidOn: null, failureReason: note, failedAt: payment.failedAt ?? tx.now };
   const event = { type: `payment.${outcome}`, summary: `Marked as ${outcome} by ${tx.user.name}: ${note}` };
-  const changes = { ...result, status: outcome, disputed: 0, sentAt: payment.sentAt ?? tx.now } as const;
+  const changes = { ...result, status: outcome, disputed: 0, sentAt } as const;
   const resolved = await recordEvent(tx, payment, event, changes);
   return outcome === 'paid' && payment.disputed ? noteOverpayment(tx, resolved) : resolved;
 }

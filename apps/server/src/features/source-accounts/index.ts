@@ -1,2 +1,3 @@
+export { isMainAmong, loadSourceAccount, loadSourceAccounts } from './queries.ts';
+export { railReaches } from './rails.ts';
 export { sourceAccountRoutes } from './routes.ts';
-export { loadSourceAccount, railReaches } from './source-accounts.ts';

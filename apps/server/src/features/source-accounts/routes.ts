@@ -1,7 +1,8 @@
 import { pageOf, pageQuery, sourceAccountBody, sourceAccountPatch, sourceAccountSchema } from '@payables/domain';
 import { readPage } from '#platform/database/listing';
 import { command, query } from '#platform/http/route';
-import { createSourceAccount, editSourceAccount, loadSourceAccount, presentSourceAccount } from './source-accounts.ts';
+import { loadSourceAccount, presentSourceAccount } from './queries.ts';
+import { createSourceAccount, editSourceAccount } from './save-account.ts';
 
 const account = { access: 'treasury', response: sourceAccountSchema } as const;
 
@@ -40,7 +41,7 @@ export const sourceAccountRoutes = [
     ...account,
     method: 'PATCH',
     path: '/source-accounts/:id',
-    summary: "Set a source account's name or today's balance",
+    summary: "Set a source account's name, bank details or balance today, or make it the main one",
     body: sourceAccountPatch,
     run: (tx, { params, body }) => editSourceAccount(tx, params.id, body),
   }),

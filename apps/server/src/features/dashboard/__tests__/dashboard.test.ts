@@ -18,7 +18,9 @@ test('every figure equals the list that it opens', async () => {
   expect([board.overdue, board.due, board.waitingOnMe, ...board.horizons].map(({ amount }) => amount)).toEqual([
     2, 12, 8, 4, 12, 28,
   ]);
+  expect(board.readyToPay).toMatchObject({ count: 2, amount: 6 });
   for (const tile of [
+    board.readyToPay,
     board.overdue,
     board.due,
     board.scheduled,

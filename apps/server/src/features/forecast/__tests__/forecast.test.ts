@@ -1,3 +1,4 @@
+import { spellDay } from '@payables/domain';
 import { discountPayDate } from '@payables/domain';
 import { expect, test } from 'vitest';
 import { daysAfter, Firm, useServer } from '#testing';
@@ -91,7 +92,7 @@ test('the first day under the minimum alerts the payer once, and again if it com
   await firm.approved(vendor, [[1, 400]], { dueDate: day(30) });
   expect(await alerts(0)).toEqual([]);
   await firm.approved(vendor, [[1, 0.01]], { dueDate: day(20) });
-  expect(await alerts(0)).toMatchObject([{ body: expect.stringContaining(`600.00 USD on ${day(30)}`) }]);
+  expect(await alerts(0)).toMatchObject([{ body: expect.stringContaining(`600.00 USD on ${spellDay(day(30))}`) }]);
   expect(await alerts(1)).toHaveLength(1);
   await firm.approved(vendor, [[1, 450]], { dueDate: day(3) });
   for (const days of [0, 2, 1, 1]) expect(await alerts(days)).toHaveLength(2);
@@ -149,4 +150,21 @@ test('a closed PO still counts for what it delivered and has not billed', async 
   await firm.receive(order, 6);
   await firm.clerk.post(`/purchase-orders/${order.id}/close`, { reason: 'The rest is not coming' });
   expect((await firm.payer.get('/forecast/entries')).items).toMatchObject([{ refId: order.id, amount: 150 }]);
+});
+
+test('bills that are not scheduled fall on the main account of their currency', async () => {
+  const firm = await Firm.open(server.url);
+  await firm.openAccount({ rail: 'manual', balance: 100 });
+  const second = await firm.payer.post('/source-accounts', {
+    name: 'Bills',
+    currency: 'USD',
+    rail: 'manual',
+    balance: 500,
+  });
+  await firm.approved(await firm.vendor(), [[1, 300]]);
+  const lows = async () => (await firm.payer.get('/forecast')).accounts.map(({ lowest }) => lowest.amount);
+  expect(await lows()).toEqual([-200, 500]);
+  await firm.payer.patch(`/source-accounts/${second.id}`, { isMain: true });
+  expect(await lows()).toEqual([100, 200]);
+  expect((await firm.payer.get('/source-accounts')).items.map(({ isMain }) => isMain)).toEqual([false, true]);
 });

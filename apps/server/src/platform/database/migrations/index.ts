@@ -15,6 +15,7 @@ import { ledgerTables } from './015-ledger.ts';
 import { operationTables } from './013-operations.ts';
 import { AUDIT_CHAIN, auditChain } from './017-audit-chain.ts';
 import { receiptCurrency } from './019-receipt-currency.ts';
+import { mainAccount } from './024-main-account.ts';
 import { type Engine, script } from './script.ts';
 
 /** A released migration is never edited. Add the next one. */
@@ -34,4 +35,5 @@ export const migrationsFor = (engine: Engine, sign: Sign | null = null): Record<
   '013-operations': script(engine, operationTables),
   [AUDIT_CHAIN]: auditChain(engine, sign),
   '019-receipt-currency': script(engine, receiptCurrency),
+  '024-main-account': script(engine, mainAccount),
 });

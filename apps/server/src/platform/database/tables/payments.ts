@@ -26,6 +26,8 @@ export interface SourceAccountRow {
   originatorId: string | null;
   balance: Money;
   balanceAt: string;
+  /** Chosen as its currency's main account. Where none is, the first one stands in. */
+  isMain: Flag;
 }
 
 export interface PaymentRow {
