@@ -65,8 +65,10 @@ test('an approver approves a matched invoice, and is shown the next one that wai
   const id = await firstOf('/invoices?q=BH-88611');
   act(() => router.push(`/invoice/${id}`));
   await sees(/Soft-close hinge/);
+  const waiting = await request<ListPage<{ id: string; subtitle: string }>>({ url: '/approvals' });
+  const next = waiting.items.find((item) => item.id !== id);
   await press('Approve');
-  await sees(/Tempered door pane/);
+  await screen.findByRole('heading', { name: next.subtitle });
   expect(await request({ url: `/invoices/${id}` })).toMatchObject({ status: 'approved' });
 });
 
