@@ -1,4 +1,4 @@
-import { useColorScheme } from 'react-native';
+import { createContext, useContext } from 'react';
 
 export type Tone = 'neutral' | 'good' | 'waiting' | 'bad' | 'info';
 
@@ -64,6 +64,7 @@ export const darkPalette: Palette = {
   },
 };
 
-export function usePalette(): Palette {
-  return useColorScheme() === 'dark' ? darkPalette : lightPalette;
-}
+/** Set once at the root, so that every control changes scheme in the same frame. */
+export const PaletteInUse = createContext(lightPalette);
+
+export const usePalette = () => useContext(PaletteInUse);

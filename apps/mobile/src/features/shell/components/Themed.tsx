@@ -2,12 +2,13 @@ import { DarkTheme, DefaultTheme, ThemeProvider } from 'expo-router';
 import { StatusBar } from 'expo-status-bar';
 import { setBackgroundColorAsync } from 'expo-system-ui';
 import { useEffect, type ReactNode } from 'react';
+import { useColorScheme } from 'react-native';
 import { PaperProvider } from 'react-native-paper';
-import { paperThemeFor, usePalette } from '@/theme';
+import { darkPalette, lightPalette, PaletteInUse, paperThemeFor } from '@/theme';
 
-/** Hands the palette to Paper, the navigator and the window behind them. */
+/** Hands the system's scheme to our controls, Paper, the navigator and the window behind them. */
 export function Themed({ children }: { children: ReactNode }) {
-  const palette = usePalette();
+  const palette = useColorScheme() === 'dark' ? darkPalette : lightPalette;
   const base = palette.dark ? DarkTheme : DefaultTheme;
   const colors = {
     ...base.colors,
@@ -22,7 +23,7 @@ export function Themed({ children }: { children: ReactNode }) {
     <PaperProvider theme={paperThemeFor(palette)}>
       <ThemeProvider value={{ ...base, colors }}>
         <StatusBar style="auto" />
-        {children}
+        <PaletteInUse value={palette}>{children}</PaletteInUse>
       </ThemeProvider>
     </PaperProvider>
   );

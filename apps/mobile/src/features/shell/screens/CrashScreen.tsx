@@ -3,8 +3,16 @@ import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import { View } from 'react-native';
 import { Copy, Empty } from '@/components';
 import { usePalette } from '@/theme';
+import { Themed } from '../components/Themed';
 
-export function CrashScreen({ error, retry }: ErrorBoundaryProps) {
+/** It takes the place of the root layout, and so of its theme. */
+export const CrashScreen = (props: ErrorBoundaryProps) => (
+  <Themed>
+    <Apology {...props} />
+  </Themed>
+);
+
+function Apology({ error, retry }: ErrorBoundaryProps) {
   return (
     <View style={{ flex: 1, justifyContent: 'center', backgroundColor: usePalette().page }}>
       <Empty
