@@ -1,5 +1,5 @@
 import Check from 'lucide-react-native/icons/check';
-import { ScrollView, StyleSheet } from 'react-native';
+import { ScrollView, StyleSheet, useWindowDimensions } from 'react-native';
 import { radius, size, space, usePalette } from '@/theme';
 import { Copy } from './Copy';
 import { Tap } from './Tap';
@@ -20,6 +20,8 @@ export interface ChoiceProps<T> {
 
 export function Chips<T>({ label, options, value, onChange }: ChoiceProps<T>) {
   const palette = usePalette();
+  // A mouse cannot swipe, so at desk width the chips wrap.
+  const wraps = useWindowDimensions().width >= size.column;
   return (
     <ScrollView
       horizontal
@@ -28,7 +30,7 @@ export function Chips<T>({ label, options, value, onChange }: ChoiceProps<T>) {
       showsHorizontalScrollIndicator={false}
       keyboardShouldPersistTaps="handled"
       style={styles.strip}
-      contentContainerStyle={styles.chips}
+      contentContainerStyle={[styles.chips, wraps && styles.wrapped]}
     >
       {options.map((option) => {
         const chosen = option.value === value;
@@ -55,8 +57,10 @@ export function Chips<T>({ label, options, value, onChange }: ChoiceProps<T>) {
 }
 
 const styles = StyleSheet.create({
-  strip: { flexGrow: 0, flexShrink: 0 },
-  chips: { gap: space.sm },
+  // The strip runs through the page's margins, so that a chip is cut by the screen's edge and invites a swipe.
+  strip: { flexGrow: 0, flexShrink: 0, marginHorizontal: -space.lg },
+  chips: { gap: space.sm, paddingHorizontal: space.lg },
+  wrapped: { flex: 1, flexWrap: 'wrap' },
   chip: {
     flexDirection: 'row',
     alignItems: 'center',

@@ -15,7 +15,7 @@ export function Copy({ variant = 'body', tone, muted, center, style, ...rest }: 
     <Text
       maxFontSizeMultiplier={2}
       {...rest}
-      style={[typeScale[variant], { color }, center && { textAlign: 'center' }, style]}
+      style={[typeScale[variant], { color, maxWidth: '100%' }, center && { textAlign: 'center' }, style]}
     />
   );
 }

@@ -16,11 +16,11 @@ export function Pair({
 }) {
   if (!value) return null;
   return (
-    <View style={{ flexDirection: 'row', gap: space.lg }}>
-      <Copy muted={!strong} variant={strong ? 'strong' : 'body'} style={{ maxWidth: '55%' }}>
+    <View style={{ flexDirection: 'row', flexWrap: 'wrap', columnGap: space.lg }}>
+      <Copy muted={!strong} variant={strong ? 'strong' : 'body'}>
         {label}
       </Copy>
-      <Copy selectable tone={tone} variant={strong ? 'strong' : 'body'} style={{ flex: 1, textAlign: 'right' }}>
+      <Copy selectable tone={tone} variant={strong ? 'strong' : 'body'} style={{ flexGrow: 1, textAlign: 'right' }}>
         {value}
       </Copy>
     </View>

@@ -23,19 +23,17 @@ export function Row({ title, note, icon, tone, value, right, onPress }: Props) {
   const content = (
     <>
       {icon && <Disc icon={icon} tone={tone} />}
-      <View style={styles.words}>
-        <Copy variant="label">{title}</Copy>
-        {!!note && (
-          <Copy variant="caption" muted>
-            {note}
-          </Copy>
-        )}
+      <View style={styles.middle}>
+        <View style={styles.words}>
+          <Copy variant="label">{title}</Copy>
+          {!!note && (
+            <Copy variant="caption" muted>
+              {note}
+            </Copy>
+          )}
+        </View>
+        {!!value && <Copy variant="smallStrong">{value}</Copy>}
       </View>
-      {!!value && (
-        <Copy variant="smallStrong" style={styles.value}>
-          {value}
-        </Copy>
-      )}
       {right ?? (onPress && <ChevronRight size={18} color={palette.muted} />)}
     </>
   );
@@ -57,6 +55,7 @@ const styles = StyleSheet.create({
     paddingHorizontal: space.lg,
     paddingVertical: space.md,
   },
-  words: { flex: 1 },
-  value: { maxWidth: '45%', textAlign: 'right' },
+  // A value that would squeeze the words drops under them.
+  middle: { flex: 1, flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: space.md },
+  words: { flexGrow: 1, flexShrink: 1, flexBasis: 104 },
 });

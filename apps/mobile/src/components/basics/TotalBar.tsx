@@ -3,6 +3,8 @@ import { formatAmount } from '@/format';
 import { radius, space, usePalette } from '@/theme';
 import { Copy } from './Copy';
 
+const LONG_FIGURE = '$999,999.99'.length;
+
 export function TotalBar({ currency, amount, label }: { currency: string; amount: number; label?: string }) {
   const total = formatAmount(Number.isFinite(amount) ? amount : 0, currency);
   return (
@@ -14,7 +16,7 @@ export function TotalBar({ currency, amount, label }: { currency: string; amount
       <Copy variant="heading" muted>
         {label ?? currency}
       </Copy>
-      <Copy variant="display" numberOfLines={1} adjustsFontSizeToFit style={styles.total}>
+      <Copy variant={total.length > LONG_FIGURE ? 'heading' : 'display'} maxFontSizeMultiplier={1.3} style={styles.total}>
         {total}
       </Copy>
     </View>
@@ -24,11 +26,14 @@ export function TotalBar({ currency, amount, label }: { currency: string; amount
 const styles = StyleSheet.create({
   strip: {
     flexDirection: 'row',
+    flexWrap: 'wrap',
     alignItems: 'center',
-    gap: space.md,
+    alignContent: 'center',
+    columnGap: space.md,
     minHeight: 60,
     paddingHorizontal: space.xl,
+    paddingVertical: space.sm,
     borderRadius: radius.xl,
   },
-  total: { flex: 1, textAlign: 'right' },
+  total: { flexGrow: 1, textAlign: 'right' },
 });

@@ -1,5 +1,5 @@
 import { useController, type FieldValues } from 'react-hook-form';
-import { View } from 'react-native';
+import { Pressable, View } from 'react-native';
 import { Switch } from 'react-native-paper';
 import { size, space, usePalette } from '@/theme';
 import { Copy } from '../basics/Copy';
@@ -19,14 +19,20 @@ export function SwitchField<Values extends FieldValues, Output = Values>({
   } = useController({ control, name });
   return (
     <View style={[{ flexDirection: 'row', alignItems: 'center', gap: space.md, minHeight: size.target }, style]}>
-      <View style={{ flex: 1 }}>
+      {/* The words are part of the switch's target, as a label is of a checkbox's. */}
+      <Pressable
+        accessible={false}
+        tabIndex={-1}
+        onPress={() => onChange(!value)}
+        style={{ flex: 1, alignSelf: 'stretch', justifyContent: 'center' }}
+      >
         <Copy variant="label">{label}</Copy>
         {!!(error ?? hint) && (
           <Copy variant="caption" tone={error ? 'bad' : 'neutral'}>
             {error?.message ?? hint}
           </Copy>
         )}
-      </View>
+      </Pressable>
       <Switch aria-label={label} hitSlop={space.md} color={palette.accent} value={!!value} onValueChange={onChange} />
     </View>
   );

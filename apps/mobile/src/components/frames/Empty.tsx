@@ -23,7 +23,7 @@ export function Empty({ icon: Icon, title, message, action, children }: EmptyPro
       <Copy muted center style={styles.message}>
         {message}
       </Copy>
-      {action && <Button {...action} />}
+      {action && <Button {...action} style={styles.action} />}
       {children}
     </View>
   );
@@ -31,5 +31,6 @@ export function Empty({ icon: Icon, title, message, action, children }: EmptyPro
 
 const styles = StyleSheet.create({
   box: { alignItems: 'center', gap: space.md, paddingVertical: space.huge, paddingHorizontal: space.lg },
+  action: { minWidth: 200, marginTop: space.sm },
   message: { maxWidth: 340 },
 });

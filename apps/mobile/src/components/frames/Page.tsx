@@ -91,6 +91,8 @@ export function Page({
           <AgeReports value={report}>
             {scroll ? (
               <ScrollView
+                // So that a page of text alone can be scrolled by keyboard.
+                tabIndex={0}
                 keyboardShouldPersistTaps="handled"
                 refreshControl={onRefresh && <RefreshControl {...pull} tintColor={palette.accent} />}
                 contentContainerStyle={[column, styles.content, !!fab && styles.clearOfFab]}

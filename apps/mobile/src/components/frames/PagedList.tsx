@@ -48,6 +48,8 @@ export function PagedList<T>({ query, renderItem, empty, header, pending = [], k
   return (
     <FlashList
       {...pull}
+      // So that rows which cannot be pressed can be scrolled by keyboard.
+      tabIndex={0}
       data={items}
       renderItem={({ item }) => renderItem(item)}
       keyExtractor={keyOf ?? idOf}

@@ -30,8 +30,7 @@ export function useInvoiceBrowser() {
 
   const query = useInvoicesInfiniteQuery({ ...SHELVES[shelf], q: q || undefined });
   return {
-    // Rows of the previous filter may stay while the next loads, but not once it has failed.
-    query: { ...query, data: query.isError ? query.currentData : query.data },
+    query,
     shelf,
     shelves: SHELF_CHOICES,
     setShelf,

@@ -1,8 +1,8 @@
 import { router } from 'expo-router';
+import Camera from 'lucide-react-native/icons/camera';
 import CheckCheck from 'lucide-react-native/icons/check-check';
 import FileText from 'lucide-react-native/icons/file-text';
 import Keyboard from 'lucide-react-native/icons/keyboard';
-import ScanLine from 'lucide-react-native/icons/scan-line';
 import SearchX from 'lucide-react-native/icons/search-x';
 import { Chips, Copy, Fab, Page, PagedList, RoundButton, SearchField, type EmptyProps } from '@/components';
 import { FileDrop, queueFiles } from '@/features/capture';
@@ -55,7 +55,7 @@ export function InvoicesScreen() {
             )}
           </>
         }
-        fab={(!browser.hasNoInvoices || pending.length > 0) && <Fab icon={ScanLine} {...capture} />}
+        fab={(!browser.hasNoInvoices || pending.length > 0) && <Fab icon={Camera} {...capture} />}
       >
         <PagedList
           key={browser.shelf}

@@ -7,7 +7,7 @@ import Receipt from 'lucide-react-native/icons/receipt';
 import { StyleSheet, View } from 'react-native';
 import { Copy, Tap } from '@/components';
 import { useReviewCount } from '@/features/intake';
-import { column, radius, space, usePalette } from '@/theme';
+import { column, radius, size, space, usePalette } from '@/theme';
 
 export const TABS = [
   { name: 'index', label: 'Dashboard', icon: House, needs: 'member' },
@@ -79,5 +79,5 @@ const styles = StyleSheet.create({
     paddingHorizontal: space.xs,
     borderRadius: radius.pill,
   },
-  tab: { flex: 1, alignItems: 'center', gap: 2, paddingVertical: space.sm },
+  tab: { flexGrow: 1, flexBasis: 'auto', minWidth: size.target, alignItems: 'center', gap: 2, paddingVertical: space.sm },
 });
