@@ -7,6 +7,9 @@ export type ItemKind = (typeof ITEM_KINDS)[number];
 
 export const ITEM_PATHS = { invoice: '/invoices', purchase_order: '/purchase-orders', expense: '/expenses' } as const;
 
+export const matchStatus = z.enum(['none', 'matched', 'exception']);
+export type MatchStatus = z.infer<typeof matchStatus>;
+
 export const personSchema = z.object({ id: z.string(), name: z.string() });
 
 export const trailEntrySchema = z.object({
@@ -70,6 +73,8 @@ export const waitingItemSchema = z.object({
   currency: z.string(),
   baseAmount: z.number(),
   heldSince: z.string(),
+  matchStatus,
+  warnings: z.array(warningSchema),
   /** Has exceptions or warnings, so it cannot be approved in bulk. */
   flagged: z.boolean(),
 });

@@ -1,5 +1,5 @@
 import * as z from 'zod';
-import { approvableSchema, warningSchema } from './approvals.ts';
+import { matchStatus, approvableSchema, warningSchema } from './approvals.ts';
 import {
   amountFigure,
   commaList,
@@ -37,8 +37,6 @@ export const isLive = (status: InvoiceStatus) => LIVE_STATUSES.includes(status);
 
 const kind = z.enum(['invoice', 'credit_note']);
 export type InvoiceKind = z.infer<typeof kind>;
-const matchStatus = z.enum(['none', 'matched', 'exception']);
-export type MatchStatus = z.infer<typeof matchStatus>;
 
 const invoiceLineBody = z.object({
   id: idText.optional(),

@@ -1,6 +1,7 @@
 // The three-way match: what is billed, against what was ordered and what was received.
 import Big from 'big.js';
-import type { BilledLine, InvoiceKind, LineMatch, MatchException, MatchStatus } from './invoices.ts';
+import type { MatchStatus } from './approvals.ts';
+import type { BilledLine, InvoiceKind, LineMatch, MatchException } from './invoices.ts';
 import { linesTotal, type Money, NO_MONEY, spellMoney, sumMoney, sumQty, toAmount, toMoney } from './money.ts';
 import type { OrderedLine } from './orders.ts';
 

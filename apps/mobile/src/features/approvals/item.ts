@@ -1,4 +1,7 @@
 import type { Approvable, Invoice, ItemKind } from '@payables/domain';
+import Check from 'lucide-react-native/icons/check';
+import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
+import type { PillProps } from '@/components';
 
 /** An invoice, PO or expense. Only an invoice can have exceptions. */
 export type Item = Approvable & Partial<Pick<Invoice, 'needsOverride' | 'onHold' | 'exceptions'>>;
@@ -8,11 +11,10 @@ export interface ItemProps {
   item: Item;
 }
 
-export const KIND_LABELS: Record<ItemKind, string> = {
-  invoice: 'Invoice',
-  purchase_order: 'Purchase order',
-  expense: 'Expense',
-};
+export const MATCH_PILLS = {
+  matched: { label: 'Matched', tone: 'good', icon: Check },
+  exception: { label: 'Exception', tone: 'bad', icon: TriangleAlert },
+} satisfies Record<string, PillProps>;
 
 /** "Ana", "Ana or Ben", "Ana, Ben or Cy": any one holder may decide. */
 export function nameHolders({ holders }: Pick<Approvable, 'holders'>) {

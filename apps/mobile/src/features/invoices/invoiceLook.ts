@@ -1,10 +1,10 @@
 import { daysBetween, isLive, type Day, type Invoice, type InvoiceStatus } from '@payables/domain';
-import Check from 'lucide-react-native/icons/check';
 import FileMinus from 'lucide-react-native/icons/file-minus';
 import FileText from 'lucide-react-native/icons/file-text';
 import Pause from 'lucide-react-native/icons/pause';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import type { PillProps } from '@/components';
+import { MATCH_PILLS } from '@/features/approvals';
 import { formatCount, formatDate } from '@/format';
 import type { Tone } from '@/theme';
 
@@ -25,11 +25,11 @@ export const vendorOf = ({ vendorName }: Invoice) => vendorName ?? 'No vendor ye
 
 function matchPill({ status, matchStatus, needsOverride, onHold }: Invoice): PillProps | false {
   if (status === 'void' || matchStatus === 'none') return false;
-  if (matchStatus === 'matched') return { label: 'Matched', tone: 'good', icon: Check };
+  if (matchStatus === 'matched') return MATCH_PILLS.matched;
   if (onHold) return { label: 'On hold', tone: 'bad', icon: Pause };
   return isLive(status) && !needsOverride
     ? { label: 'Overridden', tone: 'waiting', icon: TriangleAlert }
-    : { label: 'Exception', tone: 'bad', icon: TriangleAlert };
+    : MATCH_PILLS.exception;
 }
 
 export function pillsOf(invoice: Invoice): PillProps[] {

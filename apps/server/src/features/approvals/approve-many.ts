@@ -14,7 +14,7 @@ export async function approveMany(tx: Tx, types: ItemTypes, items: { id: string;
     await sql`savepoint item`.execute(tx.db);
     try {
       const row = await type.load(tx, id);
-      if (type.exceptions?.exist(row) || (await currentWarnings(tx, type, row)).length > 0) {
+      if (type.exceptions?.matchStatus(row) === 'exception' || (await currentWarnings(tx, type, row)).length > 0) {
         throw broken('needs_review', `This ${type.noun} has exceptions or warnings. Open it to decide.`);
       }
       await approveItem(tx, type, id, version);

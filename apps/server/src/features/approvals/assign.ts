@@ -35,16 +35,23 @@ export const aboutItem = ({ kind, id, title }: { kind: ItemKind; id: string; tit
   body: title,
 });
 
-export const holdersFor = (scope: CompanyScope, approvers: Approver[], approval: ApprovalRow) =>
+const holdersFor = (scope: CompanyScope, approvers: Approver[], approval: ApprovalRow) =>
   assignApprovers(approvers, pendingItem(approval), approval.escalations, scope.company.baseCurrency);
 
-/** Stores the approval with these people as its holders, and alerts those who are new to it. */
-export async function handTo(tx: CompanyTx, approval: ApprovalRow, holders: string[]) {
+/** Stores the changes, hands the item to whoever should now hold it, and alerts those who are new to it. */
+export async function routeItem(
+  tx: CompanyTx,
+  stored: ApprovalRow,
+  changes: Partial<ApprovalRow>,
+  approvers?: Approver[],
+) {
+  const approval = { ...stored, ...changes };
   const { id, baseAmount } = approval;
+  const holders = holdersFor(tx, approvers ?? (await approversOf(tx)), approval);
   const before = fromJson(approval.assignedTo);
   const keepsAHolder = holders.some((holder) => before.includes(holder));
   const since = (keepsAHolder && approval.heldSince) || tx.now;
-  await storeApproval(tx, id, { ...stateOf(approval), assignedTo: toJson(holders), heldSince: since });
+  await storeApproval(tx, id, { ...changes, assignedTo: toJson(holders), heldSince: since });
   if (before.length > 0) await tx.db.deleteFrom('assignments').where('itemId', '=', id).execute();
   if (holders.length === 0) return;
   await tx.db
@@ -54,28 +61,6 @@ export async function handTo(tx: CompanyTx, approval: ApprovalRow, holders: stri
   const newcomers = holders.filter((holder) => !before.includes(holder));
   await notify(tx, newcomers, { ...aboutItem(approval), kind: 'approval.requested', title: 'Approval needed' });
 }
-
-const stateOf = ({
-  authors,
-  trail,
-  approvedBy,
-  baseAmount,
-  title,
-  warnings,
-  submittedAt,
-  escalations,
-  chaseAt,
-}: ApprovalRow) => ({
-  authors,
-  trail,
-  approvedBy,
-  baseAmount,
-  title,
-  warnings,
-  submittedAt,
-  escalations,
-  chaseAt,
-});
 
 /** Takes the item off every desk. */
 export async function closeApproval(tx: CompanyTx, id: string, changes: Partial<ApprovalRow> = {}) {
@@ -92,7 +77,8 @@ export async function reroutePending(tx: CompanyTx) {
   const approvers = people.map((person) => asApprover({ ...tx, company }, person));
   for (const approval of await tx.db.selectFrom('approvals').selectAll().where('chaseAt', 'is not', null).execute()) {
     const holders = holdersFor(tx, approvers, approval);
-    if (fromJson(approval.assignedTo).sort().join() !== [...holders].sort().join()) await handTo(tx, approval, holders);
+    if (fromJson(approval.assignedTo).sort().join() !== [...holders].sort().join())
+      await routeItem(tx, approval, {}, approvers);
   }
 }
 

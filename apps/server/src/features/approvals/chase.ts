@@ -2,7 +2,7 @@ import { addMinutes, DAY_MINUTES, DAY_MS, ESCALATE_AFTER_DAYS, REMIND_AFTER_DAYS
 import { fromJson } from '#platform/database/json';
 import { notify } from '#platform/notify';
 import type { CompanyTx } from '#platform/write';
-import { aboutItem, approversOf, handTo, holdersFor, reroutePending } from './assign.ts';
+import { aboutItem, reroutePending, routeItem } from './assign.ts';
 
 export const daysAfter = (instant: string, days: number) => addMinutes(instant, days * DAY_MINUTES);
 
@@ -20,7 +20,6 @@ export async function chaseApprovals(tx: CompanyTx) {
     const submittedAt = approval.submittedAt ?? tx.now;
     const days = Math.floor((Date.parse(tx.now) - Date.parse(submittedAt)) / DAY_MS);
     const chased = {
-      ...approval,
       escalations: Math.floor(days / ESCALATE_AFTER_DAYS),
       chaseAt: daysAfter(submittedAt, days - (days % REMIND_AFTER_DAYS) + REMIND_AFTER_DAYS),
     };
@@ -29,6 +28,6 @@ export async function chaseApprovals(tx: CompanyTx) {
       kind: 'approval.reminder',
       title: `Waiting for ${days} days`,
     });
-    await handTo(tx, chased, holdersFor(tx, await approversOf(tx), chased));
+    await routeItem(tx, approval, chased);
   }
 }

@@ -6,7 +6,7 @@ import { broken, Refusal, requireVersion } from '#platform/errors';
 import { notify } from '#platform/notify';
 import type { Tx } from '#platform/write';
 import { loadApproval, pendingItem, storeApproval } from './approval-record.ts';
-import { aboutItem, approvalsNeeded, approversOf, asApprover, closeApproval, handTo, holdersFor } from './assign.ts';
+import { aboutItem, approvalsNeeded, asApprover, closeApproval, routeItem } from './assign.ts';
 import { daysAfter } from './chase.ts';
 import { isHeld, type ItemType } from './item-type.ts';
 import { moveItem, notPending } from './move-item.ts';
@@ -34,15 +34,13 @@ export async function approveItem(tx: Tx, type: ItemType, id: string, version: n
   const approvedBy = [...fromJson(approval.approvedBy), tx.user.id];
   if (approvedBy.length < approvalsNeeded(tx, approval.baseAmount)) {
     // The second approver's wait starts now.
-    const halfway = {
-      ...approval,
+    return routeItem(tx, approval, {
       trail,
       approvedBy: toJson(approvedBy),
       submittedAt: tx.now,
       escalations: 0,
       chaseAt: daysAfter(tx.now, REMIND_AFTER_DAYS),
-    };
-    return handTo(tx, halfway, holdersFor(tx, await approversOf(tx), halfway));
+    });
   }
   const isForeign = row.currency !== tx.company.baseCurrency;
   await closeApproval(tx, id, {

@@ -1,4 +1,4 @@
-import type { Approvable, ItemKind, Permission, Warning } from '@payables/domain';
+import type { Approvable, ItemKind, MatchStatus, Permission, Warning } from '@payables/domain';
 import type * as z from 'zod';
 import type { ItemRow } from '#platform/database/tables/index';
 import type { Scope } from '#platform/scope';
@@ -32,7 +32,7 @@ export interface ItemType<Row extends ItemRow<string> = ItemRow<string>> {
   exceptions?: {
     /** Brings the stored exceptions up to date. */
     recheck(tx: Tx, row: Row): Promise<Row>;
-    exist(row: Row): boolean;
+    matchStatus(row: Row): MatchStatus;
     areOpen(row: Row): boolean;
     override(tx: Tx, row: Row): Promise<void>;
   };

@@ -92,6 +92,7 @@ export async function listWaiting(scope: Scope, types: ItemTypes, page: PageQuer
   for (const { itemId, since, kind, warnings, baseAmount } of items) {
     const type = types[kind];
     const row = await type.load(scope, itemId);
+    const matchStatus = type.exceptions?.matchStatus(row) ?? 'none';
     listed.push({
       ...(await type.describe(scope, row)),
       id: itemId,
@@ -101,7 +102,9 @@ export async function listWaiting(scope: Scope, types: ItemTypes, page: PageQuer
       currency: row.currency,
       baseAmount: toAmount(baseAmount, scope.company.baseCurrency),
       heldSince: since,
-      flagged: fromJson(warnings).length > 0 || type.exceptions?.exist(row) === true,
+      matchStatus,
+      warnings: fromJson(warnings),
+      flagged: fromJson(warnings).length > 0 || matchStatus === 'exception',
     });
   }
   return { items: listed, nextCursor, totals: page.cursor ? null : baseTotals(scope, await waitingTotals(scope)) };

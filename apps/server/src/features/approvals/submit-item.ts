@@ -6,7 +6,7 @@ import { broken, refuseIfAny } from '#platform/errors';
 import type { Scope } from '#platform/scope';
 import type { Tx } from '#platform/write';
 import { loadApproval, withAuthor } from './approval-record.ts';
-import { approversOf, handTo, holdersFor } from './assign.ts';
+import { routeItem } from './assign.ts';
 import { daysAfter } from './chase.ts';
 import { isEditable, type ItemType } from './item-type.ts';
 import { moveItem, requireEditor } from './move-item.ts';
@@ -26,8 +26,7 @@ export async function submitItem(tx: Tx, type: ItemType, id: string) {
 
   const { title, subtitle } = await type.describe(tx, row);
   const before = await loadApproval(tx, id);
-  const approval = {
-    ...before,
+  const submitted = {
     authors: withAuthor(before, tx.user.id),
     baseAmount: baseTotal(tx, row),
     title: `${title}, ${subtitle}, ${spellMoney(row.total, row.currency)}`,
@@ -36,12 +35,12 @@ export async function submitItem(tx: Tx, type: ItemType, id: string) {
     escalations: 0,
     chaseAt: daysAfter(tx.now, REMIND_AFTER_DAYS),
   };
-  await handTo(tx, approval, holdersFor(tx, await approversOf(tx), approval));
+  await routeItem(tx, before, submitted);
   await moveItem(tx, type, { ...row, fxRate: rateFor(tx, row.currency, row.fxRate) }, type.pendingStatus);
   await audit(tx, {
     refType: type.kind,
     refId: id,
     action: `${type.kind}.submitted`,
-    summary: `Submitted ${approval.title}`,
+    summary: `Submitted ${submitted.title}`,
   });
 }

@@ -62,7 +62,7 @@ export const invoiceApproval: ItemType<InvoiceRow> = {
   afterChange: followStatus,
   exceptions: {
     recheck: async (tx, row) => (row.poId ? rematchOrder(tx, row.poId).then(() => loadInvoice(tx, row.id)) : row),
-    exist: ({ matchStatus }) => matchStatus === 'exception',
+    matchStatus: ({ matchStatus }) => matchStatus,
     areOpen: ({ matchStatus, match, override }) =>
       matchStatus === 'exception' && needsOverride(fromJson(match), fromJson(override)),
     override: async (tx, { id, match }) =>

@@ -4,10 +4,11 @@ import CircleCheck from 'lucide-react-native/icons/circle-check';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import { StyleSheet, View } from 'react-native';
 import { Card, Copy, Disc, Pill, Tap } from '@/components';
+import { useMe } from '@/data';
 import { formatAmount, formatSince } from '@/format';
 import { openRecord } from '@/navigation';
 import { space, usePalette } from '@/theme';
-import { KIND_LABELS } from '../item';
+import { MATCH_PILLS } from '../item';
 
 interface Props {
   item: WaitingItem;
@@ -18,11 +19,13 @@ interface Props {
 export function WaitingCard({ item, ticked, onToggle }: Props) {
   const palette = usePalette();
   const amount = formatAmount(item.amount, item.currency);
+  const { baseCurrency } = useMe().company;
+  const inBase = item.currency !== baseCurrency && formatAmount(item.baseAmount, baseCurrency);
   return (
     <Card style={[styles.card, { borderColor: ticked ? palette.accent : palette.card }]}>
       {item.flagged ? (
         <View style={styles.gutter}>
-          <Disc icon={TriangleAlert} tone="waiting" size={28} />
+          <Disc icon={TriangleAlert} tone={item.matchStatus === 'exception' ? 'bad' : 'waiting'} size={28} />
         </View>
       ) : (
         <Tap
@@ -36,22 +39,24 @@ export function WaitingCard({ item, ticked, onToggle }: Props) {
         </Tap>
       )}
       <Tap onPress={() => openRecord(item.kind, item.id)} style={styles.body}>
-        <View style={styles.line}>
-          <Pill label={KIND_LABELS[item.kind]} />
-          {item.flagged && <Pill label="Needs a closer look" tone="waiting" />}
-        </View>
         <View>
           <Copy variant="strong" numberOfLines={2}>
             {item.title}
           </Copy>
           <Copy variant="small" muted numberOfLines={2}>
-            {item.subtitle}
+            {[item.kind === 'expense' && 'Expense', item.subtitle, inBase].filter(Boolean).join(' · ')}
           </Copy>
+          {item.warnings.map(({ message }) => (
+            <Copy key={message} variant="caption" tone="waiting">
+              {message}
+            </Copy>
+          ))}
         </View>
         <View style={styles.line}>
           <Copy variant="title" style={styles.amount}>
             {amount}
           </Copy>
+          {item.matchStatus !== 'none' && <Pill {...MATCH_PILLS[item.matchStatus]} />}
           <Copy variant="caption" muted>
             {formatSince(item.heldSince)}
           </Copy>

@@ -52,6 +52,19 @@ test('a stand-in holds the item until the absence ends', async () => {
   expect((await firm.admin.get('/approvals')).items).toEqual([]);
 });
 
+test('the waiting list says what is the matter with each item', async () => {
+  const order = await firm.order(vendor, [[2, 50]]);
+  await firm.receive(order, 1);
+  await firm.submitted(vendor, [[1, 60]]);
+  await firm.submitted(vendor, [[1, 50]], { order });
+  await firm.submitted(vendor, [[1, 51]], { order });
+  expect((await firm.approver.get('/approvals')).items).toMatchObject([
+    { matchStatus: 'none', warnings: [{ code: 'open_po' }], flagged: true },
+    { matchStatus: 'matched', warnings: [], flagged: false },
+    { matchStatus: 'exception', warnings: [], flagged: true },
+  ]);
+});
+
 test('deactivating the holder reroutes the item', async () => {
   const invoice = await firm.submitted(vendor, [[1, 50]]);
   await firm.admin.patch(`/users/${firm.approver.id}`, { active: false });
