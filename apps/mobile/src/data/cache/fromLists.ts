@@ -1,4 +1,4 @@
-// What a record's page or a search can be answered with offline, from the rows of lists that are on the device.
+// What a record's page or a search can be answered with, from the rows of lists that are on the device.
 import { foldText } from '@payables/domain';
 import { keptAnswers, type Answer } from './answers';
 
@@ -33,10 +33,12 @@ const passes = (row: Row, { q, status, vendorId }: Filters) =>
   (!status || status.split(',').includes(row.status ?? '')) &&
   (!vendorId || row.vendorId === vendorId);
 
-export function answerFromLists(endpoint: string, args: unknown): Answer | undefined {
+export function recordFromLists(endpoint: string, args: unknown): Answer | undefined {
   const record = rowsOf(LISTS_OF[endpoint] ?? []).get(String(args));
-  if (record) return { endpoint, args, data: record.row, at: record.at };
+  return record && { endpoint, args, data: record.row, at: record.at };
+}
 
+export function searchInLists(endpoint: string, args: unknown): Answer | undefined {
   const isKnown = ([name, value]: [string, unknown]) => value === undefined || KNOWN_FILTERS.includes(name);
   if (!SEARCHABLE.includes(endpoint) || !Object.entries(args ?? {}).every(isKnown)) return undefined;
   const found = [...rowsOf([endpoint]).values()].filter(({ row }) => passes(row, args ?? {}));

@@ -3,7 +3,7 @@ import { isFulfilled, isPending, isRejectedWithValue, type Middleware } from '@r
 import { answersRestored, type api } from '../api';
 import type { ApiFailure } from '../failure';
 import { dropAnswers, keepAnswer, keptAnswers, type Answer } from './answers';
-import { answerFromLists } from './fromLists';
+import { recordFromLists, searchInLists } from './fromLists';
 
 type ApiState = ReturnType<typeof api.reducer>;
 type QueryCall = { type?: string; queryCacheKey: string; endpointName: string; originalArgs: unknown };
@@ -31,6 +31,8 @@ const entryOf = ({ endpoint, args, data, at }: Answer) => ({
   fulfilledTimeStamp: at,
 });
 
+const newerOf = (one?: Answer, other?: Answer) => (one && (!other || one.at >= other.at) ? one : other);
+
 /** Fills the store before the first screen is drawn. */
 export const restoreAnswers = () =>
   answersRestored(
@@ -48,9 +50,11 @@ export const cacheMiddleware: Middleware<object, { api: ApiState }> = (store) =>
   const entry = () => store.getState().api.queries[key];
   const kept = keptAnswers().get(key);
 
-  // RTK Query forgets an answer soon after its screen closes.
-  if (isPending(action) && kept && SHOWN_AT_ONCE.has(endpoint) && entry()?.data === undefined)
-    store.dispatch(answersRestored({ [key]: entryOf(kept) }));
+  // RTK Query forgets an answer soon after its screen closes, and does not know that a list's row is a record.
+  if (isPending(action) && SHOWN_AT_ONCE.has(endpoint) && entry()?.data === undefined) {
+    const known = newerOf(kept, recordFromLists(endpoint, args));
+    if (known) store.dispatch(answersRestored({ [key]: entryOf(known) }));
+  }
 
   const result = next(action);
   const { data, fulfilledTimeStamp: at = 0, status } = entry() ?? {};
@@ -63,7 +67,7 @@ export const cacheMiddleware: Middleware<object, { api: ApiState }> = (store) =>
     const failure = (action.payload as ApiFailure).status;
     if (failure === 403 || failure === 404) dropAnswers(key);
     else if (data === undefined && (failure === 0 || failure >= 500)) {
-      const lent = kept ?? answerFromLists(endpoint, args);
+      const lent = kept ?? searchInLists(endpoint, args);
       if (lent) store.dispatch(answersRestored({ [key]: { ...entryOf(lent), startedTimeStamp: Date.now() } }));
     }
   }
