@@ -22,6 +22,7 @@ export { Segments } from './basics/Segments';
 export { Tap } from './basics/Tap';
 export { Timeline } from './basics/Timeline';
 export { TotalBar } from './basics/TotalBar';
+export { useFirstFew } from './basics/useFirstFew';
 export { BalanceCurve } from './charts/BalanceCurve';
 export { Legend, SplitBar, Swatch, type Share } from './charts/SplitBar';
 export { type Shading, useShadings } from './charts/useShadings';

@@ -16,7 +16,11 @@ export function TotalBar({ currency, amount, label }: { currency: string; amount
       <Copy variant="heading" muted>
         {label ?? currency}
       </Copy>
-      <Copy variant={total.length > LONG_FIGURE ? 'heading' : 'display'} maxFontSizeMultiplier={1.3} style={styles.total}>
+      <Copy
+        variant={total.length > LONG_FIGURE ? 'heading' : 'display'}
+        maxFontSizeMultiplier={1.3}
+        style={styles.total}
+      >
         {total}
       </Copy>
     </View>

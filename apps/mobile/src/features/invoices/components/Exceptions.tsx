@@ -1,6 +1,6 @@
 import { isLive, type Invoice, type MatchException } from '@payables/domain';
 import { StyleSheet, View } from 'react-native';
-import { Button, Card, Copy, Pill, Section } from '@/components';
+import { Button, Card, Copy, Pill, Section, useFirstFew } from '@/components';
 import { formatAmount } from '@/format';
 import { space } from '@/theme';
 import type { InvoiceActions } from '../hooks/useInvoiceActions';
@@ -18,6 +18,7 @@ export function Exceptions({ invoice, actions }: { invoice: Invoice; actions: In
     ...invoice.lines.flatMap(({ desc, match }) => match.reasons.map((reason) => ({ ...reason, desc }))),
     ...invoice.invoiceExceptions.map((reason) => ({ ...reason, desc: '' })),
   ];
+  const [shown, showMore] = useFirstFew(exceptions, 5, 'exceptions');
   if (exceptions.length === 0 || invoice.status === 'void') return null;
 
   const overridden = isLive(invoice.status) && !invoice.needsOverride;
@@ -32,7 +33,7 @@ export function Exceptions({ invoice, actions }: { invoice: Invoice; actions: In
 
   return (
     <Section small title={overridden ? 'Overridden exceptions' : 'Exceptions'}>
-      {exceptions.map(({ code, desc, message, atStake }, position) => {
+      {shown.map(({ code, desc, message, atStake }, position) => {
         const ways = waysOut(code, invoice);
         return (
           <Card key={position}>
@@ -63,6 +64,7 @@ export function Exceptions({ invoice, actions }: { invoice: Invoice; actions: In
           </Card>
         );
       })}
+      {showMore}
     </Section>
   );
 }

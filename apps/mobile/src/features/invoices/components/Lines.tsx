@@ -1,6 +1,6 @@
 import { isLive, linesTotal, toAmount, type Invoice } from '@payables/domain';
 import { View } from 'react-native';
-import { Card, Pair, Section } from '@/components';
+import { Card, Pair, Section, useFirstFew } from '@/components';
 import { formatAmount } from '@/format';
 import { space } from '@/theme';
 import { isCreditNote } from '../invoiceLook';
@@ -9,12 +9,14 @@ import { LineMatchRow } from './LineMatchRow';
 export function Lines({ invoice }: { invoice: Invoice }) {
   const { lines, currency, tax, total, balance, status } = invoice;
   const money = (amount: number) => formatAmount(amount, currency);
+  const [shown, showMore] = useFirstFew(lines, 10, 'lines');
   return (
     <Section small title="Lines">
       <Card variant="rows">
-        {lines.map((line) => (
+        {shown.map((line) => (
           <LineMatchRow key={line.id} line={line} currency={currency} />
         ))}
+        {showMore}
         <View style={{ gap: space.sm, padding: space.lg }}>
           <Pair label="Subtotal" value={money(toAmount(linesTotal(lines, currency), currency))} />
           <Pair label="Tax" value={money(tax)} />

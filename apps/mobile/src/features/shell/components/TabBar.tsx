@@ -79,5 +79,12 @@ const styles = StyleSheet.create({
     paddingHorizontal: space.xs,
     borderRadius: radius.pill,
   },
-  tab: { flexGrow: 1, flexBasis: 'auto', minWidth: size.target, alignItems: 'center', gap: 2, paddingVertical: space.sm },
+  tab: {
+    flexGrow: 1,
+    flexBasis: 'auto',
+    minWidth: size.target,
+    alignItems: 'center',
+    gap: 2,
+    paddingVertical: space.sm,
+  },
 });
