@@ -15,8 +15,8 @@ export const test = base.extend<{ firm: Firm }>({
   firm: async ({ baseURL }, provide) => provide(await Firm.open(baseURL)),
 });
 
-/** Signs in through the screen, in place of whoever was signed in, and waits for the tabs. */
-export async function signIn(page: Page, { email, password = PASSWORD, url = '' }) {
+/** Signs in through the screen, in place of whoever was signed in, and waits for the screen that follows. */
+export async function signIn(page: Page, { email, password = PASSWORD, url = '' }, next = tab(page, 'More')) {
   if (page.url() !== 'about:blank') {
     // On a page without the app, which would store its session again.
     await page.goto(`${url}/api/health`);
@@ -26,7 +26,7 @@ export async function signIn(page: Page, { email, password = PASSWORD, url = '' 
   await field(page, 'Email').fill(email);
   await field(page, 'Password').fill(password);
   await press(page, 'Sign in');
-  await expect(tab(page, 'More')).toBeVisible();
+  await expect(next).toBeVisible();
 }
 
 /** A person of the demo's sample company, for `signIn`. Tests share that company, so only read it. */
