@@ -1,5 +1,5 @@
 import { foldText, MAX_IMPORTED_VENDORS } from '@payables/domain';
-import { readTable, textOf, UnreadableFile } from './table.ts';
+import { readTable, type TableRow, textOf, TOP_ROWS, UnreadableFile } from './table.ts';
 
 /** Headings, folded to letters. Within a column's list, the earlier heading wins: a company's name before its contact's. */
 const HEADINGS = {
@@ -22,26 +22,24 @@ function placesIn(header: string[]) {
   });
 }
 
-const headingsIn = (cells: string[]) => {
+const headingsIn = ({ cells }: TableRow) => {
   const places = placesIn(cells);
   return places.some(({ column }) => column === 'name') ? places.length : 0;
 };
-const mostHeadings = (rows: string[][]) => Math.max(0, ...rows.slice(0, 60).map(headingsIn));
+const mostHeadings = (rows: TableRow[]) => Math.max(0, ...rows.slice(0, TOP_ROWS).map(headingsIn));
+
+const TOO_LONG = 'This file has over 5,000 vendors. Split it in two.';
 
 /** The rows under the headings, as text. Whether each makes a vendor is for the caller to say. */
 export function readVendorList(bytes: Uint8Array) {
-  const table = readTable(textOf(bytes), mostHeadings);
+  const table = readTable(textOf(bytes), { sense: mostHeadings, mostRows: MAX_IMPORTED_VENDORS, tooLong: TOO_LONG });
   const most = mostHeadings(table);
   if (most === 0) throw new UnreadableFile('No column is headed "Name" or "Vendor". Add a row of headings.');
-  const headerAt = table.findIndex((cells) => headingsIn(cells) === most);
-  const header = table[headerAt] ?? [];
+  const headerAt = table.findIndex((row) => headingsIn(row) === most);
+  const header = table[headerAt]?.cells ?? [];
   const places = placesIn(header);
-  const body = table
-    .map((cells, index) => ({ cells, row: index + 1 }))
-    .slice(headerAt + 1)
-    .filter(({ cells }) => cells.some(Boolean) && cells.join() !== header.join());
-  if (body.length > MAX_IMPORTED_VENDORS)
-    throw new UnreadableFile('This file has over 5,000 vendors. Split it in two.');
+  const body = table.slice(headerAt + 1).filter(({ cells }) => cells.join() !== header.join());
+  if (body.length > MAX_IMPORTED_VENDORS) throw new UnreadableFile(TOO_LONG);
   return {
     unusedColumns: header.filter((heading, at) => heading && !places.some(({ place }) => place === at)),
     rows: body.map(({ cells, row }) => ({

@@ -39,13 +39,16 @@ export type StatementChoices = z.infer<typeof statementChoices>;
 export const statementFields = statementChoices.extend({ cardLast4: cardDigits });
 export type StatementFields = z.infer<typeof statementFields>;
 
-const statementRow = z.object({ date: z.string(), merchant: z.string(), amount: z.number() });
+const statementRow = z.object({ date: z.string(), merchant: z.string(), amount: z.number(), currency: z.string() });
 export type StatementRow = z.infer<typeof statementRow>;
 
 export const statementResultSchema = importResultSchema.extend({
   firstRows: z.array(statementRow),
-  /** Absent where the file labels charges and credits itself. */
-  spending: statementChoices.shape.spending,
+  /** Of every row that was read, new or not, to hold against the printed statement. */
+  period: z.object({ from: z.string(), to: z.string() }),
+  totals: z.array(z.object({ currency: z.string(), spent: z.number(), credited: z.number() })),
+  /** What this reading rests on that the file itself does not prove. */
+  assumed: statementChoices,
 });
 export type StatementResult = z.infer<typeof statementResultSchema>;
 
@@ -75,7 +78,7 @@ export const SUGGESTED_SCORE = 4;
  * An equal amount is suggested when the date or merchant agrees; an amount with a tip on it needs both. An amount in
  * another currency says nothing.
  */
-export function pairScore(charge: StatementRow & { currency: string }, receipt: CardReceipt) {
+export function pairScore(charge: StatementRow, receipt: CardReceipt) {
   const isComparable = (receipt.currency ?? charge.currency) === charge.currency;
   const extra = receipt.amount && isComparable ? Math.abs(charge.amount) / receipt.amount - 1 : Infinity;
   const gap = receipt.date ? Math.abs(daysBetween(receipt.date, charge.date)) : Infinity;

@@ -1,20 +1,50 @@
-import { foldText, type StatementChoices } from '@payables/domain';
+import { isCurrency } from '@payables/domain';
 import { UnreadableFile } from '../table.ts';
+import type { Choose } from './choices.ts';
 
 const WITH_POINT = /^(\d*|[1-9]\d{0,2}(,\d{2,3})*,\d{3})(\.\d+)?$/;
 const WITH_COMMA = /^(\d*|[1-9]\d{0,2}(\.\d{3})+)(,\d+)?$/;
-const CURRENCY = /[A-Z]{0,2}\p{Sc}|\b[A-Z]{3}\b|[\s'’]/gu;
+const SIGN = /[A-Z]{0,2}\p{Sc}|(?<!\p{L})(?:[Kk]r\.?|Fr\.|Rs\.?|zł|Kč|Ft|lei|TL|RM|R)(?!\p{L})|円/gu;
+const CODE = /(?<!\p{L})[A-Z]{3}(?!\p{L})/gu;
+const SIDE = /(?<=[\d)\s])(CR|DR|DB|[CDSH])\.?$/i;
+const FIGURE = /^([-−–+(]?)([\d.,]*\d)(?:[.,]-{1,2}|(E[-+]\d\d))?([-−+)]?)$/;
+/** Only the signs that one currency has to itself. */
+const CURRENCY_SIGNS = { '€': 'EUR', '£': 'GBP', '₹': 'INR', R$: 'BRL', US$: 'USD', zł: 'PLN', Kč: 'CZK', '₺': 'TRY' };
+
+/** The "CR" of "12.50 CR". */
+export const sideOf = (cell: string) => SIDE.exec(cell)?.[1];
+
+/** The currency that an amount or a heading names. */
+export const currencyIn = (text: string) =>
+  text.match(CODE)?.find(isCurrency) ?? Object.entries(CURRENCY_SIGNS).find(([sign]) => text.includes(sign))?.[1];
 
 export function amountFrom(cell: string, comma: boolean) {
-  const [, before, digits = '', after] = /^([-−–+(]?)([\d.,]*\d)([-)]?)$/.exec(cell.replace(CURRENCY, '')) ?? [];
+  if (cell.length > 40) return undefined;
+  const figure = cell
+    .normalize('NFKC')
+    .replace(SIDE, '')
+    .replace(CODE, (code) => (isCurrency(code) ? '' : code))
+    .replace(SIGN, '')
+    .replace(/[\s'’]/g, '');
+  const [, before = '', digits = '', exponent = '', after = ''] = FIGURE.exec(figure) ?? [];
   if (!digits || !(comma ? WITH_COMMA : WITH_POINT).test(digits)) return undefined;
-  const size = Number(comma ? digits.replaceAll('.', '').replace(',', '.') : digits.replaceAll(',', ''));
-  return (before && before !== '+') || after ? -size : size;
+  const written = Number(
+    (comma ? digits.replaceAll('.', '').replace(',', '.') : digits.replaceAll(',', '')) + exponent,
+  );
+  // A spreadsheet may save 12.3 as 12.299999999999999.
+  const size = Number(written.toPrecision(15));
+  return /[^+]/.test(before + after) ? -size : size;
 }
 
-export const isAmount = (cell: string) => (amountFrom(cell, false) ?? amountFrom(cell, true)) !== undefined;
+/** Under either decimal mark. Enough to tell columns apart, before the mark is decided. */
+export const roughAmount = (cell: string) => amountFrom(cell, false) ?? amountFrom(cell, true);
 
-export function hasDecimalComma(cells: string[], chosen: StatementChoices['decimalMark']) {
+export const isAmount = (cell: string) => roughAmount(cell) !== undefined;
+
+/** How banks write nothing in a column of amounts. */
+export const isBlank = (cell: string) => /^[-–—]*$/.test(cell);
+
+export function hasDecimalComma(cells: string[], choose: Choose) {
   const readings = cells.map((cell) => ({ cell, point: amountFrom(cell, false), comma: amountFrom(cell, true) }));
   const pointOnly = readings.find(({ point, comma }) => point !== undefined && comma === undefined);
   const commaOnly = readings.find(({ point, comma }) => comma !== undefined && point === undefined);
@@ -24,24 +54,5 @@ export function hasDecimalComma(cells: string[], chosen: StatementChoices['decim
     );
   if (pointOnly || commaOnly) return !!commaOnly;
   const doubt = readings.find(({ point, comma }) => point !== comma);
-  if (doubt && !chosen)
-    throw new UnreadableFile(`In ${doubt.cell}, is the decimal mark a point or a comma?`, 'decimalMark');
-  return chosen === 'comma';
-}
-
-const MONEY_IN =
-  /^(payment|credit|return)$|payment.{0,3}(thank|received)|autopay|\b(refund|gutschrift|abono|devolucion|remboursement)\b/;
-const CLEAR_SHARE = 0.75;
-
-/** Repayments and refunds show which sign is money in. Without any, most of a statement is spending. */
-export function spendingSign(rows: { amount: number; cells: string[] }[]) {
-  const moved = rows.filter(({ amount }) => amount !== 0);
-  const credits = moved.filter(({ cells }) => cells.some((cell) => MONEY_IN.test(foldText(cell))));
-  const positiveShare = (some: typeof rows) => some.filter(({ amount }) => amount > 0).length / some.length;
-  const share = credits.length > 0 ? 1 - positiveShare(credits) : positiveShare(moved);
-  // Credits with the same sign as everything else say nothing.
-  const oneSign = credits.length > 0 && [0, 1].includes(positiveShare(moved));
-  if (!oneSign && share >= CLEAR_SHARE) return 'positive';
-  if (!oneSign && share <= 1 - CLEAR_SHARE) return 'negative';
-  throw new UnreadableFile('Does this file show money spent as positive or negative amounts?', 'spending');
+  return !!doubt && choose('decimalMark', `In ${doubt.cell}, is the decimal mark a point or a comma?`) === 'comma';
 }

@@ -1,39 +1,69 @@
-import { parseSync } from 'ofx-js';
-import { dayFrom } from './dates.ts';
-import { limitRows, type Statement, tidyMerchant } from './statement.ts';
+// OFX 1 is SGML, where a value's closing tag may be left out, and OFX 2 is XML. An HTML tokenizer reads both.
+import { isCurrency } from '@payables/domain';
+import { Parser } from 'htmlparser2';
 import { UnreadableFile } from '../table.ts';
+import { amountFrom } from './amounts.ts';
+import type { Choose } from './choices.ts';
+import { dayFrom } from './dates.ts';
+import { SIGN_QUESTION } from './signs.ts';
+import { leftOutRow, limitRows, type Statement, tidyMerchant } from './statement.ts';
 
-type Entry = Partial<Record<'DTUSER' | 'DTPOSTED' | 'TRNAMT' | 'NAME' | 'MEMO', unknown>>;
-
-const textOf = (value: unknown) => (typeof value === 'string' ? value.trim() : '');
-
-const entriesIn = (node: unknown): Entry[] =>
-  node && typeof node === 'object'
-    ? Object.entries(node).flatMap(([tag, child]) =>
-        tag === 'STMTTRN' ? ([child].flat() as Entry[]) : entriesIn(child),
-      )
-    : [];
+type Values = Partial<Record<string, string>>;
 
 function parseEntries(text: string) {
-  try {
-    return entriesIn(parseSync(text).OFX);
-  } catch {
-    throw new UnreadableFile('This OFX file is damaged. Download it again.');
-  }
+  const entries: Values[] = [];
+  const outside: Values = {};
+  let [values, tag] = [outside, ''];
+  const parser = new Parser(
+    {
+      onopentagname(name) {
+        tag = name;
+        if (name === 'stmttrn') limitRows(entries.push((values = { curdef: outside.curdef })));
+        values[name] = '';
+      },
+      ontext(part) {
+        if (tag) values[tag] += part;
+      },
+      onclosetag(name) {
+        tag = '';
+        if (name === 'stmttrn') values = outside;
+      },
+    },
+    { xmlMode: true, lowerCaseTags: true },
+  );
+  parser.end(text);
+  return entries.map((entry) =>
+    Object.fromEntries(Object.entries(entry).map(([name, value]) => [name, value?.trim()])),
+  );
 }
 
-export function readOfx(text: string): Statement {
-  const entries = parseEntries(text);
-  if (entries.length === 0) throw new UnreadableFile('This OFX file holds no transactions.');
-  limitRows(entries.length);
-  const statement: Statement = { rows: [], leftOut: [] };
-  entries.forEach((entry, index) => {
-    const date = dayFrom((textOf(entry.DTUSER) || textOf(entry.DTPOSTED)).slice(0, 8), false);
-    const amount = Number(textOf(entry.TRNAMT).replace(',', '.') || NaN);
-    const merchant = tidyMerchant(textOf(entry.NAME) || textOf(entry.MEMO));
-    // OFX writes money spent as negative.
-    if (date && Number.isFinite(amount)) statement.rows.push({ date, merchant, amount: 0 - amount });
-    else statement.leftOut.push({ row: index + 1, text: merchant });
+/** OFX writes money spent as negative, but some card issuers write their debits as positive. */
+function hasPositiveDebits(entries: { type?: string; amount: number }[]) {
+  const debits = entries.filter(({ type }) => type === 'DEBIT');
+  return debits.length > 0 && debits.every(({ amount }) => amount > 0);
+}
+
+export function readOfx(text: string, choose: Choose): Statement {
+  if (!/<\/OFX\s*>/i.test(text)) throw new UnreadableFile('This OFX file is cut short. Download it again.');
+  const leftOut: Statement['leftOut'] = [];
+  const entries = parseEntries(text).flatMap((entry, index) => {
+    const { dtuser = '', dtposted = '', trnamt = '', name, memo, curdef = '', cursym = '' } = entry;
+    const date = [dtuser, dtposted].map((day) => dayFrom(day.slice(0, 8), false)).find(Boolean);
+    // OFX has no thousands separators, so a lone comma is the decimal mark.
+    const amount = amountFrom(trnamt, /,\d*$/.test(trnamt));
+    const merchant = tidyMerchant(name || memo || '');
+    // Under CURRENCY the amount is in that currency; under ORIGCURRENCY it is converted already.
+    const currency = ['currency' in entry ? cursym : '', curdef].find(isCurrency);
+    if (date && amount !== undefined) return [{ date, merchant, amount, currency, type: entry.trntype?.toUpperCase() }];
+    leftOut.push(
+      leftOutRow(index + 1, [dtposted, merchant, trnamt], `No ${date ? 'amount' : 'date'} that can be read`),
+    );
+    return [];
   });
-  return statement;
+  const spending = hasPositiveDebits(entries) ? choose('spending', SIGN_QUESTION, 'positive') : 'negative';
+  const rows = entries.map(({ type, amount, ...row }) => ({
+    ...row,
+    amount: spending === 'negative' ? 0 - amount : type === 'CREDIT' ? 0 - Math.abs(amount) : amount,
+  }));
+  return { rows, leftOut };
 }

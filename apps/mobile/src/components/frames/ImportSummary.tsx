@@ -10,13 +10,12 @@ const LISTED_ROWS = 100;
 interface Props {
   fileName?: string;
   result: ImportResult;
-  leftOutTitle: string;
   /** The first rows that would be added. */
   children: ReactNode;
 }
 
 /** What importing a file would do, shown before anything is saved. */
-export function ImportSummary({ fileName, result: { imported, skipped, leftOut }, leftOutTitle, children }: Props) {
+export function ImportSummary({ fileName, result: { imported, skipped, leftOut }, children }: Props) {
   return (
     <>
       <Card>
@@ -27,7 +26,7 @@ export function ImportSummary({ fileName, result: { imported, skipped, leftOut }
       </Card>
       {imported > 0 && <Section title="First rows">{children}</Section>}
       {leftOut.length > 0 && (
-        <Section title={leftOutTitle}>
+        <Section title="Left out">
           <Card variant="rows">
             {leftOut.slice(0, LISTED_ROWS).map(({ row, text }) => (
               <Row key={row} title={`Row ${row}`} note={text} />

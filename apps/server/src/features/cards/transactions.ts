@@ -39,11 +39,6 @@ const record = (tx: Tx, row: CardTransactionRow, verb: 'Entered' | 'Paired' | 'U
     summary: `${verb} a card transaction at ${row.merchant}`,
   });
 
-export function newTransaction({ company }: Scope, entry: CardEntry, field: string): CardTransactionRow {
-  const currency = company.baseCurrency;
-  return { ...entry, id: newId(), currency, amount: enteredMoney(entry.amount, currency, field), receiptId: null };
-}
-
 export async function listTransactions({ db }: Scope, { filter, ...page }: z.infer<typeof cardQuery>) {
   const all = db.selectFrom('cardTransactions').selectAll();
   const chosen = filter ? all.where('receiptId', filter === 'paired' ? 'is not' : 'is', null) : all;
@@ -52,7 +47,9 @@ export async function listTransactions({ db }: Scope, { filter, ...page }: z.inf
 }
 
 export async function enterTransaction(tx: Tx, entry: CardEntry) {
-  const row = newTransaction(tx, entry, 'amount');
+  const currency = tx.company.baseCurrency;
+  const amount = enteredMoney(entry.amount, currency, 'amount');
+  const row = { ...entry, id: newId(), currency, amount, receiptId: null };
   await tx.db.insertInto('cardTransactions').values(row).execute();
   await record(tx, row, 'Entered');
   return present(row);

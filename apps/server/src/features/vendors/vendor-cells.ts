@@ -36,6 +36,10 @@ function termsFrom(text: string) {
 
 export function vendorFrom(cells: VendorCells, baseCurrency: string) {
   const { name, email, currency, town, country, terms } = cells;
+  if (name && !/[\p{L}\d]/u.test(name)) return { fault: 'This is not a name.' };
+  // Total is also a company, which can be added by hand.
+  if (name && /^(grand |sub)?totals?:?( \d+.*)?$|^summe$/i.test(name) && !email)
+    return { fault: 'This looks like a total.' };
   const { data, error } = vendorBody.safeParse({
     name: name?.replace(/\s+/g, ' '),
     email: email || null,

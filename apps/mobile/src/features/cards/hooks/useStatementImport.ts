@@ -4,8 +4,10 @@ import { useForm, useWatch } from 'react-hook-form';
 import { toast } from '@/components';
 import { showFailure, type ApiFailure } from '@/data';
 import { useSendStatementMutation } from '@/data/endpoints/cards';
+import { formatCount } from '@/format';
 import { goBack } from '@/navigation';
 import { pickAnyFile } from '@/platform/pickers';
+import type { Question } from '../choices';
 
 export function useStatementImport() {
   const { control, handleSubmit } = useForm<StatementFields>({
@@ -23,7 +25,7 @@ export function useStatementImport() {
     fileName: upload?.file.name,
     result: upload && previewed.isSuccess ? previewed.data : undefined,
     problem: failure?.message,
-    question: failure?.reasons.find(({ code }) => code === 'ambiguous')?.field as keyof StatementChoices | undefined,
+    question: failure?.reasons.find(({ code }) => code === 'ambiguous')?.field as Question | undefined,
     reading: previewed.isLoading,
     saving: saving.isLoading,
     chooseFile: handleSubmit(async (fields) => {
@@ -35,7 +37,7 @@ export function useStatementImport() {
       if (!upload) return;
       const { data, error } = await save({ ...upload, step: 'import' });
       if (error) return showFailure(error);
-      toast.success(`Transactions imported: ${data.imported}`);
+      toast.success(`${formatCount(data.imported, 'transaction')} imported`);
       goBack();
     },
   };

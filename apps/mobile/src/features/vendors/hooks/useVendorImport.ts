@@ -1,6 +1,7 @@
 import { toast } from '@/components';
 import { showFailure, toFailure } from '@/data';
 import { useSendVendorListMutation } from '@/data/endpoints/vendors';
+import { formatCount } from '@/format';
 import { goBack } from '@/navigation';
 import { pickAnyFile } from '@/platform/pickers';
 
@@ -22,7 +23,7 @@ export function useVendorImport() {
       if (!file) return;
       const { data, error } = await save({ step: 'import', file });
       if (error) return showFailure(error);
-      toast.success(`Vendors imported: ${data.imported}`);
+      toast.success(`${formatCount(data.imported, 'vendor')} imported`);
       goBack();
     },
   };

@@ -25,7 +25,7 @@ export function VendorImportScreen() {
       </Card>
       {!!problem && <Notice tone="bad" message={problem} />}
       {result && (
-        <ImportSummary fileName={fileName} result={result} leftOutTitle="Left out">
+        <ImportSummary fileName={fileName} result={result}>
           {result.unusedColumns.length > 0 && <Notice message={`Not imported: ${result.unusedColumns.join(', ')}.`} />}
           <Card variant="rows">
             {result.firstRows.map(({ name, currency, terms, email, town, country }) => (

@@ -3,10 +3,12 @@ import { Firm, PIXEL, useServer } from '#testing';
 
 const server = useServer();
 
-function statement(answers: Record<string, string> = {}) {
+const TWO_COFFEES = '03/04/2026,Corner Cafe,4.50\n03/04/2026,Corner Cafe,4.50';
+
+function statement(answers: Record<string, string> = {}, content = TWO_COFFEES) {
   const form = new FormData();
   for (const [name, value] of Object.entries({ cardLast4: '4242', ...answers })) form.append(name, value);
-  form.append('file', new Blob(['03/04/2026,Corner Cafe,4.50\n03/04/2026,Corner Cafe,4.50']), 'card.csv');
+  form.append('file', new Blob([content]), 'card.csv');
   return form;
 }
 
@@ -16,7 +18,11 @@ test('a statement is asked about once, never doubled, and paired one to one', as
   expect((await clerk.try('POST', '/card-transactions/import', statement())).codes).toEqual(['ambiguous']);
   expect(await clerk.post('/card-transactions/preview', statement(answer))).toMatchObject({ imported: 2 });
   expect(await clerk.post('/card-transactions/import', statement(answer))).toMatchObject({ imported: 2 });
-  expect(await clerk.post('/card-transactions/import', statement())).toMatchObject({ imported: 0, skipped: 2 });
+  expect(await clerk.post('/card-transactions/import', statement())).toMatchObject({
+    imported: 0,
+    skipped: 2,
+    assumed: answer,
+  });
 
   const [first, second] = (await clerk.get('/card-transactions')).items;
   const { id: receiptId } = await clerk.post('/receipts', {
@@ -48,4 +54,17 @@ test('the same figure in another currency is not suggested', async () => {
   expect((await clerk.get(`/card-transactions/${id}/suggestions`)).items).toMatchObject([
     { currency: 'EUR', suggested: false },
   ]);
+});
+
+test('a statement keeps the currency that it names, and its preview totals every row', async () => {
+  const { clerk } = await Firm.open(server.url);
+  const csv =
+    'Datum;Beschreibung;Betrag (EUR)\n14.03.2026;Bahn;-61,20\n15.03.2026;Cafe;-4,50\n20.03.2026;Gutschrift;10,00';
+  expect(await clerk.post('/card-transactions/import', statement({}, csv))).toMatchObject({
+    period: { from: '2026-03-14', to: '2026-03-20' },
+    totals: [{ currency: 'EUR', spent: 65.7, credited: 10 }],
+  });
+  expect((await clerk.get('/card-transactions')).items[0]).toMatchObject({ amount: -10, currency: 'EUR' });
+  const { body } = await clerk.try('POST', '/card-transactions/import', statement({}, '2026-03-14,Fuel,61.2049'));
+  expect(body.message).toBe('The amount 61.2049 at Fuel on 2026-03-14 has more than the 2 decimals of USD.');
 });

@@ -44,13 +44,19 @@ test.each([
 test('a row that cannot be taken as it stands is listed with its cause', async () => {
   const firm = await Firm.open(server.url);
   await firm.vendor({ name: 'Alder Timber Ltd' });
-  const { body } = await send(firm, 'import', 'Name,Terms\nALDER TIMBER,30\nBirch,EOM\n,30\nCedar, Inc,30\nElm,0\n');
+  const { body } = await send(
+    firm,
+    'import',
+    'Name,Terms\nALDER TIMBER,30\nBirch,EOM\n,30\nCedar, Inc,30\nElm,0\n---,\nTotal,90',
+  );
   expect(body.imported).toBe(1);
   expect(body.leftOut).toEqual([
     { row: 2, text: expect.stringContaining('Looks like Alder Timber Ltd') },
     { row: 3, text: expect.stringContaining('“EOM”: Write terms as') },
     { row: 4, text: expect.stringContaining('no name') },
     { row: 5, text: expect.stringContaining('more cells') },
+    { row: 7, text: expect.stringContaining('not a name') },
+    { row: 8, text: expect.stringContaining('a total') },
   ]);
 });
 
