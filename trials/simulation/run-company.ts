@@ -100,6 +100,7 @@ export async function runCompany(transport: Transport, plan: Plan) {
 
   async function playTurn(steps: Step[]) {
     world.turn++;
+    world.dayAtTurnStart = world.today;
     const results = await Promise.all(steps.map(async (step) => [step, await perform(world, step)] as [Step, Reply]));
     for (const result of results) record(...result);
     for (const [step, reply] of results) {

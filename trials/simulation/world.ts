@@ -10,6 +10,8 @@ export interface World {
   bank: Bank;
   turn: number;
   today: string;
+  /** Before this turn's jump of the clock, if it had one. */
+  dayAtTurnStart?: string;
   /** Numbers what the simulation names, since the server's ids differ from run to run. */
   serial: number;
   secondApproverAbove: number | null;

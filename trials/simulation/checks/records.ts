@@ -86,9 +86,11 @@ function noteDeparture(world: World, payout: Payout) {
     world.bank.transfers.set(seen.providerRef, transfer);
   }
   for (const share of payout.isManual ? [] : payout.shares) {
-    // A discount is earned by the day on which the transfer leaves.
-    if (share.debt.kind === 'invoice' && world.today > daysAfter(share.debt.issueDate, DISCOUNT_DAYS))
-      share.discount = 0;
+    if (share.debt.kind !== 'invoice') continue;
+    // A discount is earned by the day on which the transfer leaves. One that raced a jump of the clock left on either.
+    const isKept = seen.allocations.some(({ sourceId, discount }) => sourceId === share.debt.id && discount > 0);
+    const leftOn = isKept ? (world.dayAtTurnStart ?? world.today) : world.today;
+    if (leftOn > daysAfter(share.debt.issueDate, DISCOUNT_DAYS)) share.discount = 0;
   }
   const payeeAccount = world.bank.transfers.get(seen.providerRef ?? '')?.payeeAccount;
   for (const { debt } of payout.shares) {
