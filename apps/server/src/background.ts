@@ -3,6 +3,7 @@ import { chaseApprovals } from '#features/approvals';
 import { fetchMail, readNextArrival } from '#features/intake';
 import { watchMinimums } from '#features/forecast';
 import { bringForward } from '#features/ledger';
+import { mailAlerts } from '#features/notifications';
 import { chasePayments, encloseRemittance, sendDuePayments } from '#features/payments';
 import { linkedPdf, remindBuyers } from '#features/purchase-orders';
 import { type Enclosures, sendWaitingMail } from '#platform/mail/send';
@@ -12,6 +13,7 @@ import { type Sweep, sweepAll } from '#platform/sweeps';
 
 const SWEEP_EVERY_MS = 5 * 60_000;
 const MAIL_EVERY_MS = 1000;
+const MAIL_ALERTS_EVERY_MS = 10_000;
 const READ_EVERY_MS = 500;
 const FETCH_MAIL_EVERY_MS = 30_000;
 
@@ -31,6 +33,7 @@ export function startBackgroundWork(services: Services, report: (error: unknown)
   const stops = [
     repeat(SWEEP_EVERY_MS, () => sweepAll(services, sweeps, report), report),
     repeat(MAIL_EVERY_MS, () => sendWaitingMail(services, enclosures, report), report),
+    repeat(MAIL_ALERTS_EVERY_MS, () => mailAlerts(services), report),
     repeat(READ_EVERY_MS, () => readNextArrival(services), report),
     repeat(FETCH_MAIL_EVERY_MS, () => fetchMail(services, report), report),
   ];

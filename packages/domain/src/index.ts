@@ -30,3 +30,4 @@ export * from './grouping.ts';
 export * from './projection.ts';
 export * from './cash-plan.ts';
 export * from './restore-review.ts';
+export * from './screens.ts';

@@ -4,11 +4,19 @@ import type { CompanyTx } from './write.ts';
 
 export type Alert = Pick<Notification, 'kind' | 'refType' | 'refId' | 'title' | 'body'>;
 
+/** Approval requests, payments that went wrong, and changes of bank details. */
+const MAILED_KINDS = new Set([
+  ...['approval.requested', 'approval.reminder'],
+  ...['payment.failed', 'payment.held', 'payment.disputed', 'payment.overpaid'],
+  ...['vendor.bank_change', 'vendor.bank_removed', 'staff_bank.bank_change'],
+]);
+
 /** Alerts each of these people once, except the one who is acting. */
-export async function notify({ db, user, now }: CompanyTx, userIds: readonly string[], alert: Alert) {
+export async function notify({ db, user, now, services }: CompanyTx, userIds: readonly string[], alert: Alert) {
+  const toMail = services.settings.smtpUrl && MAILED_KINDS.has(alert.kind) ? (1 as const) : null;
   const rows = [...new Set(userIds)]
     .filter((userId) => userId !== user?.id)
-    .map((userId) => ({ ...alert, id: newId(), userId, read: 0 as const, at: now }));
+    .map((userId) => ({ ...alert, id: newId(), userId, read: 0 as const, toMail, at: now }));
   if (rows.length > 0) await db.insertInto('notifications').values(rows).execute();
 }
 

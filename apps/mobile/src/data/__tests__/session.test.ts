@@ -12,7 +12,7 @@ const answers: Record<string, unknown> = {
   '/auth/sign-in': { accessToken: 'access', refreshToken: 'refresh', user },
   '/me': user,
   '/companies/harbor': { id: 'harbor' },
-  '/server': { signUpOpen: false, demoAccounts: [] },
+  '/server': { signUpOpen: false, sendsMail: false, demoAccounts: [] },
 };
 let online: boolean;
 let stopFollowing: () => void;

@@ -1,1 +1,2 @@
 export { notificationRoutes } from './routes.ts';
+export { mailAlerts } from './mail-alerts.ts';

@@ -28,7 +28,7 @@ test('the first account is the operator, and its link works once', async () => {
 
 test('a real server needs an invite and has nothing of the demo', async () => {
   expect((await join('stranger@example.test', undefined)).codes).toEqual(['invite_required']);
-  expect(await founder.get('/server')).toEqual({ signUpOpen: false, demoAccounts: [] });
+  expect(await founder.get('/server')).toEqual({ signUpOpen: false, sendsMail: false, demoAccounts: [] });
   expect((await founder.try('POST', '/demo/clock', { advanceDays: 1 })).status).toBe(404);
 });
 

@@ -15,6 +15,7 @@ import { ledgerTables } from './015-ledger.ts';
 import { operationTables } from './013-operations.ts';
 import { AUDIT_CHAIN, auditChain } from './017-audit-chain.ts';
 import { receiptCurrency } from './019-receipt-currency.ts';
+import { alertMail } from './020-alert-mail.ts';
 import { mainAccount } from './024-main-account.ts';
 import { type Engine, script } from './script.ts';
 
@@ -35,5 +36,6 @@ export const migrationsFor = (engine: Engine, sign: Sign | null = null): Record<
   '013-operations': script(engine, operationTables),
   [AUDIT_CHAIN]: auditChain(engine, sign),
   '019-receipt-currency': script(engine, receiptCurrency),
+  '020-alert-mail': script(engine, alertMail),
   '024-main-account': script(engine, mainAccount),
 });

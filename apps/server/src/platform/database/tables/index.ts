@@ -100,6 +100,8 @@ export interface AllTables extends UserTables {
   tickets: TicketRow & { companyId: string };
   /** One sender serves every company. */
   mail: MailRow & { companyId: string };
+  /** Only to find the people who have alerts to be mailed. */
+  notifications: Pick<NotificationRow, 'userId' | 'toMail'> & { companyId: string };
   /** Only to find the companies that have work waiting. */
   payments: { companyId: string };
 }

@@ -39,6 +39,8 @@ export interface NotificationRow {
   title: string;
   body: string;
   read: Flag;
+  /** Set until it has been put in a letter, or passed over. */
+  toMail: 1 | null;
   at: string;
 }
 
