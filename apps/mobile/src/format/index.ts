@@ -1,4 +1,7 @@
 import dayjs from 'dayjs';
+import { formatNumber } from './numbers';
+
+export { decimalMark, formatNumber, parseTypedNumber } from './numbers';
 
 // Building a NumberFormat is slow on Hermes, and lists ask for one on every row.
 const moneyFormats = new Map<string, Intl.NumberFormat>();
@@ -18,16 +21,30 @@ export const formatPrice = (price: number, currency: string) =>
 /** A chart figure such as 4.5K. Hermes on iOS has no compact notation. */
 export function formatShort(amount: number): string {
   const [unit, suffix] = Math.abs(amount) >= 999_950 ? [1e6, 'M'] : Math.abs(amount) >= 999.5 ? [1e3, 'K'] : [1, ''];
-  return `${Number((amount / unit).toFixed(suffix ? 1 : 0))}${suffix}`;
+  return `${formatNumber(Number((amount / unit).toFixed(suffix ? 1 : 0)))}${suffix}`;
 }
 
-export const formatDate = (date: string) => dayjs(date).format('MMM D, YYYY');
-export const formatDay = (date: string) => dayjs(date).format('MMM D');
-export const formatWeekday = (date: string) => dayjs(date).format('ddd');
+/** Writes a calendar date, or an instant as this device's clock shows it, in the user's locale. */
+function dateFormat(parts: Intl.DateTimeFormatOptions) {
+  let format: Intl.DateTimeFormat | undefined;
+  return (text: string) => {
+    const shown = dayjs(text);
+    if (!shown.isValid()) return text;
+    // A formatter keeps the zone that it was built in, which would shift every date once the phone has travelled.
+    format ??= new Intl.DateTimeFormat(undefined, { ...parts, timeZone: 'UTC' });
+    return format.format(Date.UTC(shown.year(), shown.month(), shown.date(), shown.hour(), shown.minute()));
+  };
+}
+
+const DAY = { month: 'short', day: 'numeric' } as const;
+
+export const formatDate = dateFormat({ ...DAY, year: 'numeric' });
+export const formatDay = dateFormat(DAY);
+export const formatWeekday = dateFormat({ weekday: 'short' });
 export const formatPeriod = ({ from, to }: { from: string; to: string }) =>
   from === to ? formatDay(from) : `${formatDay(from)} to ${formatDay(to)}`;
-export const formatMonth = (month: string) => dayjs(month).format('MMM YYYY');
-export const formatDateTime = (time: string) => dayjs(time).format('MMM D, YYYY, h:mm A');
+export const formatMonth = dateFormat({ month: 'short', year: 'numeric' });
+export const formatDateTime = dateFormat({ ...DAY, year: 'numeric', hour: 'numeric', minute: '2-digit' });
 export const formatCount = (count: number, noun: string) => `${count} ${noun}${count === 1 ? '' : 's'}`;
 
 export function formatSince(time: string): string {
@@ -37,13 +54,4 @@ export function formatSince(time: string): string {
   if (minutes < 24 * 60) return `${formatCount(Math.floor(minutes / 60), 'hour')} ago`;
   if (minutes < 7 * 24 * 60) return `${formatCount(Math.floor(minutes / (24 * 60)), 'day')} ago`;
   return formatDate(time);
-}
-
-/** Reads a typed number with a decimal point or comma. Blank is undefined; nonsense is NaN. */
-export function parseTypedNumber(text: string): number | undefined {
-  const bare = text.replace(/\s/g, '');
-  if (bare === '') return undefined;
-  if (/^-?[1-9]\d{0,2}(,\d{3})+\.\d*$|^-?\d{1,3}(,\d{3}){2,}$/.test(bare)) return Number(bare.replace(/,/g, ''));
-  if (/^-?\d{1,3}(\.\d{3})+,\d*$/.test(bare)) return Number(bare.replace(/\./g, '').replace(',', '.'));
-  return /^-?\d*[.,]?\d*$/.test(bare) ? Number(bare.replace(',', '.')) : NaN;
 }

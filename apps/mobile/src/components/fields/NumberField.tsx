@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import { useController, useWatch, type FieldValues } from 'react-hook-form';
 import { Platform } from 'react-native';
-import { parseTypedNumber } from '@/format';
+import { formatNumber, parseTypedNumber } from '@/format';
 import type { FormField } from './FieldFrame';
 import { Input, type InputProps } from './Input';
 
@@ -30,7 +30,7 @@ export function NumberField<Values extends FieldValues, Output = Values>({
     setSeen(value);
     if (typed !== undefined && !Object.is(parseTypedNumber(typed), value ?? undefined)) setTyped(undefined);
   }
-  const text = typed ?? (value == null || Number.isNaN(value) ? '' : String(value));
+  const text = typed ?? (value == null || Number.isNaN(value) ? '' : formatNumber(value));
   return (
     <Input
       ref={ref}
