@@ -48,6 +48,7 @@ async function fillExpense(page: Page, amount: string) {
 test('acceptance 8: a receipt captured offline is pending, and goes up once online', async ({ page, firm }) => {
   await page.context().grantPermissions(['camera']);
   await signIn(page, firm.clerk);
+  await page.waitForFunction(() => navigator.serviceWorker.controller);
   await goOffline(page);
   await captureReceipt(page);
   expect((await firm.clerk.get('/receipts')).items).toEqual([]);

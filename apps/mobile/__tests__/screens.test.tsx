@@ -1,36 +1,10 @@
-// The real routes, with the phone's own code paths, against the real demo server.
-import { act, configure, fireEvent, render, screen, waitFor } from '@testing-library/react-native';
-import { getMockContext } from 'expo-router/testing-library';
-import { ExpoRoot, router } from 'expo-router';
-import { type ListPage, request, signIn, signOut, switchServer } from '@/data';
-import { transport } from '@/data/transport';
-import { sendThroughNode, startDemoServer } from '../jest/demoServer';
+import { act, fireEvent, screen } from '@testing-library/react-native';
+import { router } from 'expo-router';
+import { type ListPage, request } from '@/data';
+import { openApp, PASSWORD, press, sees, withDemoServer } from '../jest/demoApp';
 
-const PASSWORD = 'payables-demo';
-let server: Awaited<ReturnType<typeof startDemoServer>>;
+withDemoServer();
 
-configure({ asyncUtilTimeout: 30_000 });
-
-beforeAll(async () => {
-  server = await startDemoServer();
-  transport.defaults.adapter = sendThroughNode;
-  await switchServer(server.url);
-});
-// A real server answers when it likes, so updates cannot be wrapped in act().
-beforeEach(() => void Object.assign(globalThis, { IS_REACT_ACT_ENVIRONMENT: false }));
-afterEach(() => signOut());
-afterAll(() => server.stop());
-
-async function openApp(role?: string) {
-  if (role) await signIn({ email: `${role}@demo.test`, password: PASSWORD });
-  // Not renderRouter: it turns on fake timers, under which a wait ends before a real server can answer.
-  render(<ExpoRoot context={getMockContext('./app')} location="/" />);
-  if (role) await screen.findByRole('tab', { name: 'More' });
-}
-
-const press = async (name: string | RegExp, role = 'button') =>
-  fireEvent.press(await screen.findByRole(role, { name }));
-const sees = (words: string | RegExp) => waitFor(() => expect(screen.getAllByText(words)[0]).toBeOnTheScreen());
 const firstOf = async (url: string) => (await request<ListPage<{ id: string }>>({ url })).items[0]?.id;
 
 async function visit(path: string, words: string | RegExp) {

@@ -1,4 +1,8 @@
 // Stand-ins for the native modules that Jest cannot load.
+import './device';
+
+// The preset poses as Expo Go, where expo-notifications behaves otherwise than in a build.
+jest.mock('expo', () => ({ ...jest.requireActual('expo'), isRunningInExpoGo: () => false }));
 
 jest.mock('@react-native-async-storage/async-storage', () =>
   jest.requireActual('@react-native-async-storage/async-storage/jest/async-storage-mock'),
@@ -55,7 +59,14 @@ jest.mock('expo-file-system', () => {
       disk.set(uri, this.size);
     }
     delete() {
+      for (const child of this.list()) disk.delete(child.uri);
       if (!disk.delete(this.uri)) throw new Error('No such file');
+    }
+    static async downloadFileAsync(_url: string, target: Entry, { idempotent = false }) {
+      if ((target.exists && !idempotent) || !disk.has(target.uri.replace(/\/[^/]+$/, '')))
+        throw new Error('Cannot write');
+      disk.set(target.uri, 1);
+      return target;
     }
   }
   return { File: Entry, Directory: Entry, Paths: { document: 'file:///documents', cache: 'file:///cache' } };

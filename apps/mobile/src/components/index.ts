@@ -33,7 +33,7 @@ export { NumberField } from './fields/NumberField';
 export { PickBox } from './fields/PickBox';
 export { PickField } from './fields/PickField';
 export { SearchField } from './fields/SearchField';
-export { SwitchField } from './fields/SwitchField';
+export { SwitchField, SwitchRow } from './fields/SwitchField';
 export { TextField } from './fields/TextField';
 export { Empty, type EmptyProps } from './frames/Empty';
 export { ImportSummary } from './frames/ImportSummary';

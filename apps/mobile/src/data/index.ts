@@ -1,6 +1,6 @@
 export { api } from './api';
 export { useAge } from './cache/useAge';
-export { isOnline, useOnline } from './connection';
+export { isOnline, onConnectionChange, useOnline } from './connection';
 export { DataProvider } from './DataProvider';
 export { hasReason, OFFLINE, toFailure, type ApiFailure, type FailureReason } from './failure';
 export { authHeaders, uploadFile, useMediaSource, type MediaSource } from './media';
@@ -16,6 +16,7 @@ export { joinCompany, resetPassword, signIn, signOut, signUp, switchServer } fro
 export { shareDownload } from './shareDownload';
 export { showFailure } from './showFailure';
 export { DEVICE, shelf, showStorageFailure } from './storage/shelf';
+export { store } from './store';
 export { useSettled } from './useSettled';
 export { useStockedLists } from './useStockedLists';
 export { useMe, useSessionState, useSignedInEmail, type Me, type SessionState } from './useSession';

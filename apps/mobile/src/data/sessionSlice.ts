@@ -13,9 +13,13 @@ export const sessionSlice = createSlice({
     sessionClosed: () => ({ restored: true, account: null }),
   },
   extraReducers: (builder) =>
-    builder.addMatcher(accountApi.endpoints.account.matchFulfilled, (state, { payload }) => {
-      if (state.account?.user.id === payload.user.id) state.account = payload;
-    }),
+    builder
+      .addMatcher(accountApi.endpoints.account.matchFulfilled, (state, { payload }) => {
+        if (state.account?.user.id === payload.user.id) state.account = payload;
+      })
+      .addMatcher(accountApi.endpoints.updateProfile.matchFulfilled, (state, { payload }) => {
+        if (state.account?.user.id === payload.id) state.account.user = payload;
+      }),
 });
 
 export const { sessionOpened, sessionClosed } = sessionSlice.actions;

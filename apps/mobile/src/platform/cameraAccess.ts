@@ -1,4 +1,4 @@
-import { Camera, PermissionStatus } from 'expo-camera';
+import { Camera } from 'expo-camera';
 import { useEffect, useState } from 'react';
 import { AppState } from 'react-native';
 
@@ -6,9 +6,10 @@ export type CameraAccess = 'asking' | 'granted' | 'denied';
 
 async function findAccess(mayAsk: boolean): Promise<CameraAccess> {
   try {
-    let { status } = await Camera.getCameraPermissionsAsync();
-    if (status === PermissionStatus.UNDETERMINED && mayAsk) ({ status } = await Camera.requestCameraPermissionsAsync());
-    return status === PermissionStatus.GRANTED ? 'granted' : 'denied';
+    const { granted, canAskAgain } = await Camera.getCameraPermissionsAsync();
+    if (granted) return 'granted';
+    // Not by status: Android reports "Only this time" as denied once it has lapsed.
+    return mayAsk && canAskAgain && (await Camera.requestCameraPermissionsAsync()).granted ? 'granted' : 'denied';
   } catch {
     return 'denied';
   }

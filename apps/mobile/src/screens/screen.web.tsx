@@ -1,23 +1,23 @@
 import { useEffect, useState, type ComponentType } from 'react';
 import { LoadFailure, Page, Spinner } from '@/components';
+import { useOnline } from '@/data';
 import type * as Later from './later';
-
-const FIRST_SCREEN_MS = 500;
 
 let screens: typeof Later | undefined;
 const load = async () => (screens ??= await import('./later'));
 
-// Fetched while the first screen is being read, so that the next one opens at once, also with the network gone by then.
+// Fetched while the first screen is being drawn, so that the next one opens at once, also with the network gone by then.
 // A failure here is left to the first screen that needs the script, which tries again.
-setTimeout(() => load().catch(() => {}), FIRST_SCREEN_MS);
+setTimeout(() => load().catch(() => {}));
 
 export function screen(name: keyof typeof Later): ComponentType {
   return function LaterScreen() {
     const [loaded, setLoaded] = useState(screens);
     const [failed, setFailed] = useState(false);
+    const online = useOnline();
     useEffect(() => {
       load().then(setLoaded, () => setFailed(true));
-    }, []);
+    }, [online]);
     const Screen = loaded?.[name];
     if (Screen) return <Screen />;
     // After an update the server no longer has this page's script, so trying again means loading the page anew.

@@ -2,7 +2,7 @@ import ArrowLeft from 'lucide-react-native/icons/arrow-left';
 import X from 'lucide-react-native/icons/x';
 import type { ReactNode } from 'react';
 import { KeyboardAvoidingView, RefreshControl, ScrollView, StyleSheet, View } from 'react-native';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useSafeAreaFrame, useSafeAreaInsets } from 'react-native-safe-area-context';
 import { goBack } from '@/navigation';
 import { column, size, space, usePalette } from '@/theme';
 import { Copy } from '../basics/Copy';
@@ -45,6 +45,8 @@ export function Page({
 }: PageProps) {
   const palette = usePalette();
   const insets = useSafeAreaInsets();
+  // KeyboardAvoidingView knows only its place in its parent, which the offline strip pushes down.
+  const { y: pageTop } = useSafeAreaFrame();
   const pull = usePull(onRefresh);
   const { report, oldest } = useOldestAge(shows);
   const isTab = nav === 'tab';
@@ -61,7 +63,7 @@ export function Page({
         },
       ]}
     >
-      <KeyboardAvoidingView behavior="padding" style={styles.fill}>
+      <KeyboardAvoidingView behavior="padding" keyboardVerticalOffset={pageTop} style={styles.fill}>
         {title !== undefined && (
           <View style={[column, styles.bar]}>
             {!isTab && (

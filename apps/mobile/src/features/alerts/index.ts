@@ -1,2 +1,3 @@
 export { AlertsBell } from './components/AlertsBell';
-export { useAlertPolling } from './hooks/useAlertPolling';
+export { usePush } from './hooks/usePush';
+export { NOTIFICATIONS_TITLE } from './wording';

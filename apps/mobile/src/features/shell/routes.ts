@@ -53,6 +53,7 @@ export const ROUTES = {
     'settings/audit-log',
     'settings/company',
     'settings/invite',
+    'settings/notifications',
     'settings/people',
     'settings/person',
     'settings/profile',

@@ -10,8 +10,8 @@ import { space } from '@/theme';
 
 function lookOf(kind: string) {
   if (kind.endsWith('.requested')) return { icon: Clock, tone: 'waiting' } as const;
-  if (kind.endsWith('.approved')) return { icon: CircleCheck, tone: 'good' } as const;
-  if (kind.endsWith('.rejected')) return { icon: CircleX, tone: 'bad' } as const;
+  if (/\.(approved|paid)$/.test(kind)) return { icon: CircleCheck, tone: 'good' } as const;
+  if (/\.(rejected|failed)$/.test(kind)) return { icon: CircleX, tone: 'bad' } as const;
   return { icon: Bell, tone: 'info' } as const;
 }
 

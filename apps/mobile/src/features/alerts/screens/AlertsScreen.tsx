@@ -2,11 +2,12 @@ import type { Notification } from '@payables/domain';
 import Bell from 'lucide-react-native/icons/bell';
 import CheckCheck from 'lucide-react-native/icons/check-check';
 import { Page, PagedList, RoundButton } from '@/components';
+import { AccessNotice } from '../components/AccessNotice';
 import { AlertCard } from '../components/AlertCard';
 import { useAlerts } from '../hooks/useAlerts';
 
 export function AlertsScreen() {
-  const { query, hasUnread, markAllRead, open } = useAlerts();
+  const { query, hasUnread, markAllRead, open, mayAsk, ask } = useAlerts();
   return (
     <Page
       title="Alerts"
@@ -15,6 +16,7 @@ export function AlertsScreen() {
     >
       <PagedList<Notification>
         query={query}
+        header={mayAsk ? <AccessNotice access="askable" onAsk={ask} /> : null}
         renderItem={(alert) => <AlertCard alert={alert} onPress={() => open(alert)} />}
         empty={{
           icon: Bell,

@@ -1,1 +1,2 @@
 export { AlertsScreen } from './AlertsScreen';
+export { NotificationsScreen } from './NotificationsScreen';

@@ -8,6 +8,7 @@ import {
   useRejectItemMutation,
   useSubmitItemMutation,
 } from '@/data/endpoints/approvals';
+import { haptics } from '@/platform/haptics';
 import { nameHolders, type ItemProps } from '../item';
 import { useMoveOn } from './useMoveOn';
 
@@ -38,6 +39,7 @@ export function useDecision({ kind, item }: ItemProps) {
     setRunning(step);
     try {
       toast.success(done(await send().unwrap()));
+      if (step === 'approve' || step === 'override') haptics.success();
       setQuestion(undefined);
       if (item.assignedTo.includes(user.id)) void moveOn(item.id);
     } catch (error) {

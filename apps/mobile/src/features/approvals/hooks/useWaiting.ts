@@ -3,6 +3,7 @@ import { useState } from 'react';
 import { toast } from '@/components';
 import { itemsOf, showFailure, useMe, useOnline } from '@/data';
 import { useApproveManyMutation, useWaitingInfiniteQuery } from '@/data/endpoints/approvals';
+import { haptics } from '@/platform/haptics';
 
 const MOST_AT_ONCE = 200;
 
@@ -32,6 +33,7 @@ export function useWaiting() {
     if (!online) return toast.error("You're offline");
     const { data, error } = await approveMany(ticked.map(({ id, kind, version }) => ({ id, kind, version })));
     if (!data) return showFailure(error);
+    if (data.results.some(({ approved }) => approved)) haptics.success();
     setTicks([]);
     setOutcomes(
       ticked.map((item) => {

@@ -7,6 +7,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { Empty, Pill, RoundButton, Spinner, Tap, toast } from '@/components';
 import { useCameraAccess } from '@/platform/cameraAccess';
+import { haptics } from '@/platform/haptics';
 import type { LocalFile } from '@/platform/localFile';
 import { prepareCamera } from '@/platform/prepareCamera';
 import { shrinkPhoto } from '@/platform/shrinkPhoto';
@@ -49,6 +50,7 @@ function LiveCamera({ prompt, onPhoto, onBroken }: Props & { onBroken: () => voi
 
   async function takePhoto() {
     setTaking(true);
+    haptics.shutter();
     const picture = await camera.current?.takePictureAsync({ imageType: 'jpg', quality: 0.95 }).catch(() => null);
     if (picture) onPhoto(await shrinkPhoto({ uri: picture.uri, name: 'photo.jpg', type: 'image/jpeg' }));
     else toast.error('The photo was not taken. Try again.');

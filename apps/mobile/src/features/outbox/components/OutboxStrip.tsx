@@ -3,9 +3,14 @@ import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import CloudUpload from 'lucide-react-native/icons/cloud-upload';
 import WifiOff from 'lucide-react-native/icons/wifi-off';
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { SafeAreaInsetsContext, useSafeAreaInsets } from 'react-native-safe-area-context';
+import {
+  SafeAreaFrameContext,
+  SafeAreaInsetsContext,
+  useSafeAreaFrame,
+  useSafeAreaInsets,
+} from 'react-native-safe-area-context';
 import { Copy, Tap } from '@/components';
 import { useOnline, useOutbox } from '@/data';
 import { formatCount } from '@/format';
@@ -30,6 +35,8 @@ export function OutboxStrip({ children }: { children: ReactNode }) {
   const online = useOnline();
   const news = useNews(online);
   const insets = useSafeAreaInsets();
+  const frame = useSafeAreaFrame();
+  const [height, setHeight] = useState(0);
   const tone = news?.tone ?? 'waiting';
   const { ink, tint } = usePalette().tones[tone];
   const shown = !online || !!news;
@@ -52,7 +59,11 @@ export function OutboxStrip({ children }: { children: ReactNode }) {
   return (
     <View style={styles.frame}>
       {shown && (
-        <View role="status" style={{ backgroundColor: tint, paddingTop: insets.top }}>
+        <View
+          role="status"
+          onLayout={({ nativeEvent }) => setHeight(nativeEvent.layout.height)}
+          style={{ backgroundColor: tint, paddingTop: insets.top }}
+        >
           {news ? (
             <Tap aria-label={`Outbox: ${news.words}`} onPress={openOutbox} style={[styles.line, styles.target]}>
               {line}
@@ -63,8 +74,12 @@ export function OutboxStrip({ children }: { children: ReactNode }) {
           )}
         </View>
       )}
-      {/* The strip has cleared the status bar, so the page must not do so again. */}
-      <SafeAreaInsetsContext value={shown ? { ...insets, top: 0 } : insets}>{children}</SafeAreaInsetsContext>
+      {/* The strip has cleared the status bar, so the page must not do so again. The frame tells it how far down it starts. */}
+      <SafeAreaInsetsContext value={shown ? { ...insets, top: 0 } : insets}>
+        <SafeAreaFrameContext value={shown ? { ...frame, y: height, height: frame.height - height } : frame}>
+          {children}
+        </SafeAreaFrameContext>
+      </SafeAreaInsetsContext>
     </View>
   );
 }

@@ -5,6 +5,7 @@ import { toast } from '@/components';
 import { usePayRunMutation } from '@/data/endpoints/payments';
 import { formatCount } from '@/format';
 import { replaceWithRecord } from '@/navigation';
+import { haptics } from '@/platform/haptics';
 import {
   addUp,
   groupBy,
@@ -100,6 +101,7 @@ export function useScheduler({ payables, accounts, preselected, plan }: RunStart
     const orders = agreed.payments.map(({ order }) => order);
     const { data, error } = await payRun({ payments: orders, credits: agreed.credits, pin });
     if (!data) return error;
+    haptics.success();
     setReview(undefined);
     setTicked(new Set());
     const [first, second] = data.payments;

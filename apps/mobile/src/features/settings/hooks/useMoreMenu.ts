@@ -2,6 +2,7 @@ import { can, limitOf } from '@payables/domain';
 import type { Href } from 'expo-router';
 import Banknote from 'lucide-react-native/icons/banknote';
 import Bell from 'lucide-react-native/icons/bell';
+import BellRing from 'lucide-react-native/icons/bell-ring';
 import BookOpen from 'lucide-react-native/icons/book-open';
 import Building from 'lucide-react-native/icons/building';
 import ChartLine from 'lucide-react-native/icons/chart-line';
@@ -26,6 +27,7 @@ import Wallet from 'lucide-react-native/icons/wallet';
 import type { IconType } from '@/components';
 import { serverAddress, useMe } from '@/data';
 import { useServerInfoQuery } from '@/data/endpoints/account';
+import { NOTIFICATIONS_TITLE } from '@/features/alerts';
 import { useModules } from '@/features/modules';
 import { formatDay } from '@/format';
 import { describePerson, isAway } from '../people';
@@ -169,6 +171,13 @@ export function useMoreMenu() {
       title: 'Account',
       entries: [
         { title: 'Profile and password', note: user.email, icon: UserRound, href: '/settings/profile', shown: true },
+        {
+          title: NOTIFICATIONS_TITLE,
+          note: user.pushEnabled ? 'Notifications are on' : 'Notifications are off',
+          icon: BellRing,
+          href: '/settings/notifications',
+          shown: true,
+        },
         { title: 'Payment PIN', note: 'Set, change or reset it', icon: KeyRound, href: '/settings/pin', shown: pays },
         {
           title: 'Reimbursement account',

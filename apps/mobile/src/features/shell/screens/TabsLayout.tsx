@@ -1,13 +1,10 @@
 import { can } from '@payables/domain';
 import { Tabs } from 'expo-router/js-tabs';
-import { useMe, useStockedLists } from '@/data';
-import { useAlertPolling } from '@/features/alerts';
+import { useMe } from '@/data';
 import { TabBar, TABS } from '../components/TabBar';
 
 export function TabsLayout() {
   const { user } = useMe();
-  useAlertPolling();
-  useStockedLists();
   return (
     <Tabs screenOptions={{ headerShown: false }} tabBar={(props) => <TabBar {...props} />}>
       {TABS.map(({ name, needs }) => (
