@@ -67,7 +67,7 @@ export const cacheMiddleware: Middleware<object, { api: ApiState }> = (store) =>
     const failure = (action.payload as ApiFailure).status;
     if (failure === 403 || failure === 404) dropAnswers(key);
     else if (data === undefined && (failure === 0 || failure >= 500)) {
-      const lent = kept ?? searchInLists(endpoint, args);
+      const lent = newerOf(kept, recordFromLists(endpoint, args)) ?? searchInLists(endpoint, args);
       if (lent) store.dispatch(answersRestored({ [key]: { ...entryOf(lent), startedTimeStamp: Date.now() } }));
     }
   }
