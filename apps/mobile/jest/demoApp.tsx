@@ -13,6 +13,16 @@ export const accountOf = (role: string) => ({ email: `${role}@demo.test`, passwo
 /** Gives the tests of one file a server of their own. */
 export function withDemoServer(): void {
   let server: Awaited<ReturnType<typeof startDemoServer>>;
+  // A toast's timer would outlive the tests, and fail the run by touching their environment.
+  const timers = new Set<ReturnType<typeof setTimeout>>();
+  const schedule = setTimeout;
+  Object.assign(globalThis, {
+    setTimeout(...args: Parameters<typeof schedule>) {
+      const timer = schedule(...args);
+      timers.add(timer);
+      return timer;
+    },
+  });
   configure({ asyncUtilTimeout: 30_000 });
   beforeAll(async () => {
     server = await startDemoServer();
@@ -22,7 +32,10 @@ export function withDemoServer(): void {
   // A real server answers when it likes, so updates cannot be wrapped in act().
   beforeEach(() => void Object.assign(globalThis, { IS_REACT_ACT_ENVIRONMENT: false }));
   afterEach(() => signOut());
-  afterAll(() => server.stop());
+  afterAll(async () => {
+    await server.stop();
+    timers.forEach(clearTimeout);
+  });
 }
 
 export async function openApp(role?: string) {
