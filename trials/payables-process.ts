@@ -31,6 +31,7 @@ export async function startPayables(mode: 'start' | 'demo', settings: NodeJS.Pro
   });
   return {
     url: `http://127.0.0.1:${PORT}`,
+    pid: child.pid as number,
     async stop(signal: NodeJS.Signals = 'SIGTERM') {
       child.kill(signal);
       await ended;
