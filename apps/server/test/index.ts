@@ -2,7 +2,7 @@ import { rm } from 'node:fs/promises';
 import { afterAll, afterEach, beforeAll } from 'vitest';
 import { readNextArrival } from '#features/intake';
 import { sendWaitingMail } from '#platform/mail/send';
-import { writeUnattended } from '#platform/write';
+import { sweepCompany } from '#platform/sweeps';
 import { enclosures, sweeps } from '../src/background.ts';
 import { serve } from './serve.ts';
 import { newSettings } from './settings.ts';
@@ -51,7 +51,7 @@ export function useServer(variables = {}, { alone = false } = {}) {
         .set((row) => ({ clockOffsetMs: row('clockOffsetMs', '+', days * 86_400_000) }))
         .where('id', '=', firm.id)
         .execute();
-      for (const sweep of sweeps) await writeUnattended(server.services, firm.id, sweep);
+      for (const sweep of sweeps) await sweepCompany(server.services, firm.id, sweep);
     },
   };
   beforeAll(async () => {

@@ -70,7 +70,7 @@ export type CardReceipt = z.infer<typeof cardReceiptSchema>;
 export const pairCandidateSchema = cardReceiptSchema.extend({ suggested: z.boolean() });
 export type PairCandidate = z.infer<typeof pairCandidateSchema>;
 
-const POSTING_DAYS = 5;
+export const POSTING_DAYS = 5;
 const TIP_SHARE = 0.25;
 export const SUGGESTED_SCORE = 4;
 

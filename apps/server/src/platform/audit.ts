@@ -1,6 +1,8 @@
 import { type Activity, foldText } from '@payables/domain';
 import { headAt, linkAfter, type Unchained } from './audit-chain.ts';
+import { batched } from './database/batch.ts';
 import { toJson } from './database/json.ts';
+import type { AuditHead } from './database/tables/index.ts';
 import { newId } from './ids.ts';
 import type { CompanyTx } from './write.ts';
 
@@ -18,14 +20,18 @@ export interface AuditEntry {
 const storable = (text: string) => Buffer.from(text).toString().replaceAll('\0', '');
 
 /**
- * Moves the company's head on to this entry. The head came with the company's lock, so this is one statement, unless
- * a savepoint was rolled back or another scope of the same transaction has written since.
+ * Moves the company's head on past these entries. The head came with the company's lock, so this is one statement,
+ * unless a savepoint was rolled back or another scope of the same transaction has written since.
  */
-async function takeNextLink({ db, company, services }: CompanyTx, entry: Unchained) {
+async function takeNextLinks({ db, company, services }: CompanyTx, entries: readonly Unchained[]) {
   const { sign } = services.secrets;
   for (;;) {
-    const link = linkAfter(sign, company.id, company, entry);
-    const head = headAt(sign, link);
+    let head: AuditHead = company;
+    const rows = entries.map((entry) => {
+      const link = linkAfter(sign, company.id, head, entry);
+      head = headAt(sign, link);
+      return { ...entry, ...link };
+    });
     const { numUpdatedRows } = await db
       .updateTable('companies')
       .set(head)
@@ -33,7 +39,7 @@ async function takeNextLink({ db, company, services }: CompanyTx, entry: Unchain
       .executeTakeFirstOrThrow();
     if (numUpdatedRows > 0) {
       Object.assign(company, head);
-      return link;
+      return rows;
     }
     Object.assign(
       company,
@@ -42,14 +48,17 @@ async function takeNextLink({ db, company, services }: CompanyTx, entry: Unchain
   }
 }
 
+const append = batched(async (tx: CompanyTx, entries: readonly Unchained[]) => {
+  const rows = await takeNextLinks(tx, entries);
+  await tx.db.insertInto('auditLog').values(rows).execute();
+  return rows;
+});
+
 export async function audit(tx: CompanyTx, { changes = [], ...entry }: AuditEntry): Promise<Activity> {
   const [userName, summary] = [storable(tx.user?.name ?? 'Payables'), storable(entry.summary)];
   const activity = { ...entry, id: newId(), at: tx.now, userId: tx.user?.id ?? null, userName, summary };
   const row = { ...activity, changes: toJson(changes), searchText: foldText(`${userName} ${entry.action} ${summary}`) };
-  await tx.db
-    .insertInto('auditLog')
-    .values({ ...row, ...(await takeNextLink(tx, row)) })
-    .execute();
+  await append(tx, row);
   return { ...activity, changes };
 }
 

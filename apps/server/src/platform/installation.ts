@@ -2,10 +2,11 @@
 import { join } from 'node:path';
 import { writeArchive } from './backup/archive.ts';
 import { newTally, partsOf } from './backup/contents.ts';
-import { inSnapshot, withSchemaLock } from './database/engines.ts';
+import { engineOf, inSnapshot, withSchemaLock } from './database/engines.ts';
 import { appliedMigrations, migrate, pendingMigrations } from './database/migrate.ts';
 import { AUDIT_CHAIN, keyCheck } from './database/migrations/017-audit-chain.ts';
 import { type Database, openDatabase } from './database/open.ts';
+import { tellPlanner } from './database/planner.ts';
 import { findKey, newKey, secretsFrom, storeKey } from './secrets.ts';
 import type { Settings } from './settings.ts';
 
@@ -55,6 +56,7 @@ export const prepareInstallation = (db: Database, settings: Settings) =>
       throw new Error(`This is ${found.mode} data. Set DATA_DIR to another folder for ${mode} data.`);
     if (found && pending[0]) await backUpBefore(pending[0], settings, found.key);
     await migrate(trx, pending, found?.key);
+    if (engineOf(trx) === 'sqlite') await tellPlanner(trx);
     if (found) return found.key;
     const key = (await findKey(settings)) ?? (await storeKey(settings, newKey()));
     await trx

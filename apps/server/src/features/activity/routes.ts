@@ -9,15 +9,16 @@ import {
 } from '@payables/domain';
 import type { ItemType, ItemTypes } from '#features/approvals';
 import { fromJson } from '#platform/database/json';
-import { contains, readPage } from '#platform/database/listing';
+import { readPage } from '#platform/database/listing';
+import { searching } from '#platform/database/search';
 import { command, query } from '#platform/http/route';
 import type { Scope } from '#platform/scope';
 import { addComment } from './add-comment.ts';
 
-async function listActivity({ db }: Scope, { refId, q, ...page }: PageQuery & { refId?: string; q?: string }) {
-  let entries = db.selectFrom('auditLog').selectAll();
+async function listActivity(scope: Scope, { refId, q, ...page }: PageQuery & { refId?: string; q?: string }) {
+  let entries = scope.db.selectFrom('auditLog').selectAll();
   if (refId) entries = entries.where('refId', '=', refId);
-  if (q) entries = entries.where(contains('searchText', q));
+  if (q) entries = entries.where(await searching(scope, 'auditLog', { text: q }));
   const { items, nextCursor } = await readPage(entries, page, ['id'], 'desc');
   return { items: items.map((entry) => ({ ...entry, changes: fromJson(entry.changes) })), nextCursor };
 }

@@ -1,5 +1,13 @@
-import { addMinutes, DAY_MINUTES, DAY_MS, ESCALATE_AFTER_DAYS, REMIND_AFTER_DAYS } from '@payables/domain';
+import {
+  addMinutes,
+  DAY_MINUTES,
+  DAY_MS,
+  ESCALATE_AFTER_DAYS,
+  type PageQuery,
+  REMIND_AFTER_DAYS,
+} from '@payables/domain';
 import { fromJson } from '#platform/database/json';
+import { readPage } from '#platform/database/listing';
 import { notify } from '#platform/notify';
 import type { CompanyTx } from '#platform/write';
 import { aboutItem, reroutePending, routeItem } from './assign.ts';
@@ -7,7 +15,7 @@ import { aboutItem, reroutePending, routeItem } from './assign.ts';
 export const daysAfter = (instant: string, days: number) => addMinutes(instant, days * DAY_MINUTES);
 
 /** Ends absences that are over, reminds holders every two days, and adds the next higher limit every four. */
-export async function chaseApprovals(tx: CompanyTx) {
+export async function chaseApprovals(tx: CompanyTx, page: PageQuery) {
   const back = await tx.db
     .updateTable('users')
     .set({ standInId: null, awayUntil: null })
@@ -16,7 +24,9 @@ export async function chaseApprovals(tx: CompanyTx) {
     .execute();
   if (back.length > 0) await reroutePending(tx);
 
-  for (const approval of await tx.db.selectFrom('approvals').selectAll().where('chaseAt', '<=', tx.now).execute()) {
+  const due = tx.db.selectFrom('approvals').selectAll().where('chaseAt', '<=', tx.now);
+  const { items, nextCursor } = await readPage(due, page, ['chaseAt', 'id'], 'asc');
+  for (const approval of items) {
     const submittedAt = approval.submittedAt ?? tx.now;
     const days = Math.floor((Date.parse(tx.now) - Date.parse(submittedAt)) / DAY_MS);
     const chased = {
@@ -30,4 +40,5 @@ export async function chaseApprovals(tx: CompanyTx) {
     });
     await routeItem(tx, approval, chased);
   }
+  return nextCursor;
 }

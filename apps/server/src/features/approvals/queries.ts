@@ -12,6 +12,7 @@ import {
   type WaitingItem,
 } from '@payables/domain';
 import { baseTotals } from '#platform/amounts';
+import { together } from '#platform/database/batch';
 import { fromJson } from '#platform/database/json';
 import { readPage } from '#platform/database/listing';
 import type { ApprovalRow, ItemRow } from '#platform/database/tables/index';
@@ -88,12 +89,11 @@ export async function listWaiting(scope: Scope, types: ItemTypes, page: PageQuer
     .innerJoin('approvals', 'approvals.id', 'assignments.itemId')
     .select(['itemId', 'since', 'kind', 'warnings', 'assignments.baseAmount']);
   const { items, nextCursor } = await readPage(waiting, page, ['since', 'itemId'], 'asc');
-  const listed: WaitingItem[] = [];
-  for (const { itemId, since, kind, warnings, baseAmount } of items) {
+  const listed = await together(items, async ({ itemId, since, kind, warnings, baseAmount }): Promise<WaitingItem> => {
     const type = types[kind];
     const row = await type.load(scope, itemId);
     const matchStatus = type.exceptions?.matchStatus(row) ?? 'none';
-    listed.push({
+    return {
       ...(await type.describe(scope, row)),
       id: itemId,
       kind,
@@ -105,8 +105,8 @@ export async function listWaiting(scope: Scope, types: ItemTypes, page: PageQuer
       matchStatus,
       warnings: fromJson(warnings),
       flagged: fromJson(warnings).length > 0 || matchStatus === 'exception',
-    });
-  }
+    };
+  });
   return { items: listed, nextCursor, totals: page.cursor ? null : baseTotals(scope, await waitingTotals(scope)) };
 }
 

@@ -3,6 +3,7 @@ import { addDays, BANK_NOTICE_DAYS, type Day, spellMoney, sumMoney, wallTimeIn }
 import { allocationsOf, dropLapsedDiscounts, holdOn, loadPayee, recordEvent } from '#features/payments';
 import { loadSourceAccount } from '#features/source-accounts';
 import { audit } from '#platform/audit';
+import { together } from '#platform/database/batch';
 import { fromJson, type Json, toJson } from '#platform/database/json';
 import type { PaymentRow, StoredBank } from '#platform/database/tables/index';
 import { broken } from '#platform/errors';
@@ -30,8 +31,8 @@ export async function readyToFile(scope: Scope, sourceAccountId: string, through
     .where('payDate', '<=', through)
     .orderBy('id')
     .execute();
-  const ready: PaymentRow[] = [];
-  for (const payment of waiting) if (!(await holdOn(scope, payment))) ready.push(payment);
+  const holds = await together(waiting, (payment) => holdOn(scope, payment));
+  const ready = waiting.filter((_, place) => !holds[place]);
   const batchOf = (payment: PaymentRow) => `${bankDate(scope, payment)} ${payment.payeeType}`;
   return ready.sort((a, b) => batchOf(a).localeCompare(batchOf(b)));
 }
@@ -53,7 +54,7 @@ async function asTransfer(tx: Tx, payment: PaymentRow, reference: string): Promi
     isStaff: payment.payeeType === 'employee',
     amount: payment.amount,
     payDate: bankDate(tx, payment),
-    numbers: (await allocationsOf(tx, [payment.id])).map(({ label }) => label),
+    numbers: (await allocationsOf(tx, payment.id)).map(({ label }) => label),
   };
 }
 
@@ -79,11 +80,10 @@ export async function exportBankFile(tx: Tx, sourceAccountId: string, through?: 
     .where('fileName', 'like', `${namePrefix}%`)
     .executeTakeFirstOrThrow();
   const payer = { name: tx.company.name, originatorId, ...unsealed(tx, bank) };
-  const transfers: Transfer[] = [];
-  for (const [index, payment] of payments.entries()) {
+  const transfers = await together(payments, (payment, index) => {
     const traceNumber = `${payer.bankCode?.slice(0, 8)}${String(filed.count + index + 1).padStart(7, '0')}`;
-    transfers.push(await asTransfer(tx, payment, rail === 'nacha' ? traceNumber : payment.id.replaceAll('-', '')));
-  }
+    return asTransfer(tx, payment, rail === 'nacha' ? traceNumber : payment.id.replaceAll('-', ''));
+  });
 
   const id = newId();
   const messageId = id.replaceAll('-', '').slice(-20).toUpperCase();
@@ -104,7 +104,10 @@ export async function exportBankFile(tx: Tx, sourceAccountId: string, through?: 
     .insertInto('bankFiles')
     .values({ ...file, sealedContent: tx.services.secrets.seal(content) })
     .execute();
-  for (const [index, payment] of payments.entries()) {
+  // One at a time, since two of them may share an invoice.
+  const leaving = [];
+  for (const payment of payments) leaving.push(await dropLapsedDiscounts(tx, payment));
+  await together(leaving, (payment, index) => {
     const changes = {
       bankFileId: id,
       providerRef: transfers[index]?.reference,
@@ -112,13 +115,8 @@ export async function exportBankFile(tx: Tx, sourceAccountId: string, through?: 
       sentAt: payment.status === 'processing' ? tx.now : null,
       chasedOn: null,
     };
-    await recordEvent(
-      tx,
-      await dropLapsedDiscounts(tx, payment),
-      { type: 'payment.exported', summary: `Put in ${file.fileName}` },
-      changes,
-    );
-  }
+    return recordEvent(tx, payment, { type: 'payment.exported', summary: `Put in ${file.fileName}` }, changes);
+  });
   await audit(tx, {
     refType: 'bank_file',
     refId: id,

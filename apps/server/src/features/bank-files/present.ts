@@ -1,4 +1,5 @@
 import { type BankFile, toAmount } from '@payables/domain';
+import { lookUp } from '#platform/database/batch';
 import { fromJson } from '#platform/database/json';
 import type { BankFileRow } from '#platform/database/tables/index';
 import { notFound } from '#platform/errors';
@@ -11,14 +12,19 @@ export const loadBankFile = ({ db }: Scope, id: string) =>
     .where('id', '=', id)
     .executeTakeFirstOrThrow(() => notFound('bank file'));
 
-export async function presentBankFile({ db }: Scope, file: Omit<BankFileRow, 'sealedContent'>): Promise<BankFile> {
+const countsByStatus = lookUp(
+  (db, ids) =>
+    db
+      .selectFrom('payments')
+      .select(({ fn }) => ['bankFileId', 'status', fn.countAll<number>().as('count')])
+      .where('bankFileId', 'in', ids)
+      .groupBy(['bankFileId', 'status']),
+  'bankFileId',
+);
+
+export async function presentBankFile(scope: Scope, file: Omit<BankFileRow, 'sealedContent'>): Promise<BankFile> {
   const { id, sourceAccountId, fileName, currency, createdAt } = file;
-  const counts = await db
-    .selectFrom('payments')
-    .select(({ fn }) => ['status', fn.countAll<number>().as('count')])
-    .where('bankFileId', '=', file.id)
-    .groupBy('status')
-    .execute();
+  const counts = await countsByStatus(scope, id);
   const countOf = (wanted: string) => counts.find(({ status }) => status === wanted)?.count ?? 0;
   return {
     id,

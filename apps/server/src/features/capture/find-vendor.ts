@@ -1,5 +1,6 @@
 import { foldText } from '@payables/domain';
-import { likeness, skeleton } from './likeness.ts';
+import { LRUCache } from 'lru-cache';
+import { outline, overlap, skeleton } from './likeness.ts';
 
 const LEGAL_FORMS =
   /^the\b|\b(?:inc|incorporated|llc|llp|ltd|limited|plc|corp|corporation|co|company|gmbh|ag|kg|sa|sas|sarl|sl|srl|spa|bv|nv|pty|pvt)\b/g;
@@ -9,12 +10,18 @@ const MIN_LEAD = 0.05;
 
 const tradingName = (name: string) => foldText(name).replaceAll('.', '').replace(LEGAL_FORMS, '').trim() || name;
 
+/** A name is compared with every vendor's, and working theirs out again is most of the cost. */
+const nameForms = new LRUCache<string, { letters: string; trading: string; shape: ReturnType<typeof outline> }>({
+  max: 10_000,
+  memoMethod: (name) => ({ letters: skeleton(name), trading: tradingName(name), shape: outline(tradingName(name)) }),
+});
+
 function scoreName(printed: string, known: string): number {
-  if (skeleton(printed) === skeleton(known)) return 1;
-  const [read, stored] = [tradingName(printed), tradingName(known)];
+  const [read, stored] = [nameForms.memo(printed), nameForms.memo(known)];
+  if (read.letters === stored.letters) return 1;
   // People store "Northwind" for "Northwind Traders International".
-  const isShortForm = stored.length >= 5 && read.startsWith(`${stored} `);
-  return Math.max(0.94 * likeness(read, stored), isShortForm ? MIN_LIKENESS : 0);
+  const isShortForm = stored.trading.length >= 5 && read.trading.startsWith(`${stored.trading} `);
+  return Math.max(0.94 * overlap(read.shape, stored.shape), isShortForm ? MIN_LIKENESS : 0);
 }
 
 /** Equal for names that differ only in case, spacing or legal form. */

@@ -9,11 +9,19 @@ export const skeleton = (text: string) =>
 
 const pairsOf = (text: string) => new Set(Array.from(text.slice(1), (_, at) => text.slice(at, at + 2)));
 
-/** From 0 to 1, by shared pairs of letters, so that word order and a misread letter matter little. */
-export function likeness(first: string, second: string): number {
-  const [a, b] = [skeleton(first), skeleton(second)];
-  if (a === b) return a ? 1 : 0;
-  const [ours, theirs] = [pairsOf(a), pairsOf(b)];
-  const shared = [...ours].filter((pair) => theirs.has(pair)).length;
-  return shared && (2 * shared) / (ours.size + theirs.size);
+/** What `likeness` compares. Make it once for a text that is compared with many. */
+export function outline(text: string) {
+  const letters = skeleton(text);
+  return { letters, pairs: pairsOf(letters) };
 }
+type Outline = ReturnType<typeof outline>;
+
+/** From 0 to 1, by shared pairs of letters, so that word order and a misread letter matter little. */
+export function overlap(ours: Outline, theirs: Outline): number {
+  if (ours.letters === theirs.letters) return ours.letters ? 1 : 0;
+  let shared = 0;
+  for (const pair of ours.pairs) if (theirs.pairs.has(pair)) shared++;
+  return shared && (2 * shared) / (ours.pairs.size + theirs.pairs.size);
+}
+
+export const likeness = (first: string, second: string) => overlap(outline(first), outline(second));

@@ -1,8 +1,10 @@
 import {
+  addDays,
   type CardEntry,
   type cardQuery,
   type CardTransaction,
   pairScore,
+  POSTING_DAYS,
   SUGGESTED_SCORE,
   toAmount,
 } from '@payables/domain';
@@ -12,7 +14,7 @@ import { audit } from '#platform/audit';
 import { readPage } from '#platform/database/listing';
 import type { CardTransactionRow } from '#platform/database/tables/cards';
 import { broken, notFound } from '#platform/errors';
-import { newId } from '#platform/ids';
+import { newId, oldestFirst } from '#platform/ids';
 import type { Scope } from '#platform/scope';
 import type { Tx } from '#platform/write';
 
@@ -90,11 +92,18 @@ export const readPairedReceipt = (scope: Scope, id: string) =>
 
 export async function listCandidates(scope: Scope, id: string) {
   const charge = present(await load(scope, id));
-  const free = await offeredReceipts(scope)
-    .where('cardTransactions.id', 'is', null)
-    .orderBy('receipts.id', 'desc')
-    .execute();
-  const ranked = free
+  const free = offeredReceipts(scope).where('cardTransactions.id', 'is', null);
+  // Only a receipt of the same amount, or of a day nearby, can be suggested. The newest fill the list up.
+  const found = await Promise.all([
+    free.where('receipts.amount', '=', Math.abs(charge.amount)).execute(),
+    free
+      .where('receipts.date', '>=', addDays(charge.date, -POSTING_DAYS))
+      .where('receipts.date', '<=', addDays(charge.date, POSTING_DAYS))
+      .execute(),
+    free.orderBy('receipts.id', 'desc').limit(MAX_CANDIDATES).execute(),
+  ]);
+  const ranked = oldestFirst([...new Map(found.flat().map((receipt) => [receipt.id, receipt])).values()])
+    .reverse()
     .map((receipt) => ({ receipt, score: pairScore(charge, receipt) }))
     .sort((a, b) => b.score - a.score);
   return {

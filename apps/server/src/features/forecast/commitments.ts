@@ -6,10 +6,11 @@ import {
   inflowDays,
   lastForecastDay,
   type Money,
-  OPEN_ORDER_STATUSES,
   subtractMoney,
   unbilledValue,
 } from '@payables/domain';
+import { sql } from 'kysely';
+import { STILL_STANDING } from '#features/ledger';
 import { fromJson } from '#platform/database/json';
 import type { CompanyScope } from '#platform/scope';
 import { type CashAccount, inBase, type Movement } from './cash-view.ts';
@@ -21,7 +22,8 @@ const recordOf = (refType: Entry['refType'], id: string) => ({ id, refType, refI
 const paymentRows = ({ db }: CompanyScope) =>
   db
     .selectFrom('payments')
-    .select(['id', 'payeeName', 'payDate', 'paidOn', 'amount', 'baseAmount', 'currency', 'sourceAccountId']);
+    .select(['id', 'payeeName', 'payDate', 'paidOn', 'amount', 'baseAmount', 'currency', 'sourceAccountId'])
+    .select(['status', 'providerRef']);
 
 async function payments(scope: CompanyScope, accounts: CashAccount[]): Promise<Entry[]> {
   // A transfer that waits for its bank file has not left, whatever its date.
@@ -30,18 +32,16 @@ async function payments(scope: CompanyScope, accounts: CashAccount[]): Promise<E
     .where((payment) => payment('status', '=', 'scheduled').or('providerRef', 'is', null))
     .execute();
   const gone = await Promise.all(
-    accounts.map(({ id, balanceAt, balanceDate }) =>
-      paymentRows(scope)
+    accounts.map(async ({ id, balanceAt, balanceDate }) => {
+      const sent = await paymentRows(scope)
         .where('sourceAccountId', '=', id)
         .where('sentAt', '>=', balanceAt)
-        .where((payment) =>
-          payment.or([
-            payment('status', '=', 'paid').and('paidOn', '>=', balanceDate),
-            payment('status', '=', 'processing').and('providerRef', 'is not', null),
-          ]),
-        )
-        .execute(),
-    ),
+        .execute();
+      // In the query, the status would tempt SQLite to walk every paid payment.
+      return sent.filter(({ status, paidOn, providerRef }) =>
+        status === 'paid' ? paidOn !== null && paidOn >= balanceDate : status === 'processing' && providerRef !== null,
+      );
+    }),
   );
   const names = new Map(accounts.map(({ id, name }) => [id, name]));
   const entryOf =
@@ -67,9 +67,8 @@ async function unbilledOrders(scope: CompanyScope): Promise<Entry[]> {
     .select(['po.id', 'number', 'name', 'terms', 'approvedLines', 'billed', 'po.currency', 'fxRate'])
     // While a revision is drafted or decided, the last approved date and lines stay in force.
     .select(({ fn }) => fn.coalesce('awaitedBy', 'deliveryDate').as('deliveryDate'))
-    .where('status', 'in', [...OPEN_ORDER_STATUSES, 'draft', 'pending'])
-    // Spares reading the many that are delivered and billed in full, but not closed.
-    .where((po) => po('status', '<>', 'received').or('billed', '<>', po.ref('received')))
+    // In the words of the partial index, which leaves out the many that are delivered and billed in full, but not closed.
+    .where(sql<boolean>`status not in ('closed', 'cancelled') and (status <> 'received' or billed <> received)`)
     .execute();
   const open = rows.map(({ approvedLines, billed, ...po }) => ({
     ...po,
@@ -81,7 +80,7 @@ async function unbilledOrders(scope: CompanyScope): Promise<Entry[]> {
     .innerJoin('purchaseOrders as po', 'po.id', 'accruals.poId')
     .innerJoin('vendors', 'vendors.id', 'po.vendorId')
     .select(['po.id', 'po.number', 'name', 'terms', 'deliveryDate', 'po.currency', 'fxRate', 'amount'])
-    .where('standsUntil', '>', scope.today)
+    .where('standsUntil', '=', STILL_STANDING)
     .where('status', '=', 'closed')
     .execute();
   return [...open, ...closed].map(({ id, number, name, terms, deliveryDate, amount, currency, fxRate }) => {

@@ -11,8 +11,11 @@ import type { Scope } from '#platform/scope';
 function visibleEntries({ db, user }: Scope) {
   const all = db.selectFrom('goodsReceipts').selectAll();
   if (can(user.role, 'books')) return all;
-  const openOrders = db.selectFrom('purchaseOrders').select('id').where(openForGoods);
-  return all.where((row) => row('receivedBy', '=', user.id).or('poId', 'in', openOrders));
+
+  return all.where(({ eb, exists, selectFrom }) => {
+    const order = selectFrom('purchaseOrders').select('id').whereRef('purchaseOrders.id', '=', 'poId');
+    return eb('receivedBy', '=', user.id).or(exists(order.where(openForGoods)));
+  });
 }
 
 export const presentGoodsReceipt = async (scope: Scope, entry: GoodsReceiptRow): Promise<GoodsReceipt> => ({

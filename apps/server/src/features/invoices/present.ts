@@ -10,9 +10,13 @@ import {
   toAmount,
 } from '@payables/domain';
 import { isHeld, type ItemType, withApprovals } from '#features/approvals';
+import { creditsOn } from '#features/ledger';
+import { together } from '#platform/database/batch';
 import { fromJson } from '#platform/database/json';
 import type { InvoiceRow } from '#platform/database/tables/index';
+import { oldestFirst } from '#platform/ids';
 import type { Scope } from '#platform/scope';
+import { loadInvoice } from './load.ts';
 
 export const awaitsGoods = (match: MatchResult) => exceptionsOf(match).some(({ code }) => code === 'quantity');
 const isPartSettled = (row: InvoiceRow) => row.status !== 'void' && row.balance !== row.total;
@@ -44,23 +48,12 @@ async function labelsOf({ db }: Scope, table: 'vendors' | 'purchaseOrders', ids:
   return new Map<string | null, string>(rows.map(({ id, label }) => [id, label]));
 }
 
-async function creditsOf({ db }: Scope, row: InvoiceRow) {
-  if (!isPartSettled(row)) return [];
-  const [own, other] =
-    row.kind === 'invoice' ? (['invoiceId', 'creditNoteId'] as const) : (['creditNoteId', 'invoiceId'] as const);
-  const credits = await db
-    .selectFrom('credits')
-    .innerJoin('invoices', 'invoices.id', `credits.${other}`)
-    .select(['credits.id', 'invoices.id as invoiceId', 'number', 'amount', 'at'])
-    .where(`credits.${own}`, '=', row.id)
-    .where('undoneAt', 'is', null)
-    .orderBy('at')
-    .execute();
-  return credits.map((credit) => ({
-    ...credit,
-    number: credit.number ?? '',
-    amount: toAmount(credit.amount, row.currency),
-  }));
+async function creditsOf(scope: Scope, row: InvoiceRow) {
+  const credits = isPartSettled(row) ? oldestFirst(await creditsOn[row.kind](scope, row.id)) : [];
+  return together(credits, async ({ id, amount, at, ...sides }) => {
+    const other = await loadInvoice(scope, row.kind === 'invoice' ? sides.creditNoteId : sides.invoiceId);
+    return { id, invoiceId: other.id, number: other.number ?? '', amount: toAmount(amount, row.currency), at };
+  });
 }
 
 async function arrivalsOf({ db }: Scope, rows: InvoiceRow[]) {

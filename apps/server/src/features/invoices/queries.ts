@@ -10,7 +10,8 @@ import {
 import { sql } from 'kysely';
 import { currentWarnings, missingRate } from '#features/approvals';
 import { fromJson } from '#platform/database/json';
-import { contains, readPage } from '#platform/database/listing';
+import { readPage } from '#platform/database/listing';
+import { searching, vendorNamed } from '#platform/database/search';
 import type { Scope } from '#platform/scope';
 import { invoiceApproval } from './approval.ts';
 import { submitBlockers } from './blockers.ts';
@@ -18,48 +19,54 @@ import { composeDraft } from './compose-draft.ts';
 import { loadInvoice } from './load.ts';
 import { presentInvoices } from './present.ts';
 
-export type InvoiceFilter = Omit<InvoiceQuery, 'limit' | 'cursor'>;
+export type InvoiceFilter = Omit<InvoiceQuery, 'limit' | 'cursor' | 'q'>;
 
 /** The rows of a list. The dashboard sums these same rows, so a figure always equals its list. */
 export function filterInvoices(
   { db }: Scope,
-  { status, q, kind, vendorId, poId, matchStatus, owed, dueFrom, dueTo }: InvoiceFilter,
+  { status, kind, vendorId, poId, matchStatus, owed, dueFrom, dueTo }: InvoiceFilter,
 ) {
   let rows = db.selectFrom('invoices');
   // Literals, so that the partial indexes apply.
   if (owed) rows = rows.where('owed', '=', sql.lit(1));
   if (matchStatus) rows = rows.where('matchStatus', '=', sql.lit(matchStatus));
   if (status) rows = rows.where('status', 'in', status);
-  if (kind) rows = rows.where('kind', '=', kind);
+  if (kind) rows = rows.where('kind', '=', sql.lit(kind));
   if (vendorId) rows = rows.where('vendorId', '=', vendorId);
   if (poId) rows = rows.where('poId', '=', poId);
   if (dueFrom) rows = rows.where('dueDate', '>=', dueFrom);
   if (dueTo) rows = rows.where('dueDate', '<=', dueTo);
-  if (!q) return rows;
-  const vendors = db.selectFrom('vendors').select('id').where(contains('searchName', q));
-  return rows.where(({ eb, or }) => or([eb('vendorId', 'in', vendors), contains('searchNumber', q)]));
+  return rows;
 }
 
-export const sumInvoices = (scope: Scope, filter: InvoiceFilter) =>
-  filterInvoices(scope, filter)
+type Invoices = ReturnType<typeof filterInvoices>;
+
+const totalOf = (rows: Invoices) =>
+  rows
     .select(({ fn, lit }) => [
       fn.countAll<number>().as('count'),
       fn.coalesce(fn.sum<Money>('baseBalance'), lit(0 as Money)).as('amount'),
     ])
     .executeTakeFirstOrThrow();
 
+export const sumInvoices = (scope: Scope, filter: InvoiceFilter) => totalOf(filterInvoices(scope, filter));
+
 export async function listInvoices(scope: Scope, query: InvoiceQuery): Promise<InvoicePage> {
+  const { q } = query;
+  let listed = filterInvoices(scope, query);
+  if (q)
+    listed = listed.where(await searching(scope, 'invoices', { text: q, or: [vendorNamed(scope, 'vendorId', q)] }));
   const first = query.matchStatus === 'exception' ? 'stakeOrder' : query.owed && 'dueDate';
   const order = first ? [first, 'id'] : ['id'];
   // Finding the page in an index alone spares reading the wide rows that it passes over.
-  const keys = filterInvoices(scope, query).select(first ? [first, 'id'] : ['id']);
+  const keys = listed.select(first ? [first, 'id'] : ['id']);
   const page = await readPage(keys, query, order, first ? 'asc' : 'desc');
   const ids = page.items.map(({ id }) => id);
   const rows = ids.length > 0 ? await scope.db.selectFrom('invoices').selectAll().where('id', 'in', ids).execute() : [];
   rows.sort((a, b) => ids.indexOf(a.id) - ids.indexOf(b.id));
 
   const { baseCurrency: currency } = scope.company;
-  const sum = first && !query.cursor ? await sumInvoices(scope, query) : null;
+  const sum = first && !query.cursor ? await totalOf(listed) : null;
   return {
     items: await presentInvoices(scope, invoiceApproval, rows),
     nextCursor: page.nextCursor,

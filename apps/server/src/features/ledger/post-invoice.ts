@@ -9,10 +9,12 @@ import {
   subtractMoney,
   sumMoney,
 } from '@payables/domain';
+import { insertRows, lookUp, updateRow } from '#platform/database/batch';
 import type { InvoiceRow } from '#platform/database/tables/index';
 import type { LedgerRow } from '#platform/database/tables/ledger';
 import { newId } from '#platform/ids';
 import type { CompanyTx } from '#platform/write';
+import { creditsOn, paymentShares } from './settlements.ts';
 import { notBefore, STILL_STANDING } from './standing.ts';
 
 interface Effect {
@@ -26,7 +28,8 @@ interface Effect {
 const less = (money: Money) => subtractMoney(NO_MONEY, money);
 
 /** All that bears on the document's balance now. */
-async function effectsOn({ db, company, today }: CompanyTx, row: InvoiceRow): Promise<Effect[]> {
+async function effectsOn(tx: CompanyTx, row: InvoiceRow): Promise<Effect[]> {
+  const { company, today } = tx;
   const dayOf = (instant: string) => dayIn(company.timeZone, new Date(instant));
   const isInvoice = row.kind === 'invoice';
   const isPending = row.status === 'pending_approval';
@@ -35,18 +38,8 @@ async function effectsOn({ db, company, today }: CompanyTx, row: InvoiceRow): Pr
   const own = counts ? [{ type: row.kind, causeId: row.id, amount, since: dayOf(row.createdAt) }] : [];
   if (isPending) return own;
 
-  const credits = await db
-    .selectFrom('credits')
-    .select(['id', 'amount', 'at'])
-    .where(isInvoice ? 'invoiceId' : 'creditNoteId', '=', row.id)
-    .where('undoneAt', 'is', null)
-    .execute();
-  const payments = await db
-    .selectFrom('allocations')
-    .innerJoin('payments', 'payments.id', 'allocations.paymentId')
-    .select(['paymentId', 'allocations.amount', 'discount', 'paidOn', 'status'])
-    .where('sourceId', '=', row.id)
-    .execute();
+  const credits = await creditsOn[row.kind](tx, row.id);
+  const payments = await paymentShares(tx, row.id);
   return [
     ...own,
     ...credits.map(({ id, amount, at }): Effect => {
@@ -64,6 +57,8 @@ async function effectsOn({ db, company, today }: CompanyTx, row: InvoiceRow): Pr
 /** The document's balance by its records. Unlike the stored one, it goes below zero where it was overpaid. */
 export const netBalance = async (tx: CompanyTx, row: InvoiceRow) =>
   sumMoney((await effectsOn(tx, row)).map(({ amount }) => amount));
+
+const entriesOf = lookUp((db, ids) => db.selectFrom('ledger').selectAll().where('invoiceId', 'in', ids), 'invoiceId');
 
 /** What must be entered for the ledger to show `effects`. */
 function differences(effects: Effect[], posted: LedgerRow[], today: Day) {
@@ -83,7 +78,7 @@ function differences(effects: Effect[], posted: LedgerRow[], today: Day) {
 export async function postInvoice(tx: CompanyTx, row: InvoiceRow, { backdate = false } = {}) {
   const { vendorId, number, issueDate, dueDate, currency } = row;
   if (!vendorId || !number || !issueDate) return;
-  const posted = await tx.db.selectFrom('ledger').selectAll().where('invoiceId', '=', row.id).execute();
+  const posted = await entriesOf(tx, row.id);
   const missing = differences(await effectsOn(tx, row), posted, tx.today);
   if (missing.length === 0) return;
 
@@ -114,7 +109,6 @@ export async function postInvoice(tx: CompanyTx, row: InvoiceRow, { backdate = f
       standsUntil: balance === 0 ? day : STILL_STANDING,
     });
   }
-  if (standing)
-    await tx.db.updateTable('ledger').set({ standsUntil: entries[0]?.day }).where('id', '=', standing.id).execute();
-  await tx.db.insertInto('ledger').values(entries).execute();
+  if (standing) await updateRow(tx, 'ledger', standing.id, { standsUntil: entries[0]?.day });
+  await insertRows(tx, 'ledger', entries);
 }

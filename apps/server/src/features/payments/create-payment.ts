@@ -11,16 +11,17 @@ import {
 import { applyCredit } from '#features/invoices';
 import { loadSourceAccount } from '#features/source-accounts';
 import { enteredMoney } from '#platform/amounts';
+import { insertRows, together } from '#platform/database/batch';
 import { toJson } from '#platform/database/json';
 import type { SourceAccountRow } from '#platform/database/tables/index';
 import { broken, notFound, Refusal, refuseIfAny } from '#platform/errors';
 import { newId } from '#platform/ids';
 import type { Tx } from '#platform/write';
 import { PROVIDERS } from './providers.ts';
-import { recordEvent } from './record-event.ts';
+import { loadPayment, recordEvent } from './record-event.ts';
 import { sendIfDue } from './send-payment.ts';
 import { ownClaim, type Payee, transferObstacle } from './payees.ts';
-import { findSource, type Source } from './sources.ts';
+import { findSource } from './sources.ts';
 
 export async function createPayment(tx: Tx, order: PaymentOrder) {
   const { method, payDate } = order;
@@ -44,10 +45,10 @@ export async function createPayment(tx: Tx, order: PaymentOrder) {
     throw broken('no_discount', message, 'takeDiscount');
   }
 
-  const payment = await tx.db
-    .insertInto('payments')
-    .values({
-      id: newId(),
+  const id = newId();
+  await insertRows(tx, 'payments', [
+    {
+      id,
       payeeType: payee.type,
       payeeId: payee.id,
       payeeName: payee.name,
@@ -71,34 +72,32 @@ export async function createPayment(tx: Tx, order: PaymentOrder) {
       chasedOn: tx.today,
       createdBy: tx.user.id,
       createdAt: tx.now,
-    })
-    .returningAll()
-    .executeTakeFirstOrThrow();
-  await tx.db
-    .insertInto('allocations')
-    .values(
-      shares.map(({ debt, ...share }) => ({
-        ...share,
-        id: newId(),
-        paymentId: payment.id,
-        sourceId: debt.id,
-        sourceType: debt.type,
-        label: debt.label,
-        discountUntil: share.discount > 0 ? debt.discount?.until : null,
-      })),
-    )
-    .execute();
+    },
+  ]);
+  await insertRows(
+    tx,
+    'allocations',
+    shares.map(({ debt, ...share }) => ({
+      ...share,
+      id: newId(),
+      paymentId: id,
+      sourceId: debt.id,
+      sourceType: debt.type,
+      label: debt.label,
+      discountUntil: share.discount > 0 ? debt.discount?.until : null,
+    })),
+  );
+  const payment = await loadPayment(tx, id);
   const summary = `Confirmed by ${tx.user.name}`;
   return sendIfDue(tx, await recordEvent(tx, payment, { type: 'payment.scheduled', summary }, { status: 'scheduled' }));
 }
 
 async function requireSources(tx: Tx, ids: string[], currency: string) {
-  const sources: Source[] = [];
-  for (const id of new Set(ids)) {
+  const sources = await together([...new Set(ids)], async (id) => {
     const source = await findSource(tx, id);
     if (!source) throw notFound('invoice or expense');
-    sources.push(source);
-  }
+    return source;
+  });
   refuseIfAny(sources.flatMap(({ obstacle, payee }) => obstacle ?? ownClaim(tx, payee.id) ?? []));
   const payee = sources[0]?.payee;
   if (!payee || sources.some((source) => source.payee.id !== payee.id))
@@ -142,8 +141,12 @@ const at = (place: string, field: string) => (error: unknown) => {
 export async function createRun(tx: Tx, { credits = [], payments: orders }: PaymentRun) {
   for (const [index, { invoiceId, creditNoteId, amount }] of credits.entries())
     await applyCredit(tx, invoiceId, creditNoteId, amount).catch(at(`credits.${index}`, 'invoiceId'));
+  const create = (order: PaymentOrder, index: number) =>
+    createPayment(tx, order).catch(at(`payments.${index}`, 'sourceIds'));
+  const sourceIds = orders.flatMap((order) => order.sourceIds);
+  if (new Set(sourceIds).size === sourceIds.length) return together(orders, create);
+  // Payments of the same source must each see what the one before has left.
   const payments = [];
-  for (const [index, order] of orders.entries())
-    payments.push(await createPayment(tx, order).catch(at(`payments.${index}`, 'sourceIds')));
+  for (const [index, order] of orders.entries()) payments.push(await create(order, index));
   return payments;
 }

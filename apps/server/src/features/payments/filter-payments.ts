@@ -1,6 +1,6 @@
 import { addDays, ANSWER_DAYS, foldText, type Money, type PaymentFilter } from '@payables/domain';
 import { sql } from 'kysely';
-import { contains } from '#platform/database/listing';
+import { searching, vendorNamed } from '#platform/database/search';
 import type { CompanyScope } from '#platform/scope';
 
 /** True of a failed payment while something that it covered is still owed, and no payment has been tried since. */
@@ -51,11 +51,10 @@ export async function filterPayments(
   if (sourceId)
     rows = rows.where('id', 'in', db.selectFrom('allocations').select('paymentId').where('sourceId', '=', sourceId));
   if (q) {
-    const vendors = db.selectFrom('vendors').select('id').where(contains('searchName', q));
     const staff = [...(await scope.people()).values()].filter(({ name }) => foldText(name).includes(foldText(q)));
-    rows = rows.where((row) =>
-      row.or([row('payeeId', 'in', vendors), ...staff.map(({ id }) => row('payeeId', '=', id))]),
-    );
+    const or = [vendorNamed(scope, 'payeeId', q)];
+    if (staff.length > 0) or.push(sql`"payeeId" in (${sql.join(staff.map(({ id }) => id))})`);
+    rows = rows.where(await searching(scope, 'payments', { or }));
   }
   return { rows };
 }

@@ -10,7 +10,7 @@ export const lapsedBy = (today: Day, shares: AllocationRow[]) =>
 
 /** For a transfer that leaves now. Its cash stays as the PIN confirmed it, so a lapsed discount is owed again. */
 export async function dropLapsedDiscounts(tx: CompanyTx, payment: PaymentRow) {
-  const lapsed = lapsedBy(tx.today, await allocationsOf(tx, [payment.id]));
+  const lapsed = lapsedBy(tx.today, await allocationsOf(tx, payment.id));
   if (lapsed.length === 0) return payment;
   const ids = lapsed.map(({ id }) => id);
   await tx.db.updateTable('allocations').set({ discount: NO_MONEY }).where('id', 'in', ids).execute();

@@ -1,5 +1,6 @@
 // Who a payment goes to: a vendor, or a colleague who is reimbursed.
 import type { Reason, Terms } from '@payables/domain';
+import { findRow } from '#platform/database/batch';
 import { fromJson } from '#platform/database/json';
 import type { PaymentRow, StoredBank } from '#platform/database/tables/index';
 import type { CompanyScope } from '#platform/scope';
@@ -17,12 +18,8 @@ export interface Payee {
 }
 
 export async function loadPayee(scope: CompanyScope, type: Payee['type'], id: string): Promise<Payee> {
-  const vendor =
-    type === 'vendor'
-      ? await scope.db.selectFrom('vendors').selectAll().where('id', '=', id).executeTakeFirst()
-      : undefined;
-  const account =
-    vendor ?? (await scope.db.selectFrom('staffBanks').selectAll().where('id', '=', id).executeTakeFirst());
+  const vendor = type === 'vendor' ? await findRow(scope, 'vendors', id) : undefined;
+  const account = vendor ?? (await findRow(scope, 'staffBanks', id));
   const holder = vendor ?? (await scope.people()).get(id);
   return {
     type,

@@ -46,13 +46,6 @@ async function attentionFor(scope: Scope, row: PaymentRow): Promise<Reason | nul
 }
 
 export async function presentPayments(scope: Scope, rows: PaymentRow[]): Promise<Payment[]> {
-  const allocations =
-    rows.length > 0
-      ? await allocationsOf(
-          scope,
-          rows.map(({ id }) => id),
-        )
-      : [];
   const failedIds = rows.filter(({ status, disputed }) => status === 'failed' && !disputed).map(({ id }) => id);
   const unpaid =
     failedIds.length > 0
@@ -61,7 +54,7 @@ export async function presentPayments(scope: Scope, rows: PaymentRow[]): Promise
   return Promise.all(
     rows.map(async (row) => {
       const shown = (money: Money) => toAmount(money, row.currency);
-      const own = allocations.filter(({ paymentId }) => paymentId === row.id);
+      const own = await allocationsOf(scope, row.id);
       const attention = await attentionFor(scope, row);
       const isOthers = !ownClaim(scope, row.payeeId);
       const offered = {

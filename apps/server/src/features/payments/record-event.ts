@@ -1,8 +1,8 @@
 import { dayIn, type Day, type PaymentEvent, spellMoney } from '@payables/domain';
 import { audit } from '#platform/audit';
+import { loadRow, updateRow } from '#platform/database/batch';
 import { fromJson, toJson } from '#platform/database/json';
 import type { PaymentRow } from '#platform/database/tables/index';
-import { notFound } from '#platform/errors';
 import { newId } from '#platform/ids';
 import { withdrawMail } from '#platform/mail/queue';
 import { notify, peopleWho } from '#platform/notify';
@@ -11,12 +11,7 @@ import type { CompanyTx } from '#platform/write';
 import { mailRemittance } from './remittance-mail.ts';
 import { settleSources } from './settlement.ts';
 
-export const loadPayment = ({ db }: CompanyScope, id: string) =>
-  db
-    .selectFrom('payments')
-    .selectAll()
-    .where('id', '=', id)
-    .executeTakeFirstOrThrow(() => notFound('payment'));
+export const loadPayment = (scope: CompanyScope, id: string) => loadRow(scope, 'payments', id, 'payment');
 
 export const hasEvent = (payment: PaymentRow, id: string) => fromJson(payment.events).some((event) => event.id === id);
 
@@ -30,11 +25,7 @@ export async function recordEvent(
   changes: Partial<PaymentRow> = {},
 ) {
   const events = toJson([...fromJson(payment.events), { ...event, id: event.id ?? newId(), at: tx.now }]);
-  await tx.db
-    .updateTable('payments')
-    .set({ ...changes, events })
-    .where('id', '=', payment.id)
-    .execute();
+  await updateRow(tx, 'payments', payment.id, { ...changes, events });
   await audit(tx, {
     refType: 'payment',
     refId: payment.id,

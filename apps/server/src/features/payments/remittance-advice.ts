@@ -41,7 +41,7 @@ async function adviceLine({ db }: CompanyScope, { createdAt }: PaymentRow, share
 async function composeAdvice(scope: CompanyScope, payment: PaymentRow): Promise<BusinessDocument> {
   const { currency, bank, chequeNumber, providerRef } = payment;
   const lines = [];
-  for (const share of await allocationsOf(scope, [payment.id])) lines.push(await adviceLine(scope, payment, share));
+  for (const share of await allocationsOf(scope, payment.id)) lines.push(await adviceLine(scope, payment, share));
   const figure = (money: Money) => spellMoney(money, currency).replace(` ${currency}`, '');
   const deduction = (money: Money) => (money > 0 ? `-${figure(money)}` : '');
   const total = (label: string, money: Money) =>

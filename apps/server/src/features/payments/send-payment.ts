@@ -1,5 +1,7 @@
-import type { Reason } from '@payables/domain';
+import type { PageQuery, Reason } from '@payables/domain';
+import { together } from '#platform/database/batch';
 import { fromJson } from '#platform/database/json';
+import { readPage } from '#platform/database/listing';
 import type { PaymentRow } from '#platform/database/tables/index';
 import type { CompanyScope } from '#platform/scope';
 import { sendingPause } from '#platform/sending-pause';
@@ -32,11 +34,11 @@ export async function holdOn(scope: CompanyScope, payment: PaymentRow): Promise<
       };
     }
   }
-  for (const { sourceId, label } of await allocationsOf(scope, [payment.id])) {
-    const source = await findSource(scope, sourceId);
+  const shares = await allocationsOf(scope, payment.id);
+  for (const source of await together(shares, ({ sourceId }) => findSource(scope, sourceId))) {
     if (source?.obstacle) return source.obstacle;
     if (source?.isOvercommitted)
-      return { code: 'exceeds_balance', message: `${label} has been paid meanwhile. Cancel this payment.` };
+      return { code: 'exceeds_balance', message: `${source.label} has been paid meanwhile. Cancel this payment.` };
   }
   return null;
 }
@@ -63,12 +65,13 @@ export async function sendIfDue(tx: CompanyTx, payment: PaymentRow) {
   return recordEvent(tx, await dropLapsedDiscounts(tx, payment), WITH_THE_BANK, sent);
 }
 
-export async function sendDuePayments(tx: CompanyTx) {
-  const due = await tx.db
+export async function sendDuePayments(tx: CompanyTx, page: PageQuery) {
+  const due = tx.db
     .selectFrom('payments')
     .selectAll()
     .where('status', '=', 'scheduled')
-    .where('payDate', '<=', tx.today)
-    .execute();
-  for (const payment of due) await sendIfDue(tx, payment);
+    .where('payDate', '<=', tx.today);
+  const { items, nextCursor } = await readPage(due, page, ['id'], 'asc');
+  for (const payment of items) await sendIfDue(tx, payment);
+  return nextCursor;
 }

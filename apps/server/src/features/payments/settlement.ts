@@ -1,20 +1,18 @@
 // What payments and credits have done to an invoice or an expense.
+import { isDeepStrictEqual } from 'node:util';
 import { type Money, NO_MONEY, statusByBalance, subtractMoney, sumMoney } from '@payables/domain';
 import { balanceColumns } from '#features/invoices';
-import { postInvoice } from '#features/ledger';
+import { creditsOn, paymentShares, postInvoice } from '#features/ledger';
+import { findRow, loadRow, lookUp, together, updateRow } from '#platform/database/batch';
 import { toFlag } from '#platform/database/json';
+import type { ExpenseRow, InvoiceRow } from '#platform/database/tables/index';
 import { oldestFirst } from '#platform/ids';
 import type { CompanyScope } from '#platform/scope';
 import type { CompanyTx } from '#platform/write';
 
 /** What payments have done to a source: settled it, reserved it, or left it in doubt. */
-export async function paymentsOn({ db }: CompanyScope, sourceId: string) {
-  const allocations = await db
-    .selectFrom('allocations')
-    .innerJoin('payments', 'payments.id', 'allocations.paymentId')
-    .select(['allocations.amount', 'discount', 'status', 'disputed'])
-    .where('sourceId', '=', sourceId)
-    .execute();
+export async function paymentsOn(scope: CompanyScope, sourceId: string) {
+  const allocations = await paymentShares(scope, sourceId);
   const sum = (...statuses: string[]) =>
     sumMoney(
       allocations
@@ -28,13 +26,8 @@ export async function paymentsOn({ db }: CompanyScope, sourceId: string) {
   };
 }
 
-async function creditedOn({ db }: CompanyScope, invoiceId: string) {
-  const credits = await db
-    .selectFrom('credits')
-    .select('amount')
-    .where('invoiceId', '=', invoiceId)
-    .where('undoneAt', 'is', null)
-    .execute();
+async function creditedOn(scope: CompanyScope, invoiceId: string) {
+  const credits = await creditsOn.invoice(scope, invoiceId);
   return sumMoney(credits.map(({ amount }) => amount));
 }
 
@@ -43,43 +36,43 @@ export const atLeastZero = (money: Money) => (money > 0 ? money : NO_MONEY);
 /** Its payments, made or not, and its credits add up to more than its total. */
 export async function isOverpaid(scope: CompanyScope, sourceId: string) {
   const { paid, reserved } = await paymentsOn(scope, sourceId);
-  const totalIn = (table: 'invoices' | 'expenses') =>
-    scope.db.selectFrom(table).select('total').where('id', '=', sourceId).executeTakeFirst();
-  const source = (await totalIn('invoices')) ?? (await totalIn('expenses'));
+  const source = (await findRow(scope, 'invoices', sourceId)) ?? (await findRow(scope, 'expenses', sourceId));
   return !!source && paid + reserved + (await creditedOn(scope, sourceId)) > source.total;
 }
 
-export const allocationsOf = ({ db }: CompanyScope, paymentIds: string[]) =>
-  db.selectFrom('allocations').selectAll().where('paymentId', 'in', paymentIds).execute().then(oldestFirst);
+const allocationsByPayment = lookUp(
+  (db, ids) => db.selectFrom('allocations').selectAll().where('paymentId', 'in', ids),
+  'paymentId',
+);
+
+export const allocationsOf = (scope: CompanyScope, paymentId: string) =>
+  allocationsByPayment(scope, paymentId).then(oldestFirst);
+
+async function settleExpense(tx: CompanyTx, row: ExpenseRow) {
+  const status = (await paymentsOn(tx, row.id)).paid >= row.total ? 'reimbursed' : 'approved';
+  if (status !== row.status) await updateRow(tx, 'expenses', row.id, { status });
+}
+
+async function settleInvoice(tx: CompanyTx, row: InvoiceRow) {
+  await postInvoice(tx, row);
+  if (row.status === 'void') return;
+  const { paid, reserved, disputed } = await paymentsOn(tx, row.id);
+  const balance = atLeastZero(subtractMoney(row.total, sumMoney([paid, await creditedOn(tx, row.id)])));
+  const status = statusByBalance(balance, reserved);
+  const settled = {
+    ...balanceColumns(tx, { ...row, balance, status }),
+    status,
+    reserved,
+    disputed: toFlag(disputed),
+  } as const;
+  if (!isDeepStrictEqual({ ...row, ...settled }, row)) await updateRow(tx, 'invoices', row.id, settled);
+}
 
 /** Works each source's balance and status out afresh from all its payments, so the order of events cannot matter. */
 export async function settleSources(tx: CompanyTx, paymentId: string) {
-  for (const { sourceId, sourceType } of await allocationsOf(tx, [paymentId])) {
-    const { paid, reserved, disputed } = await paymentsOn(tx, sourceId);
-    if (sourceType === 'expense') {
-      const { total } = await tx.db
-        .selectFrom('expenses')
-        .select('total')
-        .where('id', '=', sourceId)
-        .executeTakeFirstOrThrow();
-      await tx.db
-        .updateTable('expenses')
-        .set({ status: paid >= total ? 'reimbursed' : 'approved' })
-        .where('id', '=', sourceId)
-        .execute();
-      continue;
-    }
-    const row = await tx.db.selectFrom('invoices').selectAll().where('id', '=', sourceId).executeTakeFirstOrThrow();
-    await postInvoice(tx, row);
-    if (row.status === 'void') continue;
-    const balance = atLeastZero(subtractMoney(row.total, sumMoney([paid, await creditedOn(tx, sourceId)])));
-    const status = statusByBalance(balance, reserved);
-    const changes = {
-      ...balanceColumns(tx, { ...row, balance, status }),
-      status,
-      reserved,
-      disputed: toFlag(disputed),
-    } as const;
-    await tx.db.updateTable('invoices').set(changes).where('id', '=', sourceId).execute();
-  }
+  await together(await allocationsOf(tx, paymentId), async ({ sourceId, sourceType }) =>
+    sourceType === 'invoice'
+      ? settleInvoice(tx, await loadRow(tx, 'invoices', sourceId, 'invoice'))
+      : settleExpense(tx, await loadRow(tx, 'expenses', sourceId, 'expense')),
+  );
 }

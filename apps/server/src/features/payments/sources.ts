@@ -3,6 +3,7 @@ import { type Debt, earlyDiscount, type Reason, subtractMoney, sumMoney } from '
 import { sql } from 'kysely';
 import { isHeld } from '#features/approvals';
 import { invoiceApproval, isApproved } from '#features/invoices';
+import { findRow, lookUp } from '#platform/database/batch';
 import type { ExpenseRow, InvoiceRow } from '#platform/database/tables/index';
 import type { CompanyScope } from '#platform/scope';
 import { loadPayee, type Payee } from './payees.ts';
@@ -29,16 +30,17 @@ const inDoubt = (label: string) => ({
   message: `A failed payment of ${label} was later reported as paid. Resolve that payment first.`,
 });
 
+const paymentsInDoubt = lookUp(
+  (db, ids) =>
+    db.selectFrom('payments').select(['id', 'payeeId']).where('payeeId', 'in', ids).where('disputed', '=', sql.lit(1)),
+  'payeeId',
+);
+
 /** A voided invoice may have been entered again, so a payment in doubt on it holds all of that vendor's invoices. */
-async function doubtOnVoided({ db }: CompanyScope, vendorId: string) {
-  const doubted = await db
-    .selectFrom('payments')
-    .select('id')
-    .where('payeeId', '=', vendorId)
-    .where('disputed', '=', sql.lit(1))
-    .execute();
+async function doubtOnVoided(scope: CompanyScope, vendorId: string) {
+  const doubted = await paymentsInDoubt(scope, vendorId);
   if (doubted.length === 0) return null;
-  const voided = await db
+  const voided = await scope.db
     .selectFrom('allocations')
     .innerJoin('invoices', 'invoices.id', 'allocations.sourceId')
     .select('label')
@@ -95,8 +97,8 @@ export async function expenseSource(scope: CompanyScope, row: ExpenseRow): Promi
 }
 
 export async function findSource(scope: CompanyScope, id: string) {
-  const invoice = await scope.db.selectFrom('invoices').selectAll().where('id', '=', id).executeTakeFirst();
+  const invoice = await findRow(scope, 'invoices', id);
   if (invoice) return invoiceSource(scope, invoice);
-  const expense = await scope.db.selectFrom('expenses').selectAll().where('id', '=', id).executeTakeFirst();
+  const expense = await findRow(scope, 'expenses', id);
   return expense && expenseSource(scope, expense);
 }

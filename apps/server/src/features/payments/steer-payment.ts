@@ -67,7 +67,7 @@ export async function resolvePayment(tx: Tx, id: string, outcome: 'paid' | 'fail
 /** A payment that failed, was made again, and then turned out to be paid. Only the payee can undo that. */
 async function noteOverpayment(tx: Tx, payment: PaymentRow) {
   const labels = [];
-  for (const { sourceId, label } of await allocationsOf(tx, [payment.id]))
+  for (const { sourceId, label } of await allocationsOf(tx, payment.id))
     if (await isOverpaid(tx, sourceId)) labels.push(label);
   if (labels.length === 0) return payment;
   const summary = `Another payment also covers ${labels.join(', ')}. Cancel that one, or ask for a refund if it has left`;

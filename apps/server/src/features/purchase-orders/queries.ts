@@ -14,7 +14,8 @@ import type * as z from 'zod';
 import { type ItemType, withApprovals } from '#features/approvals';
 import { receiptsLinkedTo } from '#features/receipts';
 import { fromJson } from '#platform/database/json';
-import { contains, readPage } from '#platform/database/listing';
+import { readPage } from '#platform/database/listing';
+import { searching, vendorNamed } from '#platform/database/search';
 import type { CompanyTables, OrderRow } from '#platform/database/tables/index';
 import { notFound } from '#platform/errors';
 import type { Scope } from '#platform/scope';
@@ -96,10 +97,11 @@ export async function listOrders(scope: Scope, filters: z.infer<typeof orderQuer
   if (delivery === 'late') orders = orders.where('awaitedBy', '<', scope.today);
   if (vendorId) orders = orders.where('vendorId', '=', vendorId);
   if (q) {
-    const named = scope.db.selectFrom('vendors').select('id').where(contains('searchName', q));
     // Only the digits are compared, since the two engines differ on the case of the prefix.
     const digits = q.replace(/^po(?=[\s\d-])[\s-]*/i, '');
-    orders = orders.where((row) => row.or([row('vendorId', 'in', named), contains('number', digits)]));
+    orders = orders.where(
+      await searching(scope, 'purchaseOrders', { text: digits, or: [vendorNamed(scope, 'vendorId', q)] }),
+    );
   }
   const { items, nextCursor } = await readPage(orders, page, ['id'], 'desc');
   return { items: await presentOrders(scope, items), nextCursor };

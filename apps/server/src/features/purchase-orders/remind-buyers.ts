@@ -1,5 +1,14 @@
-import { addMinutes, DAY_MINUTES, dayIn, isOpenOrder, PORTAL_REMINDER_DAYS, spellDay } from '@payables/domain';
+import {
+  addMinutes,
+  DAY_MINUTES,
+  dayIn,
+  isOpenOrder,
+  type PageQuery,
+  PORTAL_REMINDER_DAYS,
+  spellDay,
+} from '@payables/domain';
 import { fromJson } from '#platform/database/json';
+import { readPage } from '#platform/database/listing';
 import type { OrderRow } from '#platform/database/tables/index';
 import type { PortalLinkRow } from '#platform/database/tables/portal';
 import { type Alert, notify, peopleWho } from '#platform/notify';
@@ -50,9 +59,11 @@ async function remind(tx: CompanyTx, link: PortalLinkRow, order: OrderRow) {
   return null;
 }
 
-export async function remindBuyers(tx: CompanyTx) {
+export async function remindBuyers(tx: CompanyTx, page: PageQuery) {
   const { db } = tx;
-  for (const link of await db.selectFrom('portalLinks').selectAll().where('chaseAt', '<=', tx.now).execute()) {
+  const due = db.selectFrom('portalLinks').selectAll().where('chaseAt', '<=', tx.now);
+  const { items, nextCursor } = await readPage(due, page, ['chaseAt', 'id'], 'asc');
+  for (const link of items) {
     const order = await db
       .selectFrom('purchaseOrders')
       .selectAll()
@@ -61,4 +72,5 @@ export async function remindBuyers(tx: CompanyTx) {
     const chaseAt = await remind(tx, link, order);
     await db.updateTable('portalLinks').set({ chaseAt }).where('id', '=', link.id).execute();
   }
+  return nextCursor;
 }

@@ -27,11 +27,11 @@ function balances(scope: Scope, { asOf = scope.today, vendorId, age }: OpenItems
   let rows = scope.db
     .selectFrom('ledger')
     .where('standsUntil', '>', asOf)
-    // The concatenation keeps SQLite off the index by day, which holds all history.
+    // The concatenations keep SQLite off the indexes by day and by vendor, which hold all history.
     .where(sql`day || ''`, '<=', asOf)
     // Implied by the two above, and spelt out for the partial index.
     .whereRef('standsUntil', '>', 'day');
-  if (vendorId) rows = rows.where('vendorId', '=', vendorId);
+  if (vendorId) rows = rows.where(sql`"vendorId" || ''`, '=', vendorId);
   return age ? rows.where(ageOn(asOf), '=', age) : rows;
 }
 
@@ -67,9 +67,16 @@ export async function readAging(scope: Scope, asOf = scope.today): Promise<Aging
 
 /** Longest overdue first. */
 export async function pageOfOpenItems(scope: Scope, query: OpenItemsFilter & PageQuery) {
-  const rows = balances(scope, query)
+  // The page is found in the index alone, and only its own rows are read.
+  const keys = balances(scope, query).select(['id', 'invoiceId', 'dueDate']);
+  const { items, nextCursor } = await readPage(keys, query, ['dueDate', 'invoiceId'], 'asc');
+  const rows = await scope.db
+    .selectFrom('ledger')
     .select(['invoiceId', 'vendorId', 'number', 'issueDate', 'dueDate', 'currency'])
-    .select(['balance as amount', 'baseBalance as baseAmount', ageOn(query.asOf ?? scope.today).as('age')]);
-  const page = await readPage(rows, query, ['dueDate', 'invoiceId'], 'asc');
-  return { ...page, items: await presentRows(scope, page.items) };
+    .select(['balance as amount', 'baseBalance as baseAmount', ageOn(query.asOf ?? scope.today).as('age')])
+    .where('id', 'in', ['', ...items.map(({ id }) => id)])
+    .orderBy('dueDate')
+    .orderBy('invoiceId')
+    .execute();
+  return { nextCursor, items: await presentRows(scope, rows) };
 }

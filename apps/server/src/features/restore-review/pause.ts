@@ -3,6 +3,7 @@ import { audit } from '#platform/audit';
 import type { Database } from '#platform/database/open';
 import { broken } from '#platform/errors';
 import { notify, peopleWho } from '#platform/notify';
+import { takeTurns } from '#platform/sweeps';
 import type { CompanyTx, Tx } from '#platform/write';
 
 const about = ({ company }: CompanyTx) => ({ refType: 'restore', refId: company.id });
@@ -40,5 +41,5 @@ export async function resumeSending(tx: Tx) {
     .execute();
   const summary = `${tx.user.name} reviewed the payments in flight and resumed sending.`;
   await audit(tx, { ...about(tx), action: 'company.sending_resumed', summary });
-  await sendDuePayments({ ...tx, company, user: null });
+  await takeTurns((page) => sendDuePayments({ ...tx, company, user: null }, page));
 }

@@ -1,18 +1,15 @@
-import { dayIn, type Money, type SourceAccount, subtractMoney, toAmount } from '@payables/domain';
+import { dayIn, type Money, NO_MONEY, type SourceAccount, subtractMoney, sumMoney, toAmount } from '@payables/domain';
+import { sql } from 'kysely';
+import { loadRow } from '#platform/database/batch';
 import { fromJson } from '#platform/database/json';
 import type { SourceAccountRow } from '#platform/database/tables/index';
-import { notFound } from '#platform/errors';
 import type { CompanyScope } from '#platform/scope';
 
 export const loadSourceAccounts = ({ db }: CompanyScope) =>
   db.selectFrom('sourceAccounts').selectAll().orderBy('id').execute();
 
-export const loadSourceAccount = ({ db }: CompanyScope, id: string) =>
-  db
-    .selectFrom('sourceAccounts')
-    .selectAll()
-    .where('id', '=', id)
-    .executeTakeFirstOrThrow(() => notFound('source account'));
+export const loadSourceAccount = (scope: CompanyScope, id: string) =>
+  loadRow(scope, 'sourceAccounts', id, 'source account');
 
 /** `all` is oldest first. */
 export function isMainAmong(all: SourceAccountRow[], { id, currency }: SourceAccountRow) {
@@ -22,15 +19,18 @@ export function isMainAmong(all: SourceAccountRow[], { id, currency }: SourceAcc
 
 export async function presentSourceAccount(scope: CompanyScope, row: SourceAccountRow): Promise<SourceAccount> {
   const balanceDate = dayIn(scope.company.timeZone, new Date(row.balanceAt));
-  const { spent } = await scope.db
+  const payments = scope.db
     .selectFrom('payments')
-    .select(({ fn }) => fn.sum<Money | null>('amount').as('spent'))
+    .select(({ fn }) => fn.coalesce(fn.sum<Money>('amount'), sql.lit(NO_MONEY)).as('amount'))
     .where('sourceAccountId', '=', row.id)
-    .where('status', 'in', ['scheduled', 'processing', 'paid'])
-    .where((payment) => payment('sentAt', 'is', null).or('sentAt', '>=', row.balanceAt))
+    .where('status', 'not in', ['failed', 'cancelled'])
     // What was paid before the balance was read is already out of it, however late it was recorded.
-    .where((payment) => payment('paidOn', 'is', null).or('paidOn', '>=', balanceDate))
-    .executeTakeFirstOrThrow();
+    .where((payment) => payment('paidOn', 'is', null).or('paidOn', '>=', balanceDate));
+  const sums = await payments
+    .where('sentAt', 'is', null)
+    .unionAll(payments.where('sentAt', '>=', row.balanceAt))
+    .execute();
+  const spent = sumMoney(sums.map(({ amount }) => amount));
   const bank = row.bank && fromJson(row.bank);
   return {
     ...row,
@@ -39,6 +39,6 @@ export async function presentSourceAccount(scope: CompanyScope, row: SourceAccou
     balance: toAmount(row.balance, row.currency),
     balanceDate,
     isMain: isMainAmong(await loadSourceAccounts(scope), row),
-    projectedBalance: toAmount(spent ? subtractMoney(row.balance, spent) : row.balance, row.currency),
+    projectedBalance: toAmount(subtractMoney(row.balance, spent), row.currency),
   };
 }

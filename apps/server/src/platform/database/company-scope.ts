@@ -40,9 +40,23 @@ export function scopeToCompany(db: Database, companyId: string) {
 const nameOf = (table: TableNode) => table.table.identifier.name;
 const isScoped = (table: TableNode) => !USER_TABLES.includes(nameOf(table));
 
+/** These cannot hold a query, and are most of any query's nodes. */
+const LEAVES = new Set<OperationNode['kind']>([
+  'ColumnNode',
+  'OperatorNode',
+  'PrimitiveValueListNode',
+  'ReferenceNode',
+  'TableNode',
+  'ValueNode',
+]);
+
 class CompanyScoper extends OperationNodeTransformer {
   constructor(private readonly companyId: string) {
     super();
+  }
+
+  override transformNode<Node extends OperationNode | undefined>(node: Node, queryId?: QueryId): Node {
+    return !node || LEAVES.has(node.kind) ? node : super.transformNode(node, queryId);
   }
 
   protected override transformSelectQuery(query: SelectQueryNode, queryId?: QueryId): SelectQueryNode {

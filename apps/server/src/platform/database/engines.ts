@@ -1,5 +1,5 @@
 // How whole tables are found and read on each engine, for migrations and backups.
-import { SqliteAdapter, sql } from 'kysely';
+import { type QueryExecutorProvider, sql, SqliteAdapter } from 'kysely';
 import type { Engine } from './migrations/script.ts';
 import type { Database } from './open.ts';
 
@@ -8,12 +8,12 @@ export type AnyRow = Record<string, string | number | null>;
 const BATCH_ROWS = 200;
 const SCHEMA_LOCK = 7_412_026;
 
-export const engineOf = (db: Database): Engine =>
+export const engineOf = (db: QueryExecutorProvider): Engine =>
   db.getExecutor().adapter instanceof SqliteAdapter ? 'sqlite' : 'postgres';
 
 const TABLES_AND_PARENTS = {
   sqlite: sql<{ name: string; parent: string | null }>`
-    select own.name, link."table" as parent from sqlite_master own left join pragma_foreign_key_list(own.name) link
+    select own.name, link."table" as parent from pragma_table_list own left join pragma_foreign_key_list(own.name) link
     where own.type = 'table' and own.name not like 'sqlite_%' order by 1`,
   postgres: sql<{ name: string; parent: string | null }>`
     select own.relname as name, parent.relname as parent from pg_class own
@@ -22,7 +22,7 @@ const TABLES_AND_PARENTS = {
     where own.relkind = 'r' and own.relnamespace = current_schema()::regnamespace order by 1`,
 };
 
-/** Every table, each after those that it refers to. */
+/** Every table, each after those that it refers to. SQLite's search indexes are left out, as they fill themselves. */
 export async function listTables(db: Database) {
   const { rows } = await TABLES_AND_PARENTS[engineOf(db)].execute(db);
   const [seen, ordered] = [new Set<string>(), [] as string[]];

@@ -1,9 +1,8 @@
 // Connects to SQLite or PostgreSQL. What else differs between them is in engines.ts.
 import { join } from 'node:path';
-import Sqlite from 'better-sqlite3';
-import { type Dialect, Kysely, PostgresDialect, sql, SqliteDialect } from 'kysely';
-import { LRUCache } from 'lru-cache';
+import { type Dialect, Kysely, PostgresDialect, sql } from 'kysely';
 import type { Settings } from '../settings.ts';
+import { sqlite } from './sqlite.ts';
 import type { AllTables } from './tables/index.ts';
 
 export type Database = Kysely<AllTables>;
@@ -26,16 +25,6 @@ export async function openDatabase({ databaseUrl, dataDir }: Settings): Promise<
     const setting = databaseUrl ? 'DATABASE_URL' : 'DATA_DIR';
     throw new Error(`Setting ${setting}: the database could not be opened: ${message || code}`, { cause: error });
   }
-}
-
-function sqlite(path: string): Dialect {
-  const database = new Sqlite(path);
-  for (const setting of ['journal_mode=WAL', 'synchronous=FULL', 'foreign_keys=ON']) database.pragma(setting);
-  // Kysely prepares each query anew, which takes longer than running most of them.
-  const statements = new LRUCache<string, Sqlite.Statement>({ max: 500, memoMethod: (sql) => database.prepare(sql) });
-  // On a full disk SQLite rolls back by itself. A second rollback would fail, and hide the cause.
-  const prepare = (sql: string) => statements.memo(sql === 'rollback' && !database.inTransaction ? 'select 1' : sql);
-  return new SqliteDialect({ database: { prepare, close: () => database.close() } });
 }
 
 async function postgres(connectionString: string): Promise<Dialect> {

@@ -5,10 +5,11 @@ import rateLimit from '@fastify/rate-limit';
 import staticFiles from '@fastify/static';
 import swagger from '@fastify/swagger';
 import Fastify, { type FastifyInstance, type FastifyRequest } from 'fastify';
-import { jsonSchemaTransform, serializerCompiler, validatorCompiler } from 'fastify-type-provider-zod';
+import { jsonSchemaTransform, validatorCompiler } from 'fastify-type-provider-zod';
 import { notFound } from '../errors.ts';
 import type { Services } from '../services.ts';
 import { answerError } from './answer-error.ts';
+import { answerWriter } from './answer-writer.ts';
 import type { Route } from './route.ts';
 import { sharedCounting } from './shared-rate-store.ts';
 
@@ -26,7 +27,7 @@ export async function createServer(services: Services, routes: Route[], webFolde
     // No query, header or body is logged, since links and tokens travel there.
     logger: { level: logLevel, serializers: { req: (request) => ({ method: request.method, url: pathOf(request) }) } },
   });
-  app.setValidatorCompiler(validatorCompiler).setSerializerCompiler(serializerCompiler).setErrorHandler(answerError);
+  app.setValidatorCompiler(validatorCompiler).setSerializerCompiler(answerWriter).setErrorHandler(answerError);
   // While the server stops, a connection that is kept alive after its last answer would hold it up for over a minute.
   app.addHook('onResponse', async () => {
     if (!app.server.listening) app.server.closeIdleConnections();
