@@ -1,3 +1,4 @@
+import { minorDigits } from '@payables/domain';
 import dayjs from 'dayjs';
 import { formatNumber } from './numbers';
 
@@ -6,21 +7,31 @@ export { decimalMark, formatNumber, parseTypedNumber } from './numbers';
 // Building a NumberFormat is slow on Hermes, and lists ask for one on every row.
 const moneyFormats = new Map<string, Intl.NumberFormat>();
 
-export function formatAmount(amount: number, currency: string): string {
+function formatMoney(figure: number, currency: string, mostDigits = minorDigits(currency)): string {
   // An editor shows its total while the currency code is still being typed.
-  if (!/^[A-Za-z]{3}$/.test(currency)) return amount.toFixed(2);
-  const format = moneyFormats.get(currency) ?? new Intl.NumberFormat(undefined, { style: 'currency', currency });
-  moneyFormats.set(currency, format);
-  return format.format(amount);
+  if (!/^[A-Za-z]{3}$/.test(currency)) return figure.toFixed(2);
+  const key = currency + mostDigits;
+  // Left to itself, Intl would round away the minor unit of some currencies, such as the Iraqi dinar.
+  const digits = { minimumFractionDigits: minorDigits(currency), maximumFractionDigits: mostDigits };
+  const format = moneyFormats.get(key) ?? new Intl.NumberFormat(undefined, { style: 'currency', currency, ...digits });
+  moneyFormats.set(key, format);
+  return format.format(figure);
 }
 
+export const formatAmount = (amount: number, currency: string) => formatMoney(amount, currency);
+
 /** A unit price may be finer than the currency's minor unit, and rounding it would hide a difference. */
-export const formatPrice = (price: number, currency: string) =>
-  new Intl.NumberFormat(undefined, { style: 'currency', currency, maximumFractionDigits: 6 }).format(price);
+export const formatPrice = (price: number, currency: string) => formatMoney(price, currency, 6);
+
+const UNITS = [
+  [1e9, 'B'],
+  [1e6, 'M'],
+  [1e3, 'K'],
+] as const;
 
 /** A chart figure such as 4.5K. Hermes on iOS has no compact notation. */
 export function formatShort(amount: number): string {
-  const [unit, suffix] = Math.abs(amount) >= 999_950 ? [1e6, 'M'] : Math.abs(amount) >= 999.5 ? [1e3, 'K'] : [1, ''];
+  const [unit, suffix] = UNITS.find(([unit]) => Math.abs(amount) >= unit * 0.9995) ?? [1, ''];
   return `${formatNumber(Number((amount / unit).toFixed(suffix ? 1 : 0)))}${suffix}`;
 }
 
