@@ -1,4 +1,5 @@
 import type { Page } from '@playwright/test';
+import { accessFaults } from './screens/look.ts';
 import {
   daysAfter,
   expect,
@@ -6,6 +7,7 @@ import {
   Firm,
   openMailbox,
   PIN,
+  PIXEL,
   press,
   see,
   signIn,
@@ -52,8 +54,7 @@ test('a PO goes by email to a vendor without scripts, who invoices it and sees i
     await page.reload();
     await see(page, 'Acknowledged by Order desk');
     await press(page, 'Receive goods');
-    await press(page, 'Everything arrived');
-    await press(page, 'Record delivery');
+    await press(page, 'Receive all');
     await see(page, '12 of 12 received');
 
     await vendor.reload();
@@ -129,4 +130,53 @@ test('with no mail server the link is shared by hand; a new date is accepted, an
   await vendor.reload();
   await see(vendor, 'This link has ended');
   await vendor.close();
+});
+
+test('every portal page passes the access check and fits a small phone, light and dark', async ({ page, firm }) => {
+  await page.setViewportSize({ width: 320, height: 640 });
+  async function check(heading: string) {
+    await expect(page.getByRole('heading', { name: heading })).toBeVisible();
+    for (const colorScheme of ['light', 'dark'] as const) {
+      await page.emulateMedia({ colorScheme });
+      expect(await accessFaults(page), `${heading}, ${colorScheme}`).toEqual([]);
+    }
+    expect(await page.evaluate(() => document.documentElement.scrollWidth), heading).toBe(320);
+  }
+  const vendor = await firm.vendor({ name: 'Çağlayan Öğütücü İnşaat ve Ticaret Anonim Şirketi' });
+  const receipt = await firm.clerk.post('/receipts', { fileKey: await firm.clerk.upload(PIXEL) });
+  const lines = Array.from({ length: 120 }, (_, line) => [1000, 2500.25, `Deska dębowa łączona ${line}`]);
+  const order = await firm.order(vendor, lines, { attachmentIds: [receipt.id], vendorNote: 'Gate 3' });
+  const path = `/purchase-orders/${order.id}`;
+  await firm.clerk.put(`${path}/attachments/${receipt.id}`, { shared: true });
+  const { portalUrl } = await firm.clerk.post(`${path}/send`);
+
+  await page.goto(portalUrl);
+  await page.getByText('Propose another delivery date').click();
+  await page.getByText('Can’t supply this order?').click();
+  await check('Confirm this order');
+  await page.getByLabel(/^Tell .* why/).fill('No oak left');
+  await press(page, 'Decline order');
+  await check('Declined on');
+  await field(page, 'Your name').fill('Order desk');
+  await press(page, 'Acknowledge order');
+  await firm.receive(order, 10);
+
+  await follow(page, 'Send an invoice');
+  await field(page, 'Invoice number').fill('TY-1');
+  await page.getByRole('spinbutton').first().fill('1001');
+  await press(page, 'Send invoice');
+  await see(page, /^Only 1,?000 left/);
+  await check('Send an invoice');
+  await page.getByRole('spinbutton').first().fill('10');
+  await press(page, 'Send invoice');
+  await check('Your invoice has arrived');
+
+  await firm.clerk.patch(path, { version: (await firm.clerk.get(path)).version, vendorNote: 'Gate 4' });
+  await page.reload();
+  await check('This link has ended');
+  await firm.admin.post(`${path}/approve`, { version: (await firm.clerk.post(`${path}/submit`)).version });
+  await page.goto((await firm.clerk.post(`${path}/send`)).portalUrl);
+  await check('What changed');
+  await page.goto(`${portalUrl}x`);
+  await check('This link does not work');
 });

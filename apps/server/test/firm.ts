@@ -5,6 +5,11 @@ export const PASSWORD = 'copper-lantern-orchard-58';
 
 export const PIN = '481516';
 
+export const PIXEL = Buffer.from(
+  'iVBORw0KGgoAAAANSUhEUgAAAAIAAAACAQAAAABazTCJAAAADElEQVQI12M4wHAAAAMEAYHFO6KpAAAAAElFTkSuQmCC',
+  'base64',
+);
+
 export const daysAfter = (day, days) => new Date(Date.parse(day) + days * 86_400_000).toISOString().slice(0, 10);
 
 export class Person {

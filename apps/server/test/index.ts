@@ -14,11 +14,6 @@ export * from './settings.ts';
 export * from './pdf-text.ts';
 export * from './papers.ts';
 
-export const PIXEL = Buffer.from(
-  'iVBORw0KGgoAAAANSUhEUgAAAAIAAAACAQAAAABazTCJAAAADElEQVQI12M4wHAAAAMEAYHFO6KpAAAAAElFTkSuQmCC',
-  'base64',
-);
-
 /**
  * Runs a real server with data of its own for the tests of one file. Has `url` and `services` once they start.
  * Tests that replace a part of `services` pass `alone`, so that no second server takes their requests.

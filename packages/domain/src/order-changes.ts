@@ -20,3 +20,8 @@ export function revisionChanges(before: OrderTerms, after: OrderTerms, currency:
     { what: 'Note', from: before.vendorNote, to: after.vendorNote },
   ].filter(({ from, to }) => from !== to);
 }
+
+export function spellChange({ from, to }: OrderChange) {
+  if (from === null) return `Added: ${to}`;
+  return to === null ? `Removed: ${from}` : `${from} → ${to}`;
+}

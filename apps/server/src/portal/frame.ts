@@ -39,8 +39,14 @@ export const unknownPage = () =>
   plainPage('This link does not work', 'Check that you copied the whole link, or ask its sender for a new one.');
 
 export const endedPage = (visit: Visit) =>
-  plainPage(
-    'This link has ended',
-    html`It has expired, or was replaced or withdrawn. Look for a newer email, or ask ${whomToAsk(visit)}.`,
-    visit,
-  );
+  visit.order.status === 'cancelled'
+    ? plainPage(
+        'This order was cancelled',
+        html`Deliver nothing on it. This link has ended, so for questions ask ${whomToAsk(visit)}.`,
+        visit,
+      )
+    : plainPage(
+        'This link has ended',
+        html`It has expired, or was replaced or withdrawn. Look for a newer email, or ask ${whomToAsk(visit)}.`,
+        visit,
+      );

@@ -4,9 +4,11 @@ import { answerForms, answerNotices } from './answer-section.ts';
 import { frame, masthead, whomToAsk } from './frame.ts';
 import { html } from './html.ts';
 import { changesSection, linesSection } from './lines-section.ts';
-import { clipped, dayOf, fact, notice, type Refused } from './parts.ts';
+import { clipped, dayOf, fact, inParts, notice, type Refused } from './parts.ts';
 import type { Stage, VendorInvoice } from './vendor-invoices.ts';
 import type { Visit } from './visit.ts';
+
+const INVOICE_BYTES = 5000;
 
 const STAGES: Record<Stage, { word: string; joint?: string; tone: string }> = {
   received: { word: 'Received', joint: 'on', tone: 'grey' },
@@ -19,7 +21,8 @@ const STAGES: Record<Stage, { word: string; joint?: string; tone: string }> = {
 function invoiceRow({ kind, number, stage, day, total, currency, paid, paidOn }: VendorInvoice) {
   const { word, joint, tone } = STAGES[stage];
   const partly = paidOn && paid < total && `${spellMoney(paid, currency)} paid by ${spellDay(paidOn)}`;
-  return html`<li class="pair">
+  const steps = kind === 'invoice' && stage !== 'void' && `steps ${stage}`;
+  return html`<li class="pair ${steps}">
     <p>
       ${kind === 'credit_note' ? 'Credit note' : 'Invoice'} ${number ?? 'sent as a file'}
       <small><b class="${tone}">${word}${day && ` ${joint} ${spellDay(day)}`}</b></small>
@@ -29,17 +32,31 @@ function invoiceRow({ kind, number, stage, day, total, currency, paid, paidOn }:
   </li>`;
 }
 
+/** What is still to be paid comes first, and then the latest. */
+function invoiceList(invoices: VendorInvoice[]) {
+  const isDone = ({ stage }: VendorInvoice) => Number(stage === 'paid' || stage === 'void');
+  const rows = [...invoices]
+    .reverse()
+    .sort((first, second) => isDone(first) - isDone(second))
+    .map(invoiceRow);
+  const [shown = []] = inParts(rows, INVOICE_BYTES);
+  return html`<ul>
+      ${shown}
+    </ul>
+    ${rows.length > shown.length && html`<small>And ${rows.length - shown.length} earlier.</small>`}`;
+}
+
 const invoicesSection = ({ invoices, awaitsAnswer }: Visit, path: string) =>
   html`<section class="${invoices.length === 0 && 'screen'}">
     <h2>Your invoices</h2>
     ${
       invoices.length > 0
-        ? html`<ul>
-            ${invoices.map(invoiceRow)}
-          </ul>`
+        ? invoiceList(invoices)
         : html`<p class="grey">Send your invoice here, then come back to see when it will be paid.</p>`
     }
-    <a class="button screen ${awaitsAnswer && 'plain'}" href="${path}/invoice">Send an invoice</a>
+    <a class="button screen ${(awaitsAnswer || invoices.length > 0) && 'plain'}" href="${path}/invoice"
+      >Send an invoice</a
+    >
   </section>`;
 
 export const extensionOf = (mediaType: string) => mediaType.split('/')[1] ?? 'bin';
@@ -92,6 +109,7 @@ export function orderPage(visit: Visit, path: string, { refused, part = 1, justI
       <header>
         <p class="grey">Purchase order · sent ${dayOf(visit, link.sentAt)}</p>
         <h1>${orderTitle(order)}</h1>
+        <p><b>${spellMoney(order.total, order.currency)}</b> before tax</p>
         <p class="actions screen">
           ${visit.awaitsAnswer && html`<a class="button" href="#answer">Respond</a>`}
           <a class="button plain" href="${path}/pdf">Download PDF</a>

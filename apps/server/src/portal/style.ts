@@ -29,14 +29,17 @@ nav, .actions, .buyer { display: flex; align-items: center; gap: 12px }
 nav small, .actions a { flex: 1 }
 nav a, .back, .files a { display: inline-block; padding: 11px 0; font-weight: 600 }
 .files { gap: 0 } .files li { align-items: center; padding: 0 }
-.actions { margin-top: 16px; max-width: 400px }
+.actions { flex-wrap: wrap; margin-top: 16px; max-width: 400px } .actions a { min-width: fit-content }
 .buyer { margin-bottom: 8px; font-size: 1.125rem; font-weight: 600 }
 .buyer span { display: grid; flex: none; place-items: center; width: 40px; height: 40px; border-radius: 50%; background: #7DD3A8; color: #0A0A0C }
 .typed { white-space: pre-line } .wide { grid-column: 1 / -1 }
 .notice { gap: 2px; padding: 14px 20px; background: color-mix(in srgb, currentColor 9%, var(--card)) }
 .notice h2 { font: inherit; font-weight: 600 } .notice p { color: var(--text) }
-.pair { display: flex; justify-content: space-between; gap: 16px; break-inside: avoid }
-.pair > :last-child { flex: none; max-width: 55%; text-align: right; font-variant-numeric: tabular-nums }
+.steps::after { content: ''; flex: 100%; height: 8px; margin-top: 10px; background: linear-gradient(90deg, #7DD3A8 var(--done), var(--rule) 0); mask: linear-gradient(90deg, #000 calc(100% - 4px), #0000 0) 0 / 25% }
+.received { --done: 25% } .approved { --done: 50% } .scheduled { --done: 75% } .paid { --done: 100% }
+.pair { display: flex; flex-wrap: wrap; gap: 0 16px; break-inside: avoid }
+.pair > :first-child { flex: 1 1 7.5rem }
+.pair > :last-child { margin-left: auto; text-align: right; font-variant-numeric: tabular-nums }
 .total { border-top: 1px solid var(--rule); padding-top: 12px; font-size: 1.125rem; font-weight: 600 }
 label { display: grid; gap: 6px; align-items: center } legend { padding: 8px 0 }
 input, textarea, button, .button { width: 100%; min-height: 52px; padding: 13px 16px; font: inherit }
@@ -48,11 +51,13 @@ button, .button { border: 1px solid transparent; border-radius: 26px; background
 :is(button, .button, summary):active { opacity: .7 }
 summary { padding: 11px 0; color: var(--grey); cursor: pointer } details form { padding-bottom: 12px }
 .grey { color: var(--grey) } .good { color: var(--good) } .bad { color: var(--bad) } .info { color: var(--info) }
+@media screen and (max-width: 360px) { dl { grid-template-columns: 1fr } }
 @page { margin: 18mm }
 @media print {
   body { background: none; font-size: 10pt }
   main { display: block; max-width: none; padding: 0 }
   section, .notice { margin-top: 12px; padding: 12px 0 0; border-top: 1px solid var(--rule); border-radius: 0; background: none }
+  ul { gap: 4px } li + li { padding-top: 4px } small, dt { font-size: 9pt }
   h2 { break-after: avoid } footer { margin-top: 24px }
-  .screen, .buyer span, nav a { display: none }
+  .screen, .buyer span, nav a, .steps::after { display: none }
 }`;

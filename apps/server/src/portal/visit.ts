@@ -1,25 +1,11 @@
 import { isOpenOrder } from '@payables/domain';
-import { changesSince, findRevision, linkState } from '#features/purchase-orders';
+import { changesForVendor, linkState } from '#features/purchase-orders';
 import { audit } from '#platform/audit';
 import { fromJson } from '#platform/database/json';
 import type { OrderRow } from '#platform/database/tables/index';
 import type { CompanyScope } from '#platform/scope';
 import type { CompanyTx } from '#platform/write';
 import { readInvoices } from './vendor-invoices.ts';
-
-/** Against the last revision that the vendor was sent, since they may never have seen the one before this. */
-async function changesForVendor(scope: CompanyScope, order: OrderRow) {
-  if (order.revision === 1) return [];
-  const earlier = await scope.db
-    .selectFrom('portalLinks')
-    .select('revision')
-    .where('poId', '=', order.id)
-    .where('revision', '<', order.revision)
-    .orderBy('id', 'desc')
-    .limit(1)
-    .executeTakeFirst();
-  return changesSince(earlier && (await findRevision(scope, order.id, earlier.revision)), order);
-}
 
 async function sharedFiles({ db }: CompanyScope, order: OrderRow) {
   const ids = fromJson(order.sharedIds);

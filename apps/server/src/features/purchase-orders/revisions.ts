@@ -60,3 +60,17 @@ export async function columnsInForce(scope: CompanyScope, order: OrderRow) {
 
 export const changesSince = (kept: OrderRevisionRow | undefined, order: OrderRow) =>
   kept ? revisionChanges(termsOf(kept), termsOf(order), order.currency) : [];
+
+/** Against the last revision that the vendor was sent, since they may never have seen the one before this. */
+export async function changesForVendor(scope: CompanyScope, order: OrderRow) {
+  if (order.revision === 1) return [];
+  const earlier = await scope.db
+    .selectFrom('portalLinks')
+    .select('revision')
+    .where('poId', '=', order.id)
+    .where('revision', '<', order.revision)
+    .orderBy('id', 'desc')
+    .limit(1)
+    .executeTakeFirst();
+  return changesSince(earlier && (await findRevision(scope, order.id, earlier.revision)), order);
+}

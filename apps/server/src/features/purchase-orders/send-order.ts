@@ -17,7 +17,11 @@ export async function sendOrder(tx: Tx, id: string) {
   const previous = await latestLink(tx, order);
   // The vendor's answer to this same revision stands, unless the link was revoked for being in the wrong hands.
   const answered = previous?.endedAt ? undefined : previous;
-  const link = { id: newId(), expiresAt: addMinutes(tx.now, PORTAL_LINK_DAYS * DAY_MINUTES) };
+  const link = {
+    id: newId(),
+    expiresAt: addMinutes(tx.now, PORTAL_LINK_DAYS * DAY_MINUTES),
+    acknowledgement: answered?.acknowledgement ?? null,
+  };
   await endLinks(tx, id);
   await tx.db
     .insertInto('portalLinks')
@@ -28,7 +32,6 @@ export async function sendOrder(tx: Tx, id: string) {
       sentBy: tx.user.id,
       sentAt: tx.now,
       chaseAt: firstReminderAt(tx.now),
-      acknowledgement: answered?.acknowledgement ?? null,
       proposal: answered?.proposal ?? null,
     })
     .execute();
@@ -37,7 +40,7 @@ export async function sendOrder(tx: Tx, id: string) {
     .set({ status: deliveryStatus(linesInForce(order), true) })
     .where('id', '=', id)
     .execute();
-  await mailOrder(tx, order, link);
+  await mailOrder(tx, order, link, !!previous);
   await audit(tx, {
     refType: 'purchase_order',
     refId: id,

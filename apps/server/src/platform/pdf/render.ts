@@ -29,9 +29,11 @@ function drawSideBySide(sheet: Sheet, blocks: Block[], style: Style, top: number
   return Math.max(...ends) + 14;
 }
 
+const totalsHeight = (totals: Entry[]) => 12 + totals.length * 22;
+
 function drawTotals(sheet: Sheet, totals: Entry[], top: number) {
   const box = { x: MARGIN + contentWidth(sheet) / 2, width: contentWidth(sheet) / 2 - 6 };
-  let y = roomFor(sheet, top + 12, totals.length * 22);
+  let y = roomFor(sheet, top, totalsHeight(totals)) + 12;
   totals.forEach(({ label, value }, at) => {
     const style = at === totals.length - 1 ? 'total' : 'body';
     put(sheet, style, label, y, box);
@@ -68,7 +70,7 @@ export async function renderPdf(document: BusinessDocument): Promise<Buffer> {
   let y = drawHeading(sheet, document);
   y = drawSideBySide(sheet, parties, 'body', y);
   y = drawSideBySide(sheet, factBlocks, 'strong', y);
-  y = drawTable(sheet, columns, rows, y + 6);
+  y = drawTable(sheet, columns, rows, y + 6, totalsHeight(totals));
   drawNotes(sheet, notes, drawTotals(sheet, totals, y));
   drawFooters(sheet, document);
   sheet.end();

@@ -66,6 +66,9 @@ export interface Box {
 export const measure = (sheet: Sheet, style: Style, text: string, width: number) =>
   styled(sheet, style).heightOfString(printable(text), { width });
 
+export const lineWidth = (sheet: Sheet, style: Style, text: string) =>
+  styled(sheet, style).widthOfString(printable(text));
+
 /** Draws text from `y` down, and answers where it ends. */
 export const put = (sheet: Sheet, style: Style, text: string, y: number, { x, ...box }: Box) =>
   styled(sheet, style).text(printable(text), x, y, { ...box, ellipsis: box.height !== undefined }).y;

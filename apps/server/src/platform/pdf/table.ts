@@ -1,10 +1,18 @@
 import type { Column } from './document.ts';
-import { type Box, contentWidth, INK, MARGIN, measure, put, roomFor, rule, type Sheet } from './sheet.ts';
+import { type Box, contentWidth, INK, lineWidth, MARGIN, measure, put, roomFor, rule, type Sheet } from './sheet.ts';
 
 const HEADER = 24;
 const PAD = 6;
 /** A taller row starts where it is and runs on, rather than leave most of a page empty. */
 const KEPT_WHOLE = 160;
+
+/** A figure is never broken over two lines, so its column grows to hold it. */
+const fitted = (sheet: Sheet, columns: Column[], rows: string[][]) =>
+  columns.map((column, at) => {
+    if (column.align !== 'right') return column;
+    const longest = rows.map((row) => row[at] ?? '').reduce((a, b) => (b.length > a.length ? b : a), '');
+    return { ...column, width: Math.max(column.width ?? 0, lineWidth(sheet, 'body', longest) + 3 * PAD) };
+  });
 
 function cellBoxes(sheet: Sheet, columns: Column[]): Box[] {
   const rest = columns.reduce((left, { width = 0 }) => left - width, contentWidth(sheet));
@@ -15,9 +23,12 @@ function cellBoxes(sheet: Sheet, columns: Column[]): Box[] {
   });
 }
 
-/** Draws the rows from `top` down, with the header on each page that they reach. Answers where they end. */
-export function drawTable(sheet: Sheet, columns: Column[], rows: string[][], top: number) {
-  const boxes = cellBoxes(sheet, columns);
+/**
+ * Draws the rows from `top` down, with the header on each page that they reach, and answers where they end. The last
+ * row leaves `roomAfter` on its page, so that a total never stands alone.
+ */
+export function drawTable(sheet: Sheet, columns: Column[], rows: string[][], top: number, roomAfter: number) {
+  const boxes = cellBoxes(sheet, fitted(sheet, columns, rows));
   const flowing = columns.findIndex(({ width }) => width === undefined);
   const lastPage = () => sheet.bufferedPageRange().count - 1;
   function drawHeader(y: number) {
@@ -32,7 +43,8 @@ export function drawTable(sheet: Sheet, columns: Column[], rows: string[][], top
   for (const row of rows) {
     const cells = boxes.map((box, at) => ({ box, text: row[at] ?? '' }));
     const height = Math.max(...cells.map(({ box, text }) => measure(sheet, 'body', text, box.width)));
-    const start = roomFor(sheet, y, Math.min(height, KEPT_WHOLE) + 2 * PAD) + PAD;
+    const start =
+      roomFor(sheet, y, Math.min(height, KEPT_WHOLE) + 2 * PAD + (row === rows.at(-1) ? roomAfter : 0)) + PAD;
     const page = lastPage();
     const inOrder = [...cells.filter((_, at) => at !== flowing), ...cells.filter((_, at) => at === flowing)];
     for (const { box, text } of inOrder) put(sheet, 'body', text, start, box);

@@ -1,10 +1,5 @@
-import type { OrderChange, PurchaseOrder } from '@payables/domain';
+import { spellChange, type PurchaseOrder } from '@payables/domain';
 import { Card, Row, Section } from '@/components';
-
-function spellChange({ from, to }: OrderChange) {
-  if (from === null) return `Added: ${to}`;
-  return to === null ? `Removed: ${from}` : `${from} → ${to}`;
-}
 
 export function Changes({ order: { changes, revision } }: { order: PurchaseOrder }) {
   if (changes.length === 0) return null;

@@ -1,10 +1,8 @@
-import { spawnSync } from 'node:child_process';
 import { afterAll, beforeAll, expect, test } from 'vitest';
-import { Firm, openMailbox, useServer } from '#testing';
+import { Firm, openMailbox, pdfText, useServer } from '#testing';
 
 const mailbox = await openMailbox();
 const server = useServer({ SMTP_URL: mailbox.url });
-const hasPoppler = !spawnSync('pdftotext', ['-v']).error;
 let firm;
 beforeAll(async () => {
   firm = await Firm.open(server.url, { name: 'Žluťoučký kůň\r\nBcc: spy@example.test' });
@@ -47,14 +45,22 @@ test('mail is tried again, unless the PO was cancelled meanwhile', async () => {
   expect([mailbox.to('kept@vendor.test').length, mailbox.to('gone@vendor.test').length]).toEqual([1, 0]);
 });
 
-test.skipIf(!hasPoppler)('the PDF holds every line over several pages, in any Latin script', async () => {
+test('the PDF holds every line over several pages, in any Latin script', async () => {
   const names = ['Łódź żółć', 'Příliš žluťoučký', 'İğne şişe', 'Țară șură', 'Gỗ sồi Việt', '<b>(Oak)\\'];
   const lines = Array.from({ length: 60 }, (_, place) => [1, 2, `${names[place % names.length]} ${place}.`]);
   const order = await firm.order(await firm.vendor(), lines, { vendorNote: 'Rear dock' });
-  const input = await firm.clerk.get(`${pathOf(order)}/pdf`);
-  const text = spawnSync('pdftotext', ['-raw', '-', '-'], { input }).stdout.toString();
+  const text = await pdfText(await firm.clerk.get(`${pathOf(order)}/pdf`));
   for (const words of [...lines.map((line) => line[2]), 'Page 3 of', '120.00 USD', 'Net 30 days', 'Rear dock'])
     expect(text).toContain(words);
+});
+
+test('the PDF keeps a long figure on one line, and its total on a page with a line', async () => {
+  const vendor = await firm.vendor();
+  for (let count = 15; count <= 20; count++) {
+    const order = await firm.order(vendor, Array(count).fill([12345.6789, 1]));
+    const pages = (await pdfText(await firm.clerk.get(`${pathOf(order)}/pdf`))).split('\f');
+    expect(pages.find((page) => page.includes('Total before tax'))).toContain('12,345.6789');
+  }
 });
 
 test('the buyer is reminded once of a missing answer, and once of a link about to expire', async () => {
@@ -86,4 +92,29 @@ test('suggestions give each thing once, at the price last approved', async () =>
     lines: [{ desc: 'Oak boards', qty: 2, unitPrice: 11 }],
     deliveryAddress: '4 Mill Lane',
   });
+});
+
+test('a second letter says that it is the same order, and a revision says what changed', async () => {
+  const order = await sentTo('twice@vendor.test');
+  await server.sendMail();
+  await firm.clerk.post(`${pathOf(order)}/send`);
+  await server.sendMail();
+  await firm.clerk.patch(pathOf(order), { version: order.version, lines: [{ ...order.lines[0], qty: 5 }] });
+  const { version } = await firm.clerk.post(`${pathOf(order)}/submit`);
+  await firm.admin.post(`${pathOf(order)}/approve`, { version });
+  const { portalUrl } = await firm.clerk.post(`${pathOf(order)}/send`);
+  await server.sendMail();
+  const [first, again, revised] = mailbox.to('twice@vendor.test').map(({ text }) => text);
+  expect(first).not.toMatch(/same order|replaces/);
+  expect(again).toContain('the same order with a new link');
+  expect(revised).toContain('- Oak boards: 3 × 10.00 → 5 × 10.00');
+
+  await firm.clerk.post(`${pathOf(order)}/cancel`, { reason: 'Found cheaper' });
+  const page = await fetch(server.url + new URL(portalUrl).pathname);
+  const text = await page.text();
+  expect([page.status, text.includes('This order was cancelled'), text.includes('cheaper')]).toEqual([
+    410,
+    true,
+    false,
+  ]);
 });
