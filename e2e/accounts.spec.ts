@@ -1,6 +1,19 @@
 import { randomUUID } from 'node:crypto';
 import type { Page } from '@playwright/test';
-import { expect, field, PASSWORD, press, see, signIn, tab, test } from './support/index.ts';
+import {
+  expect,
+  field,
+  Firm,
+  openMailbox,
+  PASSWORD,
+  press,
+  see,
+  signIn,
+  signUp,
+  startServer,
+  tab,
+  test,
+} from './support/index.ts';
 
 async function openFromMore(page: Page, entry: string) {
   await tab(page, 'More').click();
@@ -64,6 +77,63 @@ test('an invite link admits one person, with the role and limit given', async ({
   await expect(field(page, 'Email')).toBeVisible();
   await page.goto(link);
   await see(page, 'This link has ended');
+});
+
+test('an open invite is revoked, and a new one admits an account that has no company', async ({ page, firm }) => {
+  const { email } = await signUp(firm.url, 'Eli Early');
+  const invite = async () => {
+    const { token } = await firm.admin.post(`/companies/${firm.id}/invites`, { email, role: 'clerk' });
+    return `/sign-up?token=${token}`;
+  };
+  const revoked = await invite();
+  await signIn(page, firm.admin);
+  await openFromMore(page, 'People');
+  await press(page, new RegExp(`^${email}`));
+  await press(page, 'Revoke invite');
+  await expect(page.getByText('Invited, not yet joined')).toBeHidden();
+
+  await page.goto(revoked);
+  await press(page, 'Sign out and continue');
+  await see(page, 'This link has ended');
+  await page.goto(await invite());
+  await field(page, 'Password').fill(PASSWORD);
+  await press(page, 'Sign in and join');
+  await expect(tab(page, 'Invoices')).toBeVisible();
+});
+
+test('with a mail server, an invite and a forgotten password need no link passed by hand', async ({ page }) => {
+  test.slow();
+  const mailbox = await openMailbox();
+  const { url, stop } = await startServer('start', { SMTP_URL: mailbox.url });
+  const email = 'ivo@example.test';
+  async function openLetter(place: number) {
+    await expect.poll(() => mailbox.to(email).length).toBeGreaterThan(place);
+    await page.goto(mailbox.to(email)[place].text.match(/http\S+/)[0]);
+  }
+  try {
+    await signIn(page, (await Firm.open(url)).admin);
+    await page.goto(`${url}/settings/invite`);
+    await field(page, 'Email').fill(email);
+    await press(page, 'Send invite');
+    await openLetter(0);
+    await press(page, 'Sign out and continue');
+    await field(page, 'Your name').fill('Ivo Invitee');
+    await field(page, 'Password').fill(PASSWORD);
+    await press(page, 'Create account');
+    await tab(page, 'More').click();
+    await press(page, 'Sign out');
+
+    await field(page, 'Email').fill(email);
+    await press(page, "Can't get in?");
+    await press(page, 'Email me a reset link');
+    await openLetter(1);
+    await field(page, 'New password').fill('walnut-harbour-violin-31');
+    await field(page, 'New password').press('Enter');
+    await expect(tab(page, 'More')).toBeVisible();
+  } finally {
+    await stop();
+    await mailbox.close();
+  }
 });
 
 test('a stand-in gets the approvals of someone who is away', async ({ page, firm }) => {

@@ -11,6 +11,7 @@ import {
   percentFigure,
   shortText,
 } from './fields.ts';
+import { mailStateSchema } from './mail.ts';
 import { ROLES } from './roles.ts';
 
 const role = z.enum(ROLES, 'Choose a role.');
@@ -66,6 +67,8 @@ export type Session = z.infer<typeof sessionSchema>;
 
 /** POST /auth/sign-in → session */
 export const signInBody = z.object({ email: emailText, password: typedPassword });
+/** POST /auth/forgot-password */
+export const forgotPasswordBody = signInBody.pick({ email: true });
 /** POST /auth/sign-up → session */
 export const signUpBody = z.object({
   email: emailText,
@@ -128,6 +131,8 @@ export const openInviteSchema = z.object({
   expiresAt: z.string(),
   expired: z.boolean(),
   canRevoke: z.boolean(),
+  /** Absent where no mail server is set. */
+  mail: mailStateSchema.optional(),
 });
 export type OpenInvite = z.infer<typeof openInviteSchema>;
 /** An invite, or the answer of POST /users/:id/reset-link. Works once. */

@@ -26,6 +26,9 @@ export const accountApi = api.injectEndpoints({
     invitation: build.query<Invitation, string>({
       query: (token) => ({ url: '/auth/invite', method: 'POST', body: { token } }),
     }),
+    mailResetLink: build.mutation<unknown, { email: string }>({
+      query: (body) => ({ url: '/auth/forgot-password', method: 'POST', body }),
+    }),
     updateProfile: build.mutation<User, z.infer<typeof profileBody>>({
       query: (body) => ({ url: '/me', method: 'PATCH', body }),
       invalidatesTags: ['Me', 'User'],
@@ -36,5 +39,10 @@ export const accountApi = api.injectEndpoints({
   }),
 });
 
-export const { useServerInfoQuery, useInvitationQuery, useUpdateProfileMutation, useChangePasswordMutation } =
-  accountApi;
+export const {
+  useServerInfoQuery,
+  useInvitationQuery,
+  useMailResetLinkMutation,
+  useUpdateProfileMutation,
+  useChangePasswordMutation,
+} = accountApi;

@@ -1,5 +1,6 @@
 import {
   changePasswordBody,
+  forgotPasswordBody,
   invitationSchema,
   inviteLookupBody,
   profileBody,
@@ -18,6 +19,7 @@ import { changePassword, resetPassword } from './change-password.ts';
 import { editProfile } from './edit-profile.ts';
 import { joinCompany } from './join-company.ts';
 import { describeInvite } from './links.ts';
+import { mailResetLink } from './mail-reset-link.ts';
 import { toUser } from './queries.ts';
 import { refreshSession, signOut } from './sessions.ts';
 import { signIn } from './sign-in.ts';
@@ -75,6 +77,13 @@ export const accountRoutes = [
     body: inviteLookupBody,
     response: userSchema,
     run: ({ services, caller }, { body }) => joinCompany(services, caller, body.token),
+  }),
+  open({
+    path: '/auth/forgot-password',
+    summary: 'Have a reset link emailed, where a mail server is set',
+    body: forgotPasswordBody,
+    response: nothing,
+    run: (services, { body }) => mailResetLink(services, body.email).then(() => ({})),
   }),
   open({
     path: '/auth/reset-password',

@@ -1,7 +1,8 @@
 import Server from 'lucide-react-native/icons/server';
 import { View } from 'react-native';
-import { Button, Copy, Notice, Sheet, TextField } from '@/components';
+import { Button, Notice, TextField } from '@/components';
 import { DemoRoles } from '../components/DemoRoles';
+import { LockedOutSheet } from '../components/LockedOutSheet';
 import { ServerSheet } from '../components/ServerSheet';
 import { WelcomePage } from '../components/WelcomePage';
 import { useSignIn } from '../hooks/useSignIn';
@@ -62,13 +63,9 @@ export function SignInScreen() {
       {page.sheet === 'server' && (
         <ServerSheet address={page.server} onChosen={page.chooseServer} onClose={closeSheet} />
       )}
-      <Sheet visible={page.sheet === 'forgot'} title="Can't get in?" onClose={closeSheet}>
-        <Copy muted>
-          If you forgot your password, ask your company’s admin for a reset link. They find it under More, People, then
-          your name.
-        </Copy>
-        <Copy muted>If you have no account yet, ask them for an invite link.</Copy>
-      </Sheet>
+      {page.sheet === 'forgot' && (
+        <LockedOutSheet email={page.typedEmail} sendsMail={page.sendsMail} onClose={closeSheet} />
+      )}
     </WelcomePage>
   );
 }

@@ -2,7 +2,7 @@ import type { OpenInvite } from '@payables/domain';
 import { router } from 'expo-router';
 import MailPlus from 'lucide-react-native/icons/mail-plus';
 import { useState } from 'react';
-import { Button, Card, Copy, Row, Section, Sheet, toast } from '@/components';
+import { Button, Card, Copy, MailRow, Row, Section, Sheet, toast } from '@/components';
 import { showFailure, useMe } from '@/data';
 import { useOpenInvitesQuery, useRevokeInviteMutation } from '@/data/endpoints/company';
 import { formatDay } from '@/format';
@@ -37,9 +37,9 @@ export function OpenInvites() {
           <Row
             key={invite.id}
             icon={MailPlus}
-            tone={invite.expired ? 'neutral' : 'waiting'}
+            tone={invite.mail?.state === 'failed' ? 'bad' : invite.expired ? 'neutral' : 'waiting'}
             title={invite.email}
-            note={describe(invite)}
+            note={`${describe(invite)}${invite.mail?.state === 'failed' ? '\nThe email failed' : ''}`}
             onPress={invite.canRevoke ? () => setOpened(invite) : undefined}
           />
         ))}
@@ -47,6 +47,11 @@ export function OpenInvites() {
       {opened && (
         <Sheet visible title={opened.email} onClose={close}>
           <Copy muted>{`${describe(opened)}. A new invite ends the old link.`}</Copy>
+          {opened.mail && (
+            <Card variant="rows">
+              <MailRow mail={opened.mail} />
+            </Card>
+          )}
           <Button label="Invite again" variant="outlined" onPress={() => inviteAgain(opened)} />
           <Button label="Revoke invite" variant="danger" loading={revoking.isLoading} onPress={() => revoke(opened)} />
         </Sheet>

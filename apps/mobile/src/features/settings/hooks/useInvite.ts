@@ -2,7 +2,8 @@ import { zodResolver } from '@hookform/resolvers/zod';
 import { can, inviteBody, type Role } from '@payables/domain';
 import { useLocalSearchParams } from 'expo-router';
 import { useForm, useWatch } from 'react-hook-form';
-import { showFailure, useMe } from '@/data';
+import { serverAddress, showFailure, useMe } from '@/data';
+import { useServerInfoQuery } from '@/data/endpoints/account';
 import { useInviteMemberMutation } from '@/data/endpoints/company';
 import { ROLE_CHOICES } from '../people';
 import { useLimitField } from './useLimitField';
@@ -22,8 +23,11 @@ export function useInvite() {
   const role = useWatch({ control, name: 'role' });
   const limitField = useLimitField(role);
 
+  const sendsMail = !!useServerInfoQuery(serverAddress()).data?.sendsMail;
+
   return {
     control,
+    sendsMail,
     roles: ROLE_CHOICES.filter(({ value }) => can(user.role, 'administer') || !can(value, 'review')),
     roleHint: ROLE_CHOICES.find(({ value }) => value === role)?.note,
     limitField,

@@ -1,12 +1,13 @@
-import { Button, Card, LinkCard, NumberField, Page, PickField, TextField } from '@/components';
+import { Button, Card, LinkCard, Notice, NumberField, Page, PickField, TextField } from '@/components';
 import { forRole } from '../components/forRole';
 import { useInvite } from '../hooks/useInvite';
 
 function InvitePage() {
-  const { control, roles, roleHint, limitField, link, recipient, saving, save, startOver } = useInvite();
+  const { control, sendsMail, roles, roleHint, limitField, link, recipient, saving, save, startOver } = useInvite();
   if (link) {
     return (
       <Page title="Invite ready">
+        {sendsMail && <Notice tone="good" message={`An email with this link is on its way to ${recipient}.`} />}
         <LinkCard label="Invite link" recipient={recipient} link={link} />
         <Button label="Invite someone else" variant="text" onPress={startOver} />
       </Page>
@@ -15,7 +16,14 @@ function InvitePage() {
   return (
     <Page
       title="Invite someone"
-      footer={<Button label="Create invite link" size="footer" loading={saving} onPress={save} />}
+      footer={
+        <Button
+          label={sendsMail ? 'Send invite' : 'Create invite link'}
+          size="footer"
+          loading={saving}
+          onPress={save}
+        />
+      }
     >
       <Card variant="form">
         <TextField
