@@ -23,6 +23,8 @@ export const cardTransactionSchema = z.object({
   currency: z.string(),
   receiptId: z.string().nullable(),
   reconciled: z.boolean(),
+  /** In a list: a free receipt is suggested for it. */
+  hasSuggestion: z.boolean().optional(),
 });
 export type CardTransaction = z.infer<typeof cardTransactionSchema>;
 export const cardQuery = pageQuery.extend({ filter: z.enum(['unpaired', 'paired']).optional() });
@@ -74,16 +76,17 @@ export const POSTING_DAYS = 5;
 const TIP_SHARE = 0.25;
 export const SUGGESTED_SCORE = 4;
 
-/**
- * An equal amount is suggested when the date or merchant agrees; an amount with a tip on it needs both. An amount in
- * another currency says nothing.
- */
+/** The charge is the receipt's amount, or that with a tip on it. An amount in another currency says nothing. */
+export function mayBeFor({ amount, currency }: StatementRow, receipt: CardReceipt) {
+  const share = receipt.amount && (receipt.currency ?? currency) === currency ? Math.abs(amount) / receipt.amount : 0;
+  return share >= 1 && share <= 1 + TIP_SHARE;
+}
+
+/** An equal amount is suggested when the date or merchant agrees; an amount with a tip on it needs both. */
 export function pairScore(charge: StatementRow, receipt: CardReceipt) {
-  const isComparable = (receipt.currency ?? charge.currency) === charge.currency;
-  const extra = receipt.amount && isComparable ? Math.abs(charge.amount) / receipt.amount - 1 : Infinity;
   const gap = receipt.date ? Math.abs(daysBetween(receipt.date, charge.date)) : Infinity;
   const words = foldText(receipt.merchant ?? '').match(/\p{L}{4,}/gu) ?? [];
-  const forAmount = extra === 0 ? 3 : extra > 0 && extra <= TIP_SHARE ? 1 : 0;
+  const forAmount = !mayBeFor(charge, receipt) ? 0 : Math.abs(charge.amount) === receipt.amount ? 3 : 1;
   const forDate = gap <= POSTING_DAYS ? 2 - gap / (2 * POSTING_DAYS) : 0;
   const forMerchant = words.some((word) => foldText(charge.merchant).includes(word)) ? 1.5 : 0;
   return forAmount + forDate + forMerchant;

@@ -11,14 +11,8 @@ import {
 import * as z from 'zod';
 import { command, nothing, query } from '#platform/http/route';
 import { importStatement, planImport, receiveStatement } from './import-statement.ts';
-import {
-  deleteTransaction,
-  enterTransaction,
-  listCandidates,
-  listTransactions,
-  readPairedReceipt,
-  setReceipt,
-} from './transactions.ts';
+import { listCandidates, markSuggestions, readPairedReceipt, setReceipt } from './pairing.ts';
+import { deleteTransaction, enterTransaction, listTransactions } from './transactions.ts';
 
 const access = 'books';
 const response = cardTransactionSchema;
@@ -30,7 +24,7 @@ export const cardRoutes = [
     access,
     query: cardQuery,
     response: pageOf(response),
-    run: (scope, { query }) => listTransactions(scope, query),
+    run: async (scope, { query }) => markSuggestions(scope, await listTransactions(scope, query)),
   }),
   command({
     path: '/card-transactions',

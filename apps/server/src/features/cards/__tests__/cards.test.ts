@@ -68,3 +68,18 @@ test('a statement keeps the currency that it names, and its preview totals every
   const { body } = await clerk.try('POST', '/card-transactions/import', statement({}, '2026-03-14,Fuel,61.2049'));
   expect(body.message).toBe('The amount 61.2049 at Fuel on 2026-03-14 has more than the 2 decimals of USD.');
 });
+
+test('the unpaired list marks a charge with a tip on its receipt, and leaves repayments out', async () => {
+  const { clerk, today: date } = await Firm.open(server.url);
+  for (const [merchant, amount] of [
+    ['HARBOUR CAFE 0231', 23],
+    ['TAXI', 23],
+    ['PAYMENT THANK YOU', -46],
+  ])
+    await clerk.post('/card-transactions', { cardLast4: '4242', merchant, amount, date });
+  await clerk.post('/receipts', { fileKey: await clerk.upload(PIXEL), merchant: 'Harbour Café', amount: 20, date });
+  expect((await clerk.get('/card-transactions?filter=unpaired')).items).toMatchObject([
+    { merchant: 'TAXI', hasSuggestion: false },
+    { merchant: 'HARBOUR CAFE 0231', hasSuggestion: true },
+  ]);
+});
