@@ -1,13 +1,8 @@
-import { button, daysAfter, expect, field, inView, press, see, signIn, tab, test } from './support/index.ts';
-
-const PICTURE = Buffer.from(
-  'iVBORw0KGgoAAAANSUhEUgAAAAIAAAACAQAAAABazTCJAAAADElEQVQI12M4wHAAAAMEAYHFO6KpAAAAAElFTkSuQmCC',
-  'base64',
-);
+import { button, daysAfter, expect, field, inView, PIXEL, press, see, signIn, tab, test } from './support/index.ts';
 
 const addReceipt = async (person, fields) =>
   person.post('/receipts', {
-    fileKey: await person.upload(PICTURE),
+    fileKey: await person.upload(PIXEL),
     merchant: 'Harbour Cafe',
     amount: 18.4,
     ...fields,
@@ -80,7 +75,8 @@ test('a statement that leaves its date order open asks, and a charge is paired w
     'Choose a CSV or OFX file',
     'Date;Description;Amount\n02/03/2026;CAFÉ MÜNSTER;18,40\n04/03/2026;Rail fare;61,00\n',
   );
-  await press(page, 'Day first');
+  await press(page, 'Month first');
+  await press(page, 'Swap day and month');
   await see(page, 'Mar 2, 2026');
   await press(page, 'Import');
 
@@ -108,4 +104,25 @@ test('vendors are imported after a preview, and a twin is pointed out as it is t
   await press(page, 'New vendor');
   await field(page, 'Name').fill('Alder timber');
   await expect(button(page, 'Open Alder Timber Ltd')).toBeVisible();
+});
+
+test('a corrected receipt becomes an expense, which stays on its form until it has a rate', async ({ page, firm }) => {
+  const employee = await firm.hire('employee');
+  const receipt = await addReceipt(employee, { date: firm.today, currency: 'EUR' });
+  await signIn(page, employee);
+  await page.goto(`/receipt/${receipt.id}`);
+  await field(page, 'Amount').fill('19.40');
+  await press(page, /^File as an expense/);
+  await expect(page.getByRole('checkbox', { name: /Harbour Cafe/ })).toBeChecked();
+  await expect(field(page, 'Amount')).toHaveValue('19.4');
+  await press(page, /^Category/);
+  await page.getByText('Meals', { exact: true }).click();
+  await press(page, 'Submit for approval');
+  await expect(field(page, 'Exchange rate')).toHaveAttribute('aria-invalid', 'true');
+  await field(page, 'Exchange rate').fill('1.08');
+  await press(page, 'Submit for approval');
+  await see(page, 'Awaiting approval');
+  expect((await employee.get('/expenses')).items).toMatchObject([
+    { status: 'pending', amount: 19.4, fxRate: 1.08, receiptIds: [receipt.id] },
+  ]);
 });

@@ -1,6 +1,6 @@
 import type { Page } from '@playwright/test';
 import { invoicePicture } from './support/invoice-picture.ts';
-import { daysAfter, expect, field, inView, press, see, signIn, tab, test } from './support/index.ts';
+import { button, daysAfter, expect, field, inView, PIXEL, press, see, signIn, tab, test } from './support/index.ts';
 
 async function fillLine(page: Page, line: number, [desc, qty, price]: [string, string, string]) {
   const fields = page.getByRole('group', { name: `Line ${line}` });
@@ -51,8 +51,7 @@ test('an employee receives part, then the rest, then returns some', async ({ pag
   await see(page, '6 of 10 received');
 
   await press(page, 'Receive goods');
-  await press(page, 'Everything arrived');
-  await press(page, 'Record delivery');
+  await press(page, 'Receive all');
   await see(page, '10 of 10 received');
 
   await press(page, 'Return goods');
@@ -99,8 +98,7 @@ test('a late delivery is found by its filter, and recorded with a photo', async 
   await press(page, 'Choose from photos');
   await (await chooser).setFiles({ name: 'note.png', mimeType: 'image/png', buffer });
   await see(page, 'Remove photo');
-  await press(page, 'Everything arrived');
-  await press(page, 'Record delivery');
+  await press(page, 'Receive all');
   await press(page, /^Received /);
   await expect(page.getByRole('dialog').getByRole('img').first()).toBeVisible();
   expect((await firm.clerk.get('/goods-receipts')).items).toMatchObject([{ photoId: expect.any(String) }]);
@@ -160,4 +158,20 @@ test('new bank details take effect once a second person confirms them', async ({
   await see(page, 'Bank details confirmed');
   await expect(inView(page, '•••• 3857')).toHaveCount(0);
   await see(page, '•••• 6354');
+});
+
+test("a colleague's attachment can be looked at, and taken off in a revision", async ({ page, firm }) => {
+  const receipt = await firm.clerk.post('/receipts', { fileKey: await firm.clerk.upload(PIXEL), merchant: 'Quote 17' });
+  const order = await firm.order(await firm.vendor(), [[10, 20]], { attachmentIds: [receipt.id] });
+  await signIn(page, firm.payer);
+  await page.goto(`/order/${order.id}`);
+  await press(page, /^Quote 17/);
+  await expect(page.getByRole('heading', { name: 'Receipt' })).toBeVisible();
+  await expect(button(page, 'Delete receipt')).toHaveCount(0);
+  await press(page, 'Back');
+  await press(page, 'Revise');
+  await page.getByRole('checkbox', { name: /^Quote 17/ }).click();
+  await press(page, 'Save draft');
+  await see(page, 'Revision 2');
+  expect((await firm.clerk.get(`/receipts/${receipt.id}`)).linkedTo).toBeNull();
 });

@@ -76,6 +76,8 @@ export const expenseSchema = approvableSchema.extend({
   fileKeys: z.array(z.string()),
   /** The card transaction that one of its receipts is paired with. */
   cardTxnId: z.string().nullable(),
+  /** The pay date of its latest payment that is made or on its way. An employee cannot see the payment itself. */
+  payDate: z.string().nullable(),
   status: z.enum(EXPENSE_STATUSES),
 });
 export type Expense = z.infer<typeof expenseSchema>;

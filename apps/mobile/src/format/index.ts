@@ -1,8 +1,10 @@
-import { minorDigits } from '@payables/domain';
+import { CURRENCIES, minorDigits } from '@payables/domain';
 import dayjs from 'dayjs';
 import { formatNumber } from './numbers';
 
 export { decimalMark, formatNumber, parseTypedNumber } from './numbers';
+
+export const currencyChoices = CURRENCIES.map((code) => ({ value: code, label: code }));
 
 // Building a NumberFormat is slow on Hermes, and lists ask for one on every row.
 const moneyFormats = new Map<string, Intl.NumberFormat>();

@@ -40,6 +40,11 @@ export const receiptsApi = api.injectEndpoints({
     }),
     updateReceipt: build.mutation<Receipt, ReceiptDetails & { id: string }>({
       query: ({ id, ...body }) => ({ url: `/receipts/${id}`, method: 'PATCH', body }),
+      // An expense may start from this receipt before it has been fetched again.
+      async onQueryStarted({ id }, { dispatch, queryFulfilled }): Promise<void> {
+        const saved = await queryFulfilled.catch(() => undefined);
+        if (saved) dispatch(receiptsApi.util.updateQueryData('receipt', id, () => saved.data));
+      },
       invalidatesTags: ['Receipt'],
     }),
     deleteReceipt: build.mutation<unknown, string>({

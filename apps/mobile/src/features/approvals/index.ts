@@ -3,3 +3,4 @@ export { ApprovalActions, hasApprovalActions } from './components/ApprovalAction
 export { ApprovalNotices, Warnings } from './components/ApprovalNotices';
 export { ApprovalTrail } from './components/ApprovalTrail';
 export { MATCH_PILLS } from './item';
+export { useDraftSaving } from './hooks/useDraftSaving';

@@ -16,6 +16,10 @@ export const statusLook: Record<OrderStatus, { label: string; tone: Tone }> = {
 
 export const awaitsGoods = ({ awaitedBy }: PurchaseOrder) => !!awaitedBy;
 
+/** Approved, with nothing sent or delivered yet, or a revision that the vendor has not been sent. */
+export const awaitsSending = ({ actions, sending, status, revision }: PurchaseOrder) =>
+  actions.includes('send') && !sending && (status === 'approved' || revision > 1);
+
 export const openProposal = (order: PurchaseOrder) =>
   order.proposal?.state === 'open' && awaitsGoods(order) ? order.proposal : undefined;
 

@@ -24,11 +24,22 @@ const ownerName = async (scope: Scope, row: ExpenseRow) => (await scope.people()
 const isDeletable = ({ actions, approvals }: Pick<Expense, 'actions' | 'approvals'>) =>
   actions.includes('edit') && approvals.length === 0;
 
+async function payDates({ db }: Scope, ids: string[]) {
+  const payments = await db
+    .selectFrom('allocations')
+    .innerJoin('payments', 'payments.id', 'allocations.paymentId')
+    .select(['sourceId', 'payments.status', 'payDate', 'paidOn'])
+    .where('sourceId', 'in', ['', ...ids])
+    .orderBy('payDate')
+    .execute();
+  const standing = payments.filter(({ status }) => status !== 'failed' && status !== 'cancelled');
+  return new Map(standing.map(({ sourceId, payDate, paidOn }) => [sourceId, paidOn ?? payDate]));
+}
+
 async function presentExpenses(scope: Scope, rows: ExpenseRow[]): Promise<Expense[]> {
-  const receipts = await receiptsLinkedTo(
-    scope,
-    rows.map(({ id }) => id),
-  );
+  const ids = rows.map(({ id }) => id);
+  const receipts = await receiptsLinkedTo(scope, ids);
+  const payDateOf = await payDates(scope, ids);
   const charges = await scope.db
     .selectFrom('cardTransactions')
     .select(['id', 'receiptId'])
@@ -42,6 +53,7 @@ async function presentExpenses(scope: Scope, rows: ExpenseRow[]): Promise<Expens
         ...shared,
         actions: isDeletable(shared) ? [...shared.actions, 'delete'] : shared.actions,
         cardTxnId: charges.find(({ receiptId }) => attached.some(({ id }) => id === receiptId))?.id ?? null,
+        payDate: payDateOf.get(row.id) ?? null,
         userId: row.createdBy,
         userName: await ownerName(scope, row),
         amount: toAmount(row.total, row.currency),

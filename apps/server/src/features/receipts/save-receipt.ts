@@ -3,6 +3,7 @@ import type * as z from 'zod';
 import { requireUploads } from '#features/media';
 import { audit } from '#platform/audit';
 import { toFlag } from '#platform/database/json';
+import type { ReceiptRow } from '#platform/database/tables/index';
 import { broken } from '#platform/errors';
 import { newId } from '#platform/ids';
 import type { Tx } from '#platform/write';
@@ -27,24 +28,35 @@ export async function editReceipt(tx: Tx, id: string, { paidByCard, ...patch }: 
   );
 }
 
-export async function deleteReceipt(tx: Tx, id: string) {
-  const { linkedType } = await loadReceipt(tx, id, 'change');
-  if (linkedType) {
-    throw broken(
-      'receipt_linked',
-      `This receipt is attached to ${linkedType === 'expense' ? 'an expense' : 'a PO'}. Detach it there first.`,
-    );
+/** Where a receipt is in use, and how to free it. */
+async function describeUse({ db }: Tx, { id, linkedType, linkedId }: ReceiptRow) {
+  if (linkedType === 'expense') {
+    const { category } = await db
+      .selectFrom('expenses')
+      .select('category')
+      .where('id', '=', linkedId)
+      .executeTakeFirstOrThrow();
+    return `attached to an expense for ${category}. Detach it there first.`;
   }
-  const charge = await tx.db
+  if (linkedType) {
+    const { number } = await db
+      .selectFrom('purchaseOrders')
+      .select('number')
+      .where('id', '=', linkedId)
+      .executeTakeFirstOrThrow();
+    return `attached to ${number}. Detach it there first.`;
+  }
+  const charge = await db
     .selectFrom('cardTransactions')
     .select('merchant')
     .where('receiptId', '=', id)
     .executeTakeFirst();
-  if (charge)
-    throw broken(
-      'receipt_linked',
-      `This receipt is paired with a card transaction at ${charge.merchant}. Unpair it in Cards first.`,
-    );
+  return charge && `paired with a card transaction at ${charge.merchant}. It must be unpaired under Cards first.`;
+}
+
+export async function deleteReceipt(tx: Tx, id: string) {
+  const use = await describeUse(tx, await loadReceipt(tx, id, 'change'));
+  if (use) throw broken('receipt_linked', `This receipt is ${use}`);
   await tx.db.deleteFrom('receipts').where('id', '=', id).execute();
   await record(tx, id, 'Deleted');
   return {};

@@ -1,26 +1,23 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { cardEntryBody, type CardEntry } from '@payables/domain';
-import { useEffect } from 'react';
 import { useForm } from 'react-hook-form';
 import { Button, Card, DateField, LeaveGuard, NumberField, Page, TextField } from '@/components';
 import { showFailure, useMe } from '@/data';
 import { useEnterChargeMutation } from '@/data/endpoints/cards';
-import { goBack } from '@/navigation';
+import { useLeaving } from '@/navigation/useLeaving';
 
 export function CardEntryScreen() {
   const { company } = useMe();
-  const [enter, { isLoading, isSuccess }] = useEnterChargeMutation();
+  const [enter, { isLoading }] = useEnterChargeMutation();
+  const { left, leave } = useLeaving();
   const { control, handleSubmit, setError, formState } = useForm<CardEntry>({
     resolver: zodResolver(cardEntryBody),
     defaultValues: { cardLast4: '', merchant: '', date: company.today },
   });
-  // Leaves only after a render without the guard on unsaved changes.
-  useEffect(() => {
-    if (isSuccess) goBack();
-  }, [isSuccess]);
   const save = handleSubmit(async (entry) => {
     const { error } = await enter(entry);
-    if (error) showFailure(error, setError);
+    if (error) return showFailure(error, setError);
+    leave();
   });
   return (
     <Page
@@ -37,10 +34,16 @@ export function CardEntryScreen() {
           maxLength={4}
         />
         <TextField control={control} name="merchant" label="Merchant" />
-        <NumberField control={control} name="amount" label={`Amount in ${company.baseCurrency}`} />
+        <NumberField
+          control={control}
+          name="amount"
+          label={`Amount in ${company.baseCurrency}`}
+          hint="Negative for a refund."
+          signed
+        />
         <DateField control={control} name="date" label="Date" />
       </Card>
-      <LeaveGuard when={formState.isDirty && !isSuccess} />
+      <LeaveGuard when={formState.isDirty && !left} />
     </Page>
   );
 }

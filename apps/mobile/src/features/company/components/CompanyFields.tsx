@@ -1,12 +1,12 @@
-import { type companyBody, CURRENCIES } from '@payables/domain';
+import { type companyBody } from '@payables/domain';
 import type { Control } from 'react-hook-form';
 import type * as z from 'zod';
 import { PickField, TextField } from '@/components';
+import { currencyChoices } from '@/format';
 // Hermes has no Intl.DisplayNames.
 import countryNames from '../countries.json';
 
 export const countries = Object.entries(countryNames).map(([value, label]) => ({ value, label }));
-const currencies = CURRENCIES.map((code) => ({ value: code, label: code }));
 
 export function CompanyFields({ control }: { control: Control<z.infer<typeof companyBody>> }) {
   return (
@@ -24,7 +24,7 @@ export function CompanyFields({ control }: { control: Control<z.infer<typeof com
         name="baseCurrency"
         label="Base currency"
         hint="Totals and approval limits use it. It is fixed once you have a document."
-        options={currencies}
+        options={currencyChoices}
       />
       <TextField
         control={control}

@@ -3,10 +3,10 @@ import Wallet from 'lucide-react-native/icons/wallet';
 import { RecordCard } from '@/components';
 import { formatAmount, formatDate } from '@/format';
 import { openRecord } from '@/navigation';
-import { PAID_BY, STATUS_PILLS } from '../wording';
+import { PAID_BY, statusOf } from '../wording';
 
 export function ExpenseCard({ expense }: { expense: Expense }) {
-  const status = STATUS_PILLS[expense.status];
+  const status = statusOf(expense);
   return (
     <RecordCard
       icon={Wallet}

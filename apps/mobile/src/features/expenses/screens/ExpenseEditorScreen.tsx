@@ -1,4 +1,4 @@
-import { CURRENCIES, type Expense, type Receipt } from '@payables/domain';
+import { type Expense, type Receipt } from '@payables/domain';
 import { useLocalSearchParams } from 'expo-router';
 import { Controller } from 'react-hook-form';
 import { StyleSheet, View } from 'react-native';
@@ -18,12 +18,12 @@ import { useSettled } from '@/data';
 import { useExpenseQuery } from '@/data/endpoints/expenses';
 import { useReceiptQuery } from '@/data/endpoints/receipts';
 import { ReceiptStrip } from '@/features/receipts';
+import { currencyChoices } from '@/format';
 import { space } from '@/theme';
 import { useExpenseEditor } from '../hooks/useExpenseEditor';
 import { CATEGORIES, PAID_BY } from '../wording';
 
 const asChoice = (value: string) => ({ value, label: value });
-const currencies = CURRENCIES.map(asChoice);
 const payers = Object.entries(PAID_BY).map(([value, label]) => ({ value, label }));
 
 export function ExpenseEditorScreen() {
@@ -55,12 +55,18 @@ function ExpenseForm({ expense, from }: { expense?: Expense; from?: Receipt }) {
         />
       }
     >
-      <ReceiptStrip recordId={expense?.id} chosenIds={editor.receiptIds} onToggle={editor.toggleReceipt} />
+      <ReceiptStrip title="Receipts" chosenIds={editor.receiptIds} onToggle={editor.toggleReceipt} />
       <Card variant="form">
         <PickField control={control} name="category" label="Category" options={categories} />
         <View style={styles.across}>
           <NumberField control={control} name="amount" label="Amount" style={styles.wide} />
-          <PickField control={control} name="currency" label="Currency" options={currencies} style={styles.narrow} />
+          <PickField
+            control={control}
+            name="currency"
+            label="Currency"
+            options={currencyChoices}
+            style={styles.narrow}
+          />
         </View>
         {!!editor.rateHint && (
           <NumberField control={control} name="fxRate" label="Exchange rate" hint={editor.rateHint} />

@@ -14,7 +14,7 @@ import { DocumentView } from '@/features/capture';
 import { SourcePayments } from '@/features/payments';
 import { formatAmount, formatDate } from '@/format';
 import { DeleteExpense } from '../components/DeleteExpense';
-import { PAID_BY, STATUS_PILLS } from '../wording';
+import { PAID_BY, statusOf } from '../wording';
 
 export function ExpenseScreen() {
   const { id } = useLocalSearchParams<{ id: string }>();
@@ -33,16 +33,20 @@ export function ExpenseScreen() {
           <>
             <RecordHead
               icon={Wallet}
-              tone={STATUS_PILLS[expense.status].tone}
+              tone={statusOf(expense).tone}
               amount={formatAmount(expense.amount, expense.currency)}
               note={expense.category}
-              pills={[STATUS_PILLS[expense.status]]}
+              pills={[statusOf(expense)]}
             />
             <ApprovalNotices item={expense} />
             <Card>
               <Pair label="Filed by" value={expense.userName} />
               <Pair label="Date" value={formatDate(expense.date)} />
               <Pair label="Paid by" value={PAID_BY[expense.paidBy]} />
+              <Pair
+                label={expense.status === 'reimbursed' ? 'Reimbursed on' : 'To be paid on'}
+                value={expense.payDate && formatDate(expense.payDate)}
+              />
               <Pair label="Exchange rate" value={expense.fxRate === 1 ? null : expense.fxRate?.toString()} />
               <Pair label="Card statement" value={expense.cardTxnId && 'Paired'} />
               <Pair label="Receipts" value={String(expense.fileKeys.length || 'None')} />

@@ -6,20 +6,23 @@ import { useExpensesInfiniteQuery } from '@/data/endpoints/expenses';
 import { usePendingCards } from '@/features/outbox';
 import { ExpenseCard } from '../components/ExpenseCard';
 
+const fileExpense = () => router.push('/expense/edit');
+
 export function ExpensesScreen() {
   const query = useExpensesInfiniteQuery();
   const pending = usePendingCards(['expense']);
   return (
-    <Page
-      title="Expenses"
-      scroll={false}
-      fab={<Fab label="New expense" onPress={() => router.push('/expense/edit')} />}
-    >
+    <Page title="Expenses" scroll={false} fab={<Fab label="New expense" onPress={fileExpense} />}>
       <PagedList<Expense>
         query={query}
         pending={pending}
         renderItem={(expense) => <ExpenseCard expense={expense} />}
-        empty={{ icon: Wallet, title: 'No expenses yet', message: 'Tap + to file something that you paid for.' }}
+        empty={{
+          icon: Wallet,
+          title: 'No expenses yet',
+          message: 'Claim back what you paid for, or account for a company card payment.',
+          action: { label: 'File an expense', onPress: fileExpense },
+        }}
       />
     </Page>
   );

@@ -1,10 +1,9 @@
-import type { PurchaseOrder } from '@payables/domain';
+import { hasActivity, spellQty, type PurchaseOrder } from '@payables/domain';
 import { StyleSheet, View } from 'react-native';
 import { Card, Copy, Section } from '@/components';
 import { formatAmount, formatPrice } from '@/format';
 import { radius, space, usePalette, type Tone } from '@/theme';
 import { runningTotal } from '../orderForm';
-import { wasApproved } from '../orderLook';
 
 function Progress({ label, qty, of, tone }: { label: string; qty: number; of: number; tone: Tone }) {
   const palette = usePalette();
@@ -12,7 +11,7 @@ function Progress({ label, qty, of, tone }: { label: string; qty: number; of: nu
   return (
     <View style={styles.progress}>
       <Copy variant="captionStrong" muted tone={tone === 'bad' ? tone : undefined}>
-        {`${qty} of ${of} ${label}`}
+        {`${spellQty(qty)} of ${spellQty(of)} ${label}`}
       </Copy>
       <View style={[styles.track, { backgroundColor: palette.inset }]}>
         <View style={[styles.bar, fill]} />
@@ -37,12 +36,12 @@ function Line({
         <View style={styles.words}>
           <Copy variant="label">{desc}</Copy>
           <Copy variant="small" muted>
-            {`${qty} × ${formatPrice(unitPrice, order.currency)}${accountCode ? ` · Account ${accountCode}` : ''}`}
+            {`${spellQty(qty)} × ${formatPrice(unitPrice, order.currency)}${accountCode ? ` · Account ${accountCode}` : ''}`}
           </Copy>
         </View>
         <Copy variant="strong">{formatAmount(runningTotal([line], order.currency), order.currency)}</Copy>
       </View>
-      {wasApproved(order) && (
+      {order.lines.some(hasActivity) && (
         <View style={styles.across}>
           <Progress label="received" qty={receivedQty} of={qty} tone="good" />
           {showBilled && (

@@ -1,18 +1,53 @@
 import { PORTAL_LINK_DAYS, type PurchaseOrder } from '@payables/domain';
 import Link from 'lucide-react-native/icons/link';
+import Mail from 'lucide-react-native/icons/mail';
 import Send from 'lucide-react-native/icons/send';
 import { useState } from 'react';
-import { View } from 'react-native';
-import { Button, Card, ConfirmSheet, Copy, LinkCard, MailRow, Row, Section } from '@/components';
+import { StyleSheet, View } from 'react-native';
+import { Button, Card, ConfirmSheet, Copy, LinkCard, MailRow, Row, Section, type ButtonProps } from '@/components';
+import { serverAddress } from '@/data';
+import { useServerInfoQuery } from '@/data/endpoints/account';
+import { useVendorQuery } from '@/data/endpoints/vendors';
 import { formatDate, formatDateTime } from '@/format';
+import { openRecord } from '@/navigation';
+import { space } from '@/theme';
 import { useSending } from '../hooks/useSending';
+import { awaitsSending } from '../orderLook';
 
-function withoutLink({ sending, vendorName }: PurchaseOrder) {
-  if (!sending)
-    return `${vendorName} gets a link to confirm this PO, send the invoice and follow its payment. It lasts ${PORTAL_LINK_DAYS} days.`;
-  return sending.link === 'expired'
-    ? `The link expired on ${formatDateTime(sending.expiresAt)}.`
-    : 'The link no longer works.';
+export function SendButton({ order, variant }: { order: PurchaseOrder; variant?: ButtonProps['variant'] }) {
+  const { busy, send } = useSending(order);
+  const label = order.sending ? 'Send again' : 'Send to vendor';
+  return <Button label={label} icon={Send} variant={variant} loading={busy} onPress={send} />;
+}
+
+/** What sending would do, or what became of the last link. */
+function WithoutLink({ order }: { order: PurchaseOrder }) {
+  const { sending, vendorId, vendorName } = order;
+  const sendsMail = useServerInfoQuery(serverAddress()).data?.sendsMail;
+  const vendor = useVendorQuery(vendorId, { skip: !sendsMail }).currentData;
+  const maySend = order.actions.includes('send');
+  const story = !sending
+    ? `${vendorName} gets a link to confirm this PO, send the invoice and follow its payment. It lasts ${PORTAL_LINK_DAYS} days.`
+    : sending.link === 'expired'
+      ? `The link expired on ${formatDateTime(sending.expiresAt)}.`
+      : 'The link no longer works.';
+  return (
+    <Card variant="rows">
+      <View style={styles.story}>
+        <Copy muted>{story}</Copy>
+        {maySend && !awaitsSending(order) && <SendButton order={order} variant="outlined" />}
+      </View>
+      {maySend && vendor && (
+        <Row
+          icon={Mail}
+          tone={vendor.email ? 'info' : 'waiting'}
+          title={vendor.email ? 'By email, with the PDF' : 'No email address on file'}
+          note={vendor.email ?? 'Add one, or pass the link on yourself.'}
+          onPress={() => openRecord('vendor', vendorId)}
+        />
+      )}
+    </Card>
+  );
 }
 
 /** The vendor's link to a PO, and the email that carries it. */
@@ -51,7 +86,7 @@ export function Sending({ order }: { order: PurchaseOrder }) {
               link={{ url: portalUrl, expiresAt: sending.expiresAt }}
               reusable
             >
-              <View style={{ flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'space-evenly' }}>
+              <View style={styles.choices}>
                 {maySend && <Button label="Send again" variant="text" size="small" onPress={() => setAsking('send')} />}
                 <Button label="Revoke link" variant="text" size="small" onPress={() => setAsking('revoke-link')} />
               </View>
@@ -59,12 +94,7 @@ export function Sending({ order }: { order: PurchaseOrder }) {
           )}
         </>
       ) : (
-        <Card variant="form">
-          <Copy muted>{withoutLink(order)}</Copy>
-          {maySend && (
-            <Button label={sending ? 'Send again' : 'Send to vendor'} icon={Send} loading={busy} onPress={send} />
-          )}
-        </Card>
+        <WithoutLink order={order} />
       )}
       <ConfirmSheet
         {...sheet}
@@ -86,3 +116,8 @@ export function Sending({ order }: { order: PurchaseOrder }) {
     </Section>
   );
 }
+
+const styles = StyleSheet.create({
+  story: { gap: space.md, padding: space.lg },
+  choices: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'space-evenly' },
+});

@@ -1,16 +1,15 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { outstandingQty, type OrderLine, type PurchaseOrder } from '@payables/domain';
-import { useEffect, useState } from 'react';
 import { useFieldArray, useForm, useWatch } from 'react-hook-form';
 import { toast } from '@/components';
 import { showFailure, useKeptForm, useQueued } from '@/data';
 import { toastPending } from '@/features/outbox';
-import { goBack } from '@/navigation';
+import { useLeaving } from '@/navigation/useLeaving';
 import { blankLines, goodsFormSchema, toGoodsReceiptBody, type Direction, type GoodsForm } from '../goodsForm';
 import { awaitsGoods } from '../orderLook';
 
 export function useGoodsReceipt(order: PurchaseOrder) {
-  const [done, setDone] = useState(false);
+  const { left, leave } = useLeaving();
   const form = useForm<GoodsForm>({
     resolver: zodResolver(goodsFormSchema(order)),
     defaultValues: {
@@ -25,17 +24,12 @@ export function useGoodsReceipt(order: PurchaseOrder) {
   const direction = useWatch({ control, name: 'direction' });
   const isReturn = direction === 'return';
   const movable = (line: OrderLine) => (isReturn ? line.receivedQty : outstandingQty(line));
-  const unsaved = formState.isDirty && !done;
+  const unsaved = formState.isDirty && !left;
   const title = `${isReturn ? 'Return' : 'Delivery'} for ${order.number}`;
   const kept = useKeptForm(form, { pathname: '/order/receive', title, unsaved });
   const unsent = useQueued(['goodsReceipt']).filter(
     ({ body, parked }) => !parked && 'poId' in body && body.poId === order.id,
   );
-
-  // Leaves only after a render without the guard on unsaved changes.
-  useEffect(() => {
-    if (done) goBack();
-  }, [done]);
 
   const save = handleSubmit(
     (typed) =>
@@ -49,7 +43,7 @@ export function useGoodsReceipt(order: PurchaseOrder) {
           (recorded) => {
             if (recorded) toast.success(isReturn ? 'Return recorded' : 'Delivery recorded');
             else toastPending();
-            setDone(true);
+            leave();
           },
           (error: unknown) => showFailure(error, setError),
         ),
@@ -58,6 +52,11 @@ export function useGoodsReceipt(order: PurchaseOrder) {
       if (aboutAll) toast.error(aboutAll);
     },
   );
+
+  const fillAll = () => {
+    replace(order.lines.map((line) => ({ poLineId: line.id, qty: movable(line) || null })));
+    clearErrors();
+  };
 
   return {
     control,
@@ -74,13 +73,13 @@ export function useGoodsReceipt(order: PurchaseOrder) {
       const line = order.lines.find(({ id }) => id === poLineId);
       return line ? [{ key, index, line, movable: movable(line) }] : [];
     }),
-    // It only fills the form: a delivery clears exceptions and frees payments, so a slip of the thumb must not record one.
-    fillAll: () => {
-      replace(order.lines.map((line) => ({ poLineId: line.id, qty: movable(line) || null })));
-      clearErrors();
+    fillAll,
+    receiveAll: () => {
+      fillAll();
+      return save();
     },
     unsaved,
-    hasUnsent: unsent.length > 0 && !formState.isSubmitting && !done,
+    hasUnsent: unsent.length > 0 && !formState.isSubmitting && !left,
     saving: formState.isSubmitting,
     save,
   };

@@ -8,50 +8,35 @@ import {
   type Receipt,
   type Vendor,
 } from '@payables/domain';
-import { useEffect, useState } from 'react';
+import { useState } from 'react';
 import { useFieldArray, useForm, useWatch } from 'react-hook-form';
-import { toast } from '@/components';
-import { isOnline, OFFLINE, showFailure, useKeptForm, useMe } from '@/data';
-import { useSubmitItemMutation } from '@/data/endpoints/approvals';
+import { useKeptForm, useMe } from '@/data';
 import { useVendorQuery } from '@/data/endpoints/vendors';
-import { toastPending } from '@/features/outbox';
-import { goBack, replaceWithRecord } from '@/navigation';
+import { useDraftSaving } from '@/features/approvals';
+import { useLeaving } from '@/navigation/useLeaving';
 import { BLANK_LINE, runningTotal, toOrderForm, toRepeatForm, toTypedLine } from '../orderForm';
 import { wasApproved } from '../orderLook';
 import { useLastAddress } from './useLastAddress';
-
-type Step = 'draft' | 'submit';
 
 export function useOrderEditor(opened?: PurchaseOrder, repeated?: PurchaseOrder) {
   const { company } = useMe();
   // A refresh must not move the version under the form, or it would overwrite an edit made elsewhere.
   const [stored, setStored] = useState(opened);
-  const [submitItem] = useSubmitItemMutation();
-  const [running, setRunning] = useState<Step>();
-  // With no id while the draft is pending.
-  const [saved, setSaved] = useState<{ id?: string }>();
+  const { left, leave } = useLeaving();
   const form = useForm<OrderBody>({
     resolver: zodResolver(orderBody),
     defaultValues: repeated ? toRepeatForm(repeated, company) : toOrderForm(stored, company),
   });
-  const { control, formState, getValues, handleSubmit, reset, setError, setValue } = form;
+  const { control, formState, getValues, reset, setValue } = form;
   const { fields, append, remove } = useFieldArray({ control, name: 'lines', keyName: 'key' });
   const [vendorId, currency, attachmentIds = []] = useWatch({
     control,
     name: ['vendorId', 'currency', 'attachmentIds'],
   });
   const vendor = useVendorQuery(vendorId, { skip: !vendorId }).currentData;
-  const isNew = !opened;
-  const unsaved = formState.isDirty && !saved;
+  const unsaved = formState.isDirty && !left;
   const name = stored ? `Changes to ${stored.number}` : 'New PO';
   const kept = useKeptForm(form, { pathname: '/order/edit', title: name, recordId: opened?.id, unsaved });
-
-  // Leaves only after a render without the guard on unsaved changes.
-  useEffect(() => {
-    if (!saved) return;
-    if (isNew && saved.id) replaceWithRecord('purchase_order', saved.id);
-    else goBack();
-  }, [isNew, saved]);
 
   const store = async (body: OrderBody) => {
     const order = await kept.send<PurchaseOrder>({
@@ -67,26 +52,13 @@ export function useOrderEditor(opened?: PurchaseOrder, repeated?: PurchaseOrder)
     return order;
   };
 
-  const save = (step: Step) =>
-    handleSubmit(async (body) => {
-      if (step === 'submit' && !isOnline()) return showFailure(OFFLINE);
-      setRunning(step);
-      try {
-        const order = await store(body);
-        if (!order) {
-          toastPending(step);
-          return setSaved({});
-        }
-        const { id, number, status } = order;
-        if (status === 'draft' && step === 'submit') await submitItem({ kind: 'purchase_order', id }).unwrap();
-        if (status !== 'draft') toast.success(`Nothing changed, so ${number} stays approved`);
-        else toast.success(step === 'submit' ? `${number} submitted` : `${number} saved as a draft`);
-        setSaved({ id });
-      } catch (error) {
-        showFailure(error, setError);
-      }
-      setRunning(undefined);
-    });
+  const saving = useDraftSaving(form, {
+    kind: 'purchase_order',
+    isNew: !opened,
+    store,
+    nameOf: ({ number }) => number,
+    leave,
+  });
 
   useLastAddress(control, setValue);
   const isRevision = !!stored && wasApproved(stored);
@@ -95,7 +67,6 @@ export function useOrderEditor(opened?: PurchaseOrder, repeated?: PurchaseOrder)
     control,
     currency,
     isRevision,
-    orderId: stored?.id,
     title: stored ? `${isRevision ? 'Revise' : 'Edit'} ${stored.number}` : 'New PO',
     rateHint: currency === company.baseCurrency ? undefined : `How many ${company.baseCurrency} make 1 ${currency}`,
     lines: fields.map(({ key, id }, index) => {
@@ -121,8 +92,6 @@ export function useOrderEditor(opened?: PurchaseOrder, repeated?: PurchaseOrder)
       forgetRate();
     },
     unsaved,
-    running,
-    saveDraft: save('draft'),
-    submit: save('submit'),
+    ...saving,
   };
 }

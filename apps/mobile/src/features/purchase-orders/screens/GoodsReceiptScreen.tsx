@@ -2,7 +2,7 @@ import type { PurchaseOrder } from '@payables/domain';
 import { useLocalSearchParams } from 'expo-router';
 import CheckCheck from 'lucide-react-native/icons/check-check';
 import PackageX from 'lucide-react-native/icons/package-x';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import {
   Button,
   Card,
@@ -18,6 +18,7 @@ import {
 } from '@/components';
 import { PhotoField } from '@/features/capture';
 import { replaceWithRecord } from '@/navigation';
+import { space } from '@/theme';
 import { WithOrder } from '../components/WithOrder';
 import type { Direction } from '../goodsForm';
 import { useGoodsReceipt } from '../hooks/useGoodsReceipt';
@@ -83,13 +84,19 @@ function GoodsReceiptForm({ order }: { order: PurchaseOrder }) {
         <Segments<Direction> label="Direction" options={directions} value={form.direction} onChange={form.turn} />
       )}
       {!isReturn && (
-        <Button
-          label="Everything arrived"
-          icon={CheckCheck}
-          variant="outlined"
-          disabled={form.saving}
-          onPress={form.fillAll}
-        />
+        <View style={styles.across}>
+          <Button
+            label="Receive all"
+            icon={CheckCheck}
+            variant="outlined"
+            disabled={form.saving}
+            onPress={form.receiveAll}
+            style={styles.share}
+          />
+          {form.lines.filter(({ movable }) => movable > 0).length > 1 && (
+            <Button label="Nearly all" variant="outlined" onPress={form.fillAll} style={styles.share} />
+          )}
+        </View>
       )}
       <Card variant="form">
         {form.lines.map(({ key, index, line, movable }) =>
@@ -121,3 +128,8 @@ function GoodsReceiptForm({ order }: { order: PurchaseOrder }) {
     </Page>
   );
 }
+
+const styles = StyleSheet.create({
+  across: { flexDirection: 'row', flexWrap: 'wrap', gap: space.sm },
+  share: { flexGrow: 1 },
+});

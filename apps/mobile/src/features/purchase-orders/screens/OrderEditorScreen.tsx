@@ -1,4 +1,4 @@
-import { CURRENCIES, type OrderBody, type PurchaseOrder } from '@payables/domain';
+import { type OrderBody, type PurchaseOrder } from '@payables/domain';
 import { useLocalSearchParams } from 'expo-router';
 import Plus from 'lucide-react-native/icons/plus';
 import { useWatch, type Control } from 'react-hook-form';
@@ -17,6 +17,7 @@ import {
   TextField,
   TotalBar,
 } from '@/components';
+import { currencyChoices } from '@/format';
 import { ReceiptStrip } from '@/features/receipts';
 import { VendorField } from '@/features/vendors';
 import { space } from '@/theme';
@@ -25,8 +26,6 @@ import { Suggestions } from '../components/Suggestions';
 import { WithOrder } from '../components/WithOrder';
 import { useOrderEditor } from '../hooks/useOrderEditor';
 import { runningTotal } from '../orderForm';
-
-const currencies = CURRENCIES.map((code) => ({ value: code, label: code }));
 
 export function OrderEditorScreen() {
   const { id, again } = useLocalSearchParams<{ id?: string; again?: string }>();
@@ -75,7 +74,7 @@ function OrderEditor({ order, repeated }: { order?: PurchaseOrder; repeated?: Pu
             control={control}
             name="currency"
             label="Currency"
-            options={currencies}
+            options={currencyChoices}
             disabled={isRevision}
             onPicked={(picked) => picked !== currency && editor.forgetRate()}
             style={styles.narrow}
@@ -94,7 +93,7 @@ function OrderEditor({ order, repeated }: { order?: PurchaseOrder; repeated?: Pu
         <TextField control={control} name="deliveryAddress" label="Delivery address (optional)" multiline />
         <TextField control={control} name="vendorNote" label="Note to the vendor (optional)" multiline />
       </Card>
-      <ReceiptStrip recordId={editor.orderId} chosenIds={editor.attachmentIds} onToggle={editor.toggleAttachment} />
+      <ReceiptStrip title="Attachments" chosenIds={editor.attachmentIds} onToggle={editor.toggleAttachment} />
       {editor.attachmentIds.length > 0 && (
         <Copy variant="small" muted>
           Attachments stay private until you tick “Share with the vendor” on the saved PO.

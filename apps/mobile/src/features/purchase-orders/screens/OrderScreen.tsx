@@ -18,15 +18,28 @@ import { OrderInvoices } from '../components/OrderInvoices';
 import { OrderLines } from '../components/OrderLines';
 import { OrderTimeline } from '../components/OrderTimeline';
 import { Particulars } from '../components/Particulars';
-import { Sending } from '../components/Sending';
+import { SendButton, Sending } from '../components/Sending';
 import { VendorAnswer } from '../components/VendorAnswer';
 import { useOrder, type OrderPage } from '../hooks/useOrder';
-import { awaitsGoods, pillsOf, statusLook, timingOf, wasApproved } from '../orderLook';
+import { awaitsGoods, awaitsSending, pillsOf, statusLook, timingOf, wasApproved } from '../orderLook';
 
+/** The one thing that the footer offers. */
 function nextStep(order: PurchaseOrder, page: OrderPage) {
-  if (hasApprovalActions(order)) return <ApprovalActions kind="purchase_order" item={order} />;
-  if (page.may('receive') && awaitsGoods(order)) return <Button label="Receive goods" onPress={page.receive} />;
-  return page.readyToClose && <Button label="Close PO" onPress={() => page.setAsking('close')} />;
+  if (hasApprovalActions(order)) return 'approval';
+  if (awaitsSending(order)) return 'send';
+  if (page.may('receive') && awaitsGoods(order)) return 'receive';
+  return page.readyToClose ? 'close' : undefined;
+}
+
+function footerOf(order: PurchaseOrder, page: OrderPage) {
+  const step = nextStep(order, page);
+  const actions = {
+    approval: <ApprovalActions kind="purchase_order" item={order} />,
+    send: <SendButton order={order} />,
+    receive: <Button label="Receive goods" onPress={page.receive} />,
+    close: <Button label="Close PO" onPress={() => page.setAsking('close')} />,
+  };
+  return step && actions[step];
 }
 
 export function OrderScreen() {
@@ -38,7 +51,7 @@ export function OrderScreen() {
       title={order?.number ?? 'Purchase order'}
       onRefresh={page.query.refetch}
       actions={page.may('edit') && <RoundButton icon={Pencil} label={editLabel} onPress={page.edit} />}
-      footer={order && nextStep(order, page)}
+      footer={order && footerOf(order, page)}
     >
       <Loaded query={page.query}>{(loaded) => <OrderView order={loaded} page={page} />}</Loaded>
     </Page>
@@ -47,7 +60,6 @@ export function OrderScreen() {
 
 function OrderView({ order, page }: { order: PurchaseOrder; page: OrderPage }) {
   const timing = timingOf(order, page.company.today);
-  const footerReceives = awaitsGoods(order) && !hasApprovalActions(order);
   return (
     <>
       <RecordHead
@@ -61,13 +73,14 @@ function OrderView({ order, page }: { order: PurchaseOrder; page: OrderPage }) {
       {page.readyToClose && (
         <Notice tone="good" message="Everything is received and billed, so this PO can be closed." />
       )}
+      {order.status === 'pending' && <ApprovalTrail kind="purchase_order" item={order} />}
       <VendorAnswer order={order} />
       <Changes order={order} />
       <Sending order={order} />
       <OrderLines order={order} showBilled={page.seesBooks} />
       <Particulars order={order} page={page} />
       {wasApproved(order) && <Deliveries order={order} />}
-      {page.may('receive') && !footerReceives && (
+      {page.may('receive') && nextStep(order, page) !== 'receive' && (
         <Button
           label={awaitsGoods(order) ? 'Receive goods' : 'Return goods'}
           variant="outlined"
@@ -79,7 +92,6 @@ function OrderView({ order, page }: { order: PurchaseOrder; page: OrderPage }) {
           <OrderInvoices poId={order.id} />
           <Attachments order={order} />
           <OrderTimeline poId={order.id} />
-          <ApprovalTrail kind="purchase_order" item={order} />
           <ActivitySection kind="purchase_order" item={order} />
           <OrderEndings page={page} />
         </>

@@ -1,29 +1,42 @@
 import type { Receipt } from '@payables/domain';
 import { router } from 'expo-router';
 import Camera from 'lucide-react-native/icons/camera';
-import Check from 'lucide-react-native/icons/check';
-import { ScrollView, StyleSheet, View } from 'react-native';
-import { Button, Copy, Disc, Loaded, Section, Tap } from '@/components';
-import { Thumbnail } from '@/features/capture';
-import { PendingPill } from '@/features/outbox';
-import { formatAmount, formatDay } from '@/format';
-import { radius, space, usePalette } from '@/theme';
+import { useState } from 'react';
+import { ScrollView, StyleSheet } from 'react-native';
+import { Button, Copy, Loaded, Section } from '@/components';
+import { useReceiptQuery } from '@/data/endpoints/receipts';
+import { space } from '@/theme';
 import { useGallery } from '../hooks/useGallery';
+import { ReceiptChoice } from './ReceiptChoice';
 
 interface Props {
-  recordId?: string;
+  title: string;
   chosenIds: string[];
   onToggle: (receipt: Receipt) => void;
 }
 
-/** The gallery's receipts that are free or already on this expense or PO. */
-export function ReceiptStrip({ recordId, chosenIds, onToggle }: Props) {
-  const palette = usePalette();
-  const { query, arrivals, ...gallery } = useGallery(recordId ? undefined : 'unassigned');
-  const receipts = gallery.receipts.filter(({ receipt: { linkedTo } }) => !linkedTo || linkedTo.id === recordId);
+/** One that the gallery does not offer: attached already, a colleague's, or too old for the pages that are loaded. */
+function HeldReceipt({ id, chosenIds, onToggle }: { id: string } & Omit<Props, 'title'>) {
+  const receipt = useReceiptQuery(id).currentData;
+  return (
+    receipt && <ReceiptChoice receipt={receipt} chosen={chosenIds.includes(id)} onPress={() => onToggle(receipt)} />
+  );
+}
+
+/** The receipts on an expense or PO, and then the gallery's unassigned ones. */
+export function ReceiptStrip({ title, chosenIds, onToggle }: Props) {
+  const { query, arrivals, receipts } = useGallery('unassigned');
+  // One that is unticked stays in the strip, to be ticked again.
+  const [firstIds] = useState(chosenIds);
+  // One that was chosen while it was pending keeps that id in the form.
+  const isSame = (id: string, receipt: Receipt) => id === receipt.id || arrivals[id] === receipt.id;
+  const heldIds = [...new Set([...firstIds, ...chosenIds])].filter(
+    (id) => !arrivals[id] && !receipts.some(({ receipt }) => isSame(id, receipt)),
+  );
+  const isEmpty = receipts.length + heldIds.length === 0;
   return (
     <Section
-      title="Receipts"
+      title={title}
       action={
         <Button
           label="Capture receipt"
@@ -34,68 +47,39 @@ export function ReceiptStrip({ recordId, chosenIds, onToggle }: Props) {
         />
       }
     >
-      <Loaded query={receipts.length > 0 ? { ...query, data: query.data ?? null } : query}>
-        {() => (
-          <ScrollView horizontal keyboardShouldPersistTaps="handled" contentContainerStyle={styles.strip}>
-            {receipts.map(({ receipt, queued }) => {
-              // One that was chosen while it was pending keeps that id in the form.
-              const chosen = chosenIds.find((id) => id === receipt.id || arrivals[id] === receipt.id);
-              return (
-                <Tap
-                  key={receipt.id}
-                  role="checkbox"
-                  aria-checked={!!chosen}
-                  onPress={() => onToggle({ ...receipt, id: chosen ?? receipt.id })}
-                  style={styles.receipt}
-                >
-                  <Thumbnail
-                    fileKey={receipt.fileKey}
-                    style={[styles.picture, { borderColor: chosen ? palette.accent : palette.hairline }]}
-                  />
-                  {!!chosen && (
-                    <View style={styles.tick}>
-                      <Disc icon={Check} size={28} />
-                    </View>
-                  )}
-                  <Copy variant="captionStrong" numberOfLines={1}>
-                    {receipt.merchant || 'Receipt'}
-                  </Copy>
-                  {queued ? (
-                    <PendingPill item={queued} />
-                  ) : (
-                    <Copy variant="caption" muted>
-                      {receipt.amount === null
-                        ? formatDay(receipt.date ?? receipt.createdAt)
-                        : formatAmount(receipt.amount, receipt.currency ?? '')}
-                    </Copy>
-                  )}
-                </Tap>
-              );
-            })}
-            {query.hasNextPage && (
-              <Button
-                label="Older receipts"
-                variant="outlined"
-                size="small"
-                loading={query.isFetchingNextPage}
-                onPress={query.fetchNextPage}
-              />
-            )}
-          </ScrollView>
-        )}
-      </Loaded>
-      {query.data && receipts.length === 0 && (
-        <Copy variant="small" muted>
-          You have no unassigned receipts. Capture one to attach it.
-        </Copy>
+      {isEmpty ? (
+        <Loaded query={query}>
+          {() => (
+            <Copy variant="small" muted>
+              You have no unassigned receipts. Capture one to attach it.
+            </Copy>
+          )}
+        </Loaded>
+      ) : (
+        <ScrollView horizontal keyboardShouldPersistTaps="handled" contentContainerStyle={styles.strip}>
+          {heldIds.map((id) => (
+            <HeldReceipt key={id} id={id} chosenIds={chosenIds} onToggle={onToggle} />
+          ))}
+          {receipts.map(({ receipt, queued }) => {
+            const chosen = chosenIds.find((id) => isSame(id, receipt));
+            const toggle = () => onToggle({ ...receipt, id: chosen ?? receipt.id });
+            return (
+              <ReceiptChoice key={receipt.id} receipt={receipt} queued={queued} chosen={!!chosen} onPress={toggle} />
+            );
+          })}
+          {query.hasNextPage && (
+            <Button
+              label="Older receipts"
+              variant="outlined"
+              size="small"
+              loading={query.isFetchingNextPage}
+              onPress={query.fetchNextPage}
+            />
+          )}
+        </ScrollView>
       )}
     </Section>
   );
 }
 
-const styles = StyleSheet.create({
-  strip: { gap: space.md, alignItems: 'center' },
-  receipt: { width: 96, alignSelf: 'flex-start' },
-  picture: { height: 104, marginBottom: space.xs, borderRadius: radius.lg, borderWidth: 2 },
-  tick: { position: 'absolute', top: space.sm, right: space.sm },
-});
+const styles = StyleSheet.create({ strip: { gap: space.md, alignItems: 'center' } });

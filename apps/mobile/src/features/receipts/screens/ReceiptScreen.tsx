@@ -1,8 +1,9 @@
-import { CURRENCIES, type Receipt } from '@payables/domain';
-import { router, useLocalSearchParams } from 'expo-router';
+import { type Receipt } from '@payables/domain';
+import { useLocalSearchParams } from 'expo-router';
 import Paperclip from 'lucide-react-native/icons/paperclip';
 import Trash2 from 'lucide-react-native/icons/trash-2';
 import Wallet from 'lucide-react-native/icons/wallet';
+import { StyleSheet, View } from 'react-native';
 
 import {
   Button,
@@ -19,21 +20,25 @@ import {
   SwitchField,
   TextField,
 } from '@/components';
+import { useMe } from '@/data';
 import { useReceiptQuery } from '@/data/endpoints/receipts';
 import { DocumentView } from '@/features/capture';
+import { currencyChoices } from '@/format';
 import { openRecord } from '@/navigation';
+import { space } from '@/theme';
 
 import { useReceiptDetails } from '../hooks/useReceiptDetails';
 
 const PICTURE_HEIGHT = 260;
-const currencies = CURRENCIES.map((code) => ({ value: code, label: code }));
 
 export function ReceiptScreen() {
   const query = useReceiptQuery(useLocalSearchParams<{ id: string }>().id);
-  if (query.data) return <ReceiptDetails receipt={query.data} />;
+  const { user } = useMe();
+  if (query.data?.userId === user.id) return <ReceiptDetails receipt={query.data} />;
+  // A colleague's attachment can be looked at, but only they change it.
   return (
     <Page title="Receipt">
-      <Loaded query={query}>{() => null}</Loaded>
+      <Loaded query={query}>{({ fileKey }) => <DocumentView fileKeys={[fileKey]} />}</Loaded>
     </Page>
   );
 }
@@ -49,30 +54,35 @@ function ReceiptDetails({ receipt }: { receipt: Receipt }) {
       footer={<Button label="Save" size="footer" loading={details.isSaving} onPress={details.save} />}
     >
       <DocumentView fileKeys={[receipt.fileKey]} height={PICTURE_HEIGHT} />
-      {linkedTo && (
-        <Card variant="rows">
+      <Card variant="rows">
+        {linkedTo ? (
           <Row
             icon={Paperclip}
             title={linkedTo.type === 'expense' ? 'Attached to an expense' : 'Attached to a purchase order'}
             note="Detach it there before you delete it."
             onPress={() => openRecord(linkedTo.type, linkedTo.id)}
           />
-        </Card>
-      )}
-      {!linkedTo && !details.hasUnsavedWork && (
-        <Card variant="rows">
+        ) : (
           <Row
             icon={Wallet}
             title="File as an expense"
             note="With this receipt attached"
-            onPress={() => router.push({ pathname: '/expense/edit', params: { receiptId: receipt.id } })}
+            onPress={() => details.fileExpense()}
           />
-        </Card>
-      )}
+        )}
+      </Card>
       <Card variant="form">
         <TextField control={control} name="merchant" label="Merchant" />
-        <NumberField control={control} name="amount" label="Amount" />
-        <PickField control={control} name="currency" label="Currency" options={currencies} />
+        <View style={styles.across}>
+          <NumberField control={control} name="amount" label="Amount" style={styles.wide} />
+          <PickField
+            control={control}
+            name="currency"
+            label="Currency"
+            options={currencyChoices}
+            style={styles.narrow}
+          />
+        </View>
         <DateField control={control} name="date" label="Date" optional />
         <SwitchField control={control} name="paidByCard" label="Paid by company card" />
       </Card>
@@ -90,3 +100,9 @@ function ReceiptDetails({ receipt }: { receipt: Receipt }) {
     </Page>
   );
 }
+
+const styles = StyleSheet.create({
+  across: { flexDirection: 'row', gap: space.sm },
+  wide: { flex: 3 },
+  narrow: { flex: 2 },
+});

@@ -1,11 +1,11 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { inviteBody, type User } from '@payables/domain';
-import { useEffect, useState } from 'react';
+import { useState } from 'react';
 import { useForm, useWatch } from 'react-hook-form';
 import { toast } from '@/components';
 import { showFailure } from '@/data';
 import { useCreateResetLinkMutation, useUpdateMemberMutation } from '@/data/endpoints/company';
-import { goBack } from '@/navigation';
+import { useLeaving } from '@/navigation/useLeaving';
 import { ROLE_CHOICES } from '../people';
 import { useLimitField } from './useLimitField';
 
@@ -14,16 +14,12 @@ const schema = inviteBody.omit({ email: true });
 export function usePerson(person: User) {
   const [updateMember, update] = useUpdateMemberMutation();
   const [createResetLink, resetLink] = useCreateResetLinkMutation();
-  const [saved, setSaved] = useState(false);
+  const { left, leave } = useLeaving();
   const [confirming, setConfirming] = useState(false);
   const { control, handleSubmit, setError, formState } = useForm({
     resolver: zodResolver(schema),
     defaultValues: { role: person.role ?? 'employee', approvalLimit: person.approvalLimit },
   });
-  // Leaves only after a render without the guard on unsaved changes.
-  useEffect(() => {
-    if (saved) goBack();
-  }, [saved]);
   const role = useWatch({ control, name: 'role' });
   const limitField = useLimitField(role);
 
@@ -31,14 +27,14 @@ export function usePerson(person: User) {
     control,
     roleHint: ROLE_CHOICES.find(({ value }) => value === role)?.note,
     limitField,
-    unsaved: formState.isDirty && !saved,
+    unsaved: formState.isDirty && !left,
     saving: update.isLoading,
     save: handleSubmit(async (values) => {
       const approvalLimit = limitField ? (values.approvalLimit ?? null) : null;
       const { error } = await updateMember({ id: person.id, role: values.role, approvalLimit });
       if (error) return showFailure(error, setError);
       toast.success('Changes saved');
-      setSaved(true);
+      leave();
     }),
     confirming,
     setConfirming,

@@ -7,10 +7,12 @@ interface Props {
   name: string;
   email?: string;
   except?: string;
+  /** Takes the place of opening the twin. */
+  onChoose?: (name: string) => void;
 }
 
 /** Warns, while a vendor is being typed in, of those on file that may be the same. */
-export function TwinNotice({ name, email, except }: Props) {
+export function TwinNotice({ name, email, except, onChoose }: Props) {
   const typed = useDeferredValue(name.trim());
   const isTelling = typed.length >= 3;
   const { data } = useVendorTwinsQuery({ name: typed, email: email || undefined, except }, { skip: !isTelling });
@@ -23,10 +25,10 @@ export function TwinNotice({ name, email, except }: Props) {
       {data.items.map((twin) => (
         <Button
           key={twin.id}
-          label={`Open ${twin.name}`}
+          label={`${onChoose ? 'Find' : 'Open'} ${twin.name}`}
           variant="outlined"
           size="small"
-          onPress={() => openRecord('vendor', twin.id)}
+          onPress={() => (onChoose ? onChoose(twin.name) : openRecord('vendor', twin.id))}
         />
       ))}
     </Notice>

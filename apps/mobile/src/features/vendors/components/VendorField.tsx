@@ -9,6 +9,7 @@ import { useVendorQuery } from '@/data/endpoints/vendors';
 import { usePalette } from '@/theme';
 import { useVendorChoice } from '../hooks/useVendorChoice';
 import { describeTerms } from '../vendorForm';
+import { TwinNotice } from './TwinNotice';
 
 interface Extras {
   label?: string;
@@ -71,6 +72,7 @@ function VendorSheet({ chosenId, onClose, ...options }: SheetProps) {
       onClose={onClose}
       header={<SearchField label="Search or add a vendor" value={search} onChange={setSearch} />}
     >
+      {!!newName && vendors.length === 0 && <TwinNotice name={newName} onChoose={setSearch} />}
       {!!newName && <Button label={`Add “${newName}”`} icon={Plus} variant="outlined" loading={adding} onPress={add} />}
       <Loaded query={query}>
         {() =>

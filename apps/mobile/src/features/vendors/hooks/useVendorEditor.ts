@@ -1,11 +1,10 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import type { Vendor } from '@payables/domain';
-import { useEffect, useState } from 'react';
 import { useForm, useWatch } from 'react-hook-form';
 import { toast } from '@/components';
 import { showFailure, useMe } from '@/data';
 import { useCreateVendorMutation, useUpdateVendorMutation } from '@/data/endpoints/vendors';
-import { goBack } from '@/navigation';
+import { useLeaving } from '@/navigation/useLeaving';
 import { toVendorBody, toVendorForm, vendorFormSchema } from '../vendorForm';
 
 export function useVendorEditor(vendor: Vendor | undefined) {
@@ -17,18 +16,14 @@ export function useVendorEditor(vendor: Vendor | undefined) {
     defaultValues: toVendorForm(vendor, company.baseCurrency),
   });
   const [name, email] = useWatch({ control, name: ['name', 'email'] });
-  const [done, setDone] = useState(false);
-  // Leaves only after a render without the guard on unsaved changes.
-  useEffect(() => {
-    if (done) goBack();
-  }, [done]);
+  const { left, leave } = useLeaving();
   const save = handleSubmit(async (form) => {
     const body = toVendorBody(form);
     try {
       const saved = await (vendor ? updateVendor({ id: vendor.id, ...body }) : createVendor(body)).unwrap();
       const waits = saved.bankChange && body.accountNumber;
       toast.success(waits ? 'Saved. The bank details wait for a second person.' : 'Vendor saved');
-      setDone(true);
+      leave();
     } catch (error) {
       showFailure(error, setError);
     }
@@ -38,7 +33,7 @@ export function useVendorEditor(vendor: Vendor | undefined) {
   return {
     control,
     typed: isKnown ? null : { name, email },
-    unsaved: formState.isDirty && !done,
+    unsaved: formState.isDirty && !left,
     save,
     saving: formState.isSubmitting,
   };

@@ -1,4 +1,4 @@
-import { CURRENCIES, type Vendor } from '@payables/domain';
+import { type Vendor } from '@payables/domain';
 import { useLocalSearchParams } from 'expo-router';
 import { StyleSheet, View } from 'react-native';
 import {
@@ -13,7 +13,9 @@ import {
   SwitchField,
   TextField,
 } from '@/components';
+import { currencyChoices } from '@/format';
 import { countries } from '@/features/company';
+import { useSettled } from '@/data';
 import { useVendorQuery } from '@/data/endpoints/vendors';
 import { space } from '@/theme';
 import { BankChangeNotice } from '../components/BankChangeNotice';
@@ -22,15 +24,14 @@ import { TwinNotice } from '../components/TwinNotice';
 import { VendorRecords } from '../components/VendorRecords';
 import { useVendorEditor } from '../hooks/useVendorEditor';
 
-const currencies = CURRENCIES.map((code) => ({ value: code, label: code }));
-
 export function VendorEditorScreen() {
   const { id = '' } = useLocalSearchParams<{ id?: string }>();
   const query = useVendorQuery(id, { skip: !id });
-  if (!id || query.currentData) return <VendorEditor key={id} vendor={query.currentData} />;
+  const settled = useSettled(query);
+  if (!id || (settled && query.currentData)) return <VendorEditor key={id} vendor={query.currentData} />;
   return (
     <Page title="Vendor" nav="close">
-      <Loaded query={query}>{() => null}</Loaded>
+      <Loaded query={{ ...query, data: undefined }}>{() => null}</Loaded>
     </Page>
   );
 }
@@ -58,7 +59,7 @@ function VendorEditor({ vendor }: { vendor?: Vendor }) {
         />
         <TextField control={control} name="town" label="Town (optional)" autoCapitalize="words" />
         <PickField control={control} name="country" label="Country (optional)" options={countries} />
-        <PickField control={control} name="currency" label="Currency" options={currencies} />
+        <PickField control={control} name="currency" label="Currency" options={currencyChoices} />
         {vendor && (
           <SwitchField control={control} name="active" label="Active" hint="Only active vendors can get new POs." />
         )}

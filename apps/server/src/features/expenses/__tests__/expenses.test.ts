@@ -1,5 +1,5 @@
 import { expect, test } from 'vitest';
-import { Firm, PIXEL, useServer } from '#testing';
+import { daysAfter, Firm, PIXEL, useServer } from '#testing';
 
 const server = useServer();
 
@@ -25,4 +25,34 @@ test('a receipt belongs to one expense, which only its owner edits and only othe
   expect((await firm.clerk.try('GET', `/expenses/${id}`)).status).toBe(404);
   expect((await firm.admin.try('POST', `/expenses/${id}/recall`)).status).toBe(403);
   expect((await firm.admin.post(`/expenses/${id}/approve`, { version })).status).toBe('approved');
+});
+
+test('an employee follows a claim to its reimbursement, and a card expense is never paid', async () => {
+  const firm = await Firm.open(server.url);
+  const employee = await firm.hire('employee');
+  await firm.openAccount({ rail: 'manual' });
+  async function approved(paidBy) {
+    const { id } = await employee.post('/expenses', {
+      category: 'Taxi',
+      amount: 18.4,
+      currency: 'USD',
+      date: firm.today,
+      paidBy,
+    });
+    const { version } = await employee.post(`/expenses/${id}/submit`);
+    return firm.approver.post(`/expenses/${id}/approve`, { version });
+  }
+  const payDate = daysAfter(firm.today, 3);
+  const pay = (expense) =>
+    firm.payer.try('POST', '/payments', firm.paymentBody([expense], 18.4, { method: 'manual', payDate }));
+  expect((await pay(await approved('company_card'))).status).toBe(422);
+
+  const claim = await approved('personal');
+  const seen = () => employee.get(`/expenses/${claim.id}`);
+  await firm.payer.post(`/payments/${(await pay(claim)).body.id}/cancel`, { reason: 'Wrong account' });
+  expect(await seen()).toMatchObject({ status: 'approved', payDate: null });
+  await pay(claim);
+  expect(await seen()).toMatchObject({ status: 'approved', payDate });
+  await server.passDays(firm, 3);
+  expect(await seen()).toMatchObject({ status: 'reimbursed', payDate });
 });

@@ -1,0 +1,51 @@
+import type { ItemKind } from '@payables/domain';
+import { useState } from 'react';
+import type { FieldValues, UseFormReturn } from 'react-hook-form';
+import { toast } from '@/components';
+import { isOnline, OFFLINE, showFailure } from '@/data';
+import { useSubmitItemMutation } from '@/data/endpoints/approvals';
+import { toastPending } from '@/features/outbox';
+import { goBack, replaceWithRecord } from '@/navigation';
+
+type Step = 'draft' | 'submit';
+
+interface Options<Values, Item> {
+  kind: ItemKind;
+  isNew: boolean;
+  /** Gives nothing while the draft waits in the outbox. A second call must edit the draft that the first one made. */
+  store: (values: Values) => Promise<Item | undefined>;
+  nameOf: (item: Item) => string;
+  leave: (go: () => void) => void;
+}
+
+/** "Save draft" and "Submit" of an editor. A refused submit stays on the form, with its reasons at their fields. */
+export function useDraftSaving<Values extends FieldValues, Item extends { id: string; status: string }>(
+  { handleSubmit, setError }: Pick<UseFormReturn<Values>, 'handleSubmit' | 'setError'>,
+  { kind, isNew, store, nameOf, leave }: Options<Values, Item>,
+) {
+  const [submitItem] = useSubmitItemMutation();
+  const [running, setRunning] = useState<Step>();
+
+  async function take(step: Step, values: Values) {
+    const item = await store(values);
+    if (!item) {
+      toastPending(step);
+      return leave(goBack);
+    }
+    const isOpen = item.status === 'draft' || item.status === 'rejected';
+    if (isOpen && step === 'submit') await submitItem({ kind, id: item.id }).unwrap();
+    if (isOpen) toast.success(`${nameOf(item)} ${step === 'submit' ? 'submitted' : 'saved as a draft'}`);
+    else toast.success(`Nothing changed, so ${nameOf(item)} stays approved`);
+    leave(isNew ? () => replaceWithRecord(kind, item.id) : goBack);
+  }
+
+  const save = (step: Step) =>
+    handleSubmit(async (values) => {
+      if (step === 'submit' && !isOnline()) return showFailure(OFFLINE);
+      setRunning(step);
+      await take(step, values).catch((error: unknown) => showFailure(error, setError));
+      setRunning(undefined);
+    });
+
+  return { running, saveDraft: save('draft'), submit: save('submit') };
+}
