@@ -62,6 +62,7 @@ test('every tile, bar and legend entry opens its list, with its total on top', a
   const bar = /: \$12\.00, Scheduled \$8\.00, Approved \$4\.00$/;
   expect((await button(page, bar).boundingBox())?.width).toBeGreaterThanOrEqual(44);
   await opens(bar, '2 invoices $12.00', /SET-1/);
+  await opens(/ready to pay/, '2 invoices $5.00', /LATE-1/);
   await opens(/^Overdue/, '1 invoice $1.00', /LATE-1/);
   await opens(/^Scheduled .* 1 payment$/, '1 payment $8.00', /SET-1/);
   await opens(/^Failed payments/, '1 payment $32.00', /BACK-1/);
@@ -96,7 +97,7 @@ test('a payer finds a dip, tries dates, and carries the suggested plan through t
   await press(page, 'Save minimum');
   await see(page, /^Falls under the \$500\.00 minimum/);
   const curve = page.getByRole('slider').filter({ visible: true });
-  await curve.press('ArrowLeft');
+  await curve.press('ArrowRight');
   await expect(curve).toHaveAttribute('aria-valuetext', /\$1,000\.00$/);
 
   await press(page, 'Plan pay dates');
@@ -132,7 +133,7 @@ test('the alert about the minimum opens the forecast', async ({ page, firm }) =>
 
 test("the sample company's other concerns open their lists", async ({ page }) => {
   await signIn(page, sampleUser('payer'));
-  for (const concern of [/^Payments waiting/, /^No answer from the bank/]) {
+  for (const concern of [/^Failed payments/, /^Not sent yet/, /^No answer yet/]) {
     await press(page, concern);
     await expect(page.getByLabel(/^\d+ payments? \$/).filter({ visible: true })).toBeVisible();
     await press(page, 'Back');

@@ -1,5 +1,6 @@
 import type { Page } from '@playwright/test';
 import {
+  ACH_ACCOUNT,
   button,
   confirmRun,
   daysAfter,
@@ -18,8 +19,7 @@ import {
 
 /** Takes an approved invoice of 500 from its page to the PIN pad. */
 async function reachPinPad(page: Page, firm: Firm) {
-  await firm.payer.put('/me/pin', { password: PASSWORD, pin: PIN });
-  await firm.payer.post('/source-accounts', { name: 'Operating', currency: 'USD', balance: 2000, rail: 'stand_in' });
+  await firm.openAccount({ rail: 'stand_in', balance: 2000 });
   const vendor = await firm.vendor(US_BANK);
   const invoice = await firm.approved(vendor, [[10, 50]]);
   await signIn(page, firm.payer);
@@ -83,18 +83,14 @@ test('a change of bank details holds a reimbursement until it is confirmed and r
   await signIn(page, payer);
   await page.goto(`/expense/${claim.id}`);
   await button(page, 'Schedule payment').click();
-  await button(page, 'Open accounts').click();
-  await button(page, 'New account').click();
+  await button(page, 'Add an account').click();
   await field(page, 'Name').fill('Operating');
   await field(page, 'Routing number').fill('011000015');
   await field(page, 'Account number').fill('99887766');
   await field(page, 'ACH company ID').fill('1234567890');
-  await button(page, 'Save account').click();
-  await button(page, 'Update balance').click();
   await field(page, 'Balance today').fill('900');
-  await button(page, 'Save amount').click();
-  await see(page, '$900.00');
-  await button(page, 'Back').click();
+  await button(page, 'Save account').click();
+  await see(page, /\$900\.00 available/);
   await page.getByRole('radio', { name: 'A date' }).click();
   await page.getByLabel('Pay date').fill(daysAfter(firm.today, 3));
   await button(page, 'Review 1 payment · $40.00').click();
@@ -171,7 +167,7 @@ test('cheques already written are recorded with their numbers, a credit and the 
   await page.getByRole('radio', { name: 'Already paid' }).click();
   await page.getByLabel('Paid on').fill(daysAfter(firm.today, -3));
   await field(page, 'Cheque number (optional)').fill('0099');
-  await press(page, 'All (2)');
+  await page.getByRole('checkbox', { name: 'All (2)' }).click();
   await confirmRun(page, 'Review 2 payments · $540.00');
   await page.getByRole('button', { name: oak.name }).click();
   await see(page, '0099');
@@ -200,4 +196,71 @@ test("a plan's link gives each invoice its day, and a weekend gets a notice", as
     { amount: 200, payDate: wednesday, status: 'scheduled' },
     { amount: 98, payDate: sunday, status: 'scheduled' },
   ]);
+});
+
+test("from the dashboard, this week's bills are scheduled for their due dates with a typed PIN", async ({
+  page,
+  firm,
+}) => {
+  await firm.openAccount({ rail: 'stand_in', balance: 1000 });
+  const vendor = await firm.vendor(US_BANK);
+  for (const [amount, days] of [
+    [10, 2],
+    [20, 7],
+    [40, 8],
+  ])
+    await firm.approved(vendor, [[1, amount]], { dueDate: daysAfter(firm.today, days) });
+  await signIn(page, firm.payer);
+  await see(page, '$30.00 ready to pay');
+  await press(page, 'Pay bills');
+  await press(page, 'Review 2 payments · $30.00');
+  await press(page, 'Confirm with PIN');
+  await see(page, 'Enter your six-digit PIN');
+  await page.keyboard.type(PIN);
+  await see(page, 'Payments');
+  expect((await firm.payer.get('/payments')).items).toMatchObject([
+    { amount: 20, payDate: daysAfter(firm.today, 7) },
+    { amount: 10, payDate: daysAfter(firm.today, 2) },
+  ]);
+  await press(page, 'Back');
+  await see(page, 'Nothing to schedule');
+});
+
+test('a run that a colleague has overtaken pays nobody, names the payee and can be confirmed again', async ({
+  page,
+  firm,
+}) => {
+  const invoice = await reachPinPad(page, firm);
+  await firm.payer.post('/payments', firm.paymentBody([invoice], 100, { method: 'manual' }));
+  await enterPin(page);
+  await see(page, /^Only 400\.00 USD is left to pay Timber Yard/);
+  await press(page, /^Pay part of/);
+  await field(page, 'Amount to pay').fill('150');
+  await press(page, 'Save amount');
+  await confirmRun(page, 'Review 1 payment · $150.00');
+  await see(page, 'Paid');
+  expect(await firm.reread(invoice)).toMatchObject({ status: 'approved', balance: 250 });
+});
+
+test("an account's details are corrected, its balance updated, and it becomes the main one", async ({ page, firm }) => {
+  await firm.openAccount({ rail: 'manual' });
+  const { id } = await firm.payer.post('/source-accounts', { name: 'Checking', currency: 'USD', ...ACH_ACCOUNT });
+  await signIn(page, firm.payer);
+  await page.goto('/source-accounts');
+  await press(page, 'Edit Checking');
+  await field(page, 'Routing number').fill('011000016');
+  await press(page, 'Save account');
+  await see(page, /no valid routing number/);
+  await field(page, 'Routing number').fill('021000021');
+  await press(page, 'Save account');
+  await press(page, 'Make it main');
+  await button(page, 'Update balance').last().click();
+  await field(page, 'Balance today').fill('900');
+  await press(page, 'Save amount');
+  await see(page, '$900.00');
+  expect(await firm.payer.get(`/source-accounts/${id}`)).toMatchObject({
+    bankCode: '021000021',
+    accountNumber: '•••• 7766',
+    isMain: true,
+  });
 });

@@ -40,6 +40,10 @@ export const toAmount = (money: Money, currency: string) => money / 10 ** minorD
 export const sumMoney = (amounts: readonly Money[]) => amounts.reduce((sum, amount) => sum + amount, 0) as Money;
 export const subtractMoney = (from: Money, amount: Money) => (from - amount) as Money;
 
+/** Adds the API's figures exactly. */
+export const addAmounts = (amounts: readonly number[], currency: string) =>
+  toAmount(sumMoney(amounts.map((amount) => toMoney(amount, currency))), currency);
+
 export const fitsCurrency = (amount: number, currency: string) =>
   toAmount(toMoney(amount, currency), currency) === amount;
 

@@ -24,7 +24,7 @@ export { Timeline } from './basics/Timeline';
 export { TotalBar } from './basics/TotalBar';
 export { useFirstFew } from './basics/useFirstFew';
 export { BalanceCurve } from './charts/BalanceCurve';
-export { Legend, SplitBar, Swatch, type Share } from './charts/SplitBar';
+export { Legend, SplitBar, type Share } from './charts/SplitBar';
 export { type Shading, useShadings } from './charts/useShadings';
 export { DateField } from './fields/DateField';
 export { FieldFrame, type FormField } from './fields/FieldFrame';

@@ -37,6 +37,14 @@ export function formatShort(amount: number): string {
   return `${formatNumber(Number((amount / unit).toFixed(suffix ? 1 : 0)))}${suffix}`;
 }
 
+const LONGEST_BRIEF = 11;
+
+/** For a place with no room to wrap: exact up to about a million, and short beyond. */
+export function formatBrief(amount: number, currency: string): string {
+  const exact = formatAmount(amount, currency);
+  return exact.length > LONGEST_BRIEF ? formatShort(amount) : exact;
+}
+
 /** Writes a calendar date, or an instant as this device's clock shows it, in the user's locale. */
 function dateFormat(parts: Intl.DateTimeFormatOptions) {
   let format: Intl.DateTimeFormat | undefined;

@@ -5,7 +5,7 @@ import Svg, { Circle, ClipPath, Defs, G, Line, LinearGradient, Path, Rect, Stop,
 import { formatAmount, formatDay, formatShort } from '@/format';
 import { fonts, space, usePalette } from '@/theme';
 import { Copy } from '../basics/Copy';
-import { gridValues } from './scale';
+import { scaleOf } from './scale';
 
 interface Props {
   today: Day;
@@ -16,41 +16,44 @@ interface Props {
   /** Drawn dotted, to compare with. */
   before?: number[];
   height?: number;
+  /** The day that is written out until another is picked. */
+  opensOn?: 'lowest' | 'today';
 }
 
-const LEFT = 40;
+const DIGIT_WIDTH = 8.5;
 const EDGE = 6;
 const AXIS = 22;
 const LABELLED_DAYS = [0, 28, 56, 84];
 const STEPS: Record<string, number | undefined> = { ArrowRight: 1, ArrowLeft: -1, ArrowUp: 7, ArrowDown: -7 };
 
 /** A balance day by day. A touch, the arrow keys or a screen reader's swipe picks the day that is written out. */
-export function BalanceCurve({ today, currency, balances, minimum, before, height = 180 }: Props) {
+export function BalanceCurve({ today, currency, balances, minimum, before, height = 180, opensOn = 'lowest' }: Props) {
   const palette = usePalette();
   const id = useId().replace(/\W/g, '');
   const [width, setWidth] = useState(0);
   const [picked, setPicked] = useState<number>();
   const last = balances.length - 1;
   const lowest = balances.indexOf(Math.min(...balances));
-  const place = picked ?? lowest;
+  const place = picked ?? (opensOn === 'today' ? 0 : lowest);
   const balance = balances[place] ?? 0;
   const floor = minimum ?? 0;
-  const reading = `${place === lowest ? 'Lowest, ' : ''}${formatDay(addDays(today, place))}: ${formatAmount(balance, currency)}`;
+  const dayName = (day: number) => (day ? formatDay(addDays(today, day)) : 'Today');
+  const reading = `${dayName(place)}${place === lowest ? ', lowest' : ''}: ${formatAmount(balance, currency)}`;
 
   const values = [...balances, ...(before ?? []), floor];
-  const grid = gridValues(Math.min(...values), Math.max(...values));
-  const [bottom, top] = [Math.min(...grid), Math.max(...grid)];
+  const { bottom, top, grid } = scaleOf(Math.min(...values), Math.max(...values));
+  const left = EDGE + DIGIT_WIDTH * Math.max(...grid.map((amount) => formatShort(amount).length));
   const base = height - AXIS;
-  const dayWidth = (width - LEFT - EDGE) / balances.length;
-  const x = (day: number) => LEFT + day * dayWidth;
+  const dayWidth = (width - left - EDGE) / balances.length;
+  const x = (day: number) => left + day * dayWidth;
   const y = (amount: number) => base - ((amount - bottom) / (top - bottom)) * (base - EDGE);
   const stairs = (days: number[]) =>
-    `M${LEFT} ${y(days[0] ?? 0)}${days.map((amount, day) => `V${y(amount)}H${x(day + 1)}`).join('')}`;
+    `M${left} ${y(days[0] ?? 0)}${days.map((amount, day) => `V${y(amount)}H${x(day + 1)}`).join('')}`;
   const line = stairs(balances);
 
   const pick = (day: number) => setPicked(Math.max(0, Math.min(last, day)));
   const follow = ({ nativeEvent }: GestureResponderEvent) =>
-    pick(Math.floor((nativeEvent.locationX - LEFT) / dayWidth));
+    pick(Math.floor((nativeEvent.locationX - left) / dayWidth));
   const arrowKeys = Platform.OS === 'web' && {
     onKeyDown: (event: KeyboardEvent) => {
       const step = STEPS[event.key];
@@ -108,34 +111,34 @@ export function BalanceCurve({ today, currency, balances, minimum, before, heigh
               {grid.map((amount) => (
                 <G key={amount}>
                   <Line
-                    x1={LEFT}
+                    x1={left}
                     x2={width}
                     y1={y(amount)}
                     y2={y(amount)}
                     stroke={palette.hairline}
                     strokeDasharray="4 4"
                   />
-                  <Text {...words} x={LEFT - EDGE} y={y(amount) + 4} textAnchor="end">
+                  <Text {...words} x={left - EDGE} y={y(amount) + 4} textAnchor="end">
                     {formatShort(amount)}
                   </Text>
                 </G>
               ))}
               {LABELLED_DAYS.map((day) => (
                 <Text key={day} {...words} x={x(day)} y={height - 4} textAnchor={day ? 'middle' : 'start'}>
-                  {day ? formatDay(addDays(today, day)) : 'Today'}
+                  {dayName(day)}
                 </Text>
               ))}
-              <Path d={`${line}V${base}H${LEFT}Z`} fill={`url(#${id}fade)`} />
+              <Path d={`${line}V${base}H${left}Z`} fill={`url(#${id}fade)`} />
               {before && (
                 <Path d={stairs(before)} fill="none" stroke={palette.muted} strokeWidth={1.5} strokeDasharray="1.5 3" />
               )}
               <Path d={line} {...stroke} stroke={palette.accent} />
               <G clipPath={`url(#${id}under)`}>
-                <Path d={`${line}V${y(floor)}H${LEFT}Z`} fill={bad.fill} fillOpacity={0.3} />
+                <Path d={`${line}V${y(floor)}H${left}Z`} fill={bad.fill} fillOpacity={0.3} />
                 <Path d={line} {...stroke} stroke={bad.fill} />
               </G>
               {minimum !== null && (
-                <Line x1={LEFT} x2={width} y1={y(floor)} y2={y(floor)} stroke={bad.ink} strokeDasharray="6 4" />
+                <Line x1={left} x2={width} y1={y(floor)} y2={y(floor)} stroke={bad.ink} strokeDasharray="6 4" />
               )}
               <Line
                 x1={x(place + 0.5)}
@@ -145,14 +148,17 @@ export function BalanceCurve({ today, currency, balances, minimum, before, heigh
                 stroke={palette.border}
                 strokeOpacity={0.5}
               />
-              <Circle
-                cx={x(place + 0.5)}
-                cy={y(balance)}
-                r={5}
-                fill={balance < floor ? bad.fill : palette.accent}
-                stroke={palette.card}
-                strokeWidth={2}
-              />
+              {[...new Set([lowest, place])].map((day) => (
+                <Circle
+                  key={day}
+                  cx={x(day + 0.5)}
+                  cy={y(balances[day] ?? 0)}
+                  r={day === place ? 6 : 4.5}
+                  fill={(balances[day] ?? 0) < floor ? bad.fill : palette.accent}
+                  stroke={palette.card}
+                  strokeWidth={2}
+                />
+              ))}
             </Svg>
           </View>
         )}

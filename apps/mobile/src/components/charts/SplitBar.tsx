@@ -52,7 +52,7 @@ export function SplitBar({ shares, outOf }: { shares: Share[]; outOf?: number })
   );
 }
 
-export function Swatch({ shading }: { shading: Shading }) {
+function Swatch({ shading }: { shading: Shading }) {
   const { defs, fillOf } = useShadings([shading]);
   return (
     <Svg aria-hidden width={THICKNESS} height={THICKNESS}>
@@ -66,7 +66,7 @@ export function Legend({ shares, currency }: { shares: Share[]; currency: string
   return (
     <View style={styles.legend}>
       {shares.map((share) => (
-        <Tap key={share.label} onPress={share.onPress} style={styles.entry}>
+        <Tap key={share.label} onPress={share.onPress} style={[styles.entry, shares.length > 3 && styles.cell]}>
           <View style={styles.name}>
             <Swatch shading={share} />
             <Copy variant="caption" muted>
@@ -84,5 +84,6 @@ const styles = StyleSheet.create({
   track: { height: THICKNESS, borderRadius: radius.pill, overflow: 'hidden' },
   legend: { flexDirection: 'row', flexWrap: 'wrap', columnGap: space.sm },
   entry: { flexGrow: 1, minWidth: '26%', minHeight: size.target, paddingTop: space.sm },
+  cell: { flexGrow: 0, minWidth: '30%' },
   name: { flexDirection: 'row', alignItems: 'center', gap: space.xs },
 });

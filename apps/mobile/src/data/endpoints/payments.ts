@@ -12,6 +12,7 @@ import type {
   Remittance,
   SourceAccount,
   SourceAccountBody,
+  SourceAccountPatch,
   StaffBank,
   StandInOutcome,
   bankFileBody,
@@ -32,7 +33,13 @@ import { request } from '../request';
 /** What changes when money moves. */
 export const MONEY_TAGS = ['Payment', 'Invoice', 'Expense', 'Dashboard', 'Activity', 'Alert'] as const;
 
-export type PaymentFilters = { status?: PaymentStatus; sourceId?: string; attention?: PaymentAttention; q?: string };
+export type PaymentFilters = {
+  status?: PaymentStatus;
+  sourceId?: string;
+  bankFileId?: string;
+  attention?: PaymentAttention;
+  q?: string;
+};
 
 async function readAll<Item>(url: string): Promise<Item[]> {
   const items: Item[] = [];
@@ -61,7 +68,7 @@ export const {
   useResolvePaymentMutation,
   useSourceAccountsQuery,
   useAddSourceAccountMutation,
-  useSetBalanceMutation,
+  useEditSourceAccountMutation,
   useBankFilesInfiniteQuery,
   useBankFilePreviewQuery,
   useExportBankFileMutation,
@@ -127,7 +134,7 @@ export const {
       query: (body) => ({ url: '/source-accounts', method: 'POST', body }),
       invalidatesTags: ['Payment'],
     }),
-    setBalance: build.mutation<SourceAccount, { id: string; balance: number }>({
+    editSourceAccount: build.mutation<SourceAccount, { id: string } & SourceAccountPatch>({
       query: ({ id, ...body }) => ({ url: `/source-accounts/${id}`, method: 'PATCH', body }),
       invalidatesTags: ['Payment'],
     }),

@@ -1,3 +1,3 @@
 export { ProjectedBalance } from './components/ProjectedBalance';
 export { LAYER_LOOKS } from './layers';
-export { shortfallOf } from './verdict';
+export { cashNewsOf } from './verdict';

@@ -12,19 +12,22 @@ export const verdictOf = (outlook: Outlook, currency: string) =>
     ? { tone: 'bad' as const, message: `Falls under ${floorOf(outlook, currency)} on ${formatDay(outlook.firstUnder)}` }
     : { tone: 'good' as const, message: `Stays above ${floorOf(outlook, currency)} for 13 weeks` };
 
-/** The soonest shortfall, of all accounts together or of any one. */
-export function shortfallOf(forecast: Forecast) {
+/** The soonest shortfall, of all accounts together or of any one, or else that there is enough. */
+export function cashNewsOf(forecast: Forecast) {
   if (!forecast.balanceDate) return undefined;
-  const [first] = [{ ...forecast, id: undefined, name: 'Cash' }, ...forecast.accounts]
+  const whole = { ...forecast, id: undefined, name: 'Cash' };
+  const [short] = [whole, ...forecast.accounts]
     .flatMap(({ firstUnder, ...view }) => (firstUnder ? [{ ...view, firstUnder }] : []))
     .sort((a, b) => a.firstUnder.localeCompare(b.firstUnder));
-  return (
-    first && {
-      accountId: first.id,
-      title: `${first.name} falls under ${first.minimum === null ? 'zero' : 'the minimum'} on ${formatDay(first.firstUnder)}`,
-      note: `Lowest ${formatAmount(first.lowest.amount, first.currency)}. See what to move.`,
-    }
-  );
+  const { id: accountId, lowest, currency } = short ?? whole;
+  const low = formatAmount(lowest.amount, currency);
+  if (!short) {
+    const note = `Lowest ${low} on ${formatDay(lowest.day)}`;
+    return { accountId, note, tone: 'good' as const, title: 'Enough cash for 13 weeks' };
+  }
+  const [runs, floor] = short.minimum ? ['low', 'the minimum'] : ['out', 'zero'];
+  const title = `${short.name} runs ${runs} on ${formatDay(short.firstUnder)}`;
+  return { accountId, title, tone: 'bad' as const, note: `Under ${floor}, down to ${low}` };
 }
 
 export function ageOf(balanceDate: Day, today: Day) {

@@ -1,15 +1,18 @@
 // Turns what a payer ticked into the credits and payments of one run.
 import {
+  addAmounts,
+  addDays,
   type Day,
-  dayText,
   discountOf,
+  discountPayDate,
+  DUE_SOON_DAYS,
   fitsCurrency,
+  groupBy,
   MAX_SOURCES,
   type Payable,
   type PaymentOrder,
   type Reason,
   type SourceAccount,
-  sumMoney,
   toAmount,
   toMoney,
 } from '@payables/domain';
@@ -40,30 +43,27 @@ export interface RunLine {
 
 export interface PlannedPayment {
   order: PaymentOrder;
-  payee: Payable;
-  labels: string;
+  /** The first of what it pays. */
+  payable: Payable;
 }
-
-/** Reads a link's `<id>:<YYYY-MM-DD>,…`. */
-export const readPlan = (text = ''): RunTerms['plan'] =>
-  Object.fromEntries(
-    text.split(',').flatMap((entry) => {
-      const [id, day] = entry.split(':');
-      return id && day && dayText.safeParse(day).success ? [[id, day]] : [];
-    }),
-  );
-
-export const addUp = (amounts: number[], currency: string) =>
-  toAmount(sumMoney(amounts.map((amount) => toMoney(amount, currency))), currency);
 
 export function openDiscount({ discount, pastDiscount }: Payable, on: Day) {
   const offer = discount ?? pastDiscount;
   return offer && on <= offer.until ? offer : null;
 }
 
-function payDateOf(payable: Payable, { timing, date, plan }: RunTerms, today: Day): Day {
+/** The bills that one tap, or a link, ticks together. */
+export const PICKS = {
+  due: ({ dueDate }: Payable, today: Day) => dueDate <= addDays(today, DUE_SOON_DAYS),
+  discounts: (payable: Payable, today: Day) => !!openDiscount(payable, today),
+  all: () => true,
+};
+export type PickName = keyof typeof PICKS;
+
+function payDateOf(payable: Payable, { timing, date, plan, method }: RunTerms, today: Day): Day {
   const { id, dueDate } = payable;
-  const until = openDiscount(payable, today)?.until ?? dueDate;
+  const lastDay = openDiscount(payable, today)?.until;
+  const until = lastDay && method === 'transfer' ? discountPayDate(today, lastDay) : (lastDay ?? dueDate);
   // Waiting for the last discount day must not make a bill late.
   const discount = until < dueDate ? until : dueDate;
   const wanted = { today, earlier: today, date, plan: plan[id] ?? dueDate, due: dueDate, discount }[timing];
@@ -76,10 +76,10 @@ export function lineOf(payable: Payable, terms: RunTerms, today: Day, part?: num
   const payDate = payDateOf(payable, terms, today);
   if (part !== undefined && part < available)
     return { payable, payDate, amount: part, credit: 0, saving: 0, isPart: true };
-  const open = addUp([available, -credit], currency);
+  const open = addAmounts([available, -credit], currency);
   const offer = terms.takeDiscounts && openDiscount(payable, terms.timing === 'earlier' ? terms.paidOn : payDate);
   const saving = offer ? toAmount(discountOf(offer.percent, toMoney(open, currency), currency), currency) : 0;
-  return { payable, payDate, amount: addUp([open, -saving], currency), credit, saving, isPart: false };
+  return { payable, payDate, amount: addAmounts([open, -saving], currency), credit, saving, isPart: false };
 }
 
 /** Spends each vendor's credit notes, except those `kept`, on the payables in the order given. */
@@ -89,10 +89,10 @@ export function spreadCredits(payables: Payable[], kept: ReadonlySet<string>) {
     let open = available;
     return creditNotes.flatMap((note) => {
       const before = spent.get(note.id) ?? 0;
-      const amount = kept.has(note.id) ? 0 : Math.min(open, addUp([note.available, -before], currency));
+      const amount = kept.has(note.id) ? 0 : Math.min(open, addAmounts([note.available, -before], currency));
       if (amount <= 0) return [];
-      open = addUp([open, -amount], currency);
-      spent.set(note.id, addUp([before, amount], currency));
+      open = addAmounts([open, -amount], currency);
+      spent.set(note.id, addAmounts([before, amount], currency));
       return [{ invoiceId: id, creditNoteId: note.id, amount }];
     });
   });
@@ -113,16 +113,6 @@ export function partProblem({ available, currency }: Payable, part?: number): st
   return fitsCurrency(part, currency) ? undefined : `That has too many decimals for ${currency}.`;
 }
 
-export function groupBy<Item>(items: Item[], keyOf: (item: Item, index: number) => string): [Item, ...Item[]][] {
-  const groups = new Map<string, [Item, ...Item[]]>();
-  items.forEach((item, index) => {
-    const group = groups.get(keyOf(item, index));
-    if (group) group.push(item);
-    else groups.set(keyOf(item, index), [item]);
-  });
-  return [...groups.values()];
-}
-
 /** The number so many cheques after `first`: 0099 is followed by 0100. */
 function chequeAfter(first: string, count: number) {
   if (count === 0) return first || undefined;
@@ -133,18 +123,20 @@ function chequeAfter(first: string, count: number) {
 /** One payment for each payee and day. A part amount goes alone, since the server fills the earliest due first. */
 export function planPayments(lines: RunLine[], terms: RunTerms): PlannedPayment[] {
   const { method, sourceAccountId, chequeNumber, timing, paidOn } = terms;
-  const groups = groupBy(
+  const byPayeeAndDay = groupBy(
     lines.filter(({ amount }) => amount > 0),
     ({ payable, payDate, isPart }) => (isPart ? payable.id : `${payable.payeeId} ${payDate}`),
-  ).flatMap((group) => groupBy(group, (_, index) => String(Math.floor(index / MAX_SOURCES))));
+  );
+  const groups = [...byPayeeAndDay.values()].flatMap((group) => [
+    ...groupBy(group, (_, index) => String(Math.floor(index / MAX_SOURCES))).values(),
+  ]);
   return groups.map((group, index) => {
     const [{ payable, payDate }] = group;
     return {
-      payee: payable,
-      labels: group.map((line) => line.payable.label).join(', '),
+      payable,
       order: {
         sourceIds: group.map((line) => line.payable.id),
-        amount: addUp(
+        amount: addAmounts(
           group.map(({ amount }) => amount),
           payable.currency,
         ),

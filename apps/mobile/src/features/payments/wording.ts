@@ -1,4 +1,4 @@
-import type { Payment, PaymentAttention, PaymentOrder, PaymentStatus, Rail } from '@payables/domain';
+import { ATTENTION_LABELS, type Payment, type PaymentOrder, type PaymentStatus, type Rail } from '@payables/domain';
 import type { PillProps } from '@/components';
 import { openRecord } from '@/navigation';
 
@@ -19,12 +19,6 @@ export const RAIL_NAMES: Record<Rail, string> = {
 
 export const METHOD_NAMES = { transfer: 'Bank transfer', manual: 'Cheque or manual' } as const;
 
-export const ATTENTION_NAMES: Record<PaymentAttention, string> = {
-  unsent: 'Not sent yet',
-  unanswered: 'No answer',
-  failed: 'Failed, still owed',
-};
-
 export const wayOf = ({ method, chequeNumber }: Pick<PaymentOrder, 'method' | 'chequeNumber'>) =>
   chequeNumber ? `Cheque ${chequeNumber}` : METHOD_NAMES[method];
 
@@ -36,7 +30,7 @@ export const labelsOf = ({ allocations }: Payment) => allocations.map(({ label }
 
 const ATTENTION_PILLS: Record<string, PillProps | undefined> = {
   needs_bank_file: { label: 'Needs a bank file', tone: 'info' },
-  no_answer: { label: ATTENTION_NAMES.unanswered, tone: 'bad' },
+  no_answer: { label: ATTENTION_LABELS.unanswered, tone: 'bad' },
   paid_after_failed: { label: 'In doubt', tone: 'bad' },
 };
 

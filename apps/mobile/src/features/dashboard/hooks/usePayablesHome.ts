@@ -13,9 +13,7 @@ export function usePayablesHome() {
   const { data, currentData, error, refetch } = useDashboardQuery(horizon);
   const forecast = useForecastQuery({}, { skip: !pays });
   const concerns = data && role ? concernsOf(role, data, forecast.data) : [];
-  // An approver's work is the first tile, so nothing goes above it.
-  const urgent =
-    role === 'approver' ? [] : concerns.filter(({ tone }, place) => place === 0 || (pays && tone === 'bad'));
+  const urgent = concerns.filter(({ isUrgent }) => isUrgent);
   return {
     // The last period's figures may stand in while the next loads, but not once it has failed.
     query: { data: error ? currentData : data, error, refetch },
@@ -24,9 +22,10 @@ export function usePayablesHome() {
     horizon,
     setHorizon,
     urgent,
-    concerns: concerns.filter((concern) => !urgent.includes(concern)),
-    decidesFirst: role === 'approver',
+    concerns: concerns.filter(({ isUrgent }) => !isUrgent),
+    decidesFirst: role === 'approver' || !!data?.waitingOnMe.count,
     mayInvite: pays,
+    paysBills: pays && !!data?.started.invoices,
     captureInvoice: () => router.push('/capture?for=invoice'),
   };
 }

@@ -6,8 +6,9 @@ import { DueChart } from '../components/DueChart';
 import { DueHero } from '../components/DueHero';
 import { FirstSteps } from '../components/FirstSteps';
 import { HorizonTotals } from '../components/HorizonTotals';
+import { ReadyToPay } from '../components/ReadyToPay';
 import { Tiles } from '../components/Tiles';
-import { Urgent } from '../components/Urgent';
+import { UrgentRow } from '../components/UrgentRow';
 import { usePayablesHome } from '../hooks/usePayablesHome';
 
 export function PayablesHome(top: Pick<PageProps, 'title' | 'actions'>) {
@@ -24,7 +25,14 @@ export function PayablesHome(top: Pick<PageProps, 'title' | 'actions'>) {
         {(figures) => (
           <>
             <DueHero figures={figures} />
-            {home.urgent.length > 0 && <Urgent concerns={home.urgent} />}
+            {(home.urgent.length > 0 || home.paysBills) && (
+              <Card variant="rows">
+                {home.paysBills && <ReadyToPay figures={figures} />}
+                {home.urgent.map((concern) => (
+                  <UrgentRow key={concern.title} concern={concern} />
+                ))}
+              </Card>
+            )}
             {home.decidesFirst && <Tiles figures={figures} />}
             {figures.started.invoices ? (
               <>

@@ -1,5 +1,5 @@
 import { StyleSheet, View } from 'react-native';
-import { Copy, Pill, Tap } from '@/components';
+import { Copy, Pill, type PillProps, Tap } from '@/components';
 import { formatAmount, formatCount, formatDay } from '@/format';
 import { space } from '@/theme';
 import type { Plan } from '../hooks/usePlan';
@@ -11,6 +11,12 @@ export function BillRow({
   onPress,
 }: Plan['rows'][number] & { currency: string; onPress: () => void }) {
   const money = (amount: number) => formatAmount(amount, currency);
+  const pills: PillProps[] = [];
+  if (!payment && bill.discount)
+    pills.push({ tone: 'good', label: `Save ${money(bill.discount.amount)} by ${formatDay(bill.discount.until)}` });
+  if (payment?.won) pills.push({ tone: 'good', label: `Saves ${money(payment.won)}` });
+  if (payment?.lost) pills.push({ tone: 'waiting', label: `Loses ${money(payment.lost)}` });
+  if (payment?.daysLate) pills.push({ tone: 'bad', label: `${formatCount(payment.daysLate, 'day')} late` });
   return (
     <Tap onPress={onPress} style={styles.row}>
       <View style={styles.line}>
@@ -19,16 +25,21 @@ export function BillRow({
         </Copy>
         <Copy variant="smallStrong">{money(payment?.cash ?? bill.amount)}</Copy>
       </View>
-      <Copy variant="caption" muted>
-        {bill.number} · due {formatDay(bill.dueDate)}
-        {!payment && bill.discount && ` · save ${money(bill.discount.amount)} by ${formatDay(bill.discount.until)}`}
-      </Copy>
-      {payment && (
+      <View style={styles.line}>
+        <Copy variant="caption" muted style={styles.name}>
+          {bill.number} · due {formatDay(bill.dueDate)}
+        </Copy>
+        {payment && (
+          <Copy variant="captionStrong" tone="info">
+            Pay {formatDay(payment.payDate)}
+          </Copy>
+        )}
+      </View>
+      {pills.length > 0 && (
         <View style={styles.pills}>
-          <Pill tone="info" label={`Pay ${formatDay(payment.payDate)}`} />
-          {payment.won > 0 && <Pill tone="good" label={`Saves ${money(payment.won)}`} />}
-          {payment.lost > 0 && <Pill tone="waiting" label={`Loses ${money(payment.lost)}`} />}
-          {payment.daysLate > 0 && <Pill tone="bad" label={`${formatCount(payment.daysLate, 'day')} late`} />}
+          {pills.map((pill) => (
+            <Pill key={pill.label} {...pill} />
+          ))}
         </View>
       )}
     </Tap>
@@ -37,7 +48,7 @@ export function BillRow({
 
 const styles = StyleSheet.create({
   row: { paddingHorizontal: space.lg, paddingVertical: space.md },
-  line: { flexDirection: 'row', alignItems: 'baseline', gap: space.md },
-  name: { flex: 1 },
+  line: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'baseline', columnGap: space.md },
+  name: { flexGrow: 1, flexShrink: 1, flexBasis: 140 },
   pills: { flexDirection: 'row', flexWrap: 'wrap', gap: space.xs, marginTop: space.xs },
 });

@@ -11,7 +11,7 @@ export function NoAccount() {
         icon={Landmark}
         title="Add a bank account"
         note="Its balance shows whether there is enough for the next 13 weeks."
-        onPress={() => router.push('/source-accounts')}
+        onPress={() => router.push('/source-accounts?add=1')}
       />
     </Card>
   );
@@ -31,7 +31,7 @@ export function ProjectedBalance({ query }: { query: QueryState<Forecast> }) {
               <BalanceCurve {...forecast} />
               <Notice {...verdictOf(forecast, forecast.currency)} />
               <Copy variant="caption" muted>
-                All accounts. The balance is {ageOf(forecast.balanceDate, forecast.today).words}.
+                All accounts · bank balance {ageOf(forecast.balanceDate, forecast.today).words}
               </Copy>
             </>
           ) : (

@@ -7,14 +7,23 @@ import { openList } from '@/navigation';
 import { size, space } from '@/theme';
 import { sharesOf } from '../layers';
 
+const TITLE = 'Going out, by week';
+
 /** The bars lie flat, so that each of the 13 has a level label and room for a thumb. */
 export function Weeks({ forecast }: { forecast: Forecast }) {
   const { whole, weeks, currency, balanceDate } = forecast;
   const [openFrom, setOpenFrom] = useState<string>();
   const shares = sharesOf(whole, '13 weeks');
+  if (whole.outflow.count + whole.inflow.count === 0) {
+    return (
+      <Section title={TITLE}>
+        <Copy muted>Nothing yet. Invoices, approved POs and expenses appear here in the week they fall due.</Copy>
+      </Section>
+    );
+  }
   return (
-    <Section title="Going out, by week">
-      <Legend shares={shares} currency={currency} />
+    <Section title={TITLE}>
+      <Legend shares={shares.filter(({ amount }) => amount > 0)} currency={currency} />
       <Card variant="rows">
         <View aria-hidden style={styles.week}>
           <Copy variant="overline" muted style={styles.bar}>

@@ -32,13 +32,17 @@ export function CashListScreen() {
   const { title = 'Going out', ...filters } = useLocalSearchParams<{ title?: string } & CashListFilters>();
   const query = useCashListInfiniteQuery(filters);
   const totals = query.data?.pages[0]?.totals;
-  const plans = can(useMe().user.role, 'treasury') && !!filters.of && !!totals?.count;
+  const offersPaying = can(useMe().user.role, 'treasury') && !!filters.of && !!totals?.count;
   return (
     <Page
       title={title}
       scroll={false}
       header={totals && <TotalBar {...totals} label={formatCount(totals.count, filters.of ? 'discount' : 'item')} />}
-      footer={plans && <Button label="Plan pay dates" size="footer" onPress={() => router.push('/forecast/plan')} />}
+      footer={
+        offersPaying && (
+          <Button label="Take the discounts" size="footer" onPress={() => router.push('/pay?pick=discounts')} />
+        )
+      }
     >
       <PagedList<CashEntry>
         query={query}

@@ -55,17 +55,16 @@ function WithBalance({ forecast, balanceDate, screen }: { forecast: Forecast; ba
   const { currency, today, lowest, minimum, firstUnder, accounts } = forecast;
   const { accountId } = screen;
   const age = ageOf(balanceDate, today);
-  const leadingUp = { list: forecast.whole.outflow.list.replace(`to=${forecast.whole.to}`, `to=${lowest.day}`) };
   return (
     <>
       <HeroFigure
         label="Lowest point in 13 weeks"
         figure={formatAmount(lowest.amount, currency)}
-        caption={`On ${formatDay(lowest.day)}. The balance is ${age.words}.`}
+        caption={`On ${formatDay(lowest.day)} · bank balance ${age.words}`}
         tone={firstUnder ? 'bad' : undefined}
-        onPress={() => openList(`Going out by ${formatDay(lowest.day)}`, leadingUp)}
+        onPress={() => openList(`Going out by ${formatDay(lowest.day)}`, forecast.untilLowest)}
       />
-      <BalanceCurve key={accountId} {...forecast} height={200} />
+      <BalanceCurve key={accountId} {...forecast} height={200} opensOn="today" />
       <Notice {...verdictOf(forecast, currency)} />
       {age.isStale && (
         <Notice tone="waiting" message={`This starts from a balance that is ${age.words}.`}>

@@ -20,7 +20,7 @@ const ROOMY = 700;
 export function PlanScreen() {
   const { accountId } = useLocalSearchParams<{ accountId?: string }>();
   const query = usePlanningQuery({ accountId });
-  if (query.data) return <Planner planning={query.data} />;
+  if (query.data) return <Planner planning={query.data} isOfAccount={!!accountId} />;
   return (
     <Page title={TITLE}>
       <Loaded query={query}>{() => null}</Loaded>
@@ -28,7 +28,7 @@ export function PlanScreen() {
   );
 }
 
-function Planner({ planning }: { planning: Planning }) {
+function Planner({ planning, isOfAccount }: { planning: Planning; isOfAccount: boolean }) {
   const plan = usePlan(planning);
   const { outcome, rows, runs, editing } = plan;
   const { currency } = planning;
@@ -55,8 +55,14 @@ function Planner({ planning }: { planning: Planning }) {
       footer={
         rows.length > 0 && (
           <View style={{ flexDirection: 'row', flexWrap: 'wrap', gap: space.sm }}>
-            {(hasPlan ? runs : [suggest]).map((action) => (
-              <Button key={action.label} {...action} size="footer" style={{ flexGrow: 1 }} />
+            {(hasPlan ? runs : [suggest]).map((action, place) => (
+              <Button
+                key={action.label}
+                {...action}
+                variant={place ? 'outlined' : 'filled'}
+                size="footer"
+                style={{ flexGrow: 1 }}
+              />
             ))}
           </View>
         )
@@ -68,7 +74,7 @@ function Planner({ planning }: { planning: Planning }) {
         <Empty
           icon={CalendarCheck}
           title="Nothing left to plan"
-          message="Invoices appear here from when they are approved until they are scheduled."
+          message={`Invoices appear here from when they are approved until they are scheduled${isOfAccount ? ', under the main account of their currency' : ''}.`}
           action={{ label: 'Back to the forecast', onPress: goBack }}
         />
       ) : (

@@ -1,5 +1,6 @@
 import type { Payable } from '@payables/domain';
-import { lineOf, partProblem, planPayments, readPlan, type RunTerms, spreadCredits } from '../runPlan';
+import { openingOf, readPlan } from '../runLink';
+import { lineOf, partProblem, planPayments, type RunTerms, spreadCredits } from '../runPlan';
 
 const today = '2027-03-01';
 const terms: RunTerms = {
@@ -91,4 +92,16 @@ test('cheques count up from the first, and one written earlier earns the discoun
     { chequeNumber: 'A0099', amount: 100.1, payDate: today, paidOn: '2027-02-20' },
     { chequeNumber: 'A0100', amount: 98.1, takeDiscount: true },
   ]);
+});
+
+test('a transfer for a discount that ends on a Sunday leaves on the Friday, and a cheque on the day', () => {
+  const sunday = owed('s', { discount: { amount: 2, percent: 2, until: '2027-03-07' } });
+  const dayBy = (method: RunTerms['method']) => lineOf(sunday, { ...terms, timing: 'discount', method }, today).payDate;
+  expect([dayBy('transfer'), dayBy('manual')]).toEqual(['2027-03-05', '2027-03-07']);
+});
+
+test("a link to this week's bills ticks the overdue ones too, for their due or discount days", () => {
+  const payables = [owed('late', { dueDate: '2027-02-01' }), owed('soon', { dueDate: '2027-03-08' }), discounted];
+  expect(openingOf({ pick: 'due' }, payables, today)).toMatchObject({ ids: new Set(['late', 'soon']), timing: 'due' });
+  expect(openingOf({ pick: 'discounts' }, payables, today)).toMatchObject({ ids: new Set(['d']), timing: 'discount' });
 });

@@ -1,4 +1,4 @@
-import { PAYMENT_ATTENTIONS } from '@payables/domain';
+import { ATTENTION_LABELS, PAYMENT_ATTENTIONS } from '@payables/domain';
 import { router } from 'expo-router';
 import CircleX from 'lucide-react-native/icons/circle-x';
 import FileUp from 'lucide-react-native/icons/file-up';
@@ -6,7 +6,6 @@ import Hourglass from 'lucide-react-native/icons/hourglass';
 import { Button, Card, Notice, Row } from '@/components';
 import { formatAmount, formatCount } from '@/format';
 import type { PaymentList } from '../hooks/usePaymentList';
-import { ATTENTION_NAMES } from '../wording';
 
 const LOOKS = {
   unsent: {
@@ -43,7 +42,7 @@ export function AttentionCard({ list: { attention, totals, currency, pays, show 
             key={kind}
             icon={LOOKS[kind].icon}
             tone={LOOKS[kind].tone}
-            title={ATTENTION_NAMES[kind]}
+            title={ATTENTION_LABELS[kind]}
             note={formatCount(count, 'payment')}
             value={formatAmount(amount, currency)}
             onPress={() => show({ attention: kind })}

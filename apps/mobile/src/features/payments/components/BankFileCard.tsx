@@ -1,4 +1,5 @@
 import type { BankFile } from '@payables/domain';
+import { router } from 'expo-router';
 import Download from 'lucide-react-native/icons/download';
 import FileText from 'lucide-react-native/icons/file-text';
 import { useState } from 'react';
@@ -32,17 +33,28 @@ export function BankFileCard({ file, onShare }: { file: BankFile; onShare: (file
           tone={failedCount ? 'bad' : openCount ? 'waiting' : 'good'}
           title={fileName}
           note={`${formatCount(paymentIds.length, 'transfer')} · ${formatAmount(file.total, file.currency)}\n${standing.join(' · ')}`}
-          right={<RoundButton bare icon={Download} label={`Download ${fileName}`} onPress={() => setAsking(true)} />}
+          onPress={() => router.push({ pathname: '/payments', params: { bankFileId: id } })}
         />
-        {openCount > 0 && (
-          <View style={styles.words}>
-            <Button label="All were paid" variant="text" size="small" onPress={() => setOutcome('paid')} />
-            <Button label="Bank refused it" variant="text" size="small" onPress={() => setOutcome('failed')} />
+        <View style={styles.actions}>
+          {openCount > 0 && (
+            <>
+              <Button
+                label={openCount < paymentIds.length ? 'The rest were paid' : 'All were paid'}
+                variant="text"
+                size="small"
+                onPress={() => setOutcome('paid')}
+              />
+              <Button label="Bank refused it" variant="text" size="small" onPress={() => setOutcome('failed')} />
+            </>
+          )}
+          <View style={styles.last}>
+            <RoundButton bare icon={Download} label={`Download ${fileName}`} onPress={() => setAsking(true)} />
           </View>
-        )}
+        </View>
       </Card>
       {outcome && (
         <ResolveSheet
+          title={`Mark as ${outcome}`}
           outcome={outcome}
           what={`The unanswered transfers in ${fileName}${outcome === 'paid' ? ' whose pay date has come' : ''}`}
           resolve={(word) => resolve({ id, ...word })}
@@ -65,5 +77,6 @@ export function BankFileCard({ file, onShare }: { file: BankFile; onShare: (file
 }
 
 const styles = StyleSheet.create({
-  words: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'space-evenly', padding: space.xs },
+  actions: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', paddingRight: space.xs },
+  last: { marginLeft: 'auto' },
 });

@@ -2,12 +2,12 @@ import type { Payable, Reason } from '@payables/domain';
 import { router } from 'expo-router';
 import Pencil from 'lucide-react-native/icons/pencil';
 import { StyleSheet, View } from 'react-native';
-import { Button, Card, Copy, Notice, RoundButton } from '@/components';
-import { formatAmount, formatDay } from '@/format';
+import { Button, Card, Copy, RoundButton } from '@/components';
+import { formatAmount, formatCount } from '@/format';
 import { openRecord } from '@/navigation';
 import { space } from '@/theme';
+import { notesOn } from '../billNotes';
 import type { PayeeRows, Scheduler } from '../hooks/useScheduler';
-import { openDiscount } from '../runPlan';
 import { openBankDetails } from '../wording';
 import { TickLine } from './TickLine';
 
@@ -21,17 +21,17 @@ function fixFor({ code }: Reason, payable: Payable, { accountFor, form }: Schedu
     const other = accountFor(payable);
     return other
       ? { label: `Pay from ${other.name}`, onPress: () => form.setValue('sourceAccountId', other.id) }
-      : { label: 'Open accounts', onPress: () => router.push('/source-accounts') };
+      : { label: 'Add an account', onPress: () => router.push('/source-accounts?add=1') };
   }
   if (code === 'no_bank_details' || code === 'bank_change_pending')
     return { label: 'Open bank details', onPress: () => openBankDetails(payable) };
   return { label: `Open ${payable.sourceType}`, onPress: () => openRecord(payable.sourceType, payable.id) };
 }
 
+/** A payee with one bill takes one line, so that a run of fifty stays short. */
 export function PayeeGroup({ rows, run, onEditAmount }: Handlers & { rows: PayeeRows }) {
-  const { payeeName, payeeAccount } = rows[0].payable;
   const open = rows.filter(({ obstacle }) => !obstacle).map(({ payable }) => payable);
-  const ids = open.map(({ id }) => id);
+  const isSeveral = rows.length > 1;
   // An obstacle that stops several of a payee's invoices is told once.
   const obstacles = new Map(
     rows.flatMap(({ obstacle, payable }) =>
@@ -40,109 +40,101 @@ export function PayeeGroup({ rows, run, onEditAmount }: Handlers & { rows: Payee
   );
   return (
     <Card style={styles.card}>
-      <View style={styles.line}>
-        <View style={styles.fill}>
-          <Copy role="heading" variant="strong">
-            {payeeName}
-          </Copy>
-          {!!payeeAccount && (
-            <Copy variant="caption" muted>
-              {payeeAccount}
-            </Copy>
-          )}
-        </View>
-        {ids.length > 1 && (
-          <Button
-            label={run.areTicked(ids) ? 'None' : `All ${ids.length}`}
-            variant="text"
-            size="small"
-            style={styles.flush}
-            onPress={() => run.toggle(ids)}
-          />
-        )}
-      </View>
+      {isSeveral && <PayeeLine rows={rows} ids={open.map(({ id }) => id)} run={run} />}
       {rows.map((row) => (
-        <PayableLine key={row.payable.id} row={row} run={run} onEditAmount={onEditAmount} />
+        <BillLine key={row.payable.id} row={row} isInner={isSeveral} run={run} onEditAmount={onEditAmount} />
       ))}
       {open[0]?.creditNotes.map((note) => (
         <CreditLine key={note.id} note={note} run={run} />
       ))}
       {[...obstacles].map(([message, fix]) => (
-        <Notice key={message} tone="waiting" message={message}>
+        <View key={message} style={styles.obstacle}>
+          <Copy variant="small" tone="waiting">
+            {message}
+          </Copy>
           <Button {...fix} variant="outlined" size="small" />
-        </Notice>
+        </View>
       ))}
     </Card>
   );
 }
 
-function PayableLine({ row, run: { today, toggle }, onEditAmount }: Handlers & { row: PayeeRows[number] }) {
-  const { payable, obstacle, isTicked, amount, saving, credit, payDate } = row;
-  const { id, label, dueDate, currency, available, sourceType } = payable;
-  const money = (figure: number) => formatAmount(figure, currency);
-  const offer = saving > 0 ? (payable.discount ?? payable.pastDiscount) : openDiscount(payable, today);
-  const isClaim = sourceType === 'expense';
-  const isOverdue = !isClaim && dueDate < today;
+function PayeeLine({ rows, ids, run }: { rows: PayeeRows; ids: string[]; run: Scheduler }) {
+  const count = rows.filter(({ isTicked }) => isTicked).length;
   return (
-    <View style={styles.line}>
-      <TickLine
-        label={label}
-        amount={money(amount)}
-        whole={amount < available && money(available)}
-        isTicked={isTicked}
-        isLocked={!!obstacle}
-        onToggle={() => toggle([id])}
-      >
-        <Copy variant="caption" muted tone={isOverdue ? 'bad' : undefined}>
-          {isClaim ? 'Expense claim' : `${isOverdue ? 'Overdue since' : 'Due'} ${formatDay(dueDate)}`}
+    <TickLine
+      label={rows[0].payable.payeeName}
+      amount={ids.length > 0 ? formatAmount(run.totalOf(rows), run.account.currency) : undefined}
+      tick={count > 0 && (count === ids.length || 'mixed')}
+      isLocked={ids.length === 0}
+      onToggle={() => run.toggle(ids)}
+    >
+      <Copy variant="caption" muted>
+        {count > 0 && count < rows.length && `${count} of `}
+        {formatCount(rows.length, 'bill')}
+      </Copy>
+    </TickLine>
+  );
+}
+
+function BillLine({ row, isInner, run, onEditAmount }: Handlers & { row: PayeeRows[number]; isInner: boolean }) {
+  const { id, label, payeeName, currency } = row.payable;
+  const [due, ...others] = notesOn(row, run.today);
+  return (
+    <TickLine
+      label={isInner ? label : payeeName}
+      amount={formatAmount(row.amount, currency)}
+      isInner={isInner}
+      tick={row.isTicked}
+      isLocked={!!row.obstacle}
+      onToggle={() => run.toggle([id])}
+      action={
+        !row.obstacle && (
+          <RoundButton
+            bare
+            icon={Pencil}
+            tone="neutral"
+            label={`Pay part of ${label}`}
+            onPress={() => onEditAmount(row)}
+          />
+        )
+      }
+    >
+      <Copy variant="caption" muted>
+        {!isInner && `${label} · `}
+        <Copy variant="caption" tone={due.tone}>
+          {due.text}
         </Copy>
-        {isTicked && payDate > today && (
-          <Copy variant="caption" tone={payDate > dueDate && !isClaim ? 'waiting' : 'info'}>
-            Pays {formatDay(payDate)}
-            {payDate > dueDate && !isClaim && ', late'}
-          </Copy>
-        )}
-        {credit > 0 && (
-          <Copy variant="caption" tone="good">
-            Less {money(credit)} credit
-          </Copy>
-        )}
-        {offer && amount > 0 && (
-          <Copy variant="caption" tone={saving ? 'good' : 'waiting'}>
-            {saving ? `Saves ${money(saving)}` : `Could save ${money(offer.amount)}`} by {formatDay(offer.until)}
-          </Copy>
-        )}
-      </TickLine>
-      {isTicked && (
-        <View style={styles.flush}>
-          <RoundButton bare icon={Pencil} label={`Pay part of ${label}`} onPress={() => onEditAmount(row)} />
-        </View>
-      )}
-    </View>
+      </Copy>
+      {others.map(({ text, tone }) => (
+        <Copy key={text} variant="caption" tone={tone}>
+          {text}
+        </Copy>
+      ))}
+    </TickLine>
   );
 }
 
 function CreditLine({ note, run }: { note: Payable['creditNotes'][number]; run: Scheduler }) {
   const money = (figure: number) => formatAmount(figure, run.account.currency);
   const [used, isKept] = [run.creditUsed(note.id), run.keptCredits.has(note.id)];
+  const applied = used < note.available ? `Part of ${money(note.available)}` : 'Applied in this run';
   return (
     <TickLine
+      isInner
       label={`Credit note ${note.label}`}
       amount={money(-(used || note.available))}
-      whole={used > 0 && used < note.available && money(note.available)}
-      isTicked={!isKept}
+      tick={!isKept}
       onToggle={() => run.toggleCredit(note.id)}
     >
       <Copy variant="caption" muted>
-        {isKept ? 'Kept for later' : used ? 'Applied in this run' : 'Comes off what you pay in full'}
+        {isKept ? 'Kept for later' : used ? applied : 'Comes off what you pay in full'}
       </Copy>
     </TickLine>
   );
 }
 
 const styles = StyleSheet.create({
-  card: { gap: space.sm },
-  line: { flexDirection: 'row', alignItems: 'center' },
-  fill: { flex: 1 },
-  flush: { marginRight: -space.md },
+  card: { gap: space.sm, paddingVertical: space.md },
+  obstacle: { gap: space.sm, paddingBottom: space.xs },
 });

@@ -33,6 +33,8 @@ export function PaymentActions({ payment }: { payment: Payment }) {
   const outcomes = (['paid', 'failed'] as const).filter(
     (outcome) => actions.includes('resolve') && (outcome !== status || attention?.code === 'paid_after_failed'),
   );
+  const titleOf = (outcome: Outcome) =>
+    payment.method === 'manual' && outcome === 'failed' ? 'Reverse payment' : `Mark as ${outcome}`;
   const what = `${formatAmount(payment.amount, payment.currency)} to ${payeeName}`;
   return (
     <>
@@ -40,7 +42,7 @@ export function PaymentActions({ payment }: { payment: Payment }) {
       {outcomes.map((outcome) => (
         <Button
           key={outcome}
-          label={`Mark as ${outcome}`}
+          label={titleOf(outcome)}
           variant={outcome === 'paid' ? 'outlined' : 'danger'}
           onPress={() => setStep({ name: 'resolve', outcome })}
         />
@@ -65,7 +67,13 @@ export function PaymentActions({ payment }: { payment: Payment }) {
         />
       </Sheet>
       {step?.name === 'resolve' && (
-        <ResolveSheet outcome={step.outcome} what={what} resolve={(word) => resolve({ id, ...word })} onClose={close} />
+        <ResolveSheet
+          title={titleOf(step.outcome)}
+          outcome={step.outcome}
+          what={what}
+          resolve={(word) => resolve({ id, ...word })}
+          onClose={close}
+        />
       )}
     </>
   );

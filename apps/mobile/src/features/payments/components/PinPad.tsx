@@ -1,11 +1,11 @@
 import { PIN_TRIES } from '@payables/domain';
-import Delete from 'lucide-react-native/icons/delete';
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { Button, Copy, Loaded, Notice, Tap } from '@/components';
+import { Button, Copy, Loaded, Notice } from '@/components';
 import { formatDateTime } from '@/format';
 import { radius, space, usePalette } from '@/theme';
 import { PIN_LENGTH, usePinEntry, type PinAction } from '../hooks/usePinEntry';
+import { Keypad } from './Keypad';
 import { PinForm } from './PinForm';
 
 /** Acts on the sixth digit. Someone with no PIN sets one here first, so that what they prepared is not lost. */
@@ -16,7 +16,15 @@ export function PinPad({ prompt, onPin }: { prompt: string; onPin: PinAction }) 
   return (
     <Loaded query={state}>
       {({ isSet, lockedUntil, triesLeft }) => {
-        if (!isSet || isResetting) return <PinForm isSet={isSet} onSaved={() => setResetting(false)} />;
+        if (!isSet || isResetting)
+          return (
+            <>
+              <PinForm isSet={isSet} onSaved={() => setResetting(false)} />
+              {isSet && (
+                <Button label="Enter my PIN instead" variant="text" size="small" onPress={() => setResetting(false)} />
+              )}
+            </>
+          );
         if (lockedUntil)
           return (
             <Notice
@@ -27,7 +35,9 @@ export function PinPad({ prompt, onPin }: { prompt: string; onPin: PinAction }) 
           );
         return (
           <>
-            <Copy center>{prompt}</Copy>
+            <Copy variant="label" center>
+              {prompt}
+            </Copy>
             <View accessible role="img" aria-label={`${count} of ${PIN_LENGTH} digits entered`} style={styles.dots}>
               {Array.from({ length: PIN_LENGTH }, (_, place) => (
                 <View
@@ -47,21 +57,7 @@ export function PinPad({ prompt, onPin }: { prompt: string; onPin: PinAction }) 
                 {busy ? 'Confirming…' : triesLeft < PIN_TRIES ? `Tries left: ${triesLeft}` : 'Enter your six-digit PIN'}
               </Copy>
             )}
-            <View style={styles.keys}>
-              {[...'1234567890'].map((digit) => (
-                <Tap
-                  key={digit}
-                  disabled={busy}
-                  onPress={() => press(digit)}
-                  style={[styles.key, { backgroundColor: palette.card }]}
-                >
-                  <Copy variant="title">{digit}</Copy>
-                </Tap>
-              ))}
-              <Tap aria-label="Delete last digit" disabled={busy} onPress={erase} style={styles.key}>
-                <Delete size={24} color={palette.text} />
-              </Tap>
-            </View>
+            <Keypad disabled={busy} onDigit={press} onErase={erase} />
             <Button
               label="Forgot your PIN?"
               variant="text"
@@ -79,13 +75,4 @@ export function PinPad({ prompt, onPin }: { prompt: string; onPin: PinAction }) 
 const styles = StyleSheet.create({
   dots: { flexDirection: 'row', justifyContent: 'center', gap: space.lg, paddingVertical: space.sm },
   dot: { width: 16, height: 16, borderWidth: 2, borderRadius: radius.pill },
-  keys: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    justifyContent: 'flex-end',
-    alignSelf: 'center',
-    gap: space.sm,
-    width: 3 * 88 + 2 * space.sm,
-  },
-  key: { width: 88, minHeight: 56, alignItems: 'center', justifyContent: 'center', borderRadius: radius.xl },
 });

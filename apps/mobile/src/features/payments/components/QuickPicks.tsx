@@ -1,39 +1,45 @@
+import { DUE_SOON_DAYS } from '@payables/domain';
 import { StyleSheet, View } from 'react-native';
-import { Button, Copy } from '@/components';
-import { space } from '@/theme';
+import { Copy, Tap } from '@/components';
+import { size, space } from '@/theme';
 import type { Scheduler } from '../hooks/useScheduler';
+import { TickMark } from './TickMark';
 
-/** Ticks many bills at once. */
+const LABELS = [
+  ['all', 'All'],
+  ['due', `Due in ${DUE_SOON_DAYS} days`],
+  ['discounts', 'Discounts'],
+] as const;
+
+/** Ticks or unticks many bills at once. */
 export function QuickPicks({ run }: { run: Scheduler }) {
-  const picks = [
-    { label: 'Due in 7 days', ids: run.dueSoonIds },
-    { label: 'Discounts', ids: run.discountedIds },
-    { label: 'All', ids: run.allIds },
-  ].filter(({ ids }) => ids.length > 0);
-  if (run.allIds.length < 2) return null;
+  if (run.idsOf('all').length < 2) return null;
+  const picks = LABELS.map(([pick, label]) => ({ label, ids: run.idsOf(pick) })).filter(({ ids }) => ids.length > 0);
   return (
-    <View role="group" aria-label="Select">
-      <Copy variant="overline" muted>
-        Select
-      </Copy>
-      <View style={styles.picks}>
-        {picks.map(({ label, ids }) => (
-          <Button
-            key={label}
-            label={`${label} (${ids.length})`}
-            variant="text"
-            size="small"
-            disabled={run.areTicked(ids)}
-            style={styles.pick}
-            onPress={() => run.toggle(ids)}
-          />
-        ))}
-      </View>
+    <View role="group" aria-label="Select" style={styles.picks}>
+      {picks.map(({ label, ids }) => (
+        <Tap
+          key={label}
+          role="checkbox"
+          aria-checked={run.areTicked(ids)}
+          onPress={() => run.toggle(ids)}
+          style={styles.pick}
+        >
+          <TickMark tick={run.areTicked(ids)} />
+          <Copy variant="captionStrong">{`${label} (${ids.length})`}</Copy>
+        </Tap>
+      ))}
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  picks: { flexDirection: 'row', flexWrap: 'wrap', marginHorizontal: -space.lg },
-  pick: { marginRight: -space.sm },
+  picks: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    columnGap: space.lg,
+    paddingLeft: space.lg,
+    marginVertical: -space.sm,
+  },
+  pick: { flexDirection: 'row', alignItems: 'center', gap: space.xs, minHeight: size.target },
 });

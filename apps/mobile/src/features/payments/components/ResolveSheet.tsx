@@ -5,6 +5,7 @@ import { PinPad } from './PinPad';
 export type Outcome = 'paid' | 'failed';
 
 interface Props {
+  title: string;
   outcome: Outcome;
   /** What the word is about. */
   what: string;
@@ -18,9 +19,9 @@ const CAUTIONS = {
 };
 
 /** Takes the payer's word: how they know, then the PIN. */
-export function ResolveSheet({ outcome, what, resolve, onClose }: Props) {
+export function ResolveSheet({ title, outcome, what, resolve, onClose }: Props) {
   const [note, setNote] = useState<string>();
-  const sheet = { visible: true, title: `Mark as ${outcome}`, onClose };
+  const sheet = { visible: true, title, onClose };
   if (!note) {
     return (
       <ReasonSheet

@@ -1,50 +1,63 @@
 import { useState } from 'react';
-import { Button, Card, Notice, Pair, Row, Sheet } from '@/components';
-import { formatAmount, formatCount, formatDate } from '@/format';
+import { Button, Card, Copy, Notice, Pair, Row, Sheet, TotalBar } from '@/components';
+import { formatAmount, formatCount, formatDay } from '@/format';
 import type { PinAction } from '../hooks/usePinEntry';
-import type { Review } from '../hooks/useScheduler';
-import { addUp } from '../runPlan';
+import type { Review } from '../hooks/useRunReview';
+import type { PlannedPayment } from '../runPlan';
 import { wayOf } from '../wording';
 import { PinPad } from './PinPad';
 
+function describe({ order, payable }: PlannedPayment) {
+  const count = order.sourceIds.length;
+  return [
+    order.method === 'transfer' ? payable.payeeAccount : wayOf(order),
+    formatDay(order.paidOn ?? order.payDate),
+    count > 1 ? formatCount(count, 'bill') : payable.label,
+  ].join(' · ');
+}
+
 export function ReviewSheet({ review, onPin, onClose }: { review: Review; onPin: PinAction; onClose: () => void }) {
   const [agreed, setAgreed] = useState(false);
-  const { payments, account, total, saving, credited } = review;
+  const { payments, account, total, saving, credited, balanceAfter } = review;
   const money = (amount: number) => formatAmount(amount, account.currency);
-  const after = addUp([account.projectedBalance, -total], account.currency);
-  const totals = (
+  const title = payments.length > 0 ? `Confirm ${formatCount(payments.length, 'payment')}` : 'Confirm credits';
+  if (agreed) {
+    const prompt = total ? `Pay ${money(total)} from ${account.name}` : `Apply ${money(credited)} of credit`;
+    return (
+      <Sheet visible title={title} onClose={onClose}>
+        <PinPad prompt={prompt} onPin={onPin} />
+      </Sheet>
+    );
+  }
+  const footer = (
     <>
-      <Pair strong label="Total" value={money(total)} />
-      <Pair label="Credits applied" tone="good" value={credited ? money(credited) : null} />
-      <Pair label="Discounts save" tone="good" value={saving ? money(saving) : null} />
-      <Pair label="From" value={account.name} />
-      <Pair label="Balance afterwards" tone={after < 0 ? 'bad' : undefined} value={money(after)} />
-      {after < 0 && <Notice tone="waiting" message="This is more than the account's recorded balance." />}
+      <TotalBar label="Total" amount={total} currency={account.currency} />
       <Button label="Confirm with PIN" size="footer" onPress={() => setAgreed(true)} />
     </>
   );
   return (
-    <Sheet
-      visible
-      title={payments.length > 0 ? `Confirm ${formatCount(payments.length, 'payment')}` : 'Confirm credits'}
-      onClose={onClose}
-      footer={!agreed && totals}
-    >
-      {agreed ? (
-        <PinPad
-          prompt={total ? `Pay ${money(total)} from ${account.name}` : `Apply ${money(credited)} of credit`}
-          onPin={onPin}
-        />
-      ) : payments.length === 0 ? (
+    <Sheet visible title={title} onClose={onClose} footer={footer}>
+      <Card>
+        <Pair label="From" value={account.name} />
+        <Pair label="Credits applied" tone="good" value={credited ? money(credited) : null} />
+        <Pair label="Discounts save" tone="good" value={saving ? money(saving) : null} />
+        <Pair label="Balance afterwards" tone={balanceAfter < 0 ? 'bad' : undefined} value={money(balanceAfter)} />
+        {balanceAfter < 0 && (
+          <Copy variant="small" tone="bad">
+            The balance of {formatDay(account.balanceDate)} does not cover this. Money must come in first.
+          </Copy>
+        )}
+      </Card>
+      {payments.length === 0 ? (
         <Notice tone="good" message="Credit notes cover all of it, so no money leaves." />
       ) : (
         <Card variant="rows">
-          {payments.map(({ order, payee, labels }) => (
+          {payments.map((payment) => (
             <Row
-              key={order.sourceIds[0]}
-              title={payee.payeeName}
-              value={money(order.amount)}
-              note={`${order.method === 'transfer' ? payee.payeeAccount : wayOf(order)} · ${formatDate(order.paidOn ?? order.payDate)}\n${labels}`}
+              key={payment.payable.id}
+              title={payment.payable.payeeName}
+              value={money(payment.order.amount)}
+              note={describe(payment)}
             />
           ))}
         </Card>

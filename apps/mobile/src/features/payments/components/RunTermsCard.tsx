@@ -21,8 +21,8 @@ export function RunTermsCard({ run }: { run: Scheduler }) {
     { value: 'today', label: 'Today', offered: true },
     { value: 'earlier', label: 'Already paid', offered: isManual },
     { value: 'due', label: 'Due date', offered: true },
+    { value: 'discount', label: 'Discount day', offered: hasDiscounts },
     { value: 'date', label: 'A date', offered: true },
-    { value: 'discount', label: 'Last discount day', offered: hasDiscounts },
   ] as const;
   const balance = formatAmount(account.projectedBalance, account.currency);
   const forgoes = hasDiscounts && !terms.takeDiscounts ? ' · No discounts' : '';

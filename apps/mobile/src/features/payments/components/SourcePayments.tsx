@@ -1,4 +1,4 @@
-import { can } from '@payables/domain';
+import { addAmounts, can } from '@payables/domain';
 import { router } from 'expo-router';
 import Banknote from 'lucide-react-native/icons/banknote';
 import { Button, Card, Row, Section } from '@/components';
@@ -21,8 +21,11 @@ export function SourcePayments({ sourceId, owed }: { sourceId: string; owed: num
     payment,
     share: payment.allocations.find((allocation) => allocation.sourceId === sourceId)?.amount ?? 0,
   }));
-  const offersPaying =
-    can(role, 'treasury') && owed > 0 && !shares.some(({ payment, share }) => isLive(payment) && share >= owed);
+  const underWay = payments
+    .filter(isLive)
+    .flatMap(({ allocations }) => allocations.filter((allocation) => allocation.sourceId === sourceId))
+    .flatMap(({ amount, discount }) => [amount, discount]);
+  const offersPaying = can(role, 'treasury') && owed > addAmounts(underWay, payments[0]?.currency ?? '');
   if (shares.length === 0 && !offersPaying) return null;
   return (
     <Section small title="Payments">

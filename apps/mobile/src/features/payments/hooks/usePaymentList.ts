@@ -7,14 +7,16 @@ import { type PaymentFilters, usePaymentAttentionQuery, usePaymentsInfiniteQuery
 const POLLING = { pollingInterval: 5_000, skipPollingIfUnfocused: true };
 
 export function usePaymentList() {
-  const params = useLocalSearchParams<{ status?: string; attention?: string }>();
+  const params = useLocalSearchParams<{ status?: string; attention?: string; bankFileId?: string }>();
   const [search, setSearch] = useState('');
   const q = useDeferredValue(search).trim() || undefined;
   const status = PAYMENT_STATUSES.find((known) => known === params.status);
   const attention = PAYMENT_ATTENTIONS.find((known) => known === params.attention);
-  const query = usePaymentsInfiniteQuery({ status, attention, q }, POLLING);
+  const query = usePaymentsInfiniteQuery({ status, attention, bankFileId: params.bankFileId, q }, POLLING);
   const { user, company } = useMe();
   return {
+    title: params.bankFileId ? 'Transfers in the file' : 'Payments',
+    isOfFile: !!params.bankFileId,
     status,
     attention,
     search,

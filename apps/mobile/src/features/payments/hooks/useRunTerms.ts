@@ -5,13 +5,16 @@ import { obstacleOf, type RunTerms } from '../runPlan';
 
 export type Accounts = [SourceAccount, ...SourceAccount[]];
 
-/** When, from where and how a run is paid. `lead` is the first thing that a link asked to pay. */
-export function useRunTerms(accounts: Accounts, plan: RunTerms['plan'], lead?: Payable) {
+/** When, from where and how a run is paid. `asked` is what a link asked to pay. */
+export function useRunTerms(accounts: Accounts, start: Pick<RunTerms, 'plan' | 'timing'>, asked: Payable[]) {
   const { today, baseCurrency } = useMe().company;
-  const inCurrency = accounts.filter(({ currency }) => currency === (lead?.currency ?? baseCurrency));
+  const lead = asked.find(({ currency }) => currency === baseCurrency) ?? asked[0];
+  const inCurrency = accounts
+    .filter(({ currency }) => currency === (lead?.currency ?? baseCurrency))
+    .sort((a, b) => Number(b.isMain) - Number(a.isMain));
   const usual = inCurrency.find(({ rail }) => lead?.rails.includes(rail)) ?? inCurrency[0] ?? accounts[0];
   const defaults: Omit<RunTerms, 'plan'> = {
-    timing: Object.keys(plan).length > 0 ? 'plan' : 'today',
+    timing: start.timing,
     date: today,
     paidOn: today,
     sourceAccountId: usual.id,
@@ -25,7 +28,7 @@ export function useRunTerms(accounts: Accounts, plan: RunTerms['plan'], lead?: P
   const methodFrom = ({ rail }: SourceAccount) => (rail === 'manual' ? 'manual' : entered.method);
   const method = methodFrom(account);
   const timing = method === 'transfer' && entered.timing === 'earlier' ? 'today' : entered.timing;
-  const terms: RunTerms = { ...entered, method, timing, plan };
+  const terms: RunTerms = { ...entered, method, timing, plan: start.plan };
 
   function refuse(field: 'date' | 'paidOn', message: string) {
     form.setError(field, { message });

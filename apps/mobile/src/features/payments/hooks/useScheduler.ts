@@ -1,62 +1,46 @@
-import { addDays, foldText, MAX_RUN, type Payable, type SourceAccount, isWeekend } from '@payables/domain';
-import { router } from 'expo-router';
+import { addAmounts, foldText, groupBy, isWeekend, MAX_RUN, type Payable } from '@payables/domain';
 import { useState } from 'react';
 import { toast } from '@/components';
-import { usePayRunMutation } from '@/data/endpoints/payments';
-import { formatCount } from '@/format';
-import { replaceWithRecord } from '@/navigation';
-import { haptics } from '@/platform/haptics';
-import {
-  addUp,
-  groupBy,
-  lineOf,
-  obstacleOf,
-  openDiscount,
-  planPayments,
-  type PlannedPayment,
-  type RunTerms,
-  spreadCredits,
-} from '../runPlan';
+import { useMe } from '@/data';
+import { describeLeftOut } from '../billNotes';
+import { openingOf, type RunLink } from '../runLink';
+import { lineOf, obstacleOf, openDiscount, type PickName, PICKS, planPayments, spreadCredits } from '../runPlan';
+import { useRunReview } from './useRunReview';
 import { type Accounts, useRunTerms } from './useRunTerms';
-
-const DUE_SOON_DAYS = 7;
-
-export interface Review {
-  payments: PlannedPayment[];
-  credits: ReturnType<typeof spreadCredits>;
-  account: SourceAccount;
-  total: number;
-  credited: number;
-  saving: number;
-}
 
 export interface RunStart {
   payables: Payable[];
   accounts: Accounts;
-  preselected: string[];
-  plan: RunTerms['plan'];
+  link: RunLink;
 }
 
 /** The set without these ids where it has them all, and with them otherwise. */
 const toggled = (before: ReadonlySet<string>, ids: string[]) =>
   new Set(ids.every((id) => before.has(id)) ? [...before].filter((id) => !ids.includes(id)) : [...before, ...ids]);
 
-export function useScheduler({ payables, accounts, preselected, plan }: RunStart) {
-  const asked = new Set(preselected);
+export function useScheduler({ payables, accounts, link }: RunStart) {
+  const { today } = useMe().company;
+  const opening = openingOf(link, payables, today);
+  const asked = opening.ids;
   const setup = useRunTerms(
     accounts,
-    plan,
-    payables.find(({ id }) => id === preselected[0]),
+    opening,
+    payables.filter(({ id }) => asked.has(id)),
   );
-  const { terms, today, account } = setup;
-  const [payRun] = usePayRunMutation();
-  const [ticked, setTicked] = useState(asked);
+  const { terms, account } = setup;
+  // Until the payer's first tap the link decides, so that a list read from the cache is followed when it is refreshed.
+  const [chosen, setChosen] = useState<ReadonlySet<string>>();
+  const ticked = chosen ?? asked;
   const [keptCredits, setKeptCredits] = useState(new Set<string>());
   const [parts, setParts] = useState<Record<string, number | undefined>>({});
   const [search, setSearch] = useState('');
-  // A snapshot, so that a refresh cannot change what the PIN confirms, and a retry repeats the same request.
-  const [review, setReview] = useState<Review>();
-  const sum = <Item>(items: Item[], amountOf: (item: Item) => number) => addUp(items.map(amountOf), account.currency);
+  const clear = () => setChosen(new Set());
+  const { showReview, ...reviewing } = useRunReview(clear);
+  const sum = (items: { amount: number }[]) =>
+    addAmounts(
+      items.map(({ amount }) => amount),
+      account.currency,
+    );
 
   const entries = [...payables]
     .sort((a, b) => a.dueDate.localeCompare(b.dueDate))
@@ -68,16 +52,14 @@ export function useScheduler({ payables, accounts, preselected, plan }: RunStart
     isTicked && (parts[payable.id] ?? Infinity) >= payable.available ? [payable] : [],
   );
   const credits = spreadCredits(paidInFull, keptCredits);
-  const creditOf = (matches: (credit: Review['credits'][number]) => boolean) =>
-    sum(credits.filter(matches), ({ amount }) => amount);
   const rows = entries.map((entry) => {
     const { id } = entry.payable;
-    const credit = creditOf(({ invoiceId }) => invoiceId === id);
+    const credit = sum(credits.filter(({ invoiceId }) => invoiceId === id));
     return { ...entry, ...lineOf(entry.payable, terms, today, entry.isTicked ? parts[id] : undefined, credit) };
   });
   const lines = rows.filter(({ isTicked }) => isTicked);
   const payments = planPayments(lines, terms);
-  const total = sum(lines, ({ amount }) => amount);
+  const total = sum(lines);
 
   const wanted = foldText(search);
   const shown = rows.filter(
@@ -85,58 +67,57 @@ export function useScheduler({ payables, accounts, preselected, plan }: RunStart
   );
   // What a link asked for comes first, and what cannot be paid last.
   const rank = (group: typeof rows) =>
-    group.some(({ payable }) => asked.has(payable.id)) ? 0 : group.some(({ obstacle }) => !obstacle) ? 1 : 2;
-  const idsWhere = (matches: (payable: Payable) => unknown) =>
-    shown.flatMap(({ payable, obstacle }) => (!obstacle && matches(payable) ? [payable.id] : []));
+    (group.some(({ payable }) => asked.has(payable.id)) ? 0 : 2) + Number(group.every(({ obstacle }) => obstacle));
+  const groups = [...groupBy(shown, ({ payable }) => payable.payeeId).values()].sort((a, b) => rank(a) - rank(b));
 
-  const openReview = () => {
+  function openReview() {
     const tooMany = payments.length > MAX_RUN && `A run holds up to ${MAX_RUN} payments. Untick some.`;
     const problem = setup.checkDates() ?? tooMany;
     if (problem) return toast.error(problem);
-    const saving = sum(lines, (line) => line.saving);
-    setReview({ payments, credits, account, total, saving, credited: creditOf(() => true) });
-  };
-
-  const confirm = async (agreed: Review, pin: string) => {
-    const orders = agreed.payments.map(({ order }) => order);
-    const { data, error } = await payRun({ payments: orders, credits: agreed.credits, pin });
-    if (!data) return error;
-    haptics.success();
-    setReview(undefined);
-    setTicked(new Set());
-    const [first, second] = data.payments;
-    toast.success(first ? `${formatCount(data.payments.length, 'payment')} confirmed` : 'Credits applied');
-    const needsFile = data.payments.some(({ attention }) => attention?.code === 'needs_bank_file');
-    if (second) router.replace(needsFile ? '/payments?attention=unsent' : '/payments');
-    else if (first) replaceWithRecord('payment', first.id);
-  };
+    showReview({
+      payments,
+      credits,
+      account,
+      total,
+      saving: sum(lines.map(({ saving }) => ({ amount: saving }))),
+      credited: sum(credits),
+      balanceAfter: addAmounts([account.projectedBalance, -total], account.currency),
+    });
+  }
 
   return {
     ...setup,
+    ...reviewing,
     total,
-    review,
     search,
     setSearch,
     openReview,
-    confirm,
     keptCredits,
-    groups: groupBy(shown, ({ payable }) => payable.payeeId).sort((a, b) => rank(a) - rank(b)),
+    groups,
+    clear,
     tickedCount: lines.length,
     paymentCount: payments.length,
-    /** Asked for by the link, but not in this run. */
-    leftOutCount: preselected.filter((id) => ticked.has(id) && !lines.some(({ payable }) => payable.id === id)).length,
-    dueSoonIds: idsWhere(({ dueDate }) => dueDate <= addDays(today, DUE_SOON_DAYS)),
-    discountedIds: idsWhere((payable) => openDiscount(payable, today)),
-    allIds: idsWhere(() => true),
+    leftOut: describeLeftOut(
+      [...asked].filter((id) => ticked.has(id)),
+      rows,
+    ),
     hasDiscounts: payables.some((payable) => openDiscount(payable, terms.timing === 'earlier' ? terms.paidOn : today)),
-    fallsOnWeekend: terms.method === 'transfer' && payments.some(({ order }) => isWeekend(order.payDate)),
-    creditUsed: (noteId: string) => creditOf(({ creditNoteId }) => creditNoteId === noteId),
+    weekendDay: payments.find(({ order }) => order.method === 'transfer' && isWeekend(order.payDate))?.order.payDate,
+    idsOf: (pick: PickName) =>
+      shown.flatMap(({ payable, obstacle }) => (!obstacle && PICKS[pick](payable, today) ? [payable.id] : [])),
+    /** What is ticked of these rows or, while nothing is, all that could be. */
+    totalOf(some: typeof rows) {
+      const picked = some.filter(({ isTicked }) => isTicked);
+      return sum(picked.length > 0 ? picked : some.filter(({ obstacle }) => !obstacle));
+    },
+    creditUsed: (noteId: string) => sum(credits.filter(({ creditNoteId }) => creditNoteId === noteId)),
     areTicked: (ids: string[]) => ids.every((id) => ticked.has(id)),
-    toggle: (ids: string[]) => setTicked((before) => toggled(before, ids)),
+    toggle: (ids: string[]) => setChosen((before) => toggled(before ?? asked, ids)),
     toggleCredit: (noteId: string) => setKeptCredits((before) => toggled(before, [noteId])),
-    clear: () => setTicked(new Set()),
-    setPart: (id: string, amount: number | undefined) => setParts({ ...parts, [id]: amount }),
-    closeReview: () => setReview(undefined),
+    setPart(id: string, amount: number) {
+      setParts({ ...parts, [id]: amount });
+      setChosen(new Set([...ticked, id]));
+    },
   };
 }
 

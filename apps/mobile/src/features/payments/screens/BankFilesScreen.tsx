@@ -1,14 +1,12 @@
-import type { BankFile, BankReportResult } from '@payables/domain';
+import type { BankFile } from '@payables/domain';
 import { router } from 'expo-router';
 import FileText from 'lucide-react-native/icons/file-text';
-import { View } from 'react-native';
-import { Button, Card, Copy, Notice, Page, PagedList, Pill, Row, Section, Sheet } from '@/components';
+import { Button, Copy, Notice, Page, PagedList } from '@/components';
 import { itemsOf } from '@/data';
-import { openRecord } from '@/navigation';
 import { BankFileCard } from '../components/BankFileCard';
 import { ExportCard } from '../components/ExportCard';
+import { ReportSheet } from '../components/ReportSheet';
 import { useBankFiles } from '../hooks/useBankFiles';
-import { STATUS_PILLS } from '../wording';
 
 export function BankFilesScreen() {
   const { files, accounts, share, importReport, importing, report, closeReport } = useBankFiles();
@@ -17,10 +15,10 @@ export function BankFilesScreen() {
       {accounts?.length === 0 && (
         <Notice message="Bank files need a US or IBAN account to pay from.">
           <Button
-            label="Open accounts"
+            label="Add an account"
             variant="outlined"
             size="small"
-            onPress={() => router.push('/source-accounts')}
+            onPress={() => router.push('/source-accounts?add=1')}
           />
         </Notice>
       )}
@@ -53,49 +51,5 @@ export function BankFilesScreen() {
       />
       {report && <ReportSheet report={report} onClose={closeReport} />}
     </Page>
-  );
-}
-
-function ReportSheet({ report: { matched, unmatched }, onClose }: { report: BankReportResult; onClose: () => void }) {
-  return (
-    <Sheet visible title="Report imported" onClose={onClose} footer={<Button label="Done" onPress={onClose} />}>
-      <Copy muted>
-        {matched.length} matched, {unmatched.length} not matched.
-      </Copy>
-      {matched.length + unmatched.length === 0 && (
-        <Notice message="This file says nothing about any payment. Import a status report, a statement or a return file." />
-      )}
-      {unmatched.length > 0 && (
-        <Section small title="Not matched">
-          <Card variant="rows">
-            {unmatched.map(({ reference, why }, index) => (
-              <Row key={index} title={reference} note={why} />
-            ))}
-          </Card>
-        </Section>
-      )}
-      {matched.length > 0 && (
-        <Section small title="Matched">
-          <Card variant="rows">
-            {matched.map(({ paymentId, payeeName, status, isNew }, index) => (
-              <Row
-                key={index}
-                title={payeeName}
-                note={isNew ? null : 'Already recorded'}
-                right={
-                  <View>
-                    <Pill {...STATUS_PILLS[status]} />
-                  </View>
-                }
-                onPress={() => {
-                  onClose();
-                  openRecord('payment', paymentId);
-                }}
-              />
-            ))}
-          </Card>
-        </Section>
-      )}
-    </Sheet>
   );
 }

@@ -30,6 +30,8 @@ function PaymentDetail({ payment }: { payment: Payment }) {
   const { status, currency } = payment;
   const pill = STATUS_PILLS[status];
   const hasAdvice = status === 'paid' || (isLive(payment) && !!payment.providerRef);
+  // The buttons that a notice asks for stand right under it.
+  const needsWord = !!payment.attention && payment.attention.code !== 'needs_bank_file';
   return (
     <>
       <RecordHead
@@ -40,6 +42,7 @@ function PaymentDetail({ payment }: { payment: Payment }) {
         pills={[pill]}
       />
       <PaymentNotices payment={payment} />
+      {needsWord && <PaymentActions payment={payment} />}
       <Section small title="Timeline">
         <Timeline events={payment.events} tone={pill.tone} />
       </Section>
@@ -66,7 +69,7 @@ function PaymentDetail({ payment }: { payment: Payment }) {
         <Pair label="Cheque number" value={payment.chequeNumber} />
         <Pair label="Bank reference" value={payment.providerRef} />
       </Card>
-      <PaymentActions payment={payment} />
+      {!needsWord && <PaymentActions payment={payment} />}
     </>
   );
 }

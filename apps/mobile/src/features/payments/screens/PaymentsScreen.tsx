@@ -1,13 +1,14 @@
-import { PAYMENT_STATUSES, type Payment } from '@payables/domain';
+import { ATTENTION_LABELS, PAYMENT_STATUSES, type Payment } from '@payables/domain';
 import { router } from 'expo-router';
 import Banknote from 'lucide-react-native/icons/banknote';
 import FileText from 'lucide-react-native/icons/file-text';
+import Send from 'lucide-react-native/icons/send';
 import { Chips, Fab, Page, PagedList, RecordCard, RoundButton, SearchField, TotalBar } from '@/components';
 import { formatAmount, formatCount, formatDate } from '@/format';
 import { openRecord } from '@/navigation';
 import { AttentionCard } from '../components/AttentionCard';
 import { usePaymentList } from '../hooks/usePaymentList';
-import { ATTENTION_NAMES, labelsOf, pillsOf, STATUS_PILLS } from '../wording';
+import { labelsOf, pillsOf, STATUS_PILLS } from '../wording';
 
 const STATUSES = PAYMENT_STATUSES.map((status) => ({ value: { status }, label: STATUS_PILLS[status].label }));
 
@@ -15,13 +16,13 @@ export function PaymentsScreen() {
   const list = usePaymentList();
   const { status, attention, search, pays } = list;
   const all = { value: {}, label: 'All' };
-  const pressing = attention && { value: { attention }, label: ATTENTION_NAMES[attention] };
+  const pressing = attention && { value: { attention }, label: ATTENTION_LABELS[attention] };
   const chosen = pressing ?? STATUSES.find(({ value }) => value.status === status) ?? all;
   const isFiltered = chosen !== all || !!search;
   const totals = list.query.data?.pages[0]?.totals;
   return (
     <Page
-      title="Payments"
+      title={list.title}
       scroll={false}
       actions={pays && <RoundButton icon={FileText} label="Bank files" onPress={() => router.push('/bank-files')} />}
       header={
@@ -36,11 +37,11 @@ export function PaymentsScreen() {
           {!!totals?.count && <TotalBar {...totals} label={formatCount(totals.count, 'payment')} />}
         </>
       }
-      fab={pays && <Fab label="Pay bills" onPress={() => router.push('/pay')} />}
+      fab={pays && <Fab icon={Send} label="Pay bills" onPress={() => router.push('/pay')} />}
     >
       <PagedList<Payment>
         query={list.query}
-        header={status || search ? null : <AttentionCard list={list} />}
+        header={status || search || list.isOfFile ? null : <AttentionCard list={list} />}
         renderItem={(payment) => (
           <RecordCard
             title={payment.payeeName}
@@ -59,8 +60,9 @@ export function PaymentsScreen() {
           message: isFiltered
             ? 'Choose All, or search for another payee.'
             : pays
-              ? 'Tap + to pay approved invoices and expenses.'
+              ? 'Approved invoices and expenses are paid from here.'
               : 'Payments appear here once a payer confirms them.',
+          action: pays && !isFiltered ? { label: 'Choose what to pay', onPress: () => router.push('/pay') } : undefined,
         }}
       />
     </Page>

@@ -4,35 +4,33 @@ import Landmark from 'lucide-react-native/icons/landmark';
 import ListX from 'lucide-react-native/icons/list-x';
 import SearchX from 'lucide-react-native/icons/search-x';
 import { useState } from 'react';
-import { Button, Empty, Loaded, Notice, Page, PagedList, RoundButton, SearchField } from '@/components';
+import { Button, Copy, Empty, Loaded, Notice, Page, PagedList, RoundButton, SearchField } from '@/components';
 import { usePayablesQuery, useSourceAccountsQuery } from '@/data/endpoints/payments';
-import { formatAmount, formatCount } from '@/format';
+import { formatAmount, formatBrief, formatCount, formatDay } from '@/format';
 import { AmountSheet } from '../components/AmountSheet';
 import { PayeeGroup } from '../components/PayeeGroup';
 import { QuickPicks } from '../components/QuickPicks';
 import { ReviewSheet } from '../components/ReviewSheet';
 import { RunTermsCard } from '../components/RunTermsCard';
 import { useScheduler, type PayeeRows, type RunStart } from '../hooks/useScheduler';
-import { partProblem, readPlan, type RunLine } from '../runPlan';
+import type { RunLink } from '../runLink';
+import { partProblem, type RunLine } from '../runPlan';
 
 const TITLE = 'Pay bills';
 const SEARCH_FROM = 9;
 
 export function SchedulerScreen() {
-  const link = useLocalSearchParams<{ sourceId?: string; sourceIds?: string; plan?: string }>();
-  const plan = readPlan(link.plan);
-  const preselected = (link.sourceIds ?? link.sourceId)?.split(',') ?? Object.keys(plan);
+  const link = useLocalSearchParams<RunLink>();
   const payables = usePayablesQuery();
   const accounts = useSourceAccountsQuery();
   const [first, ...others] = accounts.data ?? [];
   if (payables.data && first) {
     return (
       <Run
-        key={link.plan ?? preselected.join()}
-        plan={plan}
+        key={JSON.stringify(link)}
+        link={link}
         payables={payables.data}
         accounts={[first, ...others]}
-        preselected={preselected}
         refetch={payables.refetch}
       />
     );
@@ -47,7 +45,7 @@ export function SchedulerScreen() {
                 icon={Landmark}
                 title="Add an account to pay from"
                 message="Payments need one of your company's bank accounts."
-                action={{ label: 'Open accounts', onPress: () => router.push('/source-accounts') }}
+                action={{ label: 'Add an account', onPress: () => router.push('/source-accounts?add=1') }}
               />
             )}
           </Loaded>
@@ -60,27 +58,25 @@ export function SchedulerScreen() {
 function Run({ refetch, ...start }: RunStart & { refetch: () => unknown }) {
   const run = useScheduler(start);
   const [editing, setEditing] = useState<RunLine>();
-  const { review, tickedCount, paymentCount, leftOutCount } = run;
+  const { review, tickedCount, paymentCount, leftOut } = run;
   const hasPayables = start.payables.length > 0;
   const header = (
     <>
       <RunTermsCard run={run} />
-      {leftOutCount > 0 && (
-        <Notice
-          tone="waiting"
-          message={`${formatCount(leftOutCount, 'bill')} that you chose cannot be paid in this run: already paid, not approved, or locked below.`}
-        />
-      )}
+      {!!leftOut && <Notice tone="waiting" message={leftOut} />}
       <QuickPicks run={run} />
     </>
   );
   const action = paymentCount
-    ? `Review ${formatCount(paymentCount, 'payment')} · ${formatAmount(run.total, run.account.currency)}`
+    ? `Review ${formatCount(paymentCount, 'payment')} · ${formatBrief(run.total, run.account.currency)}`
     : 'Review credits';
   const footer = (
     <>
-      {run.fallsOnWeekend && (
-        <Notice tone="waiting" message="A pay date falls on a weekend. Banks send it on the next working day." />
+      {!!run.refusal && <Notice tone="bad" title="Nothing was paid" message={run.refusal} />}
+      {!!run.weekendDay && (
+        <Copy role="status" variant="caption" tone="waiting" center>
+          {formatDay(run.weekendDay)} falls on a weekend. Banks pay on the next working day.
+        </Copy>
       )}
       <Button
         size="footer"

@@ -13,7 +13,7 @@ import { useAsOf } from '../hooks/useReportDates';
 import { AGE_TONES } from '../wording';
 
 const bandsOf = ({ ages }: Pick<Aging, 'ages'>) =>
-  AGES.map((age) => ({ age, label: AGE_LABELS[age], amount: ages[age] }));
+  AGES.map((age) => ({ age, label: AGE_LABELS[age], amount: ages[age], tone: AGE_TONES[age] }));
 
 export function AgingScreen() {
   const asOf = useAsOf();
@@ -39,7 +39,6 @@ export function AgingScreen() {
                 currency={baseCurrency}
                 bars={bandsOf(aging).map(({ age, ...band }) => ({
                   ...band,
-                  tone: AGE_TONES[age],
                   onPress: opening(band.label, { age }),
                 }))}
               />
