@@ -11,6 +11,9 @@ import { loadPayment } from './record-event.ts';
 import { adviceFileName, adviceNumber, mailRemittance, readRemittance } from './remittance-mail.ts';
 import { allocationsOf } from './settlement.ts';
 
+/** In points. A column of figures is as wide as its longest, which must never break over lines. */
+const DIGIT_WIDTH = 5.5;
+
 /** Until the money has left, a payment can still be cancelled or lose its discount. */
 const hasLeft = ({ status, providerRef }: PaymentRow) => status === 'paid' || (status !== 'failed' && !!providerRef);
 
@@ -47,6 +50,7 @@ async function composeAdvice(scope: CompanyScope, payment: PaymentRow): Promise<
   const total = (label: string, money: Money) =>
     money > NO_MONEY ? [{ label, value: spellMoney(money, currency) }] : [];
   const reference = chequeNumber ? { label: 'Cheque', value: chequeNumber } : null;
+  const figureWidth = DIGIT_WIDTH * (Math.max(10, ...lines.map((line) => figure(line.total).length)) + 3);
   const isPart = lines.some((line) => line.amount + line.discount + line.credited < line.total);
   return {
     issuer: scope.company.name,
@@ -69,15 +73,11 @@ async function composeAdvice(scope: CompanyScope, payment: PaymentRow): Promise<
     columns: [
       { label: payment.payeeType === 'vendor' ? 'Invoice' : 'Expense' },
       { label: 'Date', width: 70 },
-      ...['Total', 'Credits', 'Discount', 'Paid now'].map((label) => ({ label, width: 76, align: 'right' as const })),
+      ...['Amount', 'Discount', 'Paid now'].map((label) => ({ label, width: figureWidth, align: 'right' as const })),
     ],
-    rows: lines.map((line) => [
-      [line.label, ...line.credits.map(({ number }) => `Credit note ${number}`)].join('\n'),
-      line.date ?? '',
-      figure(line.total),
-      ['', ...line.credits.map(({ amount }) => deduction(amount))].join('\n'),
-      deduction(line.discount),
-      figure(line.amount),
+    rows: lines.flatMap((line) => [
+      [line.label, line.date ?? '', figure(line.total), deduction(line.discount), figure(line.amount)],
+      ...line.credits.map(({ number, amount }) => [`Less credit note ${number}`, '', deduction(amount), '', '']),
     ]),
     totals: [
       ...total('Credits applied', sumMoney(lines.map(({ credited }) => credited))),

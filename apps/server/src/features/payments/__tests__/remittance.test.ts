@@ -50,3 +50,11 @@ test('an advice that has not gone yet is withdrawn when its payment is reversed'
   await server.sendMail();
   expect(mailbox.to('elm@vendor.test')).toEqual([]);
 });
+
+test('the largest amount stays whole on the advice', async () => {
+  const { firm, vendor } = await payableFirm();
+  const invoice = await firm.approved(vendor, [[1, 888_888_888_888.88]]);
+  const { id } = await firm.payer.post('/payments', firm.paymentBody([invoice], invoice.total, { method: 'manual' }));
+  const text = await pdfText(await firm.payer.get(`/payments/${id}/remittance/pdf`));
+  expect(text.match(/888,888,888,888\.88/g)).toHaveLength(4);
+});
