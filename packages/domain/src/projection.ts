@@ -78,7 +78,7 @@ export const unbilledValue = (lines: readonly (PricedLine & { id: string })[], b
   linesTotal(
     lines.map(({ id, qty, unitPrice }) => ({
       unitPrice,
-      qty: Math.min(qty, Math.max(0, sumQty([qty, -(billed[id] ?? 0)]))),
+      qty: billed[id] ? Math.min(qty, Math.max(0, sumQty([qty, -billed[id]]))) : qty,
     })),
     currency,
   );

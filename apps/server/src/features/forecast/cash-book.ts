@@ -2,6 +2,7 @@ import {
   type CashEntryQuery,
   dailyBalances,
   type Day,
+  groupBy,
   LAYERS,
   type Money,
   notBefore,
@@ -13,11 +14,28 @@ import { type CashView, inBase, loadAccounts, type Movement } from './cash-view.
 import { loadCommitments } from './commitments.ts';
 import { invoicesByDay } from './open-invoices.ts';
 
+/** Leaves a few hundred movements, however many records there are. */
+const sumByDay = (movements: Movement[]) =>
+  [
+    ...groupBy(movements, ({ flow, date, currency, accountId }) => `${flow} ${date} ${currency} ${accountId}`).values(),
+  ].map((alike): Movement => {
+    const { flow, date, currency, accountId } = alike[0] as Movement;
+    return {
+      flow,
+      date,
+      currency,
+      accountId,
+      count: alike.reduce((sum, { count }) => sum + count, 0),
+      amount: sumMoney(alike.map(({ amount }) => amount)),
+      baseAmount: sumMoney(alike.map(({ baseAmount }) => baseAmount)),
+    };
+  });
+
 /** All that a forecast is made of, for any view of it. */
 export async function loadCashBook(scope: CompanyScope) {
   const accounts = await loadAccounts(scope);
   const commitments = await loadCommitments(scope, accounts);
-  const movements: Movement[] = [...(await invoicesByDay(scope)), ...commitments];
+  const movements = sumByDay([...(await invoicesByDay(scope)), ...commitments]);
   const minimums = await scope.db.selectFrom('cashMinimums').selectAll().execute();
   return { accounts, commitments, movements, minimums };
 }

@@ -17,7 +17,18 @@ import { type CashAccount, inBase, type Movement } from './cash-view.ts';
 
 export type Entry = Movement & Pick<CashEntry, 'id' | 'refType' | 'refId' | 'name' | 'label'>;
 
-const recordOf = (refType: Entry['refType'], id: string) => ({ id, refType, refId: id, count: 1 });
+/** There are thousands, and V8 is many times slower with objects that start with a spread. */
+const entryFor = (
+  refType: Entry['refType'],
+  id: string,
+  fields: Omit<Entry, 'refType' | 'refId' | 'id' | 'count'>,
+): Entry => ({
+  id,
+  refType,
+  refId: id,
+  count: 1,
+  ...fields,
+});
 
 const paymentRows = ({ db }: CompanyScope) =>
   db
@@ -44,10 +55,8 @@ async function payments(scope: CompanyScope, accounts: CashAccount[]): Promise<E
     }),
   );
   const names = new Map(accounts.map(({ id, name }) => [id, name]));
-  const entryOf =
-    (flow: 'scheduled' | 'sent') =>
-    (row: (typeof toLeave)[number]): Entry => ({
-      ...recordOf('payment', row.id),
+  const entryOf = (flow: 'scheduled' | 'sent') => (row: (typeof toLeave)[number]) =>
+    entryFor('payment', row.id, {
       flow,
       name: row.payeeName,
       label: `From ${names.get(row.sourceAccountId)}`,
@@ -70,10 +79,10 @@ async function unbilledOrders(scope: CompanyScope): Promise<Entry[]> {
     // In the words of the partial index, which leaves out the many that are delivered and billed in full, but not closed.
     .where(sql<boolean>`status not in ('closed', 'cancelled') and (status <> 'received' or billed <> received)`)
     .execute();
-  const open = rows.map(({ approvedLines, billed, ...po }) => ({
-    ...po,
-    amount: unbilledValue(approvedLines ? fromJson(approvedLines) : [], fromJson(billed), po.currency),
-  }));
+  const open = rows.map((po) => {
+    const { approvedLines, billed, currency } = po;
+    return { po, amount: unbilledValue(approvedLines ? fromJson(approvedLines) : [], fromJson(billed), currency) };
+  });
   // A closed PO brings nothing more, but what it did bring is still to be paid for.
   const closed = await scope.db
     .selectFrom('accruals')
@@ -83,18 +92,17 @@ async function unbilledOrders(scope: CompanyScope): Promise<Entry[]> {
     .where('standsUntil', '=', STILL_STANDING)
     .where('status', '=', 'closed')
     .execute();
-  return [...open, ...closed].map(({ id, number, name, terms, deliveryDate, amount, currency, fxRate }) => {
-    return {
-      ...recordOf('purchase_order', id),
+  return [...open, ...closed.map((po) => ({ po, amount: po.amount }))].map(({ po, amount }) =>
+    entryFor('purchase_order', po.id, {
       flow: 'ordered',
-      name,
-      label: number,
-      date: addDays(deliveryDate, fromJson(terms).netDays),
-      currency,
+      name: po.name,
+      label: po.number,
+      date: addDays(po.deliveryDate, fromJson(po.terms).netDays),
+      currency: po.currency,
       amount,
-      baseAmount: inBase(scope, amount, currency, fxRate),
-    };
-  });
+      baseAmount: inBase(scope, amount, po.currency, po.fxRate),
+    }),
+  );
 }
 
 async function expensesToReimburse(scope: CompanyScope): Promise<Entry[]> {
@@ -115,8 +123,7 @@ async function expensesToReimburse(scope: CompanyScope): Promise<Entry[]> {
   const people = await scope.people();
   return rows.map(({ id, createdBy, category, date, total, covered, currency, fxRate }) => {
     const amount = covered ? subtractMoney(total, covered) : total;
-    return {
-      ...recordOf('expense', id),
+    return entryFor('expense', id, {
       flow: 'expenses',
       name: people.get(createdBy)?.name ?? '',
       label: category,
@@ -124,7 +131,7 @@ async function expensesToReimburse(scope: CompanyScope): Promise<Entry[]> {
       currency,
       amount,
       baseAmount: inBase(scope, amount, currency, fxRate),
-    };
+    });
   });
 }
 
@@ -138,8 +145,10 @@ async function expectedInflows(scope: CompanyScope, accounts: CashAccount[], unt
         const from = row.createdAt >= balanceAt ? balanceDate : addDays(balanceDate, 1);
         const baseAmount = inBase(scope, row.amount, currency, rate);
         return inflowDays(row, from, until).map((date): Entry => ({
-          ...recordOf('inflow', row.id),
           id: `${row.id}-${date}`,
+          refType: 'inflow',
+          refId: row.id,
+          count: 1,
           flow: date < scope.today ? 'received' : 'inflow',
           name: row.name,
           label: `Into ${name}`,

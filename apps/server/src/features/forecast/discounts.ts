@@ -26,11 +26,11 @@ export async function openDiscounts(scope: CompanyScope, until: Day): Promise<En
       if (!discount) continue;
       const { amount, until: date } = discount;
       entries.push({
-        ...invoiceEntry(id, status),
         date,
         currency,
         amount,
         baseAmount: inBase(scope, amount, currency, fxRate),
+        ...invoiceEntry(id, status),
       });
     }
   }

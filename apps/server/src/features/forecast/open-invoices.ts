@@ -33,7 +33,7 @@ export async function invoicesByDay(scope: CompanyScope): Promise<Movement[]> {
     .groupBy(['dueDate', 'status', 'currency'])
     .$narrowType<{ date: Day }>()
     .execute();
-  return days.map(({ status, ...day }) => ({ ...day, flow: layerOf(status) }));
+  return days.map(({ status, ...day }) => ({ flow: layerOf(status), ...day }));
 }
 
 /** The vendor's name and the number of each of a page of invoices. */

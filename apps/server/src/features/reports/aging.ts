@@ -53,15 +53,18 @@ export async function readAging(scope: Scope, asOf = scope.today): Promise<Aging
     .groupBy(['vendorId', 'age'])
     .execute();
   function aged(parts: (Sum & { age: Age })[]) {
-    const inBand = (band: Age) => parts.filter(({ age }) => age === band);
-    const ages = Object.fromEntries(AGES.map((age) => [age, baseSum(scope, inBand(age))])) as Aging['ages'];
+    const ages = {} as Aging['ages'];
+    for (const band of AGES)
+      ages[band] = baseSum(
+        scope,
+        parts.filter(({ age }) => age === band),
+      );
     return { total: figureOf(scope, parts), ages };
   }
   const named = await vendorNamer(scope, sums);
-  const vendors = [...groupBy(sums, ({ vendorId }) => vendorId)].map(([id, parts]) => ({
-    ...named(id),
-    ...aged(parts),
-  }));
+  const vendors = [...groupBy(sums, ({ vendorId }) => vendorId)].map(([id, parts]) =>
+    Object.assign(named(id), aged(parts)),
+  );
   return { currency: scope.company.baseCurrency, asOf, ...aged(sums), vendors: vendors.sort(largestFirst) };
 }
 

@@ -5,7 +5,7 @@ import { stringify } from 'csv-stringify';
 export type Cell = string | number | null | undefined;
 export type Rows = AsyncIterable<Cell[]>;
 
-const ROWS_AT_ONCE = 500;
+const ROWS_AT_ONCE = 100;
 
 /** Leading zeros, long runs of digits, exponents and the likes of 3-12, which a spreadsheet would rewrite. */
 const LOOKS_LIKE_A_VALUE =

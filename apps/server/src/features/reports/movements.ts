@@ -90,10 +90,9 @@ export async function readSpend(scope: Scope, filter: PeriodFilter): Promise<Spe
     months: [...groupBy(parts, ({ month }) => month)].map(([month, some]) => ({ month, total: figureOf(scope, some) })),
   });
   const named = await vendorNamer(scope, spent);
-  const vendors = [...groupBy(spent, ({ vendorId }) => vendorId)].map(([id, parts]) => ({
-    ...named(id),
-    ...byMonth(parts),
-  }));
+  const vendors = [...groupBy(spent, ({ vendorId }) => vendorId)].map(([id, parts]) =>
+    Object.assign(named(id), byMonth(parts)),
+  );
   const currency = scope.company.baseCurrency;
   return { currency, ...periodOf(scope, filter), ...byMonth(spent), vendors: vendors.sort(largestFirst) };
 }

@@ -1,5 +1,15 @@
 import { foldText, type ListPage, type PageQuery } from '@payables/domain';
-import { type SelectQueryBuilder, sql, type SqlBool } from 'kysely';
+import {
+  AndNode,
+  type Expression,
+  type KyselyPlugin,
+  ParensNode,
+  type SelectQueryBuilder,
+  SelectQueryNode,
+  sql,
+  type SqlBool,
+  WhereNode,
+} from 'kysely';
 import { broken } from '../errors.ts';
 
 type SortKey = string | number;
@@ -7,6 +17,19 @@ type SortKey = string | number;
 /** A search of a column that was stored through `foldText`. */
 export const contains = (column: string, search: string) =>
   sql<SqlBool>`${sql.ref(column)} like ${`%${foldText(search).replace(/[!%_]/g, '!$&')}%`} escape '!'`;
+
+/** Of two bounds on a column SQLite seeks to the first, so a cursor must come before a filter such as `from`. */
+const firstWhere = (condition: Expression<SqlBool>): KyselyPlugin => ({
+  transformQuery({ node }) {
+    if (!SelectQueryNode.is(node)) return node;
+    const first = condition.toOperationNode();
+    return {
+      ...node,
+      where: WhereNode.create(node.where ? AndNode.create(first, ParensNode.create(node.where.where)) : first),
+    };
+  },
+  transformResult: async ({ result }) => result,
+});
 
 /**
  * One page of `query`, ordered by `columns`, which end in a unique one and are all selected and never null. The
@@ -22,7 +45,9 @@ export async function readPage<Tables, From extends keyof Tables, Row>(
   let page = refs.reduce((ordered, ref) => ordered.orderBy(ref, direction), query).limit(limit + 1);
   if (cursor) {
     const place = sql.join(decodeCursor(cursor, columns.length));
-    page = page.where(sql<SqlBool>`(${sql.join(refs)}) ${sql.raw(direction === 'asc' ? '>' : '<')} (${place})`);
+    page = page.withPlugin(
+      firstWhere(sql<SqlBool>`(${sql.join(refs)}) ${sql.raw(direction === 'asc' ? '>' : '<')} (${place})`),
+    );
   }
   const rows = (await page.execute()) as Row[];
   const last = rows.length > limit ? (rows[limit - 1] as Record<string, SortKey>) : null;

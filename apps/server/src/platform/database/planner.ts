@@ -3,12 +3,12 @@
 import { sql } from 'kysely';
 import type { Database } from './open.ts';
 
-const TABLE_ROWS = 1_000_000;
-const PARTIAL_INDEX_ROWS = 10_000;
+const TABLE_ROWS = 20_000_000;
+const PARTIAL_INDEX_ROWS = 200_000;
 
 /** By how much naming a column's value narrows a search. Queries name the rare statuses, and an empty `providerRef`. */
 const NARROWING: Record<string, number> = {
-  companyId: 1,
+  companyId: 20,
   providerRef: 4,
   sourceAccountId: 4,
   currency: 4,

@@ -20,11 +20,19 @@ function withQuickRows(statement: Sqlite.Statement<unknown[], unknown[]>): Sqlit
   };
 }
 
+/** The write that fills the log waits while it is copied. At the default of 1,000 pages that is one in twenty-five. */
+const CHECKPOINT_PAGES = 4000;
 const CHANGES_SCHEMA = /^\s*(alter|create|drop)\b/i;
 
 export function sqlite(path: string): Dialect {
   const database = new Sqlite(path);
-  for (const setting of ['journal_mode=WAL', 'synchronous=FULL', 'foreign_keys=ON']) database.pragma(setting);
+  for (const setting of [
+    'journal_mode=WAL',
+    'synchronous=FULL',
+    'foreign_keys=ON',
+    `wal_autocheckpoint=${CHECKPOINT_PAGES}`,
+  ])
+    database.pragma(setting);
   // Kysely prepares each query anew, which takes longer than running most of them.
   const statements = new LRUCache<string, SqliteStatement>({
     max: 500,
