@@ -1,4 +1,5 @@
 import { addDays, type Day, earlyDiscount, LAPSING_DAYS, type PageQuery } from '@payables/domain';
+import { sql } from 'kysely';
 import { fromJson } from '#platform/database/json';
 import type { CompanyScope, Scope } from '#platform/scope';
 import { totalOf } from './cash-book.ts';
@@ -9,7 +10,8 @@ import { openInvoices, unscheduled } from './open-invoices.ts';
 
 /** The savings whose last day is from today to `until`, on what is not yet scheduled. */
 export async function openDiscounts(scope: CompanyScope, until: Day): Promise<Entry[]> {
-  const offering = scope.db.selectFrom('vendors').where('terms', 'like', '%discountPercent%' as never);
+  // A literal, so that the partial index applies.
+  const offering = scope.db.selectFrom('vendors').where(sql<boolean>`terms like '%discount%'`);
   const entries: Entry[] = [];
   for (const offer of await offering.select('terms').distinct().execute()) {
     const terms = fromJson(offer.terms);

@@ -9,18 +9,29 @@ import {
   type Money,
   type OpenItemsFilter,
   type PageQuery,
+  sumMoney,
+  toAmount,
 } from '@payables/domain';
-import { sql } from 'kysely';
+import { type Expression, sql, type SqlBool } from 'kysely';
+import { STILL_STANDING } from '#features/ledger';
 import { readPage } from '#platform/database/listing';
 import type { Scope } from '#platform/scope';
-import { baseSum, figureOf, largestFirst, presentRows, type Sum, vendorNamer } from './figures.ts';
+import { figureOf, largestFirst, presentRows, vendorNamer } from './figures.ts';
 
-function ageOn(asOf: Day) {
-  const bands = Object.entries(AGE_BANDS).map(
-    ([age, days]) => sql`when ${sql.ref('dueDate')} >= ${addDays(asOf, -days)} then ${sql.lit(age)}`,
-  );
-  return sql<Age>`case when balance < 0 then 'credit' ${sql.join(bands, sql` `)} else 'over90' end`;
+function isOfAge(age: Age, asOf: Day) {
+  if (age === 'credit') return sql<SqlBool>`balance < 0`;
+  const firstDays = Object.values(AGE_BANDS).map((days) => addDays(asOf, -days));
+  const band = AGES.indexOf(age);
+  const [from, before] = [firstDays[band], firstDays[band - 1]];
+  const terms = [from && sql`"dueDate" >= ${from}`, before && sql`"dueDate" < ${before}`, sql`balance >= 0`];
+  return sql<SqlBool>`${sql.join(terms.filter(Boolean), sql` and `)}`;
 }
+
+const ageOn = (asOf: Day) =>
+  sql<Age>`case ${sql.join(
+    AGES.map((age) => sql`when ${isOfAge(age, asOf)} then ${sql.lit(age)}`),
+    sql` `,
+  )} end`;
 
 /** The last entry of each document that had a balance at the end of that day. */
 function balances(scope: Scope, { asOf = scope.today, vendorId, age }: OpenItemsFilter) {
@@ -32,7 +43,7 @@ function balances(scope: Scope, { asOf = scope.today, vendorId, age }: OpenItems
     // Implied by the two above, and spelt out for the partial index.
     .whereRef('standsUntil', '>', 'day');
   if (vendorId) rows = rows.where(sql`"vendorId" || ''`, '=', vendorId);
-  return age ? rows.where(ageOn(asOf), '=', age) : rows;
+  return age ? rows.where(isOfAge(age, asOf)) : rows;
 }
 
 const summed = (scope: Scope, filter: OpenItemsFilter) =>
@@ -47,18 +58,31 @@ const summed = (scope: Scope, filter: OpenItemsFilter) =>
 export const owedOn = async (scope: Scope, filter: OpenItemsFilter) =>
   figureOf(scope, await summed(scope, filter).execute());
 
-export async function readAging(scope: Scope, asOf = scope.today): Promise<Aging> {
-  const sums = await summed(scope, { asOf })
-    .select(['vendorId', ageOn(asOf).as('age')])
-    .groupBy(['vendorId', 'age'])
+/** Each vendor's balances in each currency, in all and by age. */
+function byVendor(scope: Scope, asOf: Day) {
+  const sumWhere = (condition: Expression<SqlBool>) =>
+    sql<Money>`coalesce(sum("baseBalance") filter (where ${condition}), 0)`;
+  const sums = balances(scope, { asOf })
+    .select(({ fn }) => [
+      'vendorId',
+      'currency',
+      fn.sum<Money>('balance').as('amount'),
+      fn.sum<Money>('baseBalance').as('baseAmount'),
+    ])
+    .select(AGES.map((age) => sumWhere(isOfAge(age, asOf)).as(age)))
+    .groupBy(['vendorId', 'currency']);
+  // What is still owed lies in the index by vendor, and needs no sorting once it is asked for apart.
+  return sums
+    .where('standsUntil', '=', STILL_STANDING)
+    .unionAll(sums.where('standsUntil', '<', STILL_STANDING))
     .execute();
-  function aged(parts: (Sum & { age: Age })[]) {
+}
+
+export async function readAging(scope: Scope, asOf = scope.today): Promise<Aging> {
+  const sums = await byVendor(scope, asOf);
+  function aged(parts: typeof sums) {
     const ages = {} as Aging['ages'];
-    for (const band of AGES)
-      ages[band] = baseSum(
-        scope,
-        parts.filter(({ age }) => age === band),
-      );
+    for (const age of AGES) ages[age] = toAmount(sumMoney(parts.map((part) => part[age])), scope.company.baseCurrency);
     return { total: figureOf(scope, parts), ages };
   }
   const named = await vendorNamer(scope, sums);

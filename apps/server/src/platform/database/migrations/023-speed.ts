@@ -35,6 +35,8 @@ export const speedIndexes = (engine: Engine) => [
   'drop index ledgerBalances',
   `create index ledgerBalances on ledger (companyId, standsUntil, vendorId, currency, dueDate, day, balance, baseBalance, id, invoiceId)
     where standsUntil > day`,
+  "create index vendorsWithDiscount on vendors (companyId, terms, id) where terms like '%discount%'",
+  'create index unpairedCharges on cardTransactions (companyId, date, id) where receiptId is null',
   'create index receiptsByDate on receipts (companyId, date)',
   'create index receiptsByAmount on receipts (companyId, amount)',
 ];
