@@ -1,4 +1,5 @@
 const { dirname } = require('node:path');
+const LEFT_OUT = require('./shims/leftOut');
 
 const lucideIcons = dirname(require.resolve('lucide-react-native/icons'));
 const shippedAsModules = '@reduxjs|immer|react-redux|@shopify/flash-list';
@@ -14,6 +15,7 @@ const projectFor = (platform) => {
       pattern.replace('(?!(', `(?!(${shippedAsModules}|`),
     ),
     moduleNameMapper: {
+      [`^(${LEFT_OUT.join('|')})$`]: '<rootDir>/jest/empty.js',
       '^@/(.*)$': '<rootDir>/src/$1',
       '^lucide-react-native/icons/(.*)$': `${lucideIcons}/$1.js`,
       '^@react-native-vector-icons/material-design-icons$': '<rootDir>/shims/PaperGlyph.tsx',
