@@ -1,5 +1,6 @@
 import { deleteSecret, readSecret, watchSecret, writeSecret } from '@/platform/secureStore';
 import { randomKey } from './randomKey';
+import { serverAddress } from './serverAddress';
 
 const KEY = 'payables.credentials';
 
@@ -12,6 +13,8 @@ export type Credentials = {
    * which lets two browser tabs refresh at the same moment and get the same answer.
    */
   attemptId: string;
+  /** On iOS the keychain outlasts the app and its chosen address, and tokens must never go to another server. */
+  server?: string;
 };
 
 let current: Credentials | null = null;
@@ -34,12 +37,13 @@ export const currentCredentials = (): Credentials | null => current;
 
 /** Reads the store afresh, since another browser tab may have written to it. */
 export async function loadCredentials(): Promise<Credentials | null> {
-  publish(decode(await readSecret(KEY)));
+  const stored = decode(await readSecret(KEY));
+  publish(stored?.server && stored.server !== serverAddress() ? null : stored);
   return current;
 }
 
 export async function saveCredentials(tokens: Omit<Credentials, 'attemptId'>): Promise<Credentials> {
-  const next = { ...tokens, attemptId: randomKey() };
+  const next = { ...tokens, attemptId: randomKey(), server: serverAddress() };
   await writeSecret(KEY, JSON.stringify(next));
   publish(next);
   return next;

@@ -34,6 +34,17 @@ beforeEach(async () => {
 });
 afterEach(() => phone.kill());
 
+it('sends no token to the default server after a reinstall, which on iOS keeps the keychain', async () => {
+  await app.switchServer('https://own.example.com');
+  await app.signIn({ email: 'ada@example.com', password: 'long enough' });
+  await quiet();
+  phone.rows.clear();
+  phone.network = jest.fn(network);
+  app = await phone.open();
+  expect(app.store.getState().session.account).toBeNull();
+  expect(phone.network).not.toHaveBeenCalled();
+});
+
 describe('the cache', () => {
   it('has an answer and its age ready before any request, and nothing after sign-out', async () => {
     answers['/purchase-orders/1'] = { id: '1', number: 'PO-1' };
@@ -141,6 +152,11 @@ it('asks only its own server whether it is online', async () => {
 });
 
 describe('an update', () => {
+  beforeEach(() => {
+    const credentials = { userId: 'ada', accessToken: 'access', refreshToken: 'refresh', attemptId: 'attempt' };
+    phone.keychain.set('payables.credentials', JSON.stringify(credentials));
+  });
+
   it('carries over what was stored before storage had a version', async () => {
     phone.rows = new Map([
       ['payables.server', 'https://pay.example.com'],

@@ -6,7 +6,7 @@ import type { ApiFailure } from '../failure';
 import { migrate } from './migrations';
 import { withoutSecrets } from './secrets';
 
-type ShelfName = 'server' | 'account' | 'preference' | 'cache' | 'attempt' | 'outbox' | 'arrival' | 'form';
+type ShelfName = 'server' | 'account' | 'cache' | 'attempt' | 'outbox' | 'arrival' | 'form';
 
 /** The owner of what belongs to no user. */
 export const DEVICE = 'device';

@@ -1,15 +1,17 @@
 // Whether this device has the app lock on, and whether it is shut now.
 import { useSyncExternalStore } from 'react';
 import { AppState } from 'react-native';
-import { DEVICE, shelf } from '@/data';
 import { checkOwner, HAS_DEVICE_LOCK, hideInSwitcher, type OwnerCheck } from '@/platform/deviceLock';
+import { readSecret, writeSecret } from '@/platform/secureStore';
 
 /** Long enough to pick a photo or copy a figure from another app. */
 const GRACE_MS = 60_000;
 
+/** Beside the tokens, which on iOS outlast the app: installing it again must not get round the lock. */
+const KEY = 'payables.appLock';
+
 type Lock = { loaded: boolean; enabled: boolean; shut: boolean };
 
-const preference = shelf<boolean>('preference');
 const listeners = new Set<() => void>();
 let lock: Lock = { loaded: !HAS_DEVICE_LOCK, enabled: false, shut: false };
 let leftAt: number | undefined;
@@ -28,7 +30,7 @@ export const useLock = (): Lock => useSyncExternalStore(subscribe, () => lock);
 
 async function load(): Promise<void> {
   // A setting that cannot be read may be on, so the app stays shut.
-  const enabled = (await preference.read(DEVICE, 'appLock').catch(() => true)) ?? false;
+  const enabled = (await readSecret(KEY).catch(() => 'on')) === 'on';
   change({ loaded: true, enabled, shut: enabled });
   if (enabled) await hideInSwitcher(true);
 }
@@ -66,7 +68,7 @@ export async function unlock(): Promise<OwnerCheck> {
 export async function setLockEnabled(enabled: boolean): Promise<OwnerCheck> {
   const check = await checkOwner(enabled ? 'Turn on the app lock' : 'Turn off the app lock');
   if (check !== 'passed' && (enabled || check !== 'unset')) return check;
-  await preference.write(DEVICE, 'appLock', enabled);
+  await writeSecret(KEY, enabled ? 'on' : 'off');
   change({ enabled });
   openLock();
   await hideInSwitcher(enabled);
