@@ -1,5 +1,6 @@
 import type { Page } from '@playwright/test';
 import { button, expect, field, Firm, inView, press, sampleUser, see } from './support/index.ts';
+import { ACH_ACCOUNT, enterPin, US_BANK } from './support/index.ts';
 import { signIn, startServer, tab, test } from './support/index.ts';
 import { invoicePicture } from './support/invoice-picture.ts';
 
@@ -115,6 +116,78 @@ test('an invoice whose upload is cut off by closing the app still arrives', asyn
   await uploading;
   await page.goto('/');
   await expect.poll(async () => (await firm.clerk.get('/invoices')).items).toMatchObject([{ status: 'draft' }]);
+});
+
+test('pages that were photographed but not yet used outlast the app', async ({ page, firm }) => {
+  await prepare(page, firm.clerk);
+  for (const step of ['Capture invoice', 'Take photo', 'Add page', 'Take photo']) await press(page, step);
+  await button(page, 'Use 2 pages').waitFor();
+  // Typing pauses are stored after a moment; leaving the app stores at once.
+  await page.evaluate(() => document.dispatchEvent(new Event('visibilitychange')));
+  await stored(page, 'form/');
+  await page.goto('/');
+  await press(page, 'Outbox: 1 unfinished form');
+  await press(page, 'Continue');
+  await press(page, 'Use 2 pages');
+  await expect(page).toHaveURL(/fileKeys=[\w-]+(,|%2C)[\w-]+$/);
+  await expect.poll(async () => (await storedKeys(page)).join()).not.toContain('/capture');
+});
+
+test('a capture that the device cannot store is said to be unsaved, and can be tried again', async ({ page, firm }) => {
+  await prepare(page, firm.clerk);
+  await tab(page, 'Receipts').click();
+  await button(page, 'Capture receipt').first().click();
+  const storage = await page.evaluateHandle(() => {
+    const { put } = IDBObjectStore.prototype;
+    IDBObjectStore.prototype.put = () => {
+      throw new DOMException('Full', 'QuotaExceededError');
+    };
+    return { free: () => void (IDBObjectStore.prototype.put = put) };
+  });
+  await press(page, 'Take photo');
+  await see(page, /could not store your work/);
+  await storage.evaluate(({ free }) => free());
+  await press(page, 'Take photo');
+  await expect.poll(async () => (await firm.clerk.get('/receipts')).items).toHaveLength(1);
+});
+
+test('approving, sending and paying say that they need a connection, and keep what was typed', async ({
+  page,
+  firm,
+}) => {
+  const vendor = await firm.vendor(US_BANK);
+  const waiting = await firm.submitted(vendor, [[1, 40]]);
+  const order = await firm.order(vendor, [[1, 10]]);
+  await firm.approved(vendor, [[1, 70]]);
+  await firm.openAccount(ACH_ACCOUNT);
+  const isRefused = () => expect(page.getByRole('alert').filter({ hasText: "You're offline" }).first()).toBeVisible();
+  async function offlineAt(path: string, action: string | RegExp) {
+    await goOnline(page);
+    await page.goto(path);
+    await button(page, action).waitFor();
+    await goOffline(page);
+    await press(page, action);
+  }
+
+  await prepare(page, firm.admin);
+  await offlineAt(`/invoice/${waiting.id}`, 'Approve');
+  await isRefused();
+  await offlineAt(`/order/${order.id}`, /^Send/);
+  await isRefused();
+
+  await goOnline(page);
+  await signIn(page, firm.payer);
+  await page.goto('/pay');
+  await page.getByRole('checkbox').first().click();
+  await press(page, /^Review/);
+  await goOffline(page);
+  await press(page, 'Confirm with PIN');
+  await see(page.getByRole('dialog'), "You're offline");
+  expect((await firm.payer.get('/payments')).items).toEqual([]);
+  await goOnline(page);
+  await expect(inView(page.getByRole('status'), "You're offline")).toHaveCount(0);
+  await enterPin(page);
+  await expect.poll(async () => (await firm.payer.get('/payments')).items).toMatchObject([{ amount: 70 }]);
 });
 
 test('an invoice typed offline is kept when Submit is refused, and goes up as a draft', async ({ page, firm }) => {

@@ -67,6 +67,6 @@ export async function request<Answer>(call: ApiRequest, { identity, queued, ...t
   } catch (error) {
     const failure = toFailure(error);
     if (failure.status === 0 && !tuning.signal?.aborted) doubtConnection();
-    throw failure;
+    throw failure.status === 0 && !isOnline() ? OFFLINE : failure;
   }
 }

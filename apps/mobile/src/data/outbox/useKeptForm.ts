@@ -68,7 +68,7 @@ export function useKeptForm<Values extends FieldValues>(
     if (!unfinished[key]) return;
     isStored.current = true;
     store.dispatch(formTakenUp(key));
-    toast.success('What you had typed is back');
+    toast.success('Your unfinished work is back');
   });
 
   const keep = useEffectEvent(() => {

@@ -4,7 +4,7 @@ import { useEffect, useState } from 'react';
 
 import { toast } from '@/components';
 import { showFailure } from '@/data';
-import { queueReceipt, toastPending } from '@/features/outbox';
+import { queueReceipt, toastPending, useKeptPages } from '@/features/outbox';
 import { goBack } from '@/navigation';
 import { pickDocuments, pickPhotos, type LocalFile } from '@/platform/pickers';
 
@@ -13,9 +13,9 @@ import { usePageUpload } from './usePageUpload';
 
 export function useCapture() {
   const subject = useLocalSearchParams<{ for?: string }>().for === 'receipt' ? 'receipt' : 'invoice';
-  const [pages, setPages] = useState<LocalFile[]>([]);
-  const [aiming, setAiming] = useState(true);
   const upload = usePageUpload();
+  const { pages, add, dropLast } = useKeptPages({ queued: upload.isStored });
+  const [aiming, setAiming] = useState(false);
   const { fileKeys, left } = upload;
   const [receiptSaved, setReceiptSaved] = useState(false);
 
@@ -49,17 +49,16 @@ export function useCapture() {
   return {
     subject,
     pages,
-    aiming,
+    aiming: aiming || pages.length === 0,
     upload,
     hasUnsavedWork: !upload.isStored && pages.length > 0,
     canAddPage: pages.length < MAX_FILES,
     keepPhoto(photo: LocalFile) {
       if (subject === 'receipt') return void send([photo]);
-      setPages([...pages, photo]);
-      setAiming(false);
+      void add(photo).then(() => setAiming(false));
     },
     retake() {
-      setPages(pages.slice(0, -1));
+      dropLast();
       setAiming(true);
     },
     addPage: () => setAiming(true),
