@@ -179,7 +179,7 @@ export type PaymentRun = Omit<z.infer<typeof paymentRunBody>, 'pin'>;
 export const releaseBody = z.object({ pin });
 /** POST /payments/:id/resolve */
 export const resolveBody = z.object({ outcome: z.enum(['paid', 'failed']), note: reasonText, pin });
-/** GET /payments, newest first */
+/** GET /payments, newest first; the scheduled ones alone, soonest first */
 export const paymentQuery = pageQuery.extend({
   status: commaList(PAYMENT_STATUSES).optional(),
   sourceId: idText.optional(),

@@ -11,10 +11,10 @@ export type Age = (typeof AGES)[number];
 
 export const AGE_LABELS: Record<Age, string> = {
   current: 'Not overdue',
-  upTo30: '1–30 days',
-  upTo60: '31–60 days',
-  upTo90: '61–90 days',
-  over90: 'Over 90 days',
+  upTo30: '1–30 days late',
+  upTo60: '31–60 days late',
+  upTo90: '61–90 days late',
+  over90: 'Over 90 days late',
   credit: 'Unapplied credits',
 };
 

@@ -11,6 +11,7 @@ import { router } from 'expo-router';
 import BadgePercent from 'lucide-react-native/icons/badge-percent';
 import CircleX from 'lucide-react-native/icons/circle-x';
 import Hourglass from 'lucide-react-native/icons/hourglass';
+import Landmark from 'lucide-react-native/icons/landmark';
 import ScanText from 'lucide-react-native/icons/scan-text';
 import Send from 'lucide-react-native/icons/send';
 import ShieldCheck from 'lucide-react-native/icons/shield-check';
@@ -76,7 +77,7 @@ function cashConcern(forecast: Forecast | undefined) {
   if (!news) return undefined;
   const { accountId, ...words } = news;
   const onPress = () => router.push({ pathname: '/forecast', params: { accountId } });
-  return { ...words, icon: news.tone === 'bad' ? TrendingDown : ShieldCheck, onPress };
+  return { ...words, icon: { bad: TrendingDown, waiting: Landmark, good: ShieldCheck }[news.tone], onPress };
 }
 
 function tileConcern(kind: keyof typeof CONCERNS, figures: Dashboard) {

@@ -12,7 +12,7 @@ export const verdictOf = (outlook: Outlook, currency: string) =>
     ? { tone: 'bad' as const, message: `Falls under ${floorOf(outlook, currency)} on ${formatDay(outlook.firstUnder)}` }
     : { tone: 'good' as const, message: `Stays above ${floorOf(outlook, currency)} for 13 weeks` };
 
-/** The soonest shortfall, of all accounts together or of any one, or else that there is enough. */
+/** The soonest shortfall, of all accounts together or of any one, or else that there is enough, if the balance is fresh. */
 export function cashNewsOf(forecast: Forecast) {
   if (!forecast.balanceDate) return undefined;
   const whole = { ...forecast, id: undefined, name: 'Cash' };
@@ -22,6 +22,9 @@ export function cashNewsOf(forecast: Forecast) {
   const { id: accountId, lowest, currency } = short ?? whole;
   const low = formatAmount(lowest.amount, currency);
   if (!short) {
+    const age = ageOf(forecast.balanceDate, forecast.today);
+    if (age.isStale)
+      return { accountId, tone: 'waiting' as const, title: 'Update the bank balance', note: `It is ${age.words}` };
     const note = `Lowest ${low} on ${formatDay(lowest.day)}`;
     return { accountId, note, tone: 'good' as const, title: 'Enough cash for 13 weeks' };
   }

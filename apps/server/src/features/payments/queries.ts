@@ -87,8 +87,12 @@ export const presentPayment = async (scope: Scope, row: PaymentRow) =>
   (await presentPayments(scope, [row]))[0] as Payment;
 
 export async function listPayments(scope: Scope, query: z.infer<typeof paymentQuery>) {
-  const { items, nextCursor } = await readPage((await filterPayments(scope, query)).rows, query, ['id'], 'desc');
-  const isSummed = !query.cursor && (query.attention || query.bankFileId || query.status?.join() === 'scheduled');
+  const { rows } = await filterPayments(scope, query);
+  const isUpcoming = query.status?.join() === 'scheduled';
+  const { items, nextCursor } = await (isUpcoming
+    ? readPage(rows, query, ['payDate', 'id'], 'asc')
+    : readPage(rows, query, ['id'], 'desc'));
+  const isSummed = !query.cursor && (query.attention || query.bankFileId || isUpcoming);
   const totals = isSummed ? baseTotals(scope, await sumPayments(scope, query)) : null;
   return { items: await presentPayments(scope, items), nextCursor, totals };
 }

@@ -32,7 +32,8 @@ export function CashListScreen() {
   const { title = 'Going out', ...filters } = useLocalSearchParams<{ title?: string } & CashListFilters>();
   const query = useCashListInfiniteQuery(filters);
   const totals = query.data?.pages[0]?.totals;
-  const offersPaying = can(useMe().user.role, 'treasury') && !!filters.of && !!totals?.count;
+  const { user, company } = useMe();
+  const offersPaying = can(user.role, 'treasury') && !!filters.of && !!totals?.count;
   return (
     <Page
       title={title}
@@ -54,7 +55,7 @@ export function CashListScreen() {
             icon={ICONS[refType]}
             tone={PILLS[flow].tone}
             amount={formatAmount(amount, totals?.currency ?? '')}
-            date={filters.of ? `Pay by ${formatDate(date)}` : formatDate(date)}
+            date={`${filters.of ? 'Pay by ' : date < company.today && flow in LAYER_LOOKS ? 'Since ' : ''}${formatDate(date)}`}
             onPress={() => openRecord(refType, refId)}
           />
         )}

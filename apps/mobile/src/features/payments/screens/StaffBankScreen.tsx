@@ -52,6 +52,7 @@ function MyBankForm() {
   });
   return (
     <Card variant="form">
+      <Copy muted>Your approved expenses are paid into this account. A second person checks any change to it.</Copy>
       <TextField
         control={control}
         name="accountNumber"

@@ -9,7 +9,14 @@ import { formatAmount, formatDate } from '@/format';
 import { openRecord } from '@/navigation';
 import { billedAs } from '../wording';
 
-export function EntryList({ query, header }: { query: PagedQuery<Entries['items'][number]>; header?: ReactElement }) {
+interface Props {
+  query: PagedQuery<Entries['items'][number]>;
+  header?: ReactElement;
+  /** The page names the vendor, so its cards need not. */
+  isOfVendor: boolean;
+}
+
+export function EntryList({ query, header, isOfVendor }: Props) {
   const { baseCurrency } = useMe().company;
   return (
     <PagedList
@@ -17,8 +24,8 @@ export function EntryList({ query, header }: { query: PagedQuery<Entries['items'
       header={header}
       renderItem={(entry) => (
         <RecordCard
-          title={entry.vendorName}
-          note={`${describeEntry(entry)} · ${entry.number}`}
+          title={isOfVendor ? entry.number : entry.vendorName}
+          note={isOfVendor ? describeEntry(entry) : `${describeEntry(entry)} · ${entry.number}`}
           pills={billedAs(entry, baseCurrency)}
           icon={entry.paymentId ? Banknote : FileText}
           tone={entry.amount < 0 ? 'good' : 'neutral'}

@@ -27,7 +27,7 @@ export function EntriesScreen() {
         </>
       }
     >
-      <EntryList query={query} />
+      <EntryList isOfVendor={!!vendorId} query={query} />
     </Page>
   );
 }

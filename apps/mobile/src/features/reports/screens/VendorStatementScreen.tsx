@@ -31,6 +31,7 @@ export function VendorStatementScreen() {
     >
       {vendorId ? (
         <EntryList
+          isOfVendor
           query={{ ...entries, data: entries.currentData }}
           header={report && <RollForwardCard report={report} vendorId={vendorId} />}
         />

@@ -98,6 +98,20 @@ test("one word settles a file's due transfers, and leaves the failed and the fut
   expect(await firm.reread(invoice)).toMatchObject({ balance: 50, available: 10 });
 });
 
+test('scheduled payments are listed soonest first, over pages', async () => {
+  const firm = await Firm.open(server.url);
+  await firm.openAccount({ rail: 'manual' });
+  const invoice = await firm.approved(await firm.vendor(), [[1, 100]]);
+  for (const days of [2, 3, 1])
+    await firm.payer.post(
+      '/payments',
+      firm.paymentBody([invoice], days, { method: 'manual', payDate: daysAfter(firm.today, days) }),
+    );
+  const first = await firm.payer.get('/payments?status=scheduled&limit=2');
+  const second = await firm.payer.get(`/payments?status=scheduled&limit=2&cursor=${first.nextCursor}`);
+  expect([...first.items, ...second.items].map(({ amount }) => amount)).toEqual([1, 2, 3]);
+});
+
 test('payments are found by their payee', async () => {
   const { id } = await pay(30);
   expect([await listed('q=TIMBER'), await listed('q=cleo')]).toEqual([[id], []]);
