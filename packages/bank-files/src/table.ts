@@ -1,8 +1,8 @@
 // A file of rows and columns, as spreadsheets and banks save them.
 import type { StatementChoices } from '@payables/domain';
-import { detect } from 'chardet';
-import { CsvError, parse } from 'csv-parse/sync';
+import { analyse } from 'chardet';
 import iconv from 'iconv-lite';
+import Papa from 'papaparse';
 
 /** `choice` names the answer that would make the file readable. */
 export class UnreadableFile extends Error {
@@ -15,12 +15,22 @@ export class UnreadableFile extends Error {
 }
 
 const NOT_TEXT = 'This is not a text file. Save it as CSV and try again.';
-const SAMPLE_BYTES = 1024 * 1024;
+const SAMPLE_BYTES = 16 * 1024;
+/** chardet scores valid UTF-8 with few accents this low, so that a Latin code page may rank above it. */
+const VALID_UTF8 = 80;
 /** Titles and headings are looked for this far down. */
 export const TOP_ROWS = 60;
 
 export function textOf(bytes: Uint8Array) {
-  const encoding = detect(bytes.subarray(0, SAMPLE_BYTES)) ?? '';
+  // Detection takes most of a second for each megabyte, and learns nothing from the ASCII before the first accent.
+  const first = Math.max(
+    bytes.findIndex((byte) => byte > 0x7f),
+    0,
+  );
+  const from = first - (first % SAMPLE_BYTES);
+  const guesses = analyse(bytes.subarray(from, from + 2 * SAMPLE_BYTES));
+  const encoding =
+    (guesses.find(({ name, confidence }) => name === 'UTF-8' && confidence >= VALID_UTF8) ?? guesses[0])?.name ?? '';
   if (!iconv.encodingExists(encoding)) throw new UnreadableFile(NOT_TEXT);
   const text = iconv.decode(Buffer.from(bytes), encoding);
   if (text.includes('\0')) throw new UnreadableFile(NOT_TEXT);
@@ -36,25 +46,25 @@ export interface TableRow {
 /** Drops the marks that keep a spreadsheet from reformatting a cell: `="0012"` and `'0012`. */
 const bare = (cell: string) => cell.trim().replace(/^="(.*)"$|^'(?=[-+\d])/, '$1');
 
-/** Stops at a quotation mark that is never closed, which is the one fault that these options leave. */
+const SEPARATORS = [';', '\t', '|', ','];
+
 function split(text: string, delimiter: string, mostRows: number) {
   const rows: TableRow[] = [];
-  try {
-    parse(text, {
-      delimiter,
-      to: mostRows,
-      record_delimiter: ['\r\n', '\n', '\r'],
-      skip_empty_lines: true,
-      ltrim: true,
-      relax_column_count: true,
-      relax_quotes: true,
-      on_record: (cells, at) => void rows.push({ row: at.records + at.empty_lines, cells: cells.map(bare) }),
-    });
-    return { rows };
-  } catch (cause) {
-    if (!(cause instanceof CsvError)) throw cause;
-    return { rows, brokenAt: Number(cause.records) + Number(cause.empty_lines) + 1 };
-  }
+  let row = 0;
+  let brokenAt: number | undefined;
+  Papa.parse<string[]>(text, {
+    delimiter,
+    newline: '\n',
+    step({ data, errors }, parser) {
+      row++;
+      // A stray quotation mark is harmless, unless it draws the next rows into its cell.
+      if (errors.some(({ code }) => code === 'MissingQuotes' || data.join('').includes('\n'))) brokenAt = row;
+      const cells = data.map(bare);
+      if (cells.some(Boolean)) rows.push({ row, cells });
+      if (brokenAt || rows.length >= mostRows) parser.abort();
+    },
+  });
+  return { rows, brokenAt };
 }
 
 interface Reading {
@@ -67,12 +77,16 @@ interface Reading {
 
 /** The rows that hold anything. */
 export function readTable(text: string, { sense, mostRows, tooLong }: Reading) {
-  const top = text.slice(0, SAMPLE_BYTES);
-  const [best] = [';', '\t', '|', ',']
-    .map((delimiter) => ({ delimiter, sense: sense(split(top, delimiter, TOP_ROWS).rows) }))
-    .sort((a, b) => b.sense - a.sense);
-  const { rows, brokenAt } = split(text, best?.delimiter ?? ',', mostRows + TOP_ROWS);
-  if (brokenAt) throw new UnreadableFile(`A quotation mark in row ${brokenAt} is never closed. Export the file again.`);
+  // The parser takes one kind of line end, and sees a quotation mark only straight after a separator.
+  const lines = text.replace(/\r\n?/g, '\n').replace(/(?<=[,;|]) +"/g, '"');
+  const top = lines.slice(0, 4 * SAMPLE_BYTES);
+  const [best] = SEPARATORS.map((delimiter) => ({
+    delimiter,
+    sense: sense(split(top, delimiter, TOP_ROWS).rows),
+  })).sort((a, b) => b.sense - a.sense);
+  const { rows, brokenAt } = split(lines, best?.sense ? best.delimiter : ',', mostRows + TOP_ROWS);
+  if (brokenAt)
+    throw new UnreadableFile(`A quotation mark in row ${brokenAt} is not closed properly. Export the file again.`);
   if (rows.length >= mostRows + TOP_ROWS) throw new UnreadableFile(tooLong);
-  return rows.filter(({ cells }) => cells.some(Boolean));
+  return rows;
 }

@@ -125,9 +125,10 @@ function findCurrency(columns: Column[], amounts: Column[]) {
 function findMerchants(columns: Column[]) {
   const letters = ({ filled }: Column) => [...new Set(filled)].join('').replace(/\P{L}/gu, '').length;
   const headed = [...new Set(ranked(columns, HEADINGS.merchant).flat())];
-  return headed.some((column) => letters(column) > 0)
-    ? headed
-    : [...columns].sort((a, b) => letters(b) - letters(a)).slice(0, 1);
+  if (headed.some((column) => letters(column) > 0)) return headed;
+  // The description comes before a category or a note, which may be the longer.
+  const mostLetters = Math.max(...columns.map(letters));
+  return columns.filter((column) => letters(column) * 2 > mostLetters).slice(0, 1);
 }
 
 const isSide = (cell: string) => SIDES.in.test(wordsOf(cell)) || SIDES.out.test(wordsOf(cell));

@@ -28,7 +28,7 @@ function monthOf(word: string) {
 
 const WEEKDAY = /\b(mon|tues?|wed(nes)?|thu(rs?)?|fri|sat(ur)?|sun)(day)?\b[.,]?/;
 const FILLER = /(?<=\d)(st|nd|rd|th|er)\b| de(?= )/g;
-const TIME = /(?:,? +|t)\d{1,2}(:\d\d.*|\.\d\d\.\d\d)$/;
+const TIME = /(?:,? +|t)\d{1,2}(:\d.*|\.\d\d\.\d\d)$/;
 const PARTS = /^(\d{1,4}|\p{L}{3,12})[-/. 年]+(\d{1,2}|\p{L}{3,12})[-/., 月]+(\d{1,4})[.日]?$/u;
 const PACKED = /^((?:19|20)\d\d)(\d\d)(\d\d)(?:\d{4,6}(?:\.\d+)?)?(?:\[.*\])?$|^(\d{1,2})(\p{L}{3})(\d{2,4})$/u;
 

@@ -33,8 +33,12 @@ function spendingSign(movements: Movement[]) {
   const told = [...purchases, ...turned(refunds)];
   const [byCount, byPayments] = [leaning(moved), leaning(turned(payments))];
   const byHabit = byCount === -byPayments ? 0 : byCount || (payments.length * 2 <= moved.length ? byPayments : 0);
+  const byWords = leaning(told);
+  // A merchant's name can hold "refund", so a few such rows cannot outweigh all the rest.
+  const isDisputed = byCount === -byWords && told.length * 2 < moved.length;
   // Refunds with the same sign as everything else say nothing.
-  const sign = isOneSign && refunds.length > 0 ? 0 : told.length > 0 ? leaning(told) : byHabit;
+  const isUnsigned = isOneSign && refunds.length > 0;
+  const sign = told.length === 0 ? byHabit : isDisputed || isUnsigned ? 0 : byWords;
   return sign === 0 ? undefined : sign > 0 ? 'positive' : 'negative';
 }
 

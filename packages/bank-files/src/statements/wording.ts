@@ -19,7 +19,7 @@ const AMOUNT = `amount, \\bamt\\b, betrag, montant, import[eo], bedrag, belopp, 
 /** Where a column has a list, the earlier entry wins. */
 export const HEADINGS = {
   anyDate: containing(
-    `date, datum, fecha, \\bdata\\b, \\bdato\\b, tarih, buchung, \\btag\\b, dag\\b, päivä, posted, дата, 日`,
+    `date, datum, fecha, \\bdata\\b, \\bdato\\b, tarih, buchung, tag\\b, dag\\b, päivä, posted, дата, 日`,
   ),
   date: [
     containing('^trans, ^txn, purchase, started, beleg, umsatz, kauf, opera[ctz], achat, compra, transakc, 利用'),
@@ -50,7 +50,9 @@ export const HEADINGS = {
       commerçant, comercio, esercente, estabelecimento, ^naam, mottagare, 店名`),
     containing(`\\bdesc, beschreibung, libellé, concepto, omschrijving, beskriv, narrati, particulars, \\bopis, açıklama,
       histórico`),
-    being('name, title, text, tekst, (transaction )?details?, booking text, verwendungszweck, buchungstext, rubrik'),
+    being(
+      'name, title, text, tekst, transactions, (transaction )?details?, booking text, verwendungszweck, buchungstext, rubrik',
+    ),
     being('memo, notes?, reference'),
   ],
   status: being('status, state, statut, estado, stato'),
@@ -66,10 +68,12 @@ export const KINDS = {
   /** Money in, on any account. */
   refund:
     either(`refund, payments? (\\w+ )?(thank|received), thank you, gutschrift, erstattung, abono, devolución, remboursement,
-    rimborso, estorno, terugbetaling, pagamento recebido, ^deposit, ^return$, ^credit$`),
+    rimborso, estorno, terugbetaling, pagamento recebido, ^deposit$, ^income$, ^salary$, ^received money, ^return$, ^credit$`),
   /** Money in on a card, but out on a bank account. */
   payment: either('^payment$, autopay'),
-  purchase: being('sale, purchase, debit, pos, card payment, card purchase, kartenzahlung, compra, achat'),
+  purchase: being(
+    'sale, purchase, debit, pos, (master)?card (payment|purchase), card transaction .*, atm, withdrawal, check( \\d+)?, kartenzahlung, compra, achat',
+  ),
 };
 
 export const BALANCE_ROW =

@@ -13,6 +13,7 @@ import {
 } from '@payables/domain';
 import type { FastifyRequest } from 'fastify';
 import { audit } from '#platform/audit';
+import { insertRows } from '#platform/database/batch';
 import { fromJson, toJson } from '#platform/database/json';
 import type { CardTransactionRow } from '#platform/database/tables/cards';
 import { broken, Refusal } from '#platform/errors';
@@ -22,7 +23,6 @@ import type { Scope } from '#platform/scope';
 import type { Tx } from '#platform/write';
 
 const PREVIEW_ROWS = 10;
-const INSERT_ROWS = 1000;
 
 export async function receiveStatement({ db }: Scope, request: FastifyRequest) {
   const { bytes, fields } = await uploadedForm(request);
@@ -110,12 +110,7 @@ export async function planImport(scope: Scope, received: Received) {
 export async function importStatement(tx: Tx, received: Received) {
   const { cardLast4, choices } = received;
   const { fresh, result } = await planImport(tx, received);
-  for (let from = 0; from < fresh.length; from += INSERT_ROWS) {
-    await tx.db
-      .insertInto('cardTransactions')
-      .values(fresh.slice(from, from + INSERT_ROWS))
-      .execute();
-  }
+  await insertRows(tx, 'cardTransactions', fresh);
   await tx.db.deleteFrom('cardHabits').where('cardLast4', '=', cardLast4).execute();
   await tx.db
     .insertInto('cardHabits')

@@ -4,6 +4,7 @@ import type { VendorBody, VendorImport } from '@payables/domain';
 import type { FastifyRequest } from 'fastify';
 import { vendorKey } from '#features/capture';
 import { audit } from '#platform/audit';
+import { insertRows } from '#platform/database/batch';
 import { broken } from '#platform/errors';
 import { uploadedBytes } from '#platform/http/upload';
 import type { Scope } from '#platform/scope';
@@ -12,7 +13,6 @@ import { newVendor } from './create-vendor.ts';
 import { vendorFrom } from './vendor-cells.ts';
 
 const PREVIEW_ROWS = 10;
-const INSERT_ROWS = 1000;
 
 export async function receiveVendorList(request: FastifyRequest) {
   const bytes = await uploadedBytes(request);
@@ -52,10 +52,7 @@ export async function planVendorImport({ db, company }: Scope, { rows, unusedCol
 
 export async function importVendors(tx: Tx, received: Received) {
   const { fresh, result } = await planVendorImport(tx, received);
-  for (let from = 0; from < fresh.length; from += INSERT_ROWS) {
-    const rows = fresh.slice(from, from + INSERT_ROWS).map(newVendor);
-    await tx.db.insertInto('vendors').values(rows).execute();
-  }
+  await insertRows(tx, 'vendors', fresh.map(newVendor));
   const summary = `Imported a list of vendors: ${fresh.length} new`;
   await audit(tx, { refType: 'company', refId: tx.company.id, action: 'vendor.imported', summary });
   return result;

@@ -5,7 +5,8 @@ import { expect, test } from 'vitest';
 import { UnreadableFile } from '../../table.ts';
 import { readStatement } from '../read-statement.ts';
 
-const read = (file: string | Buffer, choices = {}) => readStatement(Buffer.from(file), choices);
+const read = (file: string | Buffer, choices = {}) =>
+  readStatement(typeof file === 'string' ? Buffer.from(file.replace(/\n +/g, '\n')) : file, choices);
 const told = (file: string | Buffer, choices = {}) =>
   read(file, choices).rows.map(({ date, merchant, amount }) => `${date} ${merchant} ${amount}`);
 
@@ -54,6 +55,9 @@ const LAYOUTS = {
   'no headings, and stars': `"03/14/2026","-4.50","*","","Corner Cafe"
     "03/15/2026","-1204.50","*","","Rail Tickets"
     "03/16/2026","80.00","*","","Refund Hotel"`,
+  'no headings, with a side and a long category': `3/14/2026,Corner Cafe,4.50,debit,Restaurants and bars
+    3/15/2026,Rail Tickets,1204.50,debit,Public transport
+    3/16/2026,Refund Hotel,80.00,credit,Accommodation`,
   'no headings, with a balance': `16/03/2026,"+80.00","Refund Hotel","+871.00"
     15/03/2026,"-1204.50","Rail Tickets","+791.00"
     14/03/2026,"-4.50","Corner Cafe","+1995.50"`,
@@ -165,6 +169,11 @@ test.each(['utf-8', 'windows-1252', 'utf-16le', 'utf-16be'])('reads a file saved
   ]);
 });
 
+test('reads an accent that first comes far down the file', () => {
+  const text = `${'2026-03-14,Cafe,4.50\n'.repeat(3000)}2026-03-15,Café,4.50`;
+  expect(read(text).rows.at(-1)?.merchant).toBe('Café');
+});
+
 test('reads yen, which have no decimals', () => {
   expect(told('利用日,利用店名,利用金額\n2026年3月14日,喫茶店,680\n2026年3月15日,鉄道,12040')).toEqual([
     '2026-03-14 喫茶店 680',
@@ -189,6 +198,10 @@ test.each([
   ['2026-03-04;Cafe;1.204', /decimal mark/],
   ['2026-03-04,Cafe,4.50\n2026-03-05,Shop,-9.00', /positive or negative/],
   ['Date,Memo,Type,Amount\n2026-03-04,Cafe,PAYMENT,-4.50\n2026-03-05,Shop,PAYMENT,-9.00', /positive or negative/],
+  [
+    `${'2026-03-04,Cafe,4.50\n'.repeat(4)}2026-03-05,Refund Cover Ltd,9.00\n2026-03-06,Shop,-1.00`,
+    /positive or negative/,
+  ],
   ['14/03/2026,Cafe,4.50\n03/15/2026,Shop,9.00', /mixes date orders/],
   ['26/03/14,Cafe,4.50\n26/03/15,Shop,9.00', /year may come first/],
   ['Date,Description,Amount\n14 Mar,Cafe,4.50', /row 2, “14 Mar” is not a date/],
