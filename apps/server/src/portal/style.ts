@@ -35,7 +35,7 @@ nav a, .back, .files a { display: inline-block; padding: 11px 0; font-weight: 60
 .typed { white-space: pre-line } .wide { grid-column: 1 / -1 }
 .notice { gap: 2px; padding: 14px 20px; background: color-mix(in srgb, currentColor 9%, var(--card)) }
 .notice h2 { font: inherit; font-weight: 600 } .notice p { color: var(--text) }
-.steps::after { content: ''; flex: 100%; height: 8px; margin-top: 10px; background: linear-gradient(90deg, #7DD3A8 var(--done), var(--rule) 0); mask: linear-gradient(90deg, #000 calc(100% - 4px), #0000 0) 0 / 25% }
+.steps::after { content: ''; flex: 100%; height: 8px; margin: 10px -4px 6px 0; background: linear-gradient(90deg, #7DD3A8 var(--done), var(--rule) 0); mask: linear-gradient(90deg, #000 calc(100% - 4px), #0000 0) 0 / 25% }
 .received { --done: 25% } .approved { --done: 50% } .scheduled { --done: 75% } .paid { --done: 100% }
 .pair { display: flex; flex-wrap: wrap; gap: 0 16px; break-inside: avoid }
 .pair > :first-child { flex: 1 1 7.5rem }

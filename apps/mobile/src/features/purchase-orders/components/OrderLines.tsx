@@ -1,6 +1,6 @@
 import { hasActivity, spellQty, type PurchaseOrder } from '@payables/domain';
 import { StyleSheet, View } from 'react-native';
-import { Card, Copy, Section } from '@/components';
+import { Card, Copy, Section, useFirstFew } from '@/components';
 import { formatAmount, formatPrice } from '@/format';
 import { radius, space, usePalette, type Tone } from '@/theme';
 import { runningTotal } from '../orderForm';
@@ -57,12 +57,15 @@ function Line({
 }
 
 export function OrderLines({ order, showBilled }: { order: PurchaseOrder; showBilled: boolean }) {
+  const [shown, showMore] = useFirstFew(order.lines, 10, 'lines');
+  const isBilled = order.lines.some(({ billedQty }) => billedQty > 0);
   return (
     <Section small title="Lines">
       <Card variant="rows">
-        {order.lines.map((line) => (
-          <Line key={line.id} line={line} order={order} showBilled={showBilled} />
+        {shown.map((line) => (
+          <Line key={line.id} line={line} order={order} showBilled={showBilled && isBilled} />
         ))}
+        {showMore}
       </Card>
     </Section>
   );

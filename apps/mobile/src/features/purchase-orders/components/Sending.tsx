@@ -58,8 +58,8 @@ export function Sending({ order }: { order: PurchaseOrder }) {
   const maySend = order.actions.includes('send');
   if (!sending && !maySend) return null;
   const mail = sending?.mail;
-  const hasReachedVendor = !!(order.acknowledgement ?? order.decline ?? order.proposal) || mail?.state === 'sent';
-  const folded = hasReachedVendor && !unfolded;
+  const isOnItsWay = !!(order.acknowledgement ?? order.decline ?? order.proposal) || (!!mail && !mail.problem);
+  const folded = isOnItsWay && !unfolded;
   const sheet = { loading: busy, onClose: () => setAsking(undefined) };
   return (
     <Section title="Vendor portal" small>

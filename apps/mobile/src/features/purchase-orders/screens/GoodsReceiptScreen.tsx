@@ -1,4 +1,4 @@
-import type { PurchaseOrder } from '@payables/domain';
+import { spellQty, type PurchaseOrder } from '@payables/domain';
 import { useLocalSearchParams } from 'expo-router';
 import CheckCheck from 'lucide-react-native/icons/check-check';
 import PackageX from 'lucide-react-native/icons/package-x';
@@ -94,7 +94,7 @@ function GoodsReceiptForm({ order }: { order: PurchaseOrder }) {
             style={styles.share}
           />
           {form.lines.filter(({ movable }) => movable > 0).length > 1 && (
-            <Button label="Nearly all" variant="outlined" onPress={form.fillAll} style={styles.share} />
+            <Button label="Fill in all" variant="outlined" onPress={form.fillAll} style={styles.share} />
           )}
         </View>
       )}
@@ -107,10 +107,18 @@ function GoodsReceiptForm({ order }: { order: PurchaseOrder }) {
               name={`lines.${index}.qty`}
               label={line.desc}
               placeholder="0"
-              hint={isReturn ? `${movable} received so far` : `${movable} of ${line.qty} still to come`}
+              hint={
+                isReturn
+                  ? `${spellQty(movable)} received so far`
+                  : `${spellQty(movable)} of ${spellQty(line.qty)} still to come`
+              }
             />
           ) : (
-            <Pair key={key} label={line.desc} value={isReturn ? 'None received' : `All ${line.qty} received`} />
+            <Pair
+              key={key}
+              label={line.desc}
+              value={isReturn ? 'None received' : `All ${spellQty(line.qty)} received`}
+            />
           ),
         )}
       </Card>
