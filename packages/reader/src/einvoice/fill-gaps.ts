@@ -1,11 +1,11 @@
 import type { InvoiceReading } from '@payables/domain';
 import { sameMoney, sum } from '../invoice/figures.ts';
-import type { StatedInvoice } from './stated-invoice.ts';
+import { pricedLines, type StatedInvoice } from './stated-invoice.ts';
 
 const OFTEN_ONLY_PRINTED = ['poNumber', 'dueDate'] as const;
 
 export const hasGaps = (stated: StatedInvoice): boolean =>
-  stated.lines.length === 0 || OFTEN_ONLY_PRINTED.some((field) => !stated[field]);
+  pricedLines(stated).length === 0 || OFTEN_ONLY_PRINTED.some((field) => !stated[field]);
 
 /** Adds what a hybrid PDF prints but its XML leaves out. Factur-X's smaller profiles state no lines at all. */
 export function fillGaps(stated: StatedInvoice, reading: InvoiceReading, printed: InvoiceReading): InvoiceReading {
@@ -17,7 +17,11 @@ export function fillGaps(stated: StatedInvoice, reading: InvoiceReading, printed
   }
   const { lines = [] } = printed;
   const net = sum(lines.map(({ qty, unitPrice }) => qty * unitPrice));
-  if (stated.lines.length === 0 && lines.length > 0 && sameMoney(net + (reading.tax ?? 0), reading.total ?? 0, 0.015)) {
+  if (
+    pricedLines(stated).length === 0 &&
+    lines.length > 0 &&
+    sameMoney(net + (reading.tax ?? 0), reading.total ?? 0, 0.015)
+  ) {
     filled.lines = lines;
     filled.evidence.lines = { ...printed.evidence.lines, sure: true };
   }

@@ -2,13 +2,15 @@ import { Unreadable } from '../unreadable.ts';
 import { readCii } from './cii.ts';
 import type { StatedInvoice } from './stated-invoice.ts';
 import { readUbl } from './ubl.ts';
-import { parseXml } from './xml.ts';
+import { first, parseXml } from './xml.ts';
 
 export { layOut } from './layout.ts';
 export { toReading } from './to-reading.ts';
 
 export function parseEInvoice(bytes: Uint8Array): StatedInvoice {
-  const document = parseXml(bytes);
+  const file = parseXml(bytes);
+  // A Peppol access point may hand the invoice over in the envelope that it travelled in.
+  const document = first(file, 'StandardBusinessDocument') ?? file;
   const stated = readUbl(document) ?? readCii(document);
   if (!stated) throw new Unreadable('unsupported');
   return stated;

@@ -9,7 +9,9 @@ export interface StatedInvoice {
   currency?: string;
   poNumber?: string;
   iban?: string;
-  tax?: number;
+  /** Usually one. Some senders state one for each tax, and some the same one twice. */
+  taxTotals: number[];
+  net?: number;
   total?: number;
   amountDue?: number;
   lines: StatedLine[];
@@ -23,6 +25,10 @@ export interface StatedLine {
   unitPrice?: number;
   amount?: number;
 }
+
+/** Headings and remarks are sent as lines too, with no price, or with nothing billed. */
+export const pricedLines = ({ lines }: StatedInvoice): StatedLine[] =>
+  lines.filter(({ qty, unitPrice, amount }) => (amount ?? unitPrice) !== undefined && (qty !== 0 || Boolean(amount)));
 
 /** The credit notes among the document types of UNTDID 1001. */
 export const isCreditCode = (code = '') =>

@@ -1,7 +1,8 @@
 import type { InvoiceReading } from '@payables/domain';
 import Big from 'big.js';
 import { electronicFormatIBAN, isValidIBAN } from 'ibantools';
-import type { StatedInvoice, StatedLine } from './stated-invoice.ts';
+import { sameMoney, sum } from '../invoice/figures.ts';
+import { pricedLines, type StatedInvoice, type StatedLine } from './stated-invoice.ts';
 
 const QTY_DECIMALS = 4;
 const PRICE_DECIMALS = 6;
@@ -15,15 +16,23 @@ function toLine({ desc = 'Item', qty: statedQty = 1, unitPrice = 0, amount }: St
   return { desc, qty, unitPrice: price.round(PRICE_DECIMALS).toNumber() + 0 };
 }
 
-function statedLines({ lines, adjustments, total, tax = 0 }: StatedInvoice): StatedLine[] {
-  const priced = lines.filter((line) => (line.amount ?? line.unitPrice) !== undefined);
+function taxOf({ taxTotals, net, total }: StatedInvoice): number {
+  const gap = net === undefined || total === undefined ? undefined : total - net;
+  if (taxTotals.length === 0) return gap ?? 0;
+  return taxTotals.find((tax) => gap !== undefined && sameMoney(tax, gap)) ?? sum(taxTotals);
+}
+
+function statedLines(stated: StatedInvoice, tax: number): StatedLine[] {
+  const { total } = stated;
+  const priced = pricedLines(stated);
+  const adjustments = stated.adjustments.filter(({ amount }) => amount !== 0);
   if (priced.length === 0) {
     // Factur-X's smaller profiles state only the totals.
     return total === undefined
       ? []
       : [{ desc: 'Goods and services as invoiced', amount: new Big(total).minus(tax).toNumber() }];
   }
-  const cancelOut = adjustments.reduce((sum, { amount }) => sum.plus(amount), new Big(0)).eq(0);
+  const cancelOut = sameMoney(sum(adjustments.map(({ amount }) => amount)), 0);
   return cancelOut ? priced : [...priced, ...adjustments];
 }
 
@@ -31,6 +40,7 @@ function statedLines({ lines, adjustments, total, tax = 0 }: StatedInvoice): Sta
 export function toReading(stated: StatedInvoice): InvoiceReading {
   const sign = (stated.total ?? 0) < 0 ? -1 : 1;
   const iban = electronicFormatIBAN(stated.iban) ?? '';
+  const tax = new Big(taxOf(stated)).round(3).toNumber();
   const fields = {
     kind: stated.isCreditNote || sign < 0 ? ('credit_note' as const) : ('invoice' as const),
     vendorName: stated.seller,
@@ -39,12 +49,17 @@ export function toReading(stated: StatedInvoice): InvoiceReading {
     dueDate: stated.dueDate,
     currency: stated.currency,
     // Peppol requires an order reference, and has senders write NA where there is none.
-    poNumber: stated.poNumber === 'NA' ? undefined : stated.poNumber,
+    poNumber: /^n\W?a\W?$|^\W+$/i.test(stated.poNumber ?? '') ? undefined : stated.poNumber,
     iban: isValidIBAN(iban) ? iban : undefined,
-    tax: new Big(stated.tax ?? 0).times(sign).round(3).toNumber() + 0,
+    tax: tax * sign + 0,
     total: stated.total === undefined ? undefined : Math.abs(stated.total),
-    lines: statedLines(stated).map((line) => toLine(line, sign)),
+    lines: statedLines(stated, tax).map((line) => toLine(line, sign)),
   };
   const found = Object.entries(fields).filter(([, value]) => value !== undefined);
-  return { ...fields, evidence: Object.fromEntries(found.map(([field]) => [field, { sure: true }])) };
+  const billed = sum(fields.lines.map(({ qty, unitPrice }) => qty * unitPrice)) + fields.tax;
+  const addsUp = sameMoney(billed, fields.total ?? 0, 0.01 * fields.lines.length + 0.001);
+  return {
+    ...fields,
+    evidence: Object.fromEntries(found.map(([field]) => [field, { sure: field !== 'lines' || addsUp }])),
+  };
 }

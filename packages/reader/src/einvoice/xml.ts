@@ -1,5 +1,6 @@
 import { XMLParser } from 'fast-xml-parser';
 import { Unreadable } from '../unreadable.ts';
+import { findDates } from '../values/index.ts';
 
 const parser = new XMLParser({
   removeNSPrefix: true,
@@ -41,16 +42,16 @@ export function figure(node: unknown, ...paths: string[]): number | undefined {
   return Number.isFinite(value) ? value : undefined;
 }
 
-/** Amounts may be repeated in the tax office's currency; this sums those in the invoice's own. */
-export function sumIn(currency: string | undefined, amounts: unknown[]): number | undefined {
-  const own = amounts.filter((amount) => (text(amount, '@_currencyID') ?? currency) === currency);
-  const values = own.map((amount) => Number(contentOf(amount))).filter(Number.isFinite);
-  return values.length ? values.reduce((sum, value) => sum + value) : undefined;
-}
+/** Amounts may be repeated in the tax office's currency; these are the ones in the invoice's own. */
+export const amountsIn = (currency: string | undefined, amounts: unknown[]): number[] =>
+  amounts
+    .filter((amount) => (text(amount, '@_currencyID') ?? currency) === currency)
+    .map((amount) => Number(contentOf(amount)))
+    .filter(Number.isFinite);
 
 export function day(node: unknown, ...paths: string[]): string | undefined {
   const [, year, month, date] = /^(\d{4})-?(\d\d)-?(\d\d)/.exec(text(node, ...paths) ?? '') ?? [];
-  return year && `${year}-${month}-${date}`;
+  return year && findDates(`${year}-${month}-${date}`)[0]?.dayFirst;
 }
 
 function encodingOf(bytes: Uint8Array): string {

@@ -10,7 +10,8 @@ function continues(word: Box, letter: Box): boolean {
   const size = Math.max(word.height, letter.height);
   const gap = letter.x - (word.x + word.width);
   const drift = Math.abs(word.y + word.height / 2 - letter.y - letter.height / 2);
-  return drift < size * 0.4 && gap < size * 0.3 && gap > -size;
+  // The letters of a ligature all have its box, however wide that is.
+  return drift < size * 0.4 && gap < size * 0.3 && gap > -Math.max(size, letter.width + 0.1);
 }
 
 /** Bold is sometimes made by printing a word twice. */

@@ -15,7 +15,10 @@ const roleOfHead = (text: string) => COLUMN_HEADS.find(([, pattern]) => pattern.
 
 function columnsOf(row: Row): TableHead['columns'] {
   return row.cells.flatMap((cell) => {
-    const words = cell.words.map(({ text, box }) => ({ role: roleOfHead(fold(text)), box }));
+    const words = cell.words.map(({ text, box }, at) => {
+      const isOfTax = roleOfHead(fold(`${cell.words[at - 1]?.text} ${text}`)) === 'tax';
+      return { role: isOfTax ? 'tax' : roleOfHead(fold(text)), box };
+    });
     // Narrow columns leave their headings so close that they read as one phrase.
     const isSeveral = words.some(({ role }) => role === 'qty') && words.some(({ role }) => role && role !== 'qty');
     return isSeveral ? words : [{ role: roleOfHead(cell.folded), box: cell.box }];
@@ -41,8 +44,8 @@ export function findTableHead(sheet: Sheet, figures: Figure[][]): TableHead | un
         );
       const own = columnsOf(row);
       const columns = [...own, ...wrapped.flatMap(columnsOf).filter(({ role }) => role)];
-      const roles = new Set(columns.flatMap(({ role }) => (role && role !== 'discount' ? role : [])));
-      const fits = roles.size >= 2 && own.some(({ role }) => role);
+      const roles = new Set(columns.flatMap(({ role }) => (role && role !== 'discount' && role !== 'tax' ? role : [])));
+      const fits = roles.size >= 2 && own.some(({ role }) => role && role !== 'tax');
       return fits ? [{ row, columns, strength: roles.size }] : [];
     });
   const strongest = Math.min(3, Math.max(...heads.map(({ strength }) => strength)));

@@ -37,7 +37,7 @@ function firstOf(found: { value: FoundDate; place: Place }[]): PlacedDate | unde
   return first && { ...first, trusted: found.every(({ value }) => value.dayFirst === first.value.dayFirst) };
 }
 
-/** The first date that nothing marks as the date of an order, a delivery or a period. */
+/** The first date that nothing marks as the date of an order, a delivery or a period. The only date is trusted. */
 function findUnlabelled(sheet: Sheet, due?: PlacedDate): PlacedDate | undefined {
   const all = sheet.cells.flatMap((cell) => {
     const neighbours = [cell, cellBefore(sheet, cell) ?? cellAbove(sheet, cell)].map((near) => near?.folded).join(' ');
@@ -46,7 +46,9 @@ function findUnlabelled(sheet: Sheet, due?: PlacedDate): PlacedDate | undefined 
   });
   const free = all.filter(({ place }) => !samePlace(place, due?.place));
   const best = free.find(({ isOther }) => !isOther) ?? free[0];
-  return best && { ...best, trusted: false };
+  const isOnly = free.every(({ value }) => value.dayFirst === best?.value.dayFirst);
+  // On a scan, the right date may be the one that was not read.
+  return best && { ...best, trusted: isOnly && !best.isOther && !sheet.scanned };
 }
 
 /** "Please pay by …". Of several deadlines the earlier ones earn a discount, and the last is the due date. */
@@ -87,7 +89,8 @@ function settleOrder(
 
   const isDayFirstLanguage =
     /rechnung|\bfactu(?:re|ra|ur)|fattura/i.test(sheet.text) && !/invoice|\$/i.test(sheet.text);
-  const isContinental = isDayFirstLanguage || sheet.decimalMark === ',' || /[€£]/.test(sheet.text);
+  const isDotted = /(?<![\d.])\d\d?\.\d\d\.20\d\d/.test(sheet.text);
+  const isContinental = isDayFirstLanguage || isDotted || sheet.decimalMark === ',' || /[€£]/.test(sheet.text);
   const byPlace = isContinental
     ? 'dayFirst'
     : hasUsAddress(sheet.text)
@@ -95,12 +98,11 @@ function settleOrder(
       : /\b(?:VAT|GST)/.test(sheet.text)
         ? 'dayFirst'
         : undefined;
+  const byUsualTerms = only((order) => USUAL_TERMS.includes(term(order)));
   const likely =
-    only((order) => term(order) >= 0) ??
-    only((order) => USUAL_TERMS.includes(term(order))) ??
-    only((order) => !issue || issue[order] <= context.today);
+    only((order) => term(order) >= 0) ?? byUsualTerms ?? only((order) => !issue || issue[order] <= context.today);
   const order = likely ?? byPlace ?? orderOfCountry(context.country);
-  return { order, sure: isDayFirstLanguage && order === 'dayFirst' };
+  return { order, sure: order === byPlace && (isDayFirstLanguage || order === byUsualTerms) };
 }
 
 export function readDates(
@@ -115,6 +117,7 @@ export function readDates(
   const bare = labelled(DATE_LABELS.bare);
   const issue =
     firstOf(labelled(DATE_LABELS.issue)) ??
+    firstOf(labelled(DATE_LABELS.titled)) ??
     firstOf(bare.filter(({ position }) => position !== 'below')) ??
     findUnlabelled(sheet, due);
 

@@ -1,6 +1,7 @@
+import type { Box } from '../page.ts';
 import { findAmounts, findDates, type Amount } from '../values/index.ts';
-import { cellAbove, placeOf, type Cell, type Place, type Row, type Sheet } from './layout.ts';
-import { COLUMN_HEADS, FIGURE_LABELS } from './vocabulary.ts';
+import { cellAbove, cellBefore, placeOf, type Cell, type Place, type Row, type Sheet } from './layout.ts';
+import { COLUMN_HEADS, FIGURE_LABELS, INCLUDING } from './vocabulary.ts';
 
 export type Role = (typeof FIGURE_LABELS)[number][0];
 
@@ -16,6 +17,8 @@ export interface Figure extends Amount, Place {
   /** The role comes from a heading above, not from the figure's own row. */
   headed: boolean;
 }
+
+export const MOST_RATES = 4;
 
 export const isMoney = (figure: Amount): boolean => !figure.percent && (figure.decimals === 2 || figure.hasCurrency);
 export const sameMoney = (a: number, b: number, slack = 0.005): boolean => Math.abs(a - b) < slack;
@@ -36,7 +39,18 @@ function headsTaxTable({ rows }: Sheet, heading: Cell): boolean {
   const isOfItems = COLUMN_HEADS.some(
     ([role, pattern]) => (role === 'qty' || role === 'desc') && headings.some((text) => pattern.test(text)),
   );
-  return !isOfItems && roleOf(heading.folded) === 'tax' && headings.some((text) => roleOf(text) === 'net');
+  const roles = headings.map(roleOf);
+  return !isOfItems && roles.includes('tax') && roles.includes('net');
+}
+
+/** The heading right above a figure, or that of its column in a tax table of several rates. */
+function headingOf(sheet: Sheet, cell: Cell, box: Box, rates = MOST_RATES): Cell | undefined {
+  const above = cellAbove(sheet, cell, 3, box);
+  if (!above || !/\d[.,]\d\d(?! ?%)/.test(above.text)) return above;
+  const heading =
+    rates > 1 && !/[a-z]{4}/.test(above.folded) ? headingOf(sheet, above, above.box, rates - 1) : undefined;
+  const isRate = /\d ?%/.test(sheet.rows[cell.row]?.text ?? '');
+  return heading && isRate && headsTaxTable(sheet, heading) ? heading : undefined;
 }
 
 function figuresOfRow(sheet: Sheet, row: Row): Figure[] {
@@ -53,20 +67,25 @@ function figuresOfRow(sheet: Sheet, row: Row): Figure[] {
     const wordCount = wordsOnly.match(/[a-z]{2,}/g)?.length ?? 0;
     // A quantity with its unit, such as "14 pcs", may stand between a label and its figure.
     const isQuantity = wordCount === 1 && amounts[0]?.start === 0 && !amounts[0].percent;
-    if (wordCount > 0 && !isQuantity) label = cell.folded;
+    // The words in "4.00 by courier" only remark on the figure.
+    const isRemark = amounts[0]?.start === 0 && isMoney(amounts[0]) && roleOf(label) !== undefined;
+    if (wordCount > 0 && !isQuantity && !isRemark) label = cell.folded;
 
     return amounts.map((amount): Figure => {
       const lead = cell.folded.slice(0, amount.start);
       const hasLead = /[a-z]{2}/.test(lead);
+      const earlier = cellBefore(sheet, cell)?.words.at(-1)?.text ?? '';
       const own = hasLead ? lead : label === cell.folded ? '' : label;
       const standsAlone = !hasLead && wordCount <= 1;
       const closesCell = amount.end >= cell.text.length - 1;
       const mayBeSummary = !amount.percent && (standsAlone || closesCell || isMoney(amount));
-      const role = mayBeSummary ? roleOf(own) : undefined;
+      const named = INCLUDING.test(`${earlier} ${lead}`) ? roleOf(cell.folded.slice(amount.end)) : undefined;
+      const role = mayBeSummary ? (named === 'tax' ? named : roleOf(own)) : undefined;
       const place = placeOf(cell, amount.start, amount.end);
-      const above = !role && standsAlone && isMoney(amount) ? cellAbove(sheet, cell, 3, place.box) : undefined;
-      const heading = above && (!own || headsTaxTable(sheet, above)) ? above : undefined;
-      const headedRole = heading && !/\d[.,]\d\d(?! ?%)/.test(heading.text) ? roleOf(heading.folded) : undefined;
+      const above = !role && standsAlone && isMoney(amount) ? headingOf(sheet, cell, place.box) : undefined;
+      const heading =
+        above && (!own || (roleOf(above.folded) === 'tax' && headsTaxTable(sheet, above))) ? above : undefined;
+      const headedRole = heading && roleOf(heading.folded);
       return {
         ...amount,
         ...place,

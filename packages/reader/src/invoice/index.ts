@@ -51,11 +51,15 @@ export function readInvoice(pages: Page[], context: InvoiceContext): InvoiceRead
     negative ? printed.map((row) => row.map((figure) => ({ ...figure, value: Math.abs(figure.value) }))) : printed,
     head,
   );
-  const currency = detectCurrency(sheet.text, context.country);
+  const currency = detectCurrency(sheet.text, context.country, sheet.scanned);
   const itemRows = provenRows(totals.items);
   const number = readNumber(sheet);
   const findings: Findings = {
-    vendorName: readVendor(sheet, context, new Set([...itemRows, head?.row.index ?? -1])),
+    vendorName: readVendor(
+      sheet,
+      context,
+      new Set([...totals.items.map(({ row }) => row.index), head?.row.index ?? -1]),
+    ),
     number,
     ...readDates(sheet, context),
     currency: currency && { value: currency.code, sure: currency.sure, place: totals.total?.place },

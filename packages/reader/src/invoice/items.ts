@@ -14,7 +14,7 @@ export interface Item extends InvoiceLine {
   doubtful: boolean;
   /** Where its description starts. */
   indent: number;
-  /** The amount in the column before, where a row prints no more than its price without and with tax. */
+  /** The unit price without tax, where the row may print it beside the one with tax. */
   untaxed?: number;
 }
 
@@ -23,6 +23,9 @@ type Pricing = Pick<Item, 'qty' | 'unitPrice' | 'amount' | 'proven' | 'guessed' 
 const SUMS: (Role | undefined)[] = ['net', 'tax', 'total', 'gross', 'due'];
 
 const perUnit = (amount: number, qty: number) => Math.round((amount / qty) * 1e4) / 1e4;
+
+const untaxedAmong = (figures: Figure[], price: number) =>
+  figures.findLast((figure) => isMoney(figure) && figure.value < price && figure.value > price * 0.75)?.value;
 
 /** The quantity, price and amount of a row that multiply out, with or without a discount. */
 function findProduct(figures: Figure[], head?: TableHead): Pricing | undefined {
@@ -34,6 +37,7 @@ function findProduct(figures: Figure[], head?: TableHead): Pricing | undefined {
     if (amount.value === 0 && numbers.slice(at).some((later) => isMoney(later) && later.value !== 0)) continue;
     const earlier = numbers.slice(0, at);
     for (const [qty, price] of earlier.flatMap((a) => earlier.filter((b) => b !== a).map((b) => [a, b] as const))) {
+      if (price.value === 0 && earlier.some((other) => isMoney(other) && other.value !== 0)) continue;
       if (qty.hasCurrency || qty.value === 0 || !(price.standsAlone || isMoney(price))) continue;
       const [full, printed] = [Math.abs(qty.value * price.value), Math.abs(amount.value)];
       const exact = sameMoney(full, printed, 0.0101);
@@ -66,7 +70,8 @@ function findProduct(figures: Figure[], head?: TableHead): Pricing | undefined {
       const unitPrice = exact || isTaxed ? Math.abs(price.value) * sign : perUnit(amount.value, count);
       const net = isTaxed ? roundCents(full * sign) : amount.value;
       const guessed = columns.get(qty) !== 'qty' && columns.get(price) !== 'price' && isMoney(qty) === isMoney(price);
-      best = { qty: count, unitPrice, amount: net, proven: true, guessed, used: [qty, price, amount], score };
+      const untaxed = untaxedAmong(earlier, unitPrice);
+      best = { qty: count, unitPrice, untaxed, amount: net, proven: true, guessed, used: [qty, price, amount], score };
     }
   }
   return best;
@@ -84,23 +89,29 @@ function inferPricing(sheet: Sheet, row: Row, figures: Figure[], head?: TableHea
 
   const amount = last.value;
   const qty = under('qty').find((figure) => figure !== last && figure.value !== 0);
-  const others = numbers.filter((figure) => figure !== qty && figure.box.x < last.box.x && figure.value !== 0);
+  const others = numbers.filter(
+    (figure) =>
+      figure !== qty && figure.box.x < last.box.x && figure.value !== 0 && columnAt(head, figure.box) !== 'tax',
+  );
   const price = others.find((figure) => under('price').includes(figure)) ?? others.find(isMoney);
   const count = price ? Math.abs(Math.round(amount / price.value)) : 0;
   if (price && count > 0 && sameMoney(Math.abs(count * price.value), Math.abs(amount))) {
     return {
       qty: count,
       unitPrice: perUnit(amount, count),
+      untaxed: untaxedAmong(others, price.value),
       amount,
       proven: true,
       used: [price, last, ...(qty ? [qty] : [])],
     };
   }
-  const untaxed = others.findLast(
-    (figure) => isMoney(figure) && figure.value < amount && figure.value > amount * 0.75,
-  )?.value;
-  if (!qty) return { qty: 1, unitPrice: amount, amount, untaxed, proven: false, guessed: true, used: [last] };
+  const untaxed = untaxedAmong(others, amount);
+  const single = { qty: 1, unitPrice: amount, amount, untaxed, proven: false, guessed: true, used: [last] };
+  if (!qty) return single;
   const units = Math.abs(qty.value);
+  // OCR takes a lone 1 for a 7, which then fails to divide the amount.
+  const isMisread = sheet.scanned && !sameMoney(roundCents(amount / units) * units, amount) && qty.cell.text === '7';
+  if (isMisread) return { ...single, used: [qty, last] };
   const isPriceOnly =
     !price && columnAt(head, last.box) === 'price' && head?.columns.some(({ role }) => role === 'amount');
   const whole = isPriceOnly ? roundCents(units * amount) : amount;
@@ -169,7 +180,8 @@ export function findItems(sheet: Sheet, figures: Figure[][], head?: TableHead): 
     // Goods whose name holds a word such as "total" still have a price under the price heading.
     const hasPrice = numbers.some((figure) => isMoney(figure) && columnAt(head, figure.box) === 'price');
     const mayBeGoods = desc.split(' ').length >= 5 || (hasPrice && priced.proven && /^\S+ \S+ /.test(desc));
-    if (isSum && !multiplies && !mayBeGoods) return [];
+    // The sums of a table of one row multiply out as that row does.
+    if (isSum && !mayBeGoods && (!multiplies || !desc.includes(' '))) return [];
     const isPriced = multiplies || (priced.proven && priced.amount !== 0 && (isCharge || priced.qty === 1));
     const doubtful = role ? !isPriced : (!desc && !multiplies) || (!priced.proven && priced.amount === 0);
     return [{ ...priced, proven: priced.proven && !doubtful, desc, indent, row, doubtful }];

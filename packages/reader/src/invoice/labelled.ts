@@ -13,11 +13,20 @@ export interface Labelled<T> {
 /** Reads a value from the start of a text, with the stretch that it takes. */
 export type ValueReader<T> = (text: string) => { value: T; start: number; end: number } | undefined;
 
+/** In a row of headings, the second line of one: the rest of it, or its translation. */
+function wrapOf(sheet: Sheet, cell: Cell): Cell | undefined {
+  const isHeadings = (row: number) => !/\d{3}|\d[./-]\d/.test(sheet.rows[row]?.text ?? '');
+  if ((sheet.rows[cell.row]?.cells.length ?? 0) < 3 || !isHeadings(cell.row)) return undefined;
+  const next = cellBelow(sheet, cell, 1.5);
+  return next && isHeadings(next.row) && !/\d/.test(next.text) ? next : undefined;
+}
+
 /** The values that follow a label in its own cell, or else stand beside or below it. */
 export function findLabelled<T>(sheet: Sheet, label: RegExp, read: ValueReader<T>): Labelled<T>[] {
   return sheet.cells.flatMap((cell): Labelled<T>[] => {
-    const match = label.exec(cell.folded);
-    if (!match) return [];
+    const wrap = wrapOf(sheet, cell);
+    const match = label.exec(cell.folded) ?? (wrap && label.exec(`${cell.folded} ${wrap.folded}`));
+    if (!match || match.index >= cell.folded.length) return [];
     const labelEnd = match.index + match[0].length;
     const readAt = (source: Cell | undefined, from: number, position: Labelled<T>['position']): Labelled<T>[] => {
       const found = source && read(source.text.slice(from));
@@ -34,8 +43,9 @@ export function findLabelled<T>(sheet: Sheet, label: RegExp, read: ValueReader<T
     const isWholeLabel = !/[a-z]{4}/.test(rest) || /^\s*[/(]/.test(rest);
     const next = isWholeLabel ? cellAfter(sheet, cell) : undefined;
     const beside = readAt(next, 0, 'beside');
+    const foot = wrap ?? cell;
     const under =
-      cellBelow(sheet, cell, REACH, placeOf(cell, match.index, labelEnd).box) ?? cellBelow(sheet, cell, REACH);
+      cellBelow(sheet, foot, REACH, placeOf(cell, match.index, labelEnd).box) ?? cellBelow(sheet, foot, REACH);
     const below = readAt(under, 0, 'below');
     if (!next || !under || !beside.length || !below.length) return [...beside, ...below];
     // A value far across the page belongs to another block when one also stands right below.

@@ -1,5 +1,6 @@
 import type { Box, Page, Word } from '../page.ts';
 import { detectDecimalMark, fold, isPartOfDate, type DecimalMark } from '../values/index.ts';
+import { closeUp } from './spaced-letters.ts';
 import { mendLabels } from './spelling.ts';
 
 export interface Place {
@@ -94,7 +95,7 @@ function groupPhrases(page: Page): Word[][] {
     if (phrase) phrase.push(word);
     else phrases.push([word]);
   }
-  return phrases;
+  return phrases.map(closeUp);
 }
 
 /** Each cell joins the row whose nearest cell is most level with it, which follows the slight bend of a photo. */

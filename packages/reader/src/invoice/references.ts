@@ -1,15 +1,15 @@
 import { isValidIBAN } from 'ibantools';
 import { findDates, squash } from '../values/index.ts';
 import { findLabelled, type Labelled, type ValueReader } from './labelled.ts';
-import { isClear, type Sheet } from './layout.ts';
+import { cellAbove, cellBefore, isClear, type Sheet } from './layout.ts';
 import type { Finding } from './types.ts';
-import { CREDIT_TITLE, NUMBER_LABELS, ORDER_LABELS } from './vocabulary.ts';
+import { CREDIT_TITLE, NUMBER_LABELS, ORDER_LABELS, TITLE } from './vocabulary.ts';
 
 const CREDIT_LABEL = /credit|gutschrift|korrektur|storno|avoir|rectificativa|abono/;
 const DATE_HEAD = /^(?:date|datum|fecha|data)/;
 
 const REFERENCE =
-  /^((?:[\s:.#°-]|n[or°](?![a-z]))*)((?:[A-Z]{2,4} (?=\d{3}|\d+\/\d))?[a-z\d](?:[\w/.-]| (?=[-/]\d)|(?<=[-/]) (?=\d))*)(.*)/i;
+  /^((?:[\s:.#°-]|n[or°](?![a-z]))*)((?:[A-Z]{1,4} (?=\d{3}|\d+\/\d))?[a-z\d](?:[\w/.-]| (?=[-/]\d)|(?<=[-/]) (?=\d))*)(.*)/i;
 
 const readReference: ValueReader<string> = (text) => {
   const [, lead = '', token = '', rest = ''] = REFERENCE.exec(text) ?? [];
@@ -66,11 +66,19 @@ export function readNumber(sheet: Sheet): Finding<string> | undefined {
   const amongFacts = bare.filter(({ label }) =>
     sheet.rows[label.row]?.cells.some(({ folded }) => DATE_HEAD.test(folded)),
   );
+  const byTitle = bare.filter(
+    ({ label, position }) =>
+      position === 'inline' &&
+      [cellAbove(sheet, label), cellBefore(sheet, label)].some(
+        (near) => near && near.words.length <= 2 && TITLE.test(near.folded),
+      ),
+  );
   const isCredit = sheet.cells.some(({ folded }) => CREDIT_TITLE.test(folded));
   return (
     settle(sheet, ofCredit, true) ??
     settle(sheet, named, !isCredit || bare.length === 0) ??
     settle(sheet, titledInline.slice(0, 1), true) ??
+    settle(sheet, byTitle, true) ??
     settle(sheet, titled, false) ??
     settle(
       sheet,
@@ -93,19 +101,27 @@ export function readPoNumber(sheet: Sheet, number?: string): Finding<string> | u
     findLabelled(sheet, label, readReference).filter(
       (found) => !/box/.test(found.label.folded) && found.value.length > 1,
     );
-  // In "PO-3333" the label is a part of the number.
-  const whole = find(ORDER_LABELS.buyers).map((found) => {
-    const joined =
-      found.position === 'inline' &&
-      new RegExp(`(?<![a-z])p[o0][-_/]?${found.value.replaceAll('.', '\\.')}`, 'i').exec(found.label.text)?.[0];
-    return joined ? { ...found, value: joined } : found;
-  });
+  const anyones = find(ORDER_LABELS.anyones);
   const bare = find(ORDER_LABELS.bare).filter(
     ({ value, label }) =>
       value !== number &&
       !sheet.rows[label.row]?.cells.some(({ folded }) => /descr|design|bezeich|omschr/.test(folded)),
   );
-  return settle(sheet, whole, true) ?? settle(sheet, find(ORDER_LABELS.anyones), false) ?? settle(sheet, bare, false);
+  // In "PO-3333", and in "Reference: PO 3333", the label is a part of the number.
+  const whole = find(ORDER_LABELS.buyers).map((found) => {
+    const asReference = [...anyones, ...bare].find(({ value }) => squash(value) === squash(`po${found.value}`));
+    if (asReference) return asReference;
+    const joined =
+      found.position === 'inline' &&
+      new RegExp(`(?<![a-z])p[o0][-_/]?${found.value.replaceAll('.', '\\.')}`, 'i').exec(found.label.text)?.[0];
+    return joined ? { ...found, value: joined } : found;
+  });
+  return (
+    settle(sheet, whole, true) ??
+    settle(sheet, find(ORDER_LABELS.likely), false) ??
+    settle(sheet, anyones, false) ??
+    settle(sheet, bare, false)
+  );
 }
 
 /** Only an IBAN whose check digits hold is offered. */

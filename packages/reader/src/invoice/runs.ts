@@ -17,7 +17,7 @@ function selections(all: Item[]): Item[][] {
     items,
     items.filter(({ proven }) => proven),
     ...indents.map(at),
-    items.map(({ untaxed, ...item }) => (untaxed ? { ...item, amount: untaxed, unitPrice: untaxed } : item)),
+    items.map(({ untaxed, ...item }) => (untaxed ? { ...item, amount: item.qty * untaxed, unitPrice: untaxed } : item)),
     all.filter(({ doubtful, amount }) => !doubtful || amount !== 0),
   ];
 }

@@ -2,7 +2,7 @@ import { chargesOf, strayCharges } from './charges.ts';
 import { isMoney, sameMoney, subsets, sum, type Figure, type Role } from './figures.ts';
 import type { Item } from './items.ts';
 import { indexRuns, type RunFinder } from './runs.ts';
-import { TAX_WEIGHTS, taxOptions, type TaxOption } from './taxes.ts';
+import { TAX_WEIGHTS, taxOptions, withoutPartSums, type TaxOption } from './taxes.ts';
 import type { Finding, InvoiceLine } from './types.ts';
 
 export interface Totals {
@@ -100,7 +100,9 @@ function likelyItems(items: Item[], sums: Figure[]): Item[] {
 
 /** Chooses the total, tax and lines that are best labelled and add up. `figures` are those outside proven item rows. */
 export function settleTotals(figures: Figure[], items: Item[]): Totals {
-  const money = figures.filter((figure) => isMoney(figure) || (figure.role && !figure.percent && figure.standsAlone));
+  const money = withoutPartSums(
+    figures.filter((figure) => isMoney(figure) || (figure.role && !figure.percent && figure.standsAlone)),
+  );
   const withRole = (...roles: Role[]) => money.filter(({ role }) => role && roles.includes(role));
   const charges = chargesOf(money);
   const strays = strayCharges(money);
@@ -133,8 +135,12 @@ export function settleTotals(figures: Figure[], items: Item[]): Totals {
     ({ value }) =>
       value > total.value && !withRole('other').some((other) => sameMoney(other.value, value - total.value)),
   );
+  const isRated = figures.some(
+    ({ percent, value }) =>
+      percent && value > 0 && sameMoney(((total.value - tax.value) * value) / 100, tax.value, 0.011),
+  );
   const sure =
-    best.addsUp &&
+    (best.addsUp || (tax.source === 'labelled' && isRated)) &&
     labelWeight(total) >= CLEAR_LABEL &&
     !isOutdone &&
     !isOwedMore &&
@@ -152,6 +158,6 @@ export function settleTotals(figures: Figure[], items: Item[]): Totals {
     items:
       best.run ?? sums.subtotals.map(({ value }) => sums.findRun(value)).find(Boolean) ?? likelyItems(items, labelled),
     adjustments: best.adjustments ?? charges,
-    balanced: best.run !== undefined,
+    balanced: best.run !== undefined && !isOutdone && tax.source !== 'difference',
   };
 }

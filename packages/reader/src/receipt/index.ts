@@ -15,7 +15,7 @@ export interface ReceiptContext {
 /** Reads a till receipt from the words on its pages. A field that was not found is left out. */
 export function readReceipt(pages: Page[], context: ReceiptContext): ReceiptReading {
   const sheet = layOut(pages);
-  const detected = detectCurrency(sheet.text, context.country);
+  const detected = detectCurrency(sheet.text, context.country, sheet.scanned);
   const findings = Object.entries({
     merchant: readMerchant(sheet),
     date: readDate(sheet, context, detected?.sure ? detected.code : undefined),

@@ -26,7 +26,7 @@ const US_ADDRESS = new RegExp(String.raw`(?<![A-Z])(?:${STATES})[,. ]{0,2}\d{5}(
 /** Marks of the issuer's country, the most telling first. */
 const PLACES: [RegExp, string][] = [
   [/\bGSTIN\b|\b[CIS]GST\b/i, 'INR'],
-  [/\bABN(?![A-Z]| AMRO)|\b(?:NSW|VIC|QLD) \d{4}\b/, 'AUD'],
+  [/\bA\.?B\.?N(?![A-Z]| AMRO)|\bPty\b|\b(?:NSW|VIC|QLD) \d{4}\b/, 'AUD'],
   [/\b[HQ]ST\b|\b[A-Z]\d[A-Z] \d[A-Z]\d\b/, 'CAD'],
   [/\bCHE-?\d{3}/, 'CHF'],
   [US_ADDRESS, 'USD'],
@@ -34,7 +34,7 @@ const PLACES: [RegExp, string][] = [
   [/\bGB ?\d{9}\b|\b[A-Z]{1,2}\d[A-Z\d]? \d[A-Z]{2}\b|United ?Kingdom|Sort [Cc]ode/, 'GBP'],
   [/\bAustralia\b/i, 'AUD'],
   [/\bCanada\b/i, 'CAD'],
-  [/\bIndia\b/i, 'INR'],
+  [/\bIndia\b|\bPvt\b/i, 'INR'],
   [/\bNew ?Zealand\b/i, 'NZD'],
   [/\bSingapore\b/i, 'SGD'],
   [/\bMalaysia\b|\bSdn\W*Bhd\b/i, 'MYR'],
@@ -68,7 +68,11 @@ export const currencyOfCountry = (country: string): string | undefined =>
   EURO_COUNTRIES.includes(country) ? 'EUR' : HOME_CURRENCIES[country];
 
 /** The currency of a document, from its signs and codes, else from its addresses, else that of the reader's country. */
-export function detectCurrency(text: string, country: string): { code: string; sure: boolean } | undefined {
+export function detectCurrency(
+  text: string,
+  country: string,
+  isScan = false,
+): { code: string; sure: boolean } | undefined {
   const folded = fold(text);
   const votes = new Map<string, number>();
   const vote = (code: string, count: number) => count > 0 && votes.set(code, (votes.get(code) ?? 0) + count);
@@ -92,6 +96,8 @@ export function detectCurrency(text: string, country: string): { code: string; s
     const code = place ?? (isContinental ? 'EUR' : home);
     return code ? { code, sure: false } : undefined;
   }
+  // OCR has no rupee sign, and takes it for one of these.
+  if (place === 'INR' && isScan && ['GBP', 'EUR'].includes(best[0])) return { code: place, sure: false };
   const [code, count] = best;
   const isClear = count >= 3 * (next?.[1] ?? 0);
   return { code, sure: isClear && (code === place || (named.includes(code) && count > 1)) };
