@@ -34,7 +34,8 @@ function onPicture<Found extends Pick<FieldEvidence, 'page' | 'box'>>(scans: Sca
   if (!scan || !found.box) return found;
   const { x, y, width, height } = found.box;
   const { width: across, height: down } = scan.page;
-  return { ...found, box: scan.locate({ x: x * across, y: y * down, width: width * across, height: height * down }) };
+  const box = scan.locate({ x: x * across, y: y * down, width: width * across, height: height * down });
+  return { ...found, box, ...(scan.quarters ? { quarters: scan.quarters } : {}) };
 }
 
 function readScans<Reading extends { evidence: Record<string, FieldEvidence> }>(

@@ -4,6 +4,8 @@ import { cutStrip, naturalWidth, type Strip } from './strip.ts';
 
 /** The model was trained on Chinese and is shy of spaces, so a faint one counts. */
 const SPACE_THRESHOLD = 0.03;
+/** In blurred print it sees nothing sooner than a wrong letter, so a letter counts from this share of that score. */
+const LETTER_THRESHOLD = 0.25;
 
 /** A word and the share of its strip's length at which it starts and ends. */
 export interface Token {
@@ -56,7 +58,7 @@ function mendAmounts(tokens: Token[]): Token[] {
 /** The letters and spaces of a strip. */
 export async function readLetters(raster: Raster, strip: Strip): Promise<Letter[]> {
   const alphabet = await loadAlphabet();
-  const { scores, shape } = await runRecogniser(cutStrip(raster, strip));
+  const { scores, shape } = await runRecogniser(cutStrip(raster, strip, Math.round(naturalWidth(strip) * (strip.stretch ?? 1))));
   const [, steps = 0, classes = 0] = shape;
   const letters: Letter[] = [];
   const along = (step: number) => (Math.min(steps, Math.max(0, step)) / steps - 0.5) * strip.length;
@@ -65,12 +67,15 @@ export async function readLetters(raster: Raster, strip: Strip): Promise<Letter[
   for (let step = 0; step < steps; step++) {
     const row = scores.subarray(step * classes, (step + 1) * classes);
     const space = row[classes - 1] ?? 0;
-    let [text, certainty] = ['', Math.max(row[0] ?? 0, space)];
+    const nothing = row[0] ?? 0;
+    let [text, certainty] = ['', Math.max(nothing * LETTER_THRESHOLD, space)];
     for (const entry of alphabet) {
       const score = row[entry.index] ?? 0;
       if (score > certainty) [text, certainty] = [entry.letter, score];
     }
     const last = letters.at(-1);
+    // Only a gap parts the two letters of "ll" or "00", so the echo of a letter must not fill it.
+    if (certainty < nothing && text === last?.text) text = '';
     const place = { from: along(step - 0.7), to: along(step + 1.9) };
     // A letter that spans two steps is as certain as the better of them.
     if (text && text === previous && last) last.certainty = Math.max(last.certainty, certainty);

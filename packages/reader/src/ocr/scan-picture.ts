@@ -10,8 +10,11 @@ import { lookAgain } from './look-again.ts';
 import { isUpsideDown, recognise, type TextRun } from './recognise.ts';
 import { pointAlong } from './strip.ts';
 
-/** How many pixels text is looked for in. A till roll has half the letters to a line that a page has. */
-const DETECTION_PIXELS = { page: 1_500_000, tillRoll: 1_100_000 };
+/**
+ * `pixels` is how many text is looked for in: a till roll has half the letters to a line that a page has.
+ * A page's letters are also narrower than the recogniser's steps suit, and it drops some unless they are stretched.
+ */
+const PAPERS = { page: { pixels: 1_500_000, stretch: 1.25 }, tillRoll: { pixels: 1_100_000, stretch: 1 } };
 const MOST_REREADS = 10;
 const FAINT = 0.7;
 const MIN_CONFIDENCE = 0.55;
@@ -42,7 +45,7 @@ function wordsOf({ strip, tokens }: TextRun, { toPage }: Levelling): Word[] {
 }
 
 export interface ScanOptions {
-  paper?: keyof typeof DETECTION_PIXELS;
+  paper?: keyof typeof PAPERS;
   /** Given a first reading of the page, the places that are worth reading again, in fractions of the page. */
   focus?: (page: Page) => Box[];
 }
@@ -65,10 +68,11 @@ function worthRereading(runs: TextRun[], places: Box[], { width, height }: Raste
 }
 
 export async function scanPicture(picture: Raster, { paper = 'page', focus }: ScanOptions = {}): Promise<Scan> {
-  const { raster, quarters, strips, angle } = await standUpright(picture, DETECTION_PIXELS[paper]);
+  const { pixels, stretch } = PAPERS[paper];
+  const { raster, quarters, strips, angle } = await standUpright(picture, pixels);
   const runs: TextRun[] = [];
   for (const strip of strips) {
-    const run = await recognise(raster, strip);
+    const run = await recognise(raster, { ...strip, stretch });
     if (run.confidence >= MIN_CONFIDENCE) runs.push(run);
   }
   const { width, height } = raster;
@@ -87,6 +91,7 @@ export async function scanPicture(picture: Raster, { paper = 'page', focus }: Sc
     runs[runs.indexOf(run)] = await lookAgain(raster, run);
   return {
     page: pageOf(await restoreCurrencySigns(raster, runs)),
+    quarters,
     locate: (box) =>
       boxAround(
         cornersOf(box)

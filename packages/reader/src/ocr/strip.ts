@@ -7,6 +7,8 @@ export interface Strip extends Point {
   length: number;
   thickness: number;
   angle: number;
+  /** How much wider than printed its letters are shown to the recogniser. */
+  stretch?: number;
 }
 
 export const STRIP_HEIGHT = 48;
