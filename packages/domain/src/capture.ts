@@ -34,10 +34,14 @@ export const invoiceReadingSchema = z
     currency: z.string(),
     tax: z.number(),
     total: z.number(),
+    /** Only where the document says that some of the total, or all, has been paid. */
+    amountDue: z.number(),
     poNumber: z.string(),
     poId: z.string(),
     iban: z.string(),
     pageCount: z.number(),
+    /** For each page, the quarter turns clockwise that stand it upright. Only where one needs turning. */
+    turns: z.array(z.number()),
     /** Pages of a long scan that there was no time for, from 1. Asking again reads on from there. */
     unreadPages: z.array(z.number()),
     lines: z.array(

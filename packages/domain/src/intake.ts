@@ -39,8 +39,11 @@ export type Spot = z.infer<typeof spotSchema>;
 export const documentReadingSchema = z.object({
   reading: invoiceReadingSchema,
   spots: z.record(z.string(), spotSchema.optional()),
+  turns: z.record(z.string(), invoiceReadingSchema.shape.turns).optional(),
 });
 export type DocumentReading = z.infer<typeof documentReadingSchema>;
+/** By file, how its pages must be turned to stand upright. */
+export type PageTurns = NonNullable<DocumentReading['turns']>;
 
 const reviewItemSchema = arrivalSchema.extend({
   /** The draft's. */
@@ -67,27 +70,46 @@ export type Review = z.infer<typeof reviewSchema>;
 export const intakeAddressSchema = z.object({ address: z.string().nullable() });
 export type IntakeAddress = z.infer<typeof intakeAddressSchema>;
 
-const AT_THE_FOOT = ['tax', 'total'];
+const SUMS = ['tax', 'total', 'amountDue'];
+const FIELDS = Object.keys(invoiceReadingSchema.shape).filter(
+  (name) => !['evidence', 'turns'].includes(name),
+) as (keyof InvoiceReading)[];
 
-/** Joins photographed pages: the heading comes from the first page that has it, totals from the last, lines from all. */
+/** Whether lines and tax make the total, to the cent a line that rounding may cost. */
+export const addsUp = ({ lines = [], tax = 0, total = 0 }: Pick<InvoiceReading, 'lines' | 'tax' | 'total'>) =>
+  Math.abs(lines.reduce((sum, { qty, unitPrice }) => sum + qty * unitPrice, tax) - total) < 0.01 * lines.length + 0.001;
+
+/**
+ * Joins photographed pages. Lines come from all, and the heading from the first page that has it. The sums come from
+ * the page whose total the lines bear out, since a page of terms may follow it.
+ */
 export function joinPages(pages: { fileKey: string; reading: InvoiceReading }[]): DocumentReading {
+  const linesTo = (last: number) => pages.slice(0, last + 1).flatMap(({ reading }) => reading.lines ?? []);
+  const totalled = pages.filter(({ reading }) => reading.total);
+  const balanced = totalled.findLast((page) => addsUp({ ...page.reading, lines: linesTo(pages.indexOf(page)) }));
+  // An early page may close with its own sum, which adds up too.
+  const isLast = balanced && totalled.every(({ reading }) => (reading.total ?? 0) <= (balanced.reading.total ?? 0));
+  const foot = isLast ? balanced : (totalled.at(-1) ?? pages.at(-1));
+
   const values: Record<string, unknown> = {};
   const evidence: InvoiceReading['evidence'] = {};
   const spots: DocumentReading['spots'] = {};
-  for (const { fileKey, reading } of pages) {
-    for (const [name, value] of Object.entries(reading)) {
-      if (value === undefined || (name in values && !AT_THE_FOOT.includes(name))) continue;
-      values[name] = value;
-      const found = reading.evidence[name];
-      if (!found) continue;
-      evidence[name] = found;
-      spots[name] = found.box && { fileKey, page: found.page ?? 1, box: found.box };
-    }
+  for (const name of FIELDS) {
+    const page = SUMS.includes(name) ? foot : pages.find(({ reading }) => reading[name] !== undefined);
+    if (page?.reading[name] === undefined) continue;
+    values[name] = page.reading[name];
+    const found = page.reading.evidence[name];
+    if (!found) continue;
+    evidence[name] = found;
+    spots[name] = found.box && { fileKey: page.fileKey, page: found.page ?? 1, box: found.box };
   }
   const lines = pages.flatMap(({ reading }) =>
     (reading.lines ?? []).map((line) => (reading.poId === values.poId ? line : { ...line, poLineId: undefined })),
   );
-  return { reading: { ...values, lines, evidence }, spots };
+  if (pages.length > 1 && evidence.lines)
+    evidence.lines = { ...evidence.lines, sure: addsUp({ ...foot?.reading, lines }) };
+  const turns = Object.fromEntries(pages.map(({ fileKey, reading }) => [fileKey, reading.turns]));
+  return { reading: { ...values, lines, evidence }, spots, turns };
 }
 
 export const NOTHING_READ = 'No invoice details were found in it.';

@@ -1,3 +1,5 @@
+import type { PageTurns } from '@payables/domain';
+import RotateCw from 'lucide-react-native/icons/rotate-cw';
 import X from 'lucide-react-native/icons/x';
 import ZoomIn from 'lucide-react-native/icons/zoom-in';
 import ZoomOut from 'lucide-react-native/icons/zoom-out';
@@ -19,15 +21,17 @@ const LEAD_IN = 200;
 
 interface Props {
   fileKeys: readonly string[];
+  turns?: PageTurns;
   spot?: Spot;
   onClose?: () => void;
 }
 
-/** All pages of a document with zoom and share, filling its parent. */
-export function DocumentPane({ fileKeys, spot, onClose }: Props) {
+/** All pages of a document with zoom, turn and share, filling its parent. */
+export function DocumentPane({ fileKeys, turns, spot, onClose }: Props) {
   const palette = usePalette();
   const [paneWidth, setPaneWidth] = useState(0);
   const [zoom, setZoom] = useState(1);
+  const [turned, setTurned] = useState(0);
   const zoomBy = (factor: number) => setZoom((now) => Math.max(1, Math.min(MAX_ZOOM, now * factor)));
   const pageWidth = Math.min(paneWidth - 2 * space.lg, size.column) * zoom;
 
@@ -50,6 +54,7 @@ export function DocumentPane({ fileKeys, spot, onClose }: Props) {
     >
       <View style={styles.tools}>
         <View style={styles.fill}>{onClose && <RoundButton icon={X} label="Close" onPress={onClose} />}</View>
+        <RoundButton icon={RotateCw} label="Turn" onPress={() => setTurned(turned + 1)} />
         <RoundButton icon={ZoomOut} label="Zoom out" disabled={zoom === 1} onPress={() => zoomBy(1 / ZOOM_STEP)} />
         <RoundButton icon={ZoomIn} label="Zoom in" disabled={zoom === MAX_ZOOM} onPress={() => zoomBy(ZOOM_STEP)} />
         {fileKeys.length === 1 && fileKeys.map((key) => <ShareButton key={key} fileKey={key} label="Share" />)}
@@ -61,7 +66,13 @@ export function DocumentPane({ fileKeys, spot, onClose }: Props) {
               {pageWidth > 0 &&
                 fileKeys.map((fileKey, index) => (
                   <View key={`${index}:${fileKey}`} style={styles.file}>
-                    <FilePages fileKey={fileKey} width={pageWidth} spot={spot} markRef={mark} />
+                    <FilePages
+                      fileKey={fileKey}
+                      width={pageWidth}
+                      quartersOf={(page) => ((turns?.[fileKey]?.[page - 1] ?? 0) + turned) % 4}
+                      spot={spot}
+                      markRef={mark}
+                    />
                     {fileKeys.length > 1 && <ShareButton fileKey={fileKey} label={`Share page ${index + 1}`} />}
                   </View>
                 ))}

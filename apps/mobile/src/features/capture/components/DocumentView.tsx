@@ -1,3 +1,4 @@
+import type { PageTurns } from '@payables/domain';
 import Maximize2 from 'lucide-react-native/icons/maximize-2';
 import { useState } from 'react';
 import { Modal, StyleSheet, View } from 'react-native';
@@ -9,8 +10,14 @@ import { radius, space, usePalette } from '@/theme';
 import { DocumentPane } from './DocumentPane';
 import { Thumbnail } from './Thumbnail';
 
+interface Props {
+  fileKeys: readonly string[];
+  turns?: PageTurns;
+  height?: number;
+}
+
 /** A preview of a record's files that opens them full screen. Draws nothing when there are none. */
-export function DocumentView({ fileKeys, height = 180 }: { fileKeys: readonly string[]; height?: number }) {
+export function DocumentView({ fileKeys, turns, height = 180 }: Props) {
   const palette = usePalette();
   const insets = useSafeAreaInsets();
   const [open, setOpen] = useState(false);
@@ -31,7 +38,7 @@ export function DocumentView({ fileKeys, height = 180 }: { fileKeys: readonly st
           <View
             style={{ flex: 1, backgroundColor: palette.inset, paddingTop: insets.top, paddingBottom: insets.bottom }}
           >
-            <DocumentPane fileKeys={fileKeys} onClose={close} />
+            <DocumentPane fileKeys={fileKeys} turns={turns} onClose={close} />
           </View>
           <ToastHost />
         </Modal>

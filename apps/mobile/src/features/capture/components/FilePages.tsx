@@ -5,6 +5,7 @@ import { Button, Copy, Notice } from '@/components';
 import { useMediaInfoQuery } from '@/data/endpoints/capture';
 import { space } from '@/theme';
 
+import { turnShape } from '../turning';
 import { A4_SHAPE, PagePicture, type Spot } from './PagePicture';
 
 /** Pages are drawn this far ahead of those that have loaded, so that a long file does not flood the server. */
@@ -13,12 +14,14 @@ const DRAWN_AHEAD = 2;
 interface Props {
   fileKey: string;
   width: number;
+  /** The quarter turns clockwise of a page, counted from 1. */
+  quartersOf: (page: number) => number;
   spot?: Spot;
   markRef?: Ref<View>;
 }
 
 /** Every page of one file. */
-export function FilePages({ fileKey, width, spot, markRef }: Props) {
+export function FilePages({ fileKey, width, quartersOf, spot, markRef }: Props) {
   const count = useMediaInfoQuery(fileKey).data?.pageCount ?? 1;
   // Null for a page that failed.
   const [shapes, setShapes] = useState<Record<number, number | null | undefined>>({});
@@ -40,13 +43,14 @@ export function FilePages({ fileKey, width, spot, markRef }: Props) {
             page={page}
             width={width}
             shape={shapes[page] ?? A4_SHAPE}
+            quarters={quartersOf(page)}
             mark={mark}
             markRef={markRef}
             onShape={(shape) => note(page, shape)}
             onError={() => note(page, null)}
           />
         ) : (
-          <View style={{ height: width * (shapes[1] ?? A4_SHAPE) }} />
+          <View style={{ height: width * turnShape(shapes[1] ?? A4_SHAPE, quartersOf(1)) }} />
         )}
         {count > 1 && (
           <Copy variant="caption" muted center>

@@ -6,6 +6,8 @@ import { StyleSheet, View } from 'react-native';
 import { useMediaSource } from '@/data';
 import { lightPalette, radius } from '@/theme';
 
+import { turnBox, turnShape } from '../turning';
+
 export type { Spot };
 
 /** Height over width, until the page has loaded. */
@@ -16,15 +18,20 @@ interface Props {
   fileKey: string;
   page: number;
   width: number;
+  /** Of the page as it is stored, as is `mark`. */
   shape: number;
+  /** Quarter turns clockwise. */
+  quarters: number;
   mark?: Spot['box'];
   markRef?: Ref<View>;
   onShape: (shape: number) => void;
   onError?: () => void;
 }
 
-export function PagePicture({ fileKey, page, width, shape, mark, markRef, onShape, onError }: Props) {
-  const height = width * shape;
+export function PagePicture({ fileKey, page, width, shape, quarters, mark: box, markRef, onShape, onError }: Props) {
+  const height = width * turnShape(shape, quarters);
+  const [across, down] = quarters % 2 ? [height, width] : [width, height];
+  const mark = box && turnBox(box, quarters);
   return (
     <View style={{ width, height }}>
       <Image
@@ -35,7 +42,14 @@ export function PagePicture({ fileKey, page, width, shape, mark, markRef, onShap
         allowDownscaling={false}
         onLoad={({ source }) => onShape(source.height / source.width)}
         onError={onError}
-        style={StyleSheet.absoluteFill}
+        style={{
+          width: across,
+          height: down,
+          position: 'absolute',
+          left: (width - across) / 2,
+          top: (height - down) / 2,
+          transform: [{ rotate: `${quarters * 90}deg` }],
+        }}
       />
       {mark && (
         <View

@@ -67,6 +67,20 @@ describe('filling the form from a reading', () => {
     expect(joined.reading).toMatchObject({ number: 'T-7', total: 60.6, lines: [boards, boards] });
     expect(joined.spots.total).toEqual({ fileKey: 'b', page: 1, box });
   });
+
+  it('passes over a figure on a last page of terms, and is sure of lines only when all of them add up', () => {
+    const first = { ...reading, evidence: { lines: { sure: true } } };
+    const join = (last: InvoiceReading) =>
+      joinPages([first, last].map((page, index) => ({ fileKey: String(index), reading: page }))).reading;
+    expect(join({ total: 25, tax: 0, evidence: {} })).toMatchObject({
+      total: 30.3,
+      evidence: { lines: { sure: true } },
+    });
+    expect(join({ total: 99, lines: [boards], evidence: {} })).toMatchObject({
+      total: 99,
+      evidence: { lines: { sure: false } },
+    });
+  });
 });
 
 describe('the figures of the form', () => {

@@ -22,14 +22,16 @@ export function EditorLayout({ editor }: { editor: InvoiceEditor }) {
   return (
     <FormProvider {...editor.form}>
       <View style={styles.panes}>
-        {beside && <DocumentPane fileKeys={fileKeys} spot={editor.spotOf(editor.inspected.at(-1))} />}
+        {beside && (
+          <DocumentPane fileKeys={fileKeys} turns={editor.turns} spot={editor.spotOf(editor.inspected.at(-1))} />
+        )}
         <Page
           title={`${verb} ${values.kind === 'invoice' ? 'invoice' : 'credit note'}`}
           nav="close"
           actions={arrival && <ReviewActions editor={editor} />}
           footer={<Footer editor={editor} />}
         >
-          {!beside && <DocumentView fileKeys={fileKeys} />}
+          {!beside && <DocumentView fileKeys={fileKeys} turns={editor.turns} />}
           {arrival && (
             <Copy variant="small" muted center>
               {arrivalNote(arrival)}

@@ -4,7 +4,7 @@ import Trash2 from 'lucide-react-native/icons/trash-2';
 import { StyleSheet, View } from 'react-native';
 
 import { Button, Card, Copy, Notice, NumberField, PickField, RoundButton, TextField } from '@/components';
-import { formatAmount } from '@/format';
+import { formatAmount, formatPrice } from '@/format';
 import { space } from '@/theme';
 
 import type { InvoiceEditor } from '../hooks/useInvoiceEditor';
@@ -25,7 +25,7 @@ export function LineCard({ editor, index, onRemove }: Props) {
   const orderedChoices = order?.lines.map(({ id, desc, qty, unitPrice, receivedQty, billedQty }) => ({
     value: id,
     label: desc,
-    note: `${qty} at ${formatAmount(unitPrice, order.currency)} · ${receivedQty} received · ${billedQty} billed`,
+    note: `${qty} at ${formatPrice(unitPrice, order.currency)} · ${receivedQty} received · ${billedQty} billed`,
   }));
   return (
     <View role="group" aria-label={title}>

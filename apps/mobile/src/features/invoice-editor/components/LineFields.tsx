@@ -5,7 +5,7 @@ import { memo, useState } from 'react';
 import { View } from 'react-native';
 
 import { Button, Card, Notice, Pill, Row, Section } from '@/components';
-import { formatAmount } from '@/format';
+import { formatAmount, formatPrice } from '@/format';
 import { space, usePalette } from '@/theme';
 
 import type { InvoiceEditor } from '../hooks/useInvoiceEditor';
@@ -71,7 +71,7 @@ interface FoldedProps extends LineForm {
 // The form hands out new line objects at each keystroke, so this takes their values one by one.
 const FoldedLine = memo(function FoldedLine({ index, currency, fault, onOpen, ...line }: FoldedProps) {
   const palette = usePalette();
-  const figures = `${line.qty ?? '?'} × ${line.unitPrice ?? '?'}${line.poLineId ? ' · on the PO' : ''}`;
+  const figures = `${line.qty ?? '?'} × ${typeof line.unitPrice === 'number' && Number.isFinite(line.unitPrice) ? formatPrice(line.unitPrice, currency) : '?'}${line.poLineId ? ' · on the PO' : ''}`;
   return (
     <Card variant="rows">
       <Row

@@ -29,7 +29,9 @@ export function Printed({
   return (
     <View style={{ gap: space.sm }} onFocus={inspect} onTouchEnd={inspect}>
       {children}
-      {spot && (unsure || (!editor.beside && editor.inspected.includes(name))) && <DocumentExcerpt spot={spot} />}
+      {spot && (unsure || (!editor.beside && editor.inspected.includes(name))) && (
+        <DocumentExcerpt spot={spot} turns={editor.turns} />
+      )}
       {unsure && <Pill label="Unsure: check this" tone="waiting" icon={ScanText} />}
     </View>
   );

@@ -1,7 +1,7 @@
 import { addDays, type Invoice, type PurchaseOrder, type Vendor } from '@payables/domain';
 import { skipToken } from '@reduxjs/toolkit/query';
 import { useEffect, useRef, useState } from 'react';
-import { useFieldArray, useForm, useFormState, useWatch } from 'react-hook-form';
+import { useFieldArray, useForm, useFormState, type Path } from 'react-hook-form';
 import { useWindowDimensions } from 'react-native';
 
 import { itemsOf, useMe } from '@/data';
@@ -15,6 +15,7 @@ import { useLiveCheck } from './useLiveCheck';
 import { useReading } from './useReading';
 import { useReviewWalk } from './useReviewWalk';
 import { useSaving, type Intent } from './useSaving';
+import { useShownValues } from './useShownValues';
 
 export interface EditorStart {
   values: InvoiceForm;
@@ -31,14 +32,17 @@ const DESK_WIDTH = 900;
 export function useInvoiceEditor({ values: start, invoice, capturedKeys }: EditorStart) {
   const { baseCurrency } = useMe().company;
   const form = useForm<InvoiceForm>({ defaultValues: start });
-  const { control, setValue, getValues, clearErrors, subscribe } = form;
+  const { control, setValue, getValues, getFieldState, clearErrors, subscribe } = form;
   const lines = useFieldArray({ control, name: 'lines', keyName: 'key' });
-  const values = useWatch({ control }) as InvoiceForm;
+  const values = useShownValues(form);
   const { errors } = useFormState({ control });
   const { vendorId, poId, issueDate } = values;
 
   const walk = useReviewWalk(invoice);
-  const saving = useSaving(invoice, form, walk.findNext, { values: start, isCaptured: capturedKeys.length > 0 });
+  const saving = useSaving(invoice, form, values, walk.findNext, {
+    values: start,
+    isCaptured: capturedKeys.length > 0,
+  });
   const captured = useReading(capturedKeys, form, start);
   const arrived = useArrivedReading(saving.stored, form, saving.setStored);
   const reading = walk.arrival ? arrived : captured;
@@ -54,13 +58,24 @@ export function useInvoiceEditor({ values: start, invoice, capturedKeys }: Edito
   const orders = order && !openOrders.some(({ id }) => id === order.id) ? [order, ...openOrders] : openOrders;
 
   const fileKeys = invoice?.imageId ? [invoice.imageId, ...invoice.extraImageIds] : capturedKeys;
-  const body = { ...bodyOf(values, baseCurrency), imageId: fileKeys[0] ?? null, extraImageIds: fileKeys.slice(1) };
-  const { check, blockers } = useLiveCheck({ ...body, id: saving.stored?.id });
+  const requestOf = (typed: InvoiceForm) => ({
+    ...bodyOf(typed, baseCurrency),
+    imageId: fileKeys[0] ?? null,
+    extraImageIds: fileKeys.slice(1),
+  });
+  const { check, blockersOf } = useLiveCheck(requestOf(values), saving.stored?.id);
 
   // A refusal is about the value that was sent, so it goes when that value changes.
   useEffect(
-    () => subscribe({ formState: { values: true }, callback: ({ name }) => name && clearErrors(name as 'total') }),
-    [subscribe, clearErrors],
+    () =>
+      subscribe({
+        formState: { values: true },
+        callback({ name }) {
+          const field = name as Path<InvoiceForm> | undefined;
+          if (field && getFieldState(field).invalid) clearErrors(field);
+        },
+      }),
+    [subscribe, getFieldState, clearErrors],
   );
 
   // The due date follows the vendor's terms until it is read or typed.
@@ -101,6 +116,8 @@ export function useInvoiceEditor({ values: start, invoice, capturedKeys }: Edito
     read: read?.reading,
     unsure: read ? unsureFields(read.reading, values) : [],
     missing: read ? missingFields(values) : [],
+    lacksRate: values.currency !== baseCurrency && !values.fxRate,
+    turns: read?.turns,
     inspected,
     spotOf,
     inspect: (name: PrintedField) => setInspected((earlier) => [...earlier.filter((other) => other !== name), name]),
@@ -133,7 +150,8 @@ export function useInvoiceEditor({ values: start, invoice, capturedKeys }: Edito
     },
     save(intent: Intent) {
       clearErrors();
-      void saving.save(body, values.currency, intent, blockers);
+      const body = requestOf(getValues());
+      void saving.save(body, getValues('currency'), intent, blockersOf(body));
     },
   };
 }

@@ -6,9 +6,13 @@ import { useCheckInvoiceQuery } from '@/data/endpoints/invoices';
 
 const TYPING_PAUSE_MS = 300;
 
-/** What submitting would find, asked whenever typing pauses. `blockers` are only ever about these very values. */
-export function useLiveCheck(body: InvoiceBody & { id?: string }): { check?: InvoiceCheck; blockers: Reason[] } {
-  const text = JSON.stringify(body);
+/** What submitting would find, asked whenever typing pauses. `blockersOf` answers only for the very values asked about. */
+export function useLiveCheck(
+  body: InvoiceBody,
+  id?: string,
+): { check?: InvoiceCheck; blockersOf: (sent: InvoiceBody) => Reason[] } {
+  const textOf = (values: InvoiceBody) => JSON.stringify({ ...values, id });
+  const text = textOf(body);
   const [settled, setSettled] = useState(text);
   useEffect(() => {
     const timer = setTimeout(() => setSettled(text), TYPING_PAUSE_MS);
@@ -19,5 +23,8 @@ export function useLiveCheck(body: InvoiceBody & { id?: string }): { check?: Inv
   const { data, currentData, isError } = useCheckInvoiceQuery(asked?.vendorId ? asked : skipToken);
   // Results are matched to lines by position, so an answer about another number of lines would mislead.
   const usable = asked?.vendorId && !isError && data?.lines.length === body.lines?.length;
-  return { check: usable ? data : undefined, blockers: (text === settled && currentData?.blockers) || [] };
+  return {
+    check: usable ? data : undefined,
+    blockersOf: (sent) => (textOf(sent) === settled && currentData?.blockers) || [],
+  };
 }

@@ -1,7 +1,7 @@
 import { incompleteReasons, invoiceBody, toMoney, type Invoice, type InvoiceBody, type Reason } from '@payables/domain';
 import { router } from 'expo-router';
 import { useEffect, useState } from 'react';
-import { useWatch, type Path, type UseFormReturn } from 'react-hook-form';
+import type { Path, UseFormReturn } from 'react-hook-form';
 
 import { toast } from '@/components';
 import { isOnline, OFFLINE, showFailure, toFailure, useKeptForm } from '@/data';
@@ -37,6 +37,7 @@ function faultsOf(body: InvoiceBody, currency: string, intent: Intent) {
 export function useSaving(
   existing: Invoice | undefined,
   form: UseFormReturn<InvoiceForm>,
+  values: InvoiceForm,
   findNext: () => Promise<string | undefined>,
   start: { values: InvoiceForm; isCaptured: boolean },
 ) {
@@ -47,7 +48,6 @@ export function useSaving(
   const [busy, setBusy] = useState<Intent | 'delete'>();
   const [finished, setFinished] = useState<{ nextId?: string; isPending?: boolean }>();
 
-  const values = useWatch({ control: form.control });
   const untouched = existing && stored ? formOf(stored) : start.values;
   const unsaved = !finished && (start.isCaptured || JSON.stringify(values) !== JSON.stringify(untouched));
   const title = `${values.kind === 'credit_note' ? 'Credit note' : 'Invoice'} ${values.number ?? ''}`.trim();
