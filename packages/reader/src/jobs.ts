@@ -34,8 +34,7 @@ function onPicture<Found extends Pick<FieldEvidence, 'page' | 'box'>>(scans: Sca
   if (!scan || !found.box) return found;
   const { x, y, width, height } = found.box;
   const { width: across, height: down } = scan.page;
-  const box = scan.locate({ x: x * across, y: y * down, width: width * across, height: height * down });
-  return { ...found, box, ...(scan.quarters ? { quarters: scan.quarters } : {}) };
+  return { ...found, box: scan.locate({ x: x * across, y: y * down, width: width * across, height: height * down }) };
 }
 
 function readScans<Reading extends { evidence: Record<string, FieldEvidence> }>(
@@ -50,7 +49,8 @@ function readScans<Reading extends { evidence: Record<string, FieldEvidence> }>(
 
 async function readPrint(scans: Scan[], draw: (index: number) => Promise<Raster>, context: InvoiceContext) {
   const { mentions, ...fields } = readScans(scans, (pages) => readInvoice(pages, context));
-  const reading = { ...fields, pageCount: scans.length };
+  const turns = scans.map(({ quarters = 0 }) => quarters);
+  const reading = { ...fields, pageCount: scans.length, ...(turns.some(Boolean) && { turns }) };
   const slip = scans.findLastIndex(({ page }) => mayHavePaymentCode(page));
   const code = slip < 0 ? undefined : await findPaymentCode(await draw(slip));
   return {

@@ -20,7 +20,7 @@ describe('printed invoices', { timeout: 120_000 }, () => {
   it('reads a tilted, sideways photo with its pound signs, and points at the photo as taken', async () => {
     const page = await reader.renderPage(await makePdf((pdf) => drawInvoice(pdf, '£')), 1);
     const reading = await read(await photograph(page, 1));
-    expect(reading).toMatchObject({ ...INVOICE_FIELDS, currency: 'GBP' });
+    expect(reading).toMatchObject({ ...INVOICE_FIELDS, currency: 'GBP', turns: [3] });
     // A quarter turn clockwise takes the letterhead to the top of the right edge.
     const box = reading.evidence.vendorName?.box;
     expect(box?.x).toBeGreaterThan(0.85);

@@ -33,6 +33,7 @@ export function readCii(document: unknown): StatedInvoice | undefined {
     taxTotals: amountsIn(currency, all(sums, 'TaxTotalAmount')),
     net: figure(sums, 'TaxBasisTotalAmount'),
     total: figure(sums, 'GrandTotalAmount', 'DuePayableAmount'),
+    prepaid: figure(sums, 'TotalPrepaidAmount'),
     amountDue: figure(sums, 'DuePayableAmount'),
     lines: all(trade, 'IncludedSupplyChainTradeLineItem')
       .filter(isBilled)

@@ -13,6 +13,7 @@ export interface StatedInvoice {
   taxTotals: number[];
   net?: number;
   total?: number;
+  prepaid?: number;
   amountDue?: number;
   lines: StatedLine[];
   /** Charges, and as negative amounts allowances, on the invoice as a whole. */

@@ -1,4 +1,4 @@
-import type { InvoiceReading } from '@payables/domain';
+import { addsUp, type InvoiceReading } from '@payables/domain';
 import Big from 'big.js';
 import { electronicFormatIBAN, isValidIBAN } from 'ibantools';
 import { sameMoney, sum } from '../invoice/figures.ts';
@@ -53,13 +53,12 @@ export function toReading(stated: StatedInvoice): InvoiceReading {
     iban: isValidIBAN(iban) ? iban : undefined,
     tax: tax * sign + 0,
     total: stated.total === undefined ? undefined : Math.abs(stated.total),
+    amountDue: sign * (stated.prepaid ?? 0) > 0 ? Math.max(0, sign * (stated.amountDue ?? 0)) : undefined,
     lines: statedLines(stated, tax).map((line) => toLine(line, sign)),
   };
   const found = Object.entries(fields).filter(([, value]) => value !== undefined);
-  const billed = sum(fields.lines.map(({ qty, unitPrice }) => qty * unitPrice)) + fields.tax;
-  const addsUp = sameMoney(billed, fields.total ?? 0, 0.01 * fields.lines.length + 0.001);
   return {
     ...fields,
-    evidence: Object.fromEntries(found.map(([field]) => [field, { sure: field !== 'lines' || addsUp }])),
+    evidence: Object.fromEntries(found.map(([field]) => [field, { sure: field !== 'lines' || addsUp(fields) }])),
   };
 }

@@ -30,6 +30,7 @@ export function readUbl(document: unknown): StatedInvoice | undefined {
     taxTotals: amountsIn(currency, all(root, 'TaxTotal/TaxAmount')),
     net: figure(sums, 'TaxExclusiveAmount'),
     total: figure(sums, 'TaxInclusiveAmount', 'PayableAmount'),
+    prepaid: figure(sums, 'PrepaidAmount'),
     amountDue: figure(sums, 'PayableAmount'),
     lines: all(root, 'InvoiceLine|CreditNoteLine|DebitNoteLine').map((line) => ({
       desc: text(line, 'Item/Name', 'Item/Description', 'Note'),

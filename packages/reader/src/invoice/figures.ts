@@ -16,6 +16,8 @@ export interface Figure extends Amount, Place {
   role?: Role;
   /** The role comes from a heading above, not from the figure's own row. */
   headed: boolean;
+  /** The first percentage of its row. */
+  rate?: number;
 }
 
 export const MOST_RATES = 4;
@@ -55,6 +57,7 @@ function headingOf(sheet: Sheet, cell: Cell, box: Box, rates = MOST_RATES): Cell
 
 function figuresOfRow(sheet: Sheet, row: Row): Figure[] {
   let label = '';
+  const rate = findAmounts(row.text, sheet.decimalMark).find(({ percent }) => percent)?.value;
   return row.cells.flatMap((cell) => {
     const dates = findDates(cell.text);
     const amounts = findAmounts(cell.text, sheet.decimalMark).filter(({ start, end }) =>
@@ -91,6 +94,7 @@ function figuresOfRow(sheet: Sheet, row: Row): Figure[] {
         ...place,
         cell,
         standsAlone,
+        rate,
         label: own || (headedRole && heading?.folded) || '',
         role: role ?? headedRole,
         headed: !role && Boolean(headedRole),

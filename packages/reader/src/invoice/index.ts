@@ -65,6 +65,7 @@ export function readInvoice(pages: Page[], context: InvoiceContext): InvoiceRead
     currency: currency && { value: currency.code, sure: currency.sure, place: totals.total?.place },
     tax: totals.tax,
     total: totals.total,
+    amountDue: totals.amountDue,
     poNumber: readPoNumber(sheet, number?.value),
     iban: readIban(sheet),
   };

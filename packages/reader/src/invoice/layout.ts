@@ -156,7 +156,7 @@ export function shareOf({ pages }: Sheet, { page, box }: Place): Box {
 }
 
 /** Below this, OCR is too often wrong about a letter for the word to be trusted unchecked. */
-const CLEAR = 0.92;
+export const CLEAR = 0.92;
 
 /** Whether OCR was certain of every letter in a place. True of a text layer. */
 export const isClear = ({ pages }: Sheet, { page, box }: Place): boolean =>

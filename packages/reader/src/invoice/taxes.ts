@@ -44,6 +44,7 @@ export function taxOptions(money: Figure[], total: Figure): TaxOption[] {
   const rates = [charged.slice(0, MOST_RATES), charged.slice(-MOST_RATES)]
     .flatMap(subsets)
     .filter((some) => some.length > 1);
+  const isOneOfSeveral = ({ rate }: Figure) => rate && charged.some((other) => other.rate && other.rate !== rate);
   const unlabelled = small.filter(
     (figure) =>
       figure.value > 0 && isMoney(figure) && (!figure.role || figure.role === 'total') && !NO_TAX.test(figure.label),
@@ -56,7 +57,7 @@ export function taxOptions(money: Figure[], total: Figure): TaxOption[] {
     ...labelled.map((figure): TaxOption => ({
       value: figure.value,
       figure,
-      source: closing.includes(figure) && isMoney(figure) ? 'labelled' : 'nearLabel',
+      source: closing.includes(figure) && isMoney(figure) && !isOneOfSeveral(figure) ? 'labelled' : 'nearLabel',
     })),
     ...rates.map((some): TaxOption => ({
       value: roundCents(sum(some.map(({ value }) => value))),

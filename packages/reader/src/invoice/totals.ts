@@ -8,6 +8,8 @@ import type { Finding, InvoiceLine } from './types.ts';
 export interface Totals {
   total?: Finding<number>;
   tax?: Finding<number>;
+  /** What is left of the total after payments that the document lists. */
+  amountDue?: Finding<number>;
   items: Item[];
   /** Lines printed among the sums: freight, discounts, and tax that the prices already hold. */
   adjustments: InvoiceLine[];
@@ -148,8 +150,12 @@ export function settleTotals(figures: Figure[], items: Item[]): Totals {
   // A charge with an unknown label may be one more tax.
   const hasStray = best.adjustments?.some((line) => strays.includes(line) && line.unitPrice > 0);
   const isPrinted = tax.figure !== undefined && TAX_WEIGHTS[tax.source] > 0;
+  const left = withRole('due').findLast(({ value }) =>
+    withRole('paid').some((paid) => paid.value !== 0 && sameMoney(total.value - Math.abs(paid.value), value)),
+  );
   return {
     total: { value: total.value, place: total, sure },
+    amountDue: left && { value: left.value, place: left, sure },
     tax: {
       value: tax.value,
       place: tax.figure,

@@ -25,6 +25,7 @@ export interface InvoiceFields {
   currency: string;
   tax: number;
   total: number;
+  amountDue: number;
   poNumber: string;
   iban: string;
 }

@@ -12,6 +12,7 @@ import {
   LEGAL_FORM,
   PAYEE_LABEL,
   POSTCODE,
+  REGISTER,
   SELLER_LABEL,
   SHIPPER_LABEL,
   SOLD_BY,
@@ -57,6 +58,8 @@ function cluesOf(sheet: Sheet, context: InvoiceContext, names: Name[]): (name: N
     const runsOn = name.length < cell.text.length && /(?<![\w-])\d{4}/.test(cell.text);
     const isPostal = !names.some((other) => other.cell === second) && POSTCODE.test(third?.folded ?? '');
     const hasAddress = isStreet(second) || runsOn || isPostal || (isLarge(cell) && isStreet(third));
+    const blockHas = (words: RegExp) =>
+      !isBuyer && (hasAddress || hasForm) && [cell, ...block].some(({ folded }) => words.test(folded));
     const isItsDomain = (domain: string) => stem.length > 3 && (domain.includes(stem) || stem.startsWith(domain));
     const clues: [boolean, number][] = [
       [true, Math.max(0, 2 - 6 * depthOf(cell))],
@@ -67,7 +70,7 @@ function cluesOf(sheet: Sheet, context: InvoiceContext, names: Name[]): (name: N
       [hasForm, 2.5],
       [[...sites, ...mailHosts].some(isItsDomain), sites.some(isItsDomain) ? 4 : 3],
       [hasAddress, 2.5],
-      [!isBuyer && (hasAddress || hasForm) && [cell, ...block].some(({ folded }) => IMPRINT.test(folded)), 2],
+      [blockHas(IMPRINT) || blockHas(REGISTER), hasForm && blockHas(REGISTER) ? 4 : 2],
       [names.some((other) => other !== printing && other.stem === stem), 1],
       [hasForm && logos.some((logo) => logo.stem !== stem && stem.includes(logo.stem.replace(/(?:com|de)$/, ''))), 2.5],
       [cell.row === names[0]?.cell.row, 1.5],

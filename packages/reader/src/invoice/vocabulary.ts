@@ -149,7 +149,7 @@ export const FIGURE_LABELS = [
   [
     'paid',
     wording(
-      'paid|deposit|prepay[a-z]*|payments?(?! due)|bezahlt|anzahlung|acomptes?|paye|pagado|anticipo|betaald|acconto|pagato|visa|master card|amex',
+      'paid|deposit|prepay[a-z]*|payments?(?! due)|bezahlt|anzahlung|acomptes?|paye|deja regle|pagado|anticipo|betaald|acconto|pagato|visa|master card|amex',
     ),
   ],
   [
@@ -205,8 +205,10 @@ export const SOLD_BY = wording(
   '(?:sold|issued|billed|invoiced) by|(?:verkauft|ausgestellt) von|(?:vendu|emise?) par|(?:vendido|emitida) por|(?:venduto|emessa) da|verkocht door',
 );
 /** What a business prints about itself, and seldom about its customer. */
-export const IMPRINT = wording(
-  'tel(?:efo?o?no?|ephone)?|phone|fax|www|iban|kvk|siret|rcs|hr[ab]|a b n|capital|registered|company (?:no|number|reg[a-z]*)|btw [a-z]{2}|vat (?:gb|reg[a-z]*)',
+export const IMPRINT = wording('tel(?:efo?o?no?|ephone)?|phone|fax|www|iban|a b n|btw [a-z]{2}|vat (?:gb|reg[a-z]*)');
+/** The entry in a register, which the law has a company print on its own letters. */
+export const REGISTER = wording(
+  'kvk|siret|rcs|hr[ab]|amtsgericht|capitale?|registered|registro|company (?:no|number|reg[a-z]*)',
 );
 /** The line of an address that says whom a letter is for. */
 export const ADDRESSEE = opening(

@@ -58,7 +58,9 @@ function mendAmounts(tokens: Token[]): Token[] {
 /** The letters and spaces of a strip. */
 export async function readLetters(raster: Raster, strip: Strip): Promise<Letter[]> {
   const alphabet = await loadAlphabet();
-  const { scores, shape } = await runRecogniser(cutStrip(raster, strip, Math.round(naturalWidth(strip) * (strip.stretch ?? 1))));
+  const { scores, shape } = await runRecogniser(
+    cutStrip(raster, strip, Math.round(naturalWidth(strip) * (strip.stretch ?? 1))),
+  );
   const [, steps = 0, classes = 0] = shape;
   const letters: Letter[] = [];
   const along = (step: number) => (Math.min(steps, Math.max(0, step)) / steps - 0.5) * strip.length;

@@ -9,7 +9,7 @@ const LABELS: [Role, RegExp][] = [
   ['ignored', /saving|saved|points|reward|suggest|total(?:qty|quant|item|disc)|^discount/],
   ['change', /c[hi]{1,2}ange|ruckgeld|zuruck|rendu|arendre|cambio|devolucion|resto$|wisselgeld|terug/],
   ['cash', /tender|paidamount|amountpaid|received|acc.pted|entregado|contante|^geg/],
-  ['subtotal', /sub.?tota|soustotal|zwischensumme|excl|totalht|netto(?!ta)|before/],
+  ['subtotal', /sub.?[ti][oau0][ti]a|soustotal|zwischensumme|excl|totalht|netto(?!ta)|before/],
   [
     'final',
     /grandtotal|nett?(?:total|amt|amount)|payable|topay|(?:total|amount|amt|balance)due|^due|rounded|after(?:round|adj)|totalround|zuzahlen|apayer|aregler|apagar|tebetalen|ttc|complessivo/,
@@ -17,7 +17,7 @@ const LABELS: [Role, RegExp][] = [
   ['rounding', /round|arrondi|afronding/],
   ['tax', /^(?!.*(?:incl|with)).*(?:tax|gst|vat|mwst|tva|btw|\biva)|^(?:gst|vat|tax).*incl|includes/],
   ['tip', /^tip(?![a-z]{3})|gratuity|trinkgeld|pourboire|propina/],
-  ['total', /t[oa]ta[l1ia]|summe|gesamt|betrag|montant|importe|a[mn]ount|amt|balance/],
+  ['total', /[ti][oau0][ti]a[l1]|tota[ia]|summe|gesamt|betrag|montant|importe|a[mn]ount|amt|balance/],
   ['cash', /cash(?!ier)|paid|payment|^bar|gegeben|especes|efectivo|contant/],
   [
     'card',

@@ -8,6 +8,12 @@ const OTHER_OCCASION = /expir|valid|until|before|return|since|gultig|jusqu|hasta
 const RECENT_DAYS = 180;
 const OLDEST_DAYS = 25 * 365;
 
+/** For want of a plain date: one with no marks between its parts, or with a colon before it that was read as a digit. */
+const loosen = (text: string) =>
+  text
+    .replace(/(?<!\d)(20\d\d)([01]\d)([0-3]\d)(?!\d)/, '$1-$2-$3')
+    .replace(/(?<!\d)\d(?=\d\d[/.-]\d\d[/.-]20\d\d)/, '');
+
 /** A date may be spread over several cells of its row. */
 function placeIn(row: Row) {
   const cell = row.cells.find(({ text }) => findDates(text).length > 0);
@@ -21,7 +27,10 @@ export function readDate(
   { country, today }: ReceiptContext,
   currency?: string,
 ): Finding<string> | undefined {
-  const printed = sheet.rows.flatMap((row) => findDates(row.text).map((date) => ({ date, row })));
+  const datesIn = (read: (text: string) => string) =>
+    sheet.rows.flatMap((row) => findDates(read(row.text)).map((date) => ({ date, row })));
+  const plain = datesIn((text) => text);
+  const printed = plain.length > 0 ? plain : datesIn(loosen);
   const proven = provenOrder(printed.map(({ date }) => date));
   const local = hasUsAddress(sheet.text)
     ? 'monthFirst'
@@ -49,5 +58,5 @@ export function readDate(
     daysBetween(best.value, today) <= RECENT_DAYS ||
     (best.hasFullYear && isClear(sheet, best.place)) ||
     candidates.filter(({ value }) => value === best.value).length > 1;
-  return { value: best.value, sure: best.settled && unopposed && isLikely, place: best.place };
+  return { value: best.value, sure: plain.length > 0 && best.settled && unopposed && isLikely, place: best.place };
 }

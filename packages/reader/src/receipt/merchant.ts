@@ -1,8 +1,8 @@
-import { distance } from 'fastest-levenshtein';
 import { enclose, isClear, type Row, type Sheet } from '../invoice/layout.ts';
 import type { Finding } from '../invoice/types.ts';
 import { TITLE } from '../invoice/vocabulary.ts';
 import { fold, squash } from '../values/index.ts';
+import { respell } from './spelling.ts';
 import { ADDRESS, GREETING, LABEL, LEGAL_FORM, NOTICE, REGISTRATION, TRADE } from './vocabulary.ts';
 
 const HEAD_ROWS = 12;
@@ -53,19 +53,12 @@ function candidateAt(first: Row, next?: Row): Candidate {
   const rest = next && isName(next) && !hasForm(name) ? nameIn(next) : '';
   if (!next || !rest) return { name, first, last: first };
   const isLike = Math.abs(Math.log(letterHeight(next) / letterHeight(first))) < 0.3;
-  const isTail = (LEGAL_FORM.exec(fold(rest))?.index ?? Infinity) < 6 || /^(?:&|enterprise$|trading$)/i.test(rest);
+  const isTail =
+    (LEGAL_FORM.exec(fold(rest))?.index ?? Infinity) < 6 ||
+    /^(?:&|co\.(?! ?(?:no|reg))|enterprise$|trading$)/i.test(rest);
   const isStacked = isLike && !/[ .]/.test(name) && !rest.includes(' ') && squash(rest) !== squash(name);
   const runsOn = isTail || isStacked || /(?:&|\band)$/i.test(first.text);
   return runsOn ? { name: `${name} ${rest}`, first, last: next } : { name, first, last: first };
-}
-
-/** A logo is read worse than plain print, so a word that recurs almost alike further down is spelled as it is there. */
-function respell(name: string, below: Row[]): string {
-  const printed = below.flatMap(({ text }) => text.match(/\p{L}{6,}/gu) ?? []);
-  return name.replace(/\p{L}{6,}/gu, (word) => {
-    const near = printed.filter((other) => other.length === word.length && distance(fold(other), fold(word)) <= 1);
-    return near.some((other) => fold(other) === fold(word)) ? word : (near[0] ?? word);
-  });
 }
 
 function scoreOf(sheet: Sheet, { name, first, last }: Candidate, rank: number, usualHeight: number): number {
@@ -111,7 +104,9 @@ export function readMerchant(sheet: Sheet): Finding<string> | undefined {
   const { name, first, last, score, rank } = best;
   const rival = ranked.find((other) => squash(other.name) !== squash(name));
   const isLogo = letterHeight(first) > usualHeight * 1.5;
-  const value = isLogo ? respell(name, sheet.rows.slice(last.index + 1)) : name;
+  const wordsOf = (from: number, to?: number) =>
+    sheet.rows.slice(from, to).flatMap(({ cells }) => cells.flatMap(({ words }) => words));
+  const value = respell(name, wordsOf(first.index, last.index + 1), wordsOf(last.index + 1), isLogo);
   const isRepeated = sheet.rows.some((other) => other !== first && squash(other.text).endsWith(squash(value)));
   // Names have no check but a clear print or a second one: one misread letter would otherwise pass as sure.
   const isSpeltRight = isRepeated || (isClear(sheet, first) && isClear(sheet, last));

@@ -10,14 +10,14 @@ export const TRADE =
 
 /** Titles, notices and the labels of other facts. Matched without spaces. */
 export const NOTICE =
-  /thank|please|receipt|invoice|cash(?:sale|bill|ier)|^cash$|copy$|feedback|goodssold|duplicate|reprint|customer|(?:bill|sold|ship)to|^order\d|survey|voucher|coupon|tellus|towin|welcome|returnable|rechnung|quittung|beleg|kassenbon|kassabon|willkommen|bienvenu|benvenut|bienvenid|welkom|merci|danke|vielendank|einkauf$|withour|gracias|grazie|bedankt|factu[ur]|ticket|documento|scontrino|www|http|takeaway|dinein|^original$|^posted$|^paid$/;
+  /thank|please|receipt|invoice|cash(?:sale|bill|ier)|^cash$|copy$|feedback|goodssold|duplicate|reprint|customer|(?:bill|sold|ship)to|^order\d|survey|voucher|coupon|towin|welcome|returnable|rechnung|quittung|beleg|kassenbon|kassabon|willkommen|bienvenu|benvenut|bienvenid|welkom|merci|danke|vielendank|einkauf$|gracias|grazie|bedankt|factu[ur]|ticket|documento|scontrino|www|http|takeaway|dinein|^original$|^posted$|^paid$/;
 
 /** Short labels, which need their word boundaries. */
 export const LABEL =
   /\b(?:tel|fax|phone|date|table|order|server|total|reg|gst|vat|inh|manager|hours|open|your|our|you|we)\b|@|[!?$€£]|\d[.,:]\d\d/;
 
 export const GREETING =
-  /^\W*(?:welcome to|(?:thanks?(?: you)?|tq) for (?:shopping|dining|visiting|choosing)(?: (?:at|with))?|(?:herzlich )?willkommen (?:bei|im)|bienvenue (?:chez|au|a)|bienvenidos? a|benvenuti (?:da|al)|welkom bij)\s+(?!us\b|our\b)/;
+  /^\W*(?:welcome to|(?:thanks?(?: you)?|tq) for (?:shopping|dining|visiting|choosing)(?: (?:at|with))?|(?:herzlich )?willkommen (?:bei|im)|bienvenue (?:chez|au|a)|bienvenidos? a|benvenuti (?:da|al)|welkom bij|(?:owned|operated|managed) by ?:?)\s+(?!us\b|our\b)/;
 
 export const ADDRESS =
   /^(?:no|lot|unit|level)\b.{0,3}\d|\d{5}|\d.*\b(?:st|street|ave|avenue|rd|road|blvd|bd|drive|dr|lane|way|hwy|pkwy|rue|quai|place|calle|floor|flr)\b|\b(?:jalan|jln|jl|lorong|suite)\b|(?:stra.{1,2}e|str\.|weg|allee|platz|straat|laan|kade|plein) ?\d|^(?:via|viale|piazza|corso|calle|c\/|avda)\W.*\d/;

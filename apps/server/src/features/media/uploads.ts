@@ -8,7 +8,7 @@ import type { CompanyTx } from '#platform/write';
 
 const ACCEPTED = /^(image\/(jpeg|png|webp|tiff|heic|heif)|application\/(pdf|xml))$/;
 // XML need not start with a declaration, and has no other signature.
-const E_INVOICE_ROOT = /<(\w+:)?(Invoice|CreditNote|CrossIndustry\w+)[\s>]/;
+const E_INVOICE_ROOT = /<(\w+:)?((SelfBilled)?(Invoice|CreditNote)|DebitNote|CrossIndustry\w+)[\s>]/;
 
 export const isEInvoice = (bytes: Buffer) => E_INVOICE_ROOT.test(bytes.toString('latin1', 0, 65_536));
 

@@ -33,6 +33,11 @@ describe('UBL', () => {
     expect([reading.dueDate, reading.poNumber]).toEqual([undefined, undefined]);
   });
 
+  it('says what is left to pay after a prepayment', () => {
+    const prepaid = plain.replace('<b:PayableAmount>', '<b:PrepaidAmount>50</b:PrepaidAmount>$&');
+    expect(read(prepaid)).toMatchObject({ total: 72, amountDue: 22 });
+  });
+
   it('is unsure of lines that do not make the total', () => {
     expect(read(plain).evidence.lines).toEqual({ sure: true });
     expect(read(plain.replace('72.00', '92.00')).evidence.lines).toEqual({ sure: false });

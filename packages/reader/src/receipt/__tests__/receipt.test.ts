@@ -1,5 +1,6 @@
-import { expect, it } from 'vitest';
+import { describe, expect, it } from 'vitest';
 import { readReceipt } from '../index.ts';
+import { respell } from '../spelling.ts';
 
 /** Lays rows out in a till's even type. */
 function read(rows: string[], country = 'US') {
@@ -55,4 +56,23 @@ it('is not sure of what nothing confirms, and leaves out what is missing', () =>
   const reading = read(['Hill Stores', 'Total   5.00']);
   expect(reading.evidence).toMatchObject({ merchant: { sure: false }, amount: { sure: false } });
   expect(reading.date).toBeUndefined();
+});
+
+it('takes no price for a date, and is unsure of a date without marks', () => {
+  expect(read(['Hill Stores', 'Wall plug 1.25', '20260421 10:20', 'Total   1.25'])).toMatchObject({
+    date: '2026-04-21',
+    evidence: { date: { sure: false } },
+  });
+});
+
+describe('a name', () => {
+  const word = (text: string, clarity: number) => ({ text, clarity, box: { x: 0, y: 0, width: 1, height: 1 } });
+
+  it('is mended where OCR was not certain of it, and only there', () => {
+    expect(respell('Hill Fharmacy', [word('Fharmacy', 0.6)], [], false)).toBe('Hill Pharmacy');
+    expect(respell('Hill Farmacy', [word('Farmacy', 0.99)], [], false)).toBe('Hill Farmacy');
+    expect(respell('HALDEM CAFE', [word('HALDEM', 0.6)], [word('Halden', 0.99)], false)).toBe('HALDEN CAFE');
+  });
+
+  it('has its broken words joined', () => expect(respell('Hill Cof fee Co', [], [], false)).toBe('Hill Coffee Co'));
 });
