@@ -6,6 +6,8 @@ import type { JobReply, JobRequest } from './messages.ts';
 
 /** The models hold most of a gigabyte, which an idle server gets back. */
 const IDLE_MS = 5 * 60_000;
+/** A slow start on a busy machine is no fault of the file that waits for it. */
+const START_LIMIT_MS = 60_000;
 
 function start(): ChildProcess {
   // The entry sits beside this file, as source under tsx and as a bundle in dist/.
@@ -20,11 +22,18 @@ function start(): ChildProcess {
 export function superviseChild(timeLimitMs: number) {
   let child: ChildProcess | undefined;
   let settle: ((reply: JobReply) => void) | undefined;
-  let idleTimer: NodeJS.Timeout | undefined;
+  let isReady = false;
+  let timer: NodeJS.Timeout | undefined;
+
+  function stopAfter(ms: number, reply?: JobReply) {
+    clearTimeout(timer);
+    timer = setTimeout(() => stop(reply), ms).unref();
+  }
 
   function stop(reply: JobReply = { reason: 'failed' }) {
     child?.kill('SIGKILL');
     child = undefined;
+    isReady = false;
     settle?.(reply);
   }
 
@@ -35,8 +44,12 @@ export function superviseChild(timeLimitMs: number) {
       if (child === started) stop({ reason: 'stopped', detail: `The reader's process ended: ${String(cause)}` });
     };
     started.on('error', lost).on('exit', (code, signal) => lost(signal ?? code));
-    started.on('message', (reply: JobReply) => {
+    started.on('message', (reply: JobReply | 'ready') => {
       if (child !== started) return;
+      if (reply === 'ready') {
+        isReady = true;
+        return stopAfter(timeLimitMs, { reason: 'slow' });
+      }
       // After an unforeseen error a decoder's memory cannot be trusted.
       if ('reason' in reply && reply.reason === 'failed') stop(reply);
       else settle?.(reply);
@@ -46,13 +59,12 @@ export function superviseChild(timeLimitMs: number) {
 
   const run = (request: JobRequest) =>
     new Promise<JobReply>((resolve) => {
-      clearTimeout(idleTimer);
       const target = running();
-      const deadline = setTimeout(() => stop({ reason: 'slow' }), timeLimitMs);
+      if (isReady) stopAfter(timeLimitMs, { reason: 'slow' });
+      else stopAfter(START_LIMIT_MS, { reason: 'stopped', detail: "The reader's process did not start" });
       settle = (reply) => {
         settle = undefined;
-        clearTimeout(deadline);
-        idleTimer = setTimeout(() => stop(), IDLE_MS).unref();
+        stopAfter(IDLE_MS);
         resolve(reply);
       };
       target.send(request);

@@ -27,3 +27,4 @@ async function answer(request: JobRequest): Promise<JobReply> {
 
 process.on('message', (request: JobRequest) => void answer(request).then((reply) => process.send?.(reply)));
 process.on('disconnect', () => process.exit());
+process.send?.('ready');

@@ -12,13 +12,19 @@ export interface Item extends InvoiceLine {
   proven: boolean;
   /** Its text also reads as a label among the sums, as "Tax advice" does. */
   doubtful: boolean;
+  /** Its text reads as a tax. */
+  isTax: boolean;
   /** Where its description starts. */
   indent: number;
   /** The unit price without tax, where the row may print it beside the one with tax. */
   untaxed?: number;
+  /** The row's only figure, where its heading leaves open whether it is the price of one or of all. */
+  eachMayCost?: number;
 }
 
-type Pricing = Pick<Item, 'qty' | 'unitPrice' | 'amount' | 'proven' | 'guessed' | 'untaxed'> & { used: Figure[] };
+type Pricing = Pick<Item, 'qty' | 'unitPrice' | 'amount' | 'proven' | 'guessed' | 'untaxed' | 'eachMayCost'> & {
+  used: Figure[];
+};
 
 const SUMS: (Role | undefined)[] = ['net', 'tax', 'total', 'gross', 'due'];
 
@@ -115,7 +121,15 @@ function inferPricing(sheet: Sheet, row: Row, figures: Figure[], head?: TableHea
   const isPriceOnly =
     !price && columnAt(head, last.box) === 'price' && head?.columns.some(({ role }) => role === 'amount');
   const whole = isPriceOnly ? roundCents(units * amount) : amount;
-  return { qty: units, unitPrice: perUnit(whole, units), amount: whole, proven: false, used: [qty, last] };
+  const each = !isPriceOnly && columnAt(head, last.box) === 'price' ? amount : undefined;
+  return {
+    qty: units,
+    unitPrice: perUnit(whole, units),
+    eachMayCost: each,
+    amount: whole,
+    proven: false,
+    used: [qty, last],
+  };
 }
 
 function describe(sheet: Sheet, row: Row, used: Figure[], head?: TableHead): { desc: string; indent: number } {
@@ -184,6 +198,8 @@ export function findItems(sheet: Sheet, figures: Figure[][], head?: TableHead): 
     if (isSum && !mayBeGoods && (!multiplies || !desc.includes(' '))) return [];
     const isPriced = multiplies || (priced.proven && priced.amount !== 0 && (isCharge || priced.qty === 1));
     const doubtful = role ? !isPriced : (!desc && !multiplies) || (!priced.proven && priced.amount === 0);
-    return [{ ...priced, proven: priced.proven && !doubtful, desc, indent, row, doubtful }];
+    return [
+      { ...priced, proven: priced.proven && !doubtful, desc, indent, row, doubtful, isTax: doubtful && role === 'tax' },
+    ];
   });
 }

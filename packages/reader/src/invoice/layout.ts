@@ -53,6 +53,9 @@ const drift = (a: Box, b: Box) => Math.abs(middle(a) - middle(b)) / Math.max(a.h
 const mendZeros = (text: string) =>
   /^[$€£]?[\dOo,.]*[\dOo][.,][\dOo]{2}€?$/.test(text) && /\d/.test(text) ? text.replace(/o/gi, '0') : text;
 
+/** And a dollar sign as the letter S. */
+const mendDollars = (text: string) => text.replace(/^(US)?S(?=\d[\d,]*\.\d\d$)/, '$1$$');
+
 /** In line heights. Letter-spaced headings leave wider gaps than the numbers of neighbouring columns may. */
 function widestSpace(phrase: Word[], next: Word): number {
   const [earlier = '', before = '', after = ''] = [phrase.at(-2), phrase.at(-1), next].map((word) => word?.text);
@@ -74,9 +77,10 @@ const isEcho = ({ text, box }: Word, words: Word[]) =>
 
 function groupPhrases(page: Page): Word[][] {
   const phrases: Word[][] = [];
+  const mend = (text: string) => (page.source === 'ocr' ? mendZeros(mendDollars(text)) : text);
   const words = page.words.map(({ text, ...word }) => ({
     ...word,
-    text: mendZeros(
+    text: mend(
       text
         .normalize('NFKC')
         .replace(/\p{Cf}/gu, '')

@@ -9,7 +9,7 @@ const CREDIT_LABEL = /credit|gutschrift|korrektur|storno|avoir|rectificativa|abo
 const DATE_HEAD = /^(?:date|datum|fecha|data)/;
 
 const REFERENCE =
-  /^((?:[\s:.#°-]|n[or°](?![a-z]))*)((?:[A-Z]{1,4} (?=\d{3}|\d+\/\d))?[a-z\d](?:[\w/.-]| (?=[-/]\d)|(?<=[-/]) (?=\d))*)(.*)/i;
+  /^((?:[\s:.#°-]|n[or°](?![a-z]))*)((?:[A-Z]{1,4} (?=\d{3}|\d+[/-]\d))?[a-z\d](?:[\w/.-]| (?=[-/]\d)|(?<=[-/]) (?=\d))*)(.*)/i;
 
 const readReference: ValueReader<string> = (text) => {
   const [, lead = '', token = '', rest = ''] = REFERENCE.exec(text) ?? [];

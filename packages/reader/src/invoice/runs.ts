@@ -18,6 +18,9 @@ function selections(all: Item[]): Item[][] {
     items.filter(({ proven }) => proven),
     ...indents.map(at),
     items.map(({ untaxed, ...item }) => (untaxed ? { ...item, amount: item.qty * untaxed, unitPrice: untaxed } : item)),
+    items.map((item) =>
+      item.eachMayCost ? { ...item, amount: item.qty * item.eachMayCost, unitPrice: item.eachMayCost } : item,
+    ),
     all.filter(({ doubtful, amount }) => !doubtful || amount !== 0),
   ];
 }

@@ -41,9 +41,10 @@ export function taxOptions(money: Figure[], total: Figure): TaxOption[] {
   const closing = labelled.filter((figure) => taxOfRow(figure) === figure);
   // The rates are listed either among the sums or in a recap at the end, and often in both.
   const charged = closing.filter(({ value }) => value > 0);
-  const rates = [charged.slice(0, MOST_RATES), charged.slice(-MOST_RATES)]
-    .flatMap(subsets)
-    .filter((some) => some.length > 1);
+  // A hotel lists its taxes night by night.
+  const rates = [...[charged.slice(0, MOST_RATES), charged.slice(-MOST_RATES)].flatMap(subsets), charged].filter(
+    (some) => some.length > 1,
+  );
   const isOneOfSeveral = ({ rate }: Figure) => rate && charged.some((other) => other.rate && other.rate !== rate);
   const unlabelled = small.filter(
     (figure) =>

@@ -48,7 +48,8 @@ function reckon({ subtotals, chargeSets, strays, findRun }: Sums, total: Figure,
   const less = (amount: number, charges: InvoiceLine[]) => amount - sum(charges.map(({ unitPrice }) => unitPrice));
   const taxRow = tax.value > 0 ? (tax.figure?.cell.row ?? NaN) : NaN;
   const countsTax = (run: Item[]) =>
-    run.some(({ row }) => row.index <= taxRow) && run.some(({ row }) => row.index >= taxRow);
+    run.some(({ row }) => row.index === taxRow) ||
+    (tax.source !== 'summed' && run.some(({ row }) => row.index < taxRow) && run.some(({ row }) => row.index > taxRow));
   const linesFor = (amount: number) =>
     chargeSets
       .map((charges) => ({ charges, run: findRun(less(amount, charges)) }))
@@ -85,7 +86,8 @@ function reckon({ subtotals, chargeSets, strays, findRun }: Sums, total: Figure,
     score: isGuess
       ? -Infinity
       : labelWeight(total) +
-        TAX_WEIGHTS[tax.source] +
+        TAX_WEIGHTS[tax.source] -
+        Number(lines?.run?.some(({ isTax }) => isTax) ?? false) +
         PROOF_WEIGHT * proofs +
         (taxAdds ? 2.5 : 0) -
         Number(usesStray) * 2.6,

@@ -21,7 +21,7 @@ export const TITLE = wording(INVOICE);
 
 export const NUMBER_LABELS = {
   named: wording(
-    `(?:${INVOICE}(?: \\([^)]*\\))?|inv|bill|credit|doc(?:ument)?|beleg|re(?=[.-])|rg|rechn|fact|nota) ${NO}`,
+    `(?:${INVOICE}(?: (?:\\([^)]*\\)|for|accompagnatoria|differita|immediata|simplificada))?|inv|bill|credit|doc(?:ument)?|beleg|re(?=[.-])|rg|rechn|fact|nota) ${NO}`,
     `${NO} ${OF}(?:${INVOICE}|doc(?:umento?)?|fact|fatt|fra|piece)`,
     `${INVOICE} (?:ref(?:erence)?|code|serial ${NO})`,
     `ref(?:erence)? ${OF}facture`,
@@ -43,7 +43,7 @@ export const NUMBER_LABELS = {
 
 export const ORDER_LABELS = {
   buyers: wording(
-    `(?:p /? [o0]|purchase order|inkooporder|orden de compra|bon de commande|ordine d acquisto)(?: (?:${NO}|ref(?:erence)?))?`,
+    `(?:p /? [o0](?: / s o)?|purchase order|inkooporder|orden de compra|bon de commande|ordine d acquisto)(?: (?:${NO}|ref(?:erence)?))?`,
     `(?:your|cust(?:omer)?|client|buyer s?|ihre?|kunden|votre|v/|su|s/|uw|vostro|vs) (?:${NO} ${OF})?${ORDER}(?: (?:${NO}|ref(?:erence)?))?`,
   ),
   /** The buyer's order on a trade invoice, but the shop's own on a web order. */
@@ -78,7 +78,7 @@ export const DATE_LABELS = {
   ),
   /** What leads up to the due date in a sentence. */
   deadline: new RegExp(
-    `(?<![a-z])${anyOf('by|before|until|later than|on or (?:just )?(?:after|about)|due(?: on)?|bis(?: sp.testens)?(?: zum)?|sp.testens(?: am| zum)?|wird am|(?:charged|debited|collected) on|(?:avant|tard|echeance) le|(?:antes del?|hasta el)|v[o6]{2}r|uiterlijk(?: op)?|entro(?: il)?')}[^a-z\\d]*$`,
+    `(?<![a-z])${anyOf('by|before|until|later than|on or (?:just )?(?:after|about)|due(?: on)?|bis(?: sp.testens)?(?: zum)?|sp.testens(?: am| zum)?|wird am|(?:charged|debited|collected) on|(?:avant|tard|echeance|reglement ?:?) le|(?:antes del?|hasta el)|v[o6]{2}r|uiterlijk(?: op)?|entro(?: il)?')}[^a-z\\d]*$`,
   ),
   payment: fragment(
     'pay|due|charged|debit|abgebucht|eingezogen|remit|zahl|uberweis|abzug|netto|regle|paie|pag[oaue]|betal|betaal|over te|voldoen|bonific',
@@ -149,7 +149,7 @@ export const FIGURE_LABELS = [
   [
     'paid',
     wording(
-      'paid|deposit|prepay[a-z]*|payments?(?! due)|bezahlt|anzahlung|acomptes?|paye|deja regle|pagado|anticipo|betaald|acconto|pagato|visa|master card|amex',
+      'paid|deposit|prepay[a-z]*|payments?(?! due)|bezahlt|anzahlung|acomptes?|paye|deja regle|pagado|anticipo|betaald|acconto|pagato|visa|master card|amex|american express',
     ),
   ],
   [
@@ -197,7 +197,7 @@ export const COLUMN_HEADS = [
 ] as const;
 
 export const SELLER_LABEL = opening(
-  '(?:(?:invoice|bill|billed|sold) )?from|seller|vendor|supplier|exporter|(?:service )?provider|biller',
+  '(?:(?:invoice|bill|billed|sold) )?from|seller|vendor|supplier|exporter|(?:service )?provider|biller|merchant|issuer|datos del emisor',
   'verkaufer|lieferant|rechnungssteller|vendeur|fournisseur|emetteur|proveedor|vendedor|emisor|leverancier|verkoper|fornitore|cedente|mittente',
 );
 export const SHIPPER_LABEL = opening('shipper|ship(?:ped)? from|consignor');

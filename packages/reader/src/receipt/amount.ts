@@ -7,7 +7,7 @@ type Role = 'ignored' | 'change' | 'rounding' | 'subtotal' | 'final' | 'tax' | '
 /** Tried in order against a row's letters, without spaces, since OCR places those badly. */
 const LABELS: [Role, RegExp][] = [
   ['ignored', /saving|saved|points|reward|suggest|total(?:qty|quant|item|disc)|^discount/],
-  ['change', /c[hi]{1,2}ange|ruckgeld|zuruck|rendu|arendre|cambio|devolucion|resto$|wisselgeld|terug/],
+  ['change', /c[hi]{1,2}ange|ruckgeld|zuruck|rendu|arendre|cambio|devolucion|resto$|wisselgeld|terug|^cg(?:rm)?\d?$/],
   ['cash', /tender|paidamount|amountpaid|received|acc.pted|entregado|contante|^geg/],
   ['subtotal', /sub.?[ti][oau0][ti]a|soustotal|zwischensumme|excl|totalht|netto(?!ta)|before/],
   [
@@ -17,7 +17,7 @@ const LABELS: [Role, RegExp][] = [
   ['rounding', /round|arrondi|afronding/],
   ['tax', /^(?!.*(?:incl|with)).*(?:tax|gst|vat|mwst|tva|btw|\biva)|^(?:gst|vat|tax).*incl|includes/],
   ['tip', /^tip(?![a-z]{3})|gratuity|trinkgeld|pourboire|propina/],
-  ['total', /[ti][oau0][ti]a[l1]|tota[ia]|summe|gesamt|betrag|montant|importe|a[mn]ount|amt|balance/],
+  ['total', /[ti][oau0][ti]a[l1]|tota[ia]|summe|gesamt|betrag|montant|importe|a[mn]ount|amt|balance|^t?tl(?:rm)?\d?$/],
   ['cash', /cash(?!ier)|paid|payment|^bar|gegeben|especes|efectivo|contant/],
   [
     'card',

@@ -29,16 +29,20 @@ const inCaseOf = (read: string, meant: string) =>
  * a word that fell in two, and a letter in a word of which OCR was not certain. A logo is never read for certain.
  */
 export function respell(name: string, own: Word[], elsewhere: Word[], isLogo: boolean): string {
-  const known = new Set([...lettersIn(elsewhere.filter(isClearWord)), ...NAME_WORDS]);
-  const certain = isLogo ? [] : lettersIn(own.filter(isClearWord));
+  const printed = lettersIn(elsewhere.filter(isClearWord));
+  const known = new Set([...printed, ...NAME_WORDS]);
+  const certain = lettersIn(own.filter(isClearWord));
   const whole = name.replace(/(?<=(\p{L}+)) (?=(\p{L}+))/gu, (space, first: string, second: string) =>
     NAME_WORDS.includes(fold(first + second)) && !known.has(fold(second)) ? '' : space,
   );
   return whole.replace(/\p{L}{5,}/gu, (word) => {
     const read = fold(word);
-    if (known.has(read) || certain.includes(read)) return word;
+    if (known.has(read)) return word;
+    // "Grocers" is no slip for "grocery".
+    const common = NAME_WORDS.filter((other) => !other.startsWith(read.slice(0, -1)));
+    const sources = certain.includes(read) ? (isLogo ? printed : []) : [...printed, ...common];
     const slips = (other: string) => (read.length >= 8 && NAME_WORDS.includes(other) ? 2 : 1);
-    const [meant] = [...known]
+    const [meant] = sources
       .filter((other) => other.length === read.length && distance(other, read) <= slips(other))
       .sort((a, b) => distance(a, read) - distance(b, read));
     return meant ? inCaseOf(word, meant) : word;

@@ -38,7 +38,7 @@ const SPELLED = [
   String.raw`(?<!\d)(?<year>(?:19|20)\d{2})(?<mark>[-/.])(?<month>\d{1,2})\k<mark>(?<day>\d{1,2})(?=\D|$|\d{1,2}:\d{2})`,
   String.raw`(?<!\d)${DAY}${GAP}(?:de ?|of )?${MONTH}${GAP}(?:del? ?)?${YEAR}`,
   // "Wall plug 1.00" and "Set 2.50" are goods with their prices.
-  String.raw`${MONTH}${GAP}(?!(?<= )\d\d?[.,]\d\d(?!\d))${DAY}(?:[ .,/'-]{1,3}|(?=20\d\d))${YEAR}`,
+  String.raw`${MONTH}${GAP}(?!(?<= )\d\d?[.,]\d\d(?!\d| \d\d?:))${DAY}(?:[ .,/'-]{1,3}|(?=20\d\d))${YEAR}`,
 ].map((source) => new RegExp(source, 'g'));
 const NUMERIC = new RegExp(
   String.raw`(?<!\d|\d[-/.])(?<first>\d{1,2}) ?(?<mark>[-/.]) ?(?<second>\d{1,2}) ?\k<mark> ?${YEAR}(?![-/]\d{3})`,

@@ -77,6 +77,16 @@ describe('sums', () => {
     expect(found.lines).toMatchObject([{ qty: 4, unitPrice: 25 }]);
   });
 
+  it('add up the taxes that a hotel lists night by night', () => {
+    const night = `
+    Room                                                      189.00
+    State tax                                                  11.34
+    City tax                                                   15.62`;
+    const found = read(`${night.repeat(3)}
+                                                 Total        647.88`);
+    expect(found).toMatchObject({ total: 647.88, tax: 80.88 });
+  });
+
   it('say what is left to pay after a deposit', () => {
     const found = read(`${TABLE}
                                                  Total        120.00
