@@ -1,6 +1,8 @@
 // The one path that every change takes.
+import type { Permission } from '@payables/domain';
 import type { Database } from './database/open.ts';
 import { broken } from './errors.ts';
+import { authorize, type Caller, stillSignedIn } from './http/authenticate.ts';
 import { type CompanyScope, type Member, openScope, type Scope } from './scope.ts';
 import type { Services } from './services.ts';
 
@@ -68,13 +70,16 @@ export async function once<Result>(
   return answer;
 }
 
+/** The caller is read again under the lock, so a write never rests on a role, limit or session that has ended. */
 export const write = <Result>(
   services: Services,
-  user: Member,
+  caller: Caller & Member,
+  access: Permission,
   attempt: Attempt | null,
   work: (tx: Tx) => Promise<Result>,
 ) =>
   services.db.transaction().execute(async (trx) => {
-    const tx = await lockCompany(services, trx, user.companyId, user);
-    return once(services, trx, attempt, () => work(tx));
+    const locked = await lockCompany(services, trx, caller.companyId, null);
+    const user = authorize(await stillSignedIn(trx, caller), access);
+    return once(services, trx, attempt, () => work({ ...locked, user }));
   });

@@ -8,7 +8,7 @@ import { isMember } from '#platform/scope';
 import type { Services } from '#platform/services';
 import { lockCompany } from '#platform/write';
 import { findLink, useUpLink } from './links.ts';
-import { checkPassword, forgetGuesses, hashNewPassword } from './passwords.ts';
+import { checkPassword, forgetGuesses, hashNewPassword, holdPassword } from './passwords.ts';
 import { readUser, toUser } from './queries.ts';
 import { startSession } from './sessions.ts';
 
@@ -19,20 +19,23 @@ async function recordChange(services: Services, trx: Database, user: UserRow, ac
   return tx;
 }
 
-/** Also ends every way in that was open before: reset links, and all sessions but `keptSessionId`. */
+/** Also ends every way in that was open before: reset links for or by them, and all sessions but `keptSessionId`. */
 async function storePassword(trx: Database, userId: string, passwordHash: string, keptSessionId = '') {
   await trx.updateTable('users').set({ passwordHash }).where('id', '=', userId).execute();
-  await trx.deleteFrom('oneTimeLinks').where('userId', '=', userId).execute();
+  const resetLinks = trx.deleteFrom('oneTimeLinks').where('purpose', '=', 'reset');
+  await resetLinks.where((link) => link('userId', '=', userId).or('createdBy', '=', userId)).execute();
   await trx.deleteFrom('sessions').where('userId', '=', userId).where('id', '!=', keptSessionId).execute();
 }
 
 export async function changePassword(services: Services, caller: Caller, currentPassword: string, password: string) {
   // 422 rather than 401, which would make the app refresh its session and send the guess again.
-  if (!(await checkPassword(services, caller.email, currentPassword)))
-    throw broken('wrong_password', 'This is not your current password.', 'currentPassword');
+  const wrong = () => broken('wrong_password', 'This is not your current password.', 'currentPassword');
+  const checked = await checkPassword(services, caller.email, currentPassword);
+  if (!checked) throw wrong();
   const passwordHash = await hashNewPassword(password);
   await services.db.transaction().execute(async (trx) => {
     await recordChange(services, trx, caller, 'user.password_changed', `${caller.name} changed their password.`);
+    if (!(await holdPassword(trx, checked))) throw wrong();
     await storePassword(trx, caller.id, passwordHash, caller.sessionId);
   });
   return toUser(caller);

@@ -3,7 +3,7 @@ import { audit } from '#platform/audit';
 import { queueMail } from '#platform/mail/queue';
 import { isMember } from '#platform/scope';
 import type { Services } from '#platform/services';
-import { type Tx, write } from '#platform/write';
+import { type Tx, writeUnattended } from '#platform/write';
 import { issueLink } from './links.ts';
 
 const RESET_MAIL = 'password_reset';
@@ -22,7 +22,8 @@ const wasJustMailed = ({ db, services, user }: Tx) =>
 export async function mailResetLink(services: Services, email: string) {
   const user = await services.db.selectFrom('users').selectAll().where('email', '=', email).executeTakeFirst();
   if (!services.settings.smtpUrl || !user?.active || !isMember(user)) return;
-  await write(services, user, null, async (tx) => {
+  await writeUnattended(services, user.companyId, async (locked) => {
+    const tx = { ...locked, user };
     if (await wasJustMailed(tx)) return;
     const { url } = await issueLink(tx, 'reset', { userId: user.id });
     await queueMail(tx, {
@@ -37,6 +38,6 @@ export async function mailResetLink(services: Services, email: string) {
       ].join('\n\n'),
     });
     const summary = `A password reset link was emailed to ${user.name}, on a request from the sign-in page.`;
-    await audit({ ...tx, user: null }, { refType: 'user', refId: user.id, action: 'user.reset_link_issued', summary });
+    await audit(locked, { refType: 'user', refId: user.id, action: 'user.reset_link_issued', summary });
   });
 }

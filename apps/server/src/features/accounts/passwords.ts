@@ -1,6 +1,8 @@
 // Hashing is slow on purpose, so call these outside any transaction.
 import { hash, verify } from '@node-rs/argon2';
 import { addMinutes } from '@payables/domain';
+import type { Database } from '#platform/database/open';
+import type { UserRow } from '#platform/database/tables/index';
 import { broken, Refusal } from '#platform/errors';
 import type { Services } from '#platform/services';
 
@@ -38,6 +40,19 @@ async function countGuess({ db, clock }: Services, email: string) {
   const message = `Too many wrong passwords. Try again in ${LOCK_MINUTES} minutes.`;
   throw new Refusal(429, [{ code: 'too_many_attempts', message }]);
 }
+
+/**
+ * Locks the user's row if the password that was checked is still theirs. Checking is slow, and whoever knows the old
+ * password must not get in behind a change of it.
+ */
+export const holdPassword = (trx: Database, { id, passwordHash }: UserRow) =>
+  trx
+    .updateTable('users')
+    .set({ passwordHash })
+    .where('id', '=', id)
+    .where('passwordHash', '=', passwordHash)
+    .returningAll()
+    .executeTakeFirst();
 
 export const forgetGuesses = ({ db }: Services, email: string) =>
   db.deleteFrom('signInFailures').where('email', '=', email).execute();

@@ -34,7 +34,7 @@ export const payingRoutes: Route[] = [
     async run({ services, caller }, { body }) {
       const user = await reauthorize(services, caller, body.password);
       const pinHash = await hashPin(await readScope(services, user.companyId, user), body.pin);
-      return write(services, user, null, (tx) => setPin(tx, pinHash));
+      return write(services, user, 'member', null, (tx) => setPin(tx, pinHash));
     },
   }),
   personal({
@@ -45,7 +45,7 @@ export const payingRoutes: Route[] = [
     response: staffBankSchema,
     async run({ services, caller }, { body }) {
       const user = await reauthorize(services, caller, body.password);
-      return write(services, user, null, (tx) => enterOwnBank(tx, body.bankCode, body.accountNumber));
+      return write(services, user, 'member', null, (tx) => enterOwnBank(tx, body.bankCode, body.accountNumber));
     },
   }),
 ];

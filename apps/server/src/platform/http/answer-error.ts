@@ -9,7 +9,7 @@ const UNFORESEEN = new Refusal(500, [
   { code: 'server_error', message: 'Something went wrong on the server. Try again.' },
 ]);
 
-function explain(error: FastifyError): Refusal | null {
+function explain(error: FastifyError | Refusal): Refusal | null {
   if (error instanceof Refusal) return error;
   if (hasZodFastifySchemaValidationErrors(error)) {
     const reasons = error.validation.slice(0, MAX_REASONS).map(({ instancePath, message }): Reason => ({
@@ -28,7 +28,7 @@ function explain(error: FastifyError): Refusal | null {
 const refuse = (reply: FastifyReply, { status, message, reasons }: Refusal) =>
   reply.code(status).send({ message, reasons });
 
-export function answerError(error: FastifyError, request: FastifyRequest, reply: FastifyReply) {
+export function answerError(error: FastifyError | Refusal, request: FastifyRequest, reply: FastifyReply) {
   const refusal = explain(error);
   if (refusal) return refuse(reply, refusal);
   // Only the stack: a database error's other fields can quote the row.

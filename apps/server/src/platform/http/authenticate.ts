@@ -1,5 +1,6 @@
 import { can, type Permission } from '@payables/domain';
 import type { FastifyRequest } from 'fastify';
+import type { Database } from '../database/open.ts';
 import type { UserRow } from '../database/tables/index.ts';
 import { forbidden, notSignedIn } from '../errors.ts';
 import { isMember } from '../scope.ts';
@@ -8,21 +9,29 @@ import type { Services } from '../services.ts';
 
 export type Caller = UserRow & { sessionId: string };
 
-/** Read afresh for each request, so that a new role or a deactivation takes effect at once. */
-export async function authenticate({ db, clock }: Services, request: FastifyRequest): Promise<Caller> {
-  const token = /^Bearer (\S+)$/i.exec(request.headers.authorization ?? '')?.[1];
-  if (!token) throw notSignedIn();
-  const caller = await db
+const callers = (db: Database) =>
+  db
     .selectFrom('sessions')
     .innerJoin('users', 'users.id', 'sessions.userId')
     .selectAll('users')
     .select('sessions.id as sessionId')
+    .where('active', '=', 1);
+
+/** Read afresh for each request, so that a new role or a deactivation takes effect at once. */
+export async function authenticate({ db, clock }: Services, request: FastifyRequest): Promise<Caller> {
+  const token = /^Bearer (\S+)$/i.exec(request.headers.authorization ?? '')?.[1];
+  if (!token) throw notSignedIn();
+  return callers(db)
     .where('accessHash', '=', sha256(token))
     .where('accessExpiresAt', '>', clock().toISOString())
-    .executeTakeFirst();
-  if (!caller?.active) throw notSignedIn();
-  return caller;
+    .executeTakeFirstOrThrow(() => notSignedIn());
 }
+
+/** The caller as they stand now. A request is let in before its body arrives, and its sender can hold that back. */
+export const stillSignedIn = (db: Database, { sessionId }: Caller): Promise<Caller> =>
+  callers(db)
+    .where('sessions.id', '=', sessionId)
+    .executeTakeFirstOrThrow(() => notSignedIn());
 
 export function authorize(caller: Caller, permission: Permission) {
   if (!isMember(caller)) throw forbidden('Set up or join a company first.');

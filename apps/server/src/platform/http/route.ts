@@ -8,7 +8,7 @@ import { broken, notFound } from '../errors.ts';
 import { type Member, readScope, type Scope } from '../scope.ts';
 import type { Services } from '../services.ts';
 import { type Attempt, earlierAnswer, once, type Tx, write } from '../write.ts';
-import { authenticate, authorize, type Caller } from './authenticate.ts';
+import { authenticate, authorize, type Caller, stillSignedIn } from './authenticate.ts';
 
 export type Route = (app: FastifyInstance, services: Services) => void;
 
@@ -79,6 +79,9 @@ function define<Path extends string, Query, Body, Answer, Who>(
 const memberWith = (permission: Permission) => async (services: Services, request: FastifyRequest) =>
   authorize(await authenticate(services, request), permission);
 
+const afterBody = ({ db }: Services, caller: Caller, { method }: FastifyRequest) =>
+  method === 'GET' ? caller : stillSignedIn(db, caller);
+
 const scopeOf = (services: Services, user: Member): Promise<Scope> => readScope(services, user.companyId, user);
 
 function attemptOf({ secrets }: Services, userId: string, request: FastifyRequest, content: unknown): Attempt | null {
@@ -100,9 +103,10 @@ export const query = <Path extends string, Query, Body, Answer>(
     run(scope: Scope, input: Input<Path, Query, Body>): Answering<Answer>;
   },
 ) =>
-  define({ method: 'GET', ...route }, memberWith(route.access), async (services, user, input) =>
-    route.run(await scopeOf(services, user), input),
-  );
+  define({ method: 'GET', ...route }, memberWith(route.access), async (services, admitted, input) => {
+    const user = authorize(await afterBody(services, admitted, input.request), route.access);
+    return route.run(await scopeOf(services, user), input);
+  });
 
 type StoredFile = { bytes: Uint8Array | Readable; mediaType: string };
 
@@ -157,9 +161,11 @@ export const command = <Path extends string, Query, Body, Answer, Prepared = und
     const prepared = (route.prepare && (await route.prepare(await scopeOf(services, user), input))) as Prepared;
     const attempt = attemptOf(services, user.id, input.request, prepared ?? input.body);
     if (route.guard && !(attempt && (await earlierAnswer(services.db, attempt)))) {
-      await route.guard(await scopeOf(services, user), input.body, (work) => write(services, user, null, work));
+      await route.guard(await scopeOf(services, user), input.body, (work) =>
+        write(services, user, route.access, null, work),
+      );
     }
-    return write(services, user, attempt, (tx) => route.run(tx, input, prepared));
+    return write(services, user, route.access, attempt, (tx) => route.run(tx, input, prepared));
   });
 
 /** For anyone who is signed in, with a company or not. `transact` locks the caller's row and honours an Idempotency-Key. */
@@ -175,7 +181,8 @@ export const personal = <Path extends string, Query, Body, Answer>(
     ): Answering<Answer>;
   },
 ) =>
-  define(route, authenticate, (services, caller, input) => {
+  define(route, authenticate, async (services, admitted, input) => {
+    const caller = await afterBody(services, admitted, input.request);
     const transact = <Result>(work: (trx: Database) => Promise<Result>) =>
       services.db.transaction().execute(async (trx) => {
         await trx

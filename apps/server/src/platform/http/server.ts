@@ -15,6 +15,8 @@ import { sharedCounting } from './shared-rate-store.ts';
 
 /** An upload past the limit is still read this far, so that the client sees its 413. */
 const DRAINED_UPLOAD_BYTES = 25 * 1024 * 1024;
+/** Time enough for 10 MB at 150 kbit/s. */
+const SLOWEST_REQUEST_MS = 10 * 60_000;
 
 /** A portal link is a credential, so its path is cut short too. */
 const pathOf = ({ url }: { url: string }) => url.replace(/\?.*|(?<=\/portal\/).*/is, '');
@@ -24,6 +26,8 @@ export async function createServer(services: Services, routes: Route[], webFolde
   const app = Fastify({
     trustProxy,
     bodyLimit: 4 * 1024 * 1024,
+    requestTimeout: SLOWEST_REQUEST_MS,
+    frameworkErrors: (_error, request, reply) => answerError(notFound('address'), request, reply),
     // No query, header or body is logged, since links and tokens travel there.
     logger: { level: logLevel, serializers: { req: (request) => ({ method: request.method, url: pathOf(request) }) } },
   });
