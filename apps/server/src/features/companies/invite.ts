@@ -6,7 +6,7 @@ import { broken, forbidden } from '#platform/errors';
 import { queueMail } from '#platform/mail/queue';
 import { sha256 } from '#platform/secrets';
 import type { Tx } from '#platform/write';
-import { endInvites, INVITE_MAIL, mayInvite } from './open-invites.ts';
+import { endInvites, INVITE_MAIL, listOpenInvites, mayInvite } from './open-invites.ts';
 
 function mailInvite(tx: Tx, email: string, role: Role, { token, url, expiresAt }: OneTimeLink) {
   const { company, user } = tx;
@@ -29,6 +29,9 @@ export async function invite(tx: Tx, { email, role, approvalLimit = null }: z.in
     throw forbidden('Only an admin can invite someone who approves or pays, or set a limit.');
   if (await tx.db.selectFrom('users').select('id').where('email', '=', email).executeTakeFirst())
     throw broken('already_member', 'This person is already in your company.', 'email');
+
+  if ((await listOpenInvites(tx)).some((open) => open.email === email && !open.expired && !open.canRevoke))
+    throw forbidden('An admin has invited this person already. Only an admin can replace that invite.');
 
   await endInvites(tx, email);
   const summary = `${email} was invited as ${role}${approvalLimit === null ? '' : `, with a limit of ${approvalLimit}`}.`;

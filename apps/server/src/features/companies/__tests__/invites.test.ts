@@ -31,6 +31,7 @@ test('open invites are listed, and revoked by whoever could have made them', asy
   const [{ id }] = items;
   expect((await firm.payer.try('POST', '/auth/invite', { token: id })).codes).toEqual(['invalid_link']);
   expect((await firm.payer.try('DELETE', `${path}/${id}`)).status).toBe(403);
+  expect((await firm.payer.try('POST', path, { email: 'new@example.test', role: 'clerk' })).status).toBe(403);
   expect((await other.admin.try('DELETE', `/companies/${other.id}/invites/${id}`)).status).toBe(404);
 
   await firm.admin.delete(`${path}/${id}`);
