@@ -1,4 +1,4 @@
-import { type Answer, type BankReport, explainReason, UnreadableReport } from './report.ts';
+import { type Answer, type BankReport, explainReason, statedAmount, UnreadableReport } from './report.ts';
 
 /** A return is an entry followed by a type 99 addenda record, which names the original trace number. */
 export function readAchReturns(text: string): BankReport {
@@ -8,7 +8,7 @@ export function readAchReturns(text: string): BankReport {
     throw new UnreadableReport('This ACH file is cut off: it has no control record.');
   const answers = records.flatMap((record, index): Answer[] => {
     if (!record.startsWith('799')) return [];
-    const amount = Number(records[index - 1]?.slice(29, 39)) / 100;
+    const amount = statedAmount(records[index - 1]?.slice(29, 39) ?? '') / 100;
     return [
       {
         about: 'payment',

@@ -1,5 +1,6 @@
 // ISO 20022 statements (camt.053) and notifications of debits and credits (camt.054).
-import { type Answer, type BankReport, explainReason, UnreadableReport } from './report.ts';
+import { dayText } from '@payables/domain';
+import { type Answer, type BankReport, explainReason, statedAmount, UnreadableReport } from './report.ts';
 import { all, textAt } from './xml.ts';
 
 function isDebit(entry: unknown) {
@@ -9,10 +10,10 @@ function isDebit(entry: unknown) {
   return direction === 'DBIT';
 }
 
-const amountOf = (figure: string | undefined) => (figure ? { amount: Number(figure) } : {});
+const amountOf = (figure: string | undefined) => (figure ? { amount: statedAmount(figure) } : {});
 
 function paidOn(entry: unknown) {
-  const bookedOn = /^\d{4}-\d\d-\d\d/.exec(textAt(entry, 'BookgDt/Dt', 'BookgDt/DtTm') ?? '')?.[0];
+  const bookedOn = dayText.safeParse(textAt(entry, 'BookgDt/Dt', 'BookgDt/DtTm')?.slice(0, 10)).data;
   return { outcome: 'paid', ...(bookedOn && { bookedOn }) } as const;
 }
 

@@ -9,7 +9,9 @@ const LEVELS = [
 ] as const;
 
 /** Any other status settles nothing. */
-const OUTCOMES: Partial<Record<string, Answer['outcome']>> = { ACSC: 'paid', ACCC: 'paid', RJCT: 'failed' };
+const OUTCOMES = new Map<string, Answer['outcome']>(
+  Object.entries({ ACSC: 'paid', ACCC: 'paid', RJCT: 'failed' } as const),
+);
 
 /** A message, batch, transaction, end-to-end or instruction id that the bank has seen before. */
 const REPEATED_ID = /^DU0[1-5]$/;
@@ -30,7 +32,7 @@ export function readStatusReport(document: unknown): BankReport {
         const why = `The bank says that this ${about} was cancelled. Check your statement, then mark it as failed.`;
         report.remarks.push({ reference, why });
       }
-      const outcome = OUTCOMES[status] ?? 'accepted';
+      const outcome = OUTCOMES.get(status) ?? 'accepted';
       report.answers.push({ about, reference, outcome, ...(outcome === 'failed' && refusalOf(node)) });
     }
   }

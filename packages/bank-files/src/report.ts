@@ -23,6 +23,11 @@ export interface BankReport {
 
 export class UnreadableReport extends Error {}
 
+export function statedAmount(figure: string) {
+  if (/^\+?(\d{1,18}(\.\d*)?|\.\d+)$/.test(figure)) return Number(figure);
+  throw new UnreadableReport('An amount in this report is not a number. Download it from the bank again.');
+}
+
 const TAKEN_FOR_DUPLICATE =
   'The bank took this for a duplicate. Check that no first copy was paid before you pay again';
 
@@ -70,4 +75,4 @@ const REASONS: Record<string, string> = {
 };
 
 export const explainReason = (code = '', bankWords = '') =>
-  `${REASONS[code] ?? (bankWords.slice(0, 500) || 'The bank refused the payment')}${code ? ` (${code.slice(0, 35)})` : ''}`;
+  `${Object.hasOwn(REASONS, code) ? REASONS[code] : bankWords.slice(0, 500) || 'The bank refused the payment'}${code ? ` (${code.slice(0, 35)})` : ''}`;

@@ -18,6 +18,7 @@ const NOT_TEXT = 'This is not a text file. Save it as CSV and try again.';
 const SAMPLE_BYTES = 16 * 1024;
 /** chardet scores valid UTF-8 with few accents this low, so that a Latin code page may rank above it. */
 const VALID_UTF8 = 80;
+const MOST_COLUMNS = 500;
 /** Titles and headings are looked for this far down. */
 export const TOP_ROWS = 60;
 
@@ -57,6 +58,7 @@ function split(text: string, delimiter: string, mostRows: number) {
     newline: '\n',
     step({ data, errors }, parser) {
       row++;
+      if (data.length > MOST_COLUMNS) throw new UnreadableFile(`This file has over ${MOST_COLUMNS} columns.`);
       // A stray quotation mark is harmless, unless it draws the next rows into its cell.
       if (errors.some(({ code }) => code === 'MissingQuotes' || data.join('').includes('\n'))) brokenAt = row;
       const cells = data.map(bare);

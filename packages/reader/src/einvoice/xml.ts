@@ -27,7 +27,7 @@ export const first = (node: unknown, path: string): unknown => all(node, path)[0
 
 function contentOf(node: unknown): string | undefined {
   const content = isElement(node) ? node['#text'] : node;
-  return (typeof content === 'string' && content.replace(/\s+/g, ' ').trim()) || undefined;
+  return (typeof content === 'string' && content.replace(/[\s\0]+/g, ' ').trim()) || undefined;
 }
 
 /** The first text at any of the paths. */

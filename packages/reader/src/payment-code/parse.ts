@@ -1,3 +1,4 @@
+import { amountFigure, dayText } from '@payables/domain';
 import { electronicFormatIBAN, isValidIBAN } from 'ibantools';
 
 /** What a payment QR code says. `total` is the amount to pay, which a deposit may have lowered. */
@@ -21,7 +22,7 @@ function parseSwiss(lines: string[]) {
     amount: lines[18],
     currency: lines[19],
     number: number?.replace(/\\(.)/g, '$1'),
-    issueDate: year && `20${year}-${month}-${day}`,
+    issueDate: dayText.safeParse(`20${year}-${month}-${day}`).data,
   };
 }
 
@@ -34,9 +35,11 @@ const parseEpc = (lines: string[]) => ({
 });
 
 export function parsePaymentCode(text: string): PaymentCode | undefined {
-  const lines = text.split(/\r?\n/).map((line) => line.trim());
+  const lines = text.split(/\r?\n/).map((line) => line.replaceAll('\0', '').trim());
   if (lines[0] !== 'SPC' && lines[0] !== 'BCD') return undefined;
   const { amount, ...stated } = lines[0] === 'SPC' ? parseSwiss(lines) : parseEpc(lines);
   const iban = electronicFormatIBAN(stated.iban) ?? '';
-  return isValidIBAN(iban) ? { ...stated, iban, total: Number(amount) || undefined } : undefined;
+  return isValidIBAN(iban)
+    ? { ...stated, iban, total: amountFigure.safeParse(Number(amount)).data || undefined }
+    : undefined;
 }

@@ -49,7 +49,7 @@ export function findAmounts(text: string, mark: DecimalMark = '.'): FoundAmount[
     const { open, minus, before, inner, digits = '', percent, after, close } = match.groups ?? {};
     const [start, end] = [match.index, match.index + match[0].length];
     const parsed = parseDigits(digits, mark);
-    if (!parsed) return [];
+    if (!parsed || !Number.isFinite(parsed.value)) return [];
     const isMoney = parsed.decimals === 2 || Boolean(before ?? after ?? percent);
     const [lead, tail] = [folded.slice(0, start), folded.slice(end)];
     if (!isMoney && (/[a-z#_][-/]?$|\d[-/:]$/.test(lead) || /^[-/:]\d|^[a-z]+\d/.test(tail))) return [];
