@@ -9,9 +9,8 @@ import { linkedPdf, remindBuyers } from '#features/purchase-orders';
 import { type Enclosures, sendWaitingMail } from '#platform/mail/send';
 import { repeat } from '#platform/repeat';
 import type { Services } from '#platform/services';
-import { type Sweep, sweepAll } from '#platform/sweeps';
+import { type Sweep, SWEEP_EVERY_MS, sweepAll } from '#platform/sweeps';
 
-const SWEEP_EVERY_MS = 5 * 60_000;
 const MAIL_EVERY_MS = 1000;
 const MAIL_ALERTS_EVERY_MS = 10_000;
 const READ_EVERY_MS = 500;

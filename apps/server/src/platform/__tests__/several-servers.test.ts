@@ -1,8 +1,10 @@
 import { expect, test } from 'vitest';
-import { useServer } from '#testing';
+import { signUp, useServer } from '#testing';
 import { readSettings } from '../settings.ts';
+import { SWEEP_EVERY_MS, sweepAll } from '../sweeps.ts';
 
-const [direct, proxied] = [
+const [plain, direct, proxied] = [
+  useServer(),
   useServer({ REQUESTS_A_MINUTE: '10' }),
   useServer({ REQUESTS_A_MINUTE: '250', TRUST_PROXY: 'loopback' }),
 ];
@@ -16,6 +18,26 @@ test("one limit holds across servers, for the address that a trusted proxy gives
   expect(await admitted(direct, 30, (n) => `192.0.2.${n}`)).toBe(10);
   expect(await admitted(proxied, 300, () => '192.0.2.1')).toBe(250);
   expect(await admitted(proxied, 5, () => '192.0.2.2')).toBe(5);
+});
+
+test('however many servers sweep, each company is swept once a round', async () => {
+  const founded = [];
+  for (const name of ['Tern', 'Heron', 'Wren']) {
+    const founder = await signUp(plain.url, 'Ada');
+    founded.push((await founder.post('/companies', { name, baseCurrency: 'USD', country: 'US' })).id);
+  }
+  async function round() {
+    const swept = [];
+    const note = async ({ company }) => void swept.push(company.id);
+    await Promise.all([1, 2, 3].map(() => sweepAll(plain.services, [note], (error) => swept.push(error))));
+    return swept.sort();
+  }
+  expect(await round()).toEqual(founded.sort());
+  expect(await round()).toEqual([]);
+  for (const jumpMs of [SWEEP_EVERY_MS, -24 * 3_600_000]) {
+    plain.passMs(jumpMs);
+    expect(await round()).toEqual(founded);
+  }
 });
 
 test.each([

@@ -16,6 +16,7 @@ import { operationTables } from './013-operations.ts';
 import { AUDIT_CHAIN, auditChain } from './017-audit-chain.ts';
 import { receiptCurrency } from './019-receipt-currency.ts';
 import { alertMail } from './020-alert-mail.ts';
+import { sweepClaims } from './021-sweep-claims.ts';
 import { speedIndexes } from './023-speed.ts';
 import { mainAccount } from './024-main-account.ts';
 import { type Engine, script } from './script.ts';
@@ -38,6 +39,7 @@ export const migrationsFor = (engine: Engine, sign: Sign | null = null): Record<
   [AUDIT_CHAIN]: auditChain(engine, sign),
   '019-receipt-currency': script(engine, receiptCurrency),
   '020-alert-mail': script(engine, alertMail),
+  '021-sweep-claims': script(engine, sweepClaims),
   '023-speed': script(engine, speedIndexes(engine)),
   '024-main-account': script(engine, mainAccount),
 });

@@ -21,6 +21,8 @@ export interface CompanyRow extends AuditHead {
   clockOffsetMs: number;
   /** While sending is paused after a restore: when the backup was taken. */
   restoredFrom: string | null;
+  /** When a server last took on the company's sweeps, by the real clock. */
+  sweptAt: string | null;
   createdAt: string;
 }
 

@@ -1,0 +1,1 @@
+export const sweepClaims = ['alter table companies add column sweptAt text'];
