@@ -50,7 +50,12 @@ async function doMainJob(url: string) {
   const order = await firm.order(vendor, [[10, 48.25]]);
   await firm.receive(order, 10);
   const imageId = await firm.clerk.upload(await invoicePicture());
-  const reading = JSON.stringify(await firm.clerk.post('/invoices/extract', { fileKey: imageId }));
+  const read = async (triesLeft: number): Promise<string> => {
+    const { body, codes } = await firm.clerk.try('POST', '/invoices/extract', { fileKey: imageId });
+    // On a busy machine the first reading, which loads the models, can run out of time.
+    return codes.includes('file_slow') && triesLeft > 0 ? read(triesLeft - 1) : JSON.stringify(body);
+  };
+  const reading = await read(2);
   for (const value of ['"AT-2041"', ':482.5', vendor.id])
     assert(reading.includes(value), `${value} is not in ${reading}`);
   const invoice = await firm.approved(vendor, [[10, 48.25]], { order, imageId });

@@ -53,4 +53,4 @@ console.log(
 );
 
 console.log('\n▸ The API tests, each file on two servers that take requests in turn until one is stopped halfway');
-execFileSync('npx', ['vitest', 'run', 'apps/server'], { stdio: 'inherit' });
+execFileSync('npx', ['vitest', 'run', 'apps/server', 'trials/access'], { stdio: 'inherit' });

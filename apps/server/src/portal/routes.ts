@@ -123,15 +123,18 @@ function serveForms(portal: FastifyInstance, services: Services) {
   }
 }
 
+/** Left out of the OpenAPI document. */
+const UNLISTED = { schema: { hide: true } };
+
 export const portalPages = (services: Services) => async (portal: FastifyInstance) => {
   await guardPortal(portal, services);
   for (const [name, file] of Object.entries(FONT_FILES)) {
-    portal.get(`/fonts/${name}`, async (_request, reply) => {
+    portal.get(`/fonts/${name}`, UNLISTED, async (_request, reply) => {
       const bytes = await readFile(new URL(import.meta.resolve(file)));
       return reply.type('font/ttf').header('cache-control', 'public, max-age=604800').send(bytes);
     });
   }
   servePages(portal, services);
   serveForms(portal, services);
-  portal.all('/*', async (_request, reply) => show(reply, 404, unknownPage()));
+  portal.all('/*', UNLISTED, async (_request, reply) => show(reply, 404, unknownPage()));
 };
