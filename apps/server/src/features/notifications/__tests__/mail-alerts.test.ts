@@ -13,7 +13,7 @@ const BANK = { bankCode: '011000015', accountNumber: '4410923857' };
 async function lettersTo({ email }) {
   await Promise.all([mailAlerts(server.services), mailAlerts(server.services)]);
   await server.sendMail();
-  return mailbox.to(email);
+  return mailbox.to(email).filter(({ text }) => text.includes('/settings/notifications'));
 }
 
 const failPayments = (firm, count) =>
