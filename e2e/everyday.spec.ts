@@ -1,3 +1,4 @@
+import type { Route } from '@playwright/test';
 import { button, daysAfter, expect, field, inView, PIXEL, press, see, signIn, tab, test } from './support/index.ts';
 
 const addReceipt = async (person, fields) =>
@@ -125,4 +126,20 @@ test('a corrected receipt becomes an expense, which stays on its form until it h
   expect((await employee.get('/expenses')).items).toMatchObject([
     { status: 'pending', amount: 19.4, fxRate: 1.08, receiptIds: [receipt.id] },
   ]);
+});
+
+test('a receipt that was not read is read on request, and fills the expense that is opened meanwhile', async ({
+  page,
+  firm,
+}) => {
+  const receipt = await addReceipt(firm.clerk, { merchant: null, amount: null });
+  const asked = new Promise<Route>((resolve) => void page.route('**/api/receipts/extract', resolve));
+  await signIn(page, firm.clerk);
+  await page.goto(`/receipt/${receipt.id}`);
+  await press(page, /^Read it from the picture/);
+  await see(page, 'Reading the receipt…');
+  await press(page, /^File as an expense/);
+  await expect(page.getByRole('checkbox', { name: /^Receipt/ })).toBeChecked();
+  await (await asked).fulfill({ json: { merchant: 'Harbour Cafe', amount: 18.4, evidence: {} } });
+  await expect(field(page, 'Amount')).toHaveValue('18.4');
 });

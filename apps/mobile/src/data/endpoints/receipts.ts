@@ -63,8 +63,15 @@ export const receiptArrived =
         if (first && !first.items.some(({ id }) => id === receipt.id)) first.items.unshift(receipt);
       }),
     );
-    void inTurn('reading', () => dispatch(receiptsApi.endpoints.readReceipt.initiate(receipt, { track: false })));
+    void inTurn('reading', () =>
+      dispatch(receiptsApi.endpoints.readReceipt.initiate(receipt, { fixedCacheKey: receipt.id })),
+    );
   };
 
-export const { useReceiptsInfiniteQuery, useReceiptQuery, useUpdateReceiptMutation, useDeleteReceiptMutation } =
-  receiptsApi;
+export const {
+  useReceiptsInfiniteQuery,
+  useReceiptQuery,
+  useReadReceiptMutation,
+  useUpdateReceiptMutation,
+  useDeleteReceiptMutation,
+} = receiptsApi;

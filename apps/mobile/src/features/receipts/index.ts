@@ -1,1 +1,2 @@
 export { ReceiptStrip } from './components/ReceiptStrip';
+export { AmountFields } from './components/AmountFields';

@@ -1,6 +1,6 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { expenseBody, type Expense, type ExpenseBody, type Receipt } from '@payables/domain';
-import { useState } from 'react';
+import { useEffect, useEffectEvent, useState } from 'react';
 import { useForm, useWatch } from 'react-hook-form';
 import { useKeptForm, useMe } from '@/data';
 import { useDraftSaving } from '@/features/approvals';
@@ -47,17 +47,24 @@ export function useExpenseEditor(loaded?: Expense, from?: Receipt) {
   };
   const saving = useDraftSaving(form, { kind: 'expense', isNew: !loaded, store, nameOf: () => 'Expense', leave });
 
-  const toggleReceipt = (receipt: Receipt) => {
-    const changed = { shouldDirty: true };
-    const chosen = receiptIds.includes(receipt.id);
-    form.setValue(
-      'receiptIds',
-      chosen ? receiptIds.filter((id) => id !== receipt.id) : [...receiptIds, receipt.id],
-      changed,
-    );
-    if (chosen || form.getValues('amount') !== undefined) return;
+  const startFrom = (receipt: Receipt) => {
+    if (form.getValues('amount') !== undefined) return;
     for (const [name, value] of Object.entries(toldBy(receipt)))
-      form.setValue(name as keyof ExpenseBody, value, { ...changed, shouldValidate: true });
+      form.setValue(name as keyof ExpenseBody, value, { shouldDirty: true, shouldValidate: true });
+  };
+
+  // A receipt that was captured a moment ago may be read only after the form has opened.
+  const takeReading = useEffectEvent(() => from && receiptIds.includes(from.id) && startFrom(from));
+  const readAmount = from?.amount;
+  useEffect(() => {
+    if (readAmount) takeReading();
+  }, [readAmount]);
+
+  const toggleReceipt = (receipt: Receipt) => {
+    const others = receiptIds.filter((id) => id !== receipt.id);
+    const isChosen = others.length < receiptIds.length;
+    form.setValue('receiptIds', isChosen ? others : [...others, receipt.id], { shouldDirty: true });
+    if (!isChosen) startFrom(receipt);
   };
 
   return {

@@ -1,7 +1,6 @@
 import { type Expense, type Receipt } from '@payables/domain';
 import { useLocalSearchParams } from 'expo-router';
 import { Controller } from 'react-hook-form';
-import { StyleSheet, View } from 'react-native';
 import {
   Card,
   DateField,
@@ -17,9 +16,7 @@ import {
 import { useSettled } from '@/data';
 import { useExpenseQuery } from '@/data/endpoints/expenses';
 import { useReceiptQuery } from '@/data/endpoints/receipts';
-import { ReceiptStrip } from '@/features/receipts';
-import { currencyChoices } from '@/format';
-import { space } from '@/theme';
+import { AmountFields, ReceiptStrip } from '@/features/receipts';
 import { useExpenseEditor } from '../hooks/useExpenseEditor';
 import { CATEGORIES, PAID_BY } from '../wording';
 
@@ -58,16 +55,7 @@ function ExpenseForm({ expense, from }: { expense?: Expense; from?: Receipt }) {
       <ReceiptStrip title="Receipts" chosenIds={editor.receiptIds} onToggle={editor.toggleReceipt} />
       <Card variant="form">
         <PickField control={control} name="category" label="Category" options={categories} />
-        <View style={styles.across}>
-          <NumberField control={control} name="amount" label="Amount" style={styles.wide} />
-          <PickField
-            control={control}
-            name="currency"
-            label="Currency"
-            options={currencyChoices}
-            style={styles.narrow}
-          />
-        </View>
+        <AmountFields control={control} />
         {!!editor.rateHint && (
           <NumberField control={control} name="fxRate" label="Exchange rate" hint={editor.rateHint} />
         )}
@@ -86,9 +74,3 @@ function ExpenseForm({ expense, from }: { expense?: Expense; from?: Receipt }) {
     </Page>
   );
 }
-
-const styles = StyleSheet.create({
-  across: { flexDirection: 'row', gap: space.sm },
-  wide: { flex: 3 },
-  narrow: { flex: 2 },
-});

@@ -3,7 +3,6 @@ import { useLocalSearchParams } from 'expo-router';
 import Paperclip from 'lucide-react-native/icons/paperclip';
 import Trash2 from 'lucide-react-native/icons/trash-2';
 import Wallet from 'lucide-react-native/icons/wallet';
-import { StyleSheet, View } from 'react-native';
 
 import {
   Button,
@@ -12,9 +11,7 @@ import {
   DateField,
   LeaveGuard,
   Loaded,
-  NumberField,
   Page,
-  PickField,
   RoundButton,
   Row,
   SwitchField,
@@ -23,10 +20,10 @@ import {
 import { useMe } from '@/data';
 import { useReceiptQuery } from '@/data/endpoints/receipts';
 import { DocumentView } from '@/features/capture';
-import { currencyChoices } from '@/format';
 import { openRecord } from '@/navigation';
-import { space } from '@/theme';
 
+import { AmountFields } from '../components/AmountFields';
+import { ReadingRow } from '../components/ReadingRow';
 import { useReceiptDetails } from '../hooks/useReceiptDetails';
 
 const PICTURE_HEIGHT = 260;
@@ -55,6 +52,7 @@ function ReceiptDetails({ receipt }: { receipt: Receipt }) {
     >
       <DocumentView fileKeys={[receipt.fileKey]} height={PICTURE_HEIGHT} />
       <Card variant="rows">
+        {receipt.amount === null && <ReadingRow receipt={receipt} />}
         {linkedTo ? (
           <Row
             icon={Paperclip}
@@ -73,16 +71,7 @@ function ReceiptDetails({ receipt }: { receipt: Receipt }) {
       </Card>
       <Card variant="form">
         <TextField control={control} name="merchant" label="Merchant" />
-        <View style={styles.across}>
-          <NumberField control={control} name="amount" label="Amount" style={styles.wide} />
-          <PickField
-            control={control}
-            name="currency"
-            label="Currency"
-            options={currencyChoices}
-            style={styles.narrow}
-          />
-        </View>
+        <AmountFields control={control} />
         <DateField control={control} name="date" label="Date" optional />
         <SwitchField control={control} name="paidByCard" label="Paid by company card" />
       </Card>
@@ -100,9 +89,3 @@ function ReceiptDetails({ receipt }: { receipt: Receipt }) {
     </Page>
   );
 }
-
-const styles = StyleSheet.create({
-  across: { flexDirection: 'row', gap: space.sm },
-  wide: { flex: 3 },
-  narrow: { flex: 2 },
-});
