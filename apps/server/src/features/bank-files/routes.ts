@@ -8,7 +8,7 @@ import {
   paymentRunSchema,
   resolveBody,
 } from '@payables/domain';
-import { presentPayments } from '#features/payments';
+import { gatheringAlerts, presentPayments } from '#features/payments';
 import { requirePin } from '#features/pins';
 import { readPage } from '#platform/database/listing';
 import { command, download, query } from '#platform/http/route';
@@ -63,7 +63,7 @@ export const bankFileRoutes = [
     body: resolveBody,
     response: bankFileSchema,
     guard: requirePin,
-    run: (tx, { params, body }) => resolveBankFile(tx, params.id, body.outcome, body.note),
+    run: (tx, { params, body }) => gatheringAlerts(tx, () => resolveBankFile(tx, params.id, body.outcome, body.note)),
   }),
   download({
     path: '/bank-files/:id/content',
@@ -85,6 +85,6 @@ export const bankFileRoutes = [
     access,
     response: bankReportSchema,
     prepare: (_scope, { request }) => receiveReport(request),
-    run: (tx, _input, report) => importReport(tx, report),
+    run: (tx, _input, report) => gatheringAlerts(tx, () => importReport(tx, report)),
   }),
 ];

@@ -2,8 +2,8 @@
 import { addDays, ANSWER_DAYS, type Day } from '@payables/domain';
 import { notify, peopleWho } from '#platform/notify';
 import type { CompanyTx } from '#platform/write';
+import { alertPayers } from './alerts.ts';
 import { needingAttention } from './filter-payments.ts';
-import { alertPayers } from './record-event.ts';
 
 const CHASES = [
   {

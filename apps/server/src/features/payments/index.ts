@@ -1,3 +1,4 @@
+export { gatheringAlerts } from './alerts.ts';
 export { chasePayments } from './chase-payments.ts';
 export { dropLapsedDiscounts } from './lapsed-discounts.ts';
 export { sumPayments } from './filter-payments.ts';

@@ -2,7 +2,8 @@
 import { type Day, NO_MONEY, spellMoney, sumMoney } from '@payables/domain';
 import type { AllocationRow, PaymentRow } from '#platform/database/tables/index';
 import type { CompanyTx } from '#platform/write';
-import { alertPayers, recordEvent } from './record-event.ts';
+import { alertPayers } from './alerts.ts';
+import { recordEvent } from './record-event.ts';
 import { allocationsOf } from './settlement.ts';
 
 export const lapsedBy = (today: Day, shares: AllocationRow[]) =>

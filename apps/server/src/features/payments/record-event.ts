@@ -1,21 +1,19 @@
-import { dayIn, type Day, type PaymentEvent, spellMoney } from '@payables/domain';
+import { dayIn, type Day, type PaymentEvent } from '@payables/domain';
 import { audit } from '#platform/audit';
 import { loadRow, updateRow } from '#platform/database/batch';
 import { fromJson, toJson } from '#platform/database/json';
 import type { PaymentRow } from '#platform/database/tables/index';
 import { newId } from '#platform/ids';
 import { withdrawMail } from '#platform/mail/queue';
-import { notify, peopleWho } from '#platform/notify';
 import type { CompanyScope } from '#platform/scope';
 import type { CompanyTx } from '#platform/write';
+import { alertPayers, describePayment } from './alerts.ts';
 import { mailRemittance } from './remittance-mail.ts';
 import { settleSources } from './settlement.ts';
 
 export const loadPayment = (scope: CompanyScope, id: string) => loadRow(scope, 'payments', id, 'payment');
 
 export const hasEvent = (payment: PaymentRow, id: string) => fromJson(payment.events).some((event) => event.id === id);
-
-const describe = ({ amount, currency, payeeName }: PaymentRow) => `${spellMoney(amount, currency)} to ${payeeName}`;
 
 /** Every change to a payment goes through here: onto its timeline, into the audit log, and on to its sources. */
 export async function recordEvent(
@@ -30,25 +28,13 @@ export async function recordEvent(
     refType: 'payment',
     refId: payment.id,
     action: event.type,
-    summary: `${describe(payment)}: ${event.summary}`,
+    summary: `${describePayment(payment)}: ${event.summary}`,
   });
   if (changes.status || changes.disputed !== undefined) await settleSources(tx, payment.id);
   const changed = { ...payment, ...changes, events };
   if (changed.status === 'paid' && payment.status !== 'paid') await mailRemittance(tx, changed);
   if (changes.status === 'failed') await withdrawMail(tx, [payment.id]);
   return changed;
-}
-
-/** News from the bank is news to whoever uploaded it too, so nobody is left out. */
-export async function alertPayers(tx: CompanyTx, payment: PaymentRow, kind: string, title: string, detail = '') {
-  const people = kind === 'payment.paid' ? [payment.createdBy] : await peopleWho(tx, 'treasury');
-  await notify({ ...tx, user: null }, people, {
-    kind,
-    title,
-    refType: 'payment',
-    refId: payment.id,
-    body: `${describe(payment)}. ${detail}`.trim(),
-  });
 }
 
 export interface BankAnswer {
@@ -70,7 +56,10 @@ export async function hearAnswer(
   const record = (summary: string, changes: Partial<PaymentRow> = {}) =>
     recordEvent(tx, payment, { id, type: `payment.${outcome}`, summary }, { answered: 1, ...changes });
 
-  if (outcome === 'accepted') return record('The bank accepted it, and has not paid it yet');
+  if (outcome === 'accepted')
+    return record(
+      `The bank accepted it${payment.status === 'paid' || payment.status === 'failed' ? ' earlier' : ', and has not paid it yet'}`,
+    );
   if (outcome === payment.status)
     return record(`The bank confirmed that it ${outcome === 'paid' ? 'was paid' : 'failed'}`);
   if (outcome === 'failed') {

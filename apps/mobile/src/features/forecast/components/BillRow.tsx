@@ -1,5 +1,5 @@
 import { StyleSheet, View } from 'react-native';
-import { Copy, Pill, type PillProps, Tap } from '@/components';
+import { Card, Copy, Pill, type PillProps } from '@/components';
 import { formatAmount, formatCount, formatDay } from '@/format';
 import { space } from '@/theme';
 import type { Plan } from '../hooks/usePlan';
@@ -18,7 +18,7 @@ export function BillRow({
   if (payment?.lost) pills.push({ tone: 'waiting', label: `Loses ${money(payment.lost)}` });
   if (payment?.daysLate) pills.push({ tone: 'bad', label: `${formatCount(payment.daysLate, 'day')} late` });
   return (
-    <Tap onPress={onPress} style={styles.row}>
+    <Card onPress={onPress} style={styles.row}>
       <View style={styles.line}>
         <Copy variant="label" style={styles.name}>
           {bill.vendorName}
@@ -42,12 +42,12 @@ export function BillRow({
           ))}
         </View>
       )}
-    </Tap>
+    </Card>
   );
 }
 
 const styles = StyleSheet.create({
-  row: { paddingHorizontal: space.lg, paddingVertical: space.md },
+  row: { gap: 0, paddingVertical: space.md },
   line: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'baseline', columnGap: space.md },
   name: { flexGrow: 1, flexShrink: 1, flexBasis: 140 },
   pills: { flexDirection: 'row', flexWrap: 'wrap', gap: space.xs, marginTop: space.xs },

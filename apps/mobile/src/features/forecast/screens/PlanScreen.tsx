@@ -4,14 +4,14 @@ import CalendarCheck from 'lucide-react-native/icons/calendar-check';
 import Sparkles from 'lucide-react-native/icons/sparkles';
 import Undo2 from 'lucide-react-native/icons/undo-2';
 import { useWindowDimensions, View } from 'react-native';
-import { BalanceCurve, Button, Card, Copy, Empty, LeaveGuard, Loaded, Page, RoundButton, Section } from '@/components';
+import { BalanceCurve, Button, Copy, LeaveGuard, Loaded, Page, PagedList, RoundButton, Section } from '@/components';
 import { usePlanningQuery } from '@/data/endpoints/forecast';
 import { goBack } from '@/navigation';
 import { space } from '@/theme';
 import { BillRow } from '../components/BillRow';
 import { PayDateSheet } from '../components/PayDateSheet';
 import { PlanEffects, PlanVerdict } from '../components/PlanEffects';
-import { usePlan } from '../hooks/usePlan';
+import { type Plan, usePlan } from '../hooks/usePlan';
 
 const TITLE = 'Plan pay dates';
 /** From this height, at the usual text size, the curve stays in view while the invoices scroll. */
@@ -20,7 +20,7 @@ const ROOMY = 700;
 export function PlanScreen() {
   const { accountId } = useLocalSearchParams<{ accountId?: string }>();
   const query = usePlanningQuery({ accountId });
-  if (query.data) return <Planner planning={query.data} isOfAccount={!!accountId} />;
+  if (query.data) return <Planner planning={query.data} isOfAccount={!!accountId} refetch={query.refetch} />;
   return (
     <Page title={TITLE}>
       <Loaded query={query}>{() => null}</Loaded>
@@ -28,7 +28,13 @@ export function PlanScreen() {
   );
 }
 
-function Planner({ planning, isOfAccount }: { planning: Planning; isOfAccount: boolean }) {
+interface Props {
+  planning: Planning;
+  isOfAccount: boolean;
+  refetch: () => unknown;
+}
+
+function Planner({ planning, isOfAccount, refetch }: Props) {
   const plan = usePlan(planning);
   const { outcome, rows, runs, editing } = plan;
   const { currency } = planning;
@@ -47,9 +53,28 @@ function Planner({ planning, isOfAccount }: { planning: Planning; isOfAccount: b
     </>
   );
   const suggest = { label: 'Suggest a plan', icon: Sparkles, onPress: plan.suggest };
+  const intro = (
+    <>
+      {!isRoomy && picture}
+      <PlanVerdict plan={plan} currency={currency} />
+      {rows.length > 0 && (
+        <Section
+          title="Approved invoices"
+          action={hasPlan && !plan.isSuggested && <Button {...suggest} variant="text" size="small" />}
+        >
+          <Copy variant="small" muted>
+            Tap one to try another date. Nothing is paid until you schedule it.
+            {planning.isPartial && ' These are the largest, and those with the best discounts.'}
+          </Copy>
+        </Section>
+      )}
+    </>
+  );
   return (
     <Page
       title={TITLE}
+      scroll={false}
+      shows={planning}
       actions={hasPlan && <RoundButton icon={Undo2} label="Clear the plan" onPress={plan.reset} />}
       header={isRoomy && picture}
       footer={
@@ -68,31 +93,18 @@ function Planner({ planning, isOfAccount }: { planning: Planning; isOfAccount: b
         )
       }
     >
-      {!isRoomy && picture}
-      <PlanVerdict plan={plan} currency={currency} />
-      {rows.length === 0 ? (
-        <Empty
-          icon={CalendarCheck}
-          title="Nothing left to plan"
-          message={`Invoices appear here from when they are approved until they are scheduled${isOfAccount ? ', under the main account of their currency' : ''}.`}
-          action={{ label: 'Back to the forecast', onPress: goBack }}
-        />
-      ) : (
-        <Section
-          title="Approved invoices"
-          action={hasPlan && !plan.isSuggested && <Button {...suggest} variant="text" size="small" />}
-        >
-          <Copy variant="small" muted>
-            Tap one to try another date. Nothing is paid until you schedule it.
-            {planning.isPartial && ' These are the largest, and those with the best discounts.'}
-          </Copy>
-          <Card variant="rows">
-            {rows.map((row) => (
-              <BillRow key={row.bill.id} {...row} currency={currency} onPress={() => plan.setEditing(row.bill)} />
-            ))}
-          </Card>
-        </Section>
-      )}
+      <PagedList<Plan['rows'][number]>
+        query={{ data: rows, refetch }}
+        keyOf={({ bill }) => bill.id}
+        header={intro}
+        renderItem={(row) => <BillRow {...row} currency={currency} onPress={() => plan.setEditing(row.bill)} />}
+        empty={{
+          icon: CalendarCheck,
+          title: 'Nothing left to plan',
+          message: `Invoices appear here from when they are approved until they are scheduled${isOfAccount ? ', under the main account of their currency' : ''}.`,
+          action: { label: 'Back to the forecast', onPress: goBack },
+        }}
+      />
       {editing && <PayDateSheet bill={editing} plan={plan} planning={planning} />}
       <LeaveGuard when={plan.isUnsaved} />
     </Page>

@@ -1,11 +1,14 @@
 import { useState } from 'react';
-import { Button, Card, Copy, Notice, Pair, Row, Sheet, TotalBar } from '@/components';
+import { Button, Card, Copy, Notice, Pair, Row, Sheet, TotalBar, useFirstFew } from '@/components';
 import { formatAmount, formatCount, formatDay } from '@/format';
 import type { PinAction } from '../hooks/usePinEntry';
 import type { Review } from '../hooks/useRunReview';
 import type { PlannedPayment } from '../runPlan';
 import { wayOf } from '../wording';
 import { PinPad } from './PinPad';
+
+/** Drawing a run of 500 in one go would hold the sheet up. */
+const LISTED_AT_ONCE = 50;
 
 function describe({ order, payable }: PlannedPayment) {
   const count = order.sourceIds.length;
@@ -19,6 +22,7 @@ function describe({ order, payable }: PlannedPayment) {
 export function ReviewSheet({ review, onPin, onClose }: { review: Review; onPin: PinAction; onClose: () => void }) {
   const [agreed, setAgreed] = useState(false);
   const { payments, account, total, saving, credited, balanceAfter } = review;
+  const [listed, showMore] = useFirstFew(payments, LISTED_AT_ONCE, 'payments');
   const money = (amount: number) => formatAmount(amount, account.currency);
   const title = payments.length > 0 ? `Confirm ${formatCount(payments.length, 'payment')}` : 'Confirm credits';
   if (agreed) {
@@ -52,7 +56,7 @@ export function ReviewSheet({ review, onPin, onClose }: { review: Review; onPin:
         <Notice tone="good" message="Credit notes cover all of it, so no money leaves." />
       ) : (
         <Card variant="rows">
-          {payments.map((payment) => (
+          {listed.map((payment) => (
             <Row
               key={payment.payable.id}
               title={payment.payable.payeeName}
@@ -60,6 +64,7 @@ export function ReviewSheet({ review, onPin, onClose }: { review: Review; onPin:
               note={describe(payment)}
             />
           ))}
+          {showMore}
         </Card>
       )}
     </Sheet>

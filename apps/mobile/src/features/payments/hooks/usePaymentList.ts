@@ -10,8 +10,10 @@ export function usePaymentList() {
   const params = useLocalSearchParams<{ status?: string; attention?: string; bankFileId?: string }>();
   const [search, setSearch] = useState('');
   const q = useDeferredValue(search).trim() || undefined;
-  const status = PAYMENT_STATUSES.find((known) => known === params.status);
   const attention = PAYMENT_ATTENTIONS.find((known) => known === params.attention);
+  // An alert about many payments names either a plight or a status.
+  const named = attention ? params.status : (params.status ?? params.attention);
+  const status = PAYMENT_STATUSES.find((known) => known === named);
   const query = usePaymentsInfiniteQuery({ status, attention, bankFileId: params.bankFileId, q }, POLLING);
   const { user, company } = useMe();
   return {

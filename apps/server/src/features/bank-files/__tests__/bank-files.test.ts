@@ -159,6 +159,7 @@ async function batchTo(...ibans) {
   const content = String(await firm.payer.get(`/bank-files/${id}/content`));
   const payments = async () => (await firm.payer.get(`/payments?bankFileId=${id}`)).items.toReversed();
   return {
+    firm,
     report: reportTo(firm),
     payments,
     statuses: async () => (await payments()).map(({ status }) => status),
@@ -257,4 +258,14 @@ test('a transfer too large for ACH is refused by name, and nothing is stored', a
     { code: 'too_large', message: expect.stringMatching(/99,999,999.99.*Shipyard/) },
   ]);
   expect((await firm.payer.get('/payments')).items).toEqual([]);
+});
+
+test.each([
+  [2, ['payment', 'payment']],
+  [11, ['payments']],
+])('a refused batch of %i raises alerts about %j', async (count, about) => {
+  const { firm, report, batchIds } = await batchTo(...Array(count).fill(FRENCH));
+  await report(status(`<OrgnlPmtInfId>${batchIds[0]}</OrgnlPmtInfId><PmtInfSts>RJCT</PmtInfSts>`));
+  const alerts = (await firm.payer.get('/notifications')).items.filter(({ kind }) => kind === 'payment.failed');
+  expect(alerts.map(({ refType }) => refType)).toEqual(about);
 });
