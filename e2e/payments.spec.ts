@@ -35,12 +35,14 @@ test('acceptance 6: a transfer for today goes from processing to paid, and so do
   page,
   firm,
 }) => {
-  await firm.payer.put('/demo/provider', { outcome: 'succeed' });
+  await firm.payer.put('/demo/provider', { outcome: 'silent' });
   const invoice = await reachPinPad(page, firm);
   await enterPin(page, '000000');
   await expect(page.getByRole('alert').filter({ hasText: 'PIN' })).toBeVisible();
   await enterPin(page);
   await see(page, 'Processing');
+  const [{ id }] = (await firm.payer.get('/payments')).items;
+  await firm.payer.post(`/demo/payments/${id}/events`, { id: 'settled', type: 'payment.paid' });
   await see(page, 'Paid');
   await page.getByRole('button', { name: invoice.number }).click();
   await see(page, 'Payment paid');
