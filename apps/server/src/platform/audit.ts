@@ -2,6 +2,8 @@ import { type Activity, foldText } from '@payables/domain';
 import { headAt, linkAfter, type Unchained } from './audit-chain.ts';
 import { batched } from './database/batch.ts';
 import { toJson } from './database/json.ts';
+import { prepared } from './database/prepared.ts';
+import { insertRows } from './database/rows.ts';
 import type { AuditHead } from './database/tables/index.ts';
 import { newId } from './ids.ts';
 import type { CompanyTx } from './write.ts';
@@ -19,25 +21,25 @@ export interface AuditEntry {
 /** As either engine gives it back, which is what must be sealed: with no NUL and no half of a surrogate pair. */
 const storable = (text: string) => Buffer.from(text).toString().replaceAll('\0', '');
 
+const moveHead = prepared((db, { from, auditLength, auditHead }: AuditHead & { from: string }) =>
+  db.updateTable('companies').set({ auditLength, auditHead }).where('auditHead', '=', from).returning('id'),
+);
+
 /**
  * Moves the company's head on past these entries. The head came with the company's lock, so this is one statement,
  * unless a savepoint was rolled back or another scope of the same transaction has written since.
  */
-async function takeNextLinks({ db, company, services }: CompanyTx, entries: readonly Unchained[]) {
+async function takeNextLinks(tx: CompanyTx, entries: readonly Unchained[]) {
+  const { db, company, services } = tx;
   const { sign } = services.secrets;
   for (;;) {
     let head: AuditHead = company;
     const rows = entries.map((entry) => {
       const link = linkAfter(sign, company.id, head, entry);
       head = headAt(sign, link);
-      return { ...entry, ...link };
+      return Object.assign({}, entry, link);
     });
-    const { numUpdatedRows } = await db
-      .updateTable('companies')
-      .set(head)
-      .where('auditHead', '=', company.auditHead)
-      .executeTakeFirstOrThrow();
-    if (numUpdatedRows > 0) {
+    if ((await moveHead(tx, { from: company.auditHead, ...head })).length > 0) {
       Object.assign(company, head);
       return rows;
     }
@@ -48,18 +50,16 @@ async function takeNextLinks({ db, company, services }: CompanyTx, entries: read
   }
 }
 
-const append = batched(async (tx: CompanyTx, entries: readonly Unchained[]) => {
-  const rows = await takeNextLinks(tx, entries);
-  await tx.db.insertInto('auditLog').values(rows).execute();
-  return rows;
-});
+const append = batched(async (tx: CompanyTx, entries: readonly Unchained[]) =>
+  insertRows(tx, 'auditLog', await takeNextLinks(tx, entries)),
+);
 
 export async function audit(tx: CompanyTx, { changes = [], ...entry }: AuditEntry): Promise<Activity> {
   const [userName, summary] = [storable(tx.user?.name ?? 'Payables'), storable(entry.summary)];
-  const activity = { ...entry, id: newId(), at: tx.now, userId: tx.user?.id ?? null, userName, summary };
-  const row = { ...activity, changes: toJson(changes), searchText: foldText(`${userName} ${entry.action} ${summary}`) };
+  const activity = { id: newId(), at: tx.now, userId: tx.user?.id ?? null, userName, ...entry, summary };
+  const row = { changes: toJson(changes), searchText: foldText(`${userName} ${entry.action} ${summary}`), ...activity };
   await append(tx, row);
-  return { ...activity, changes };
+  return { changes, ...activity };
 }
 
 type Plain = string | number | boolean | null | undefined;

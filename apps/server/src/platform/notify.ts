@@ -1,4 +1,5 @@
 import { can, type Notification, type Permission } from '@payables/domain';
+import { insertRows } from './database/rows.ts';
 import { newId } from './ids.ts';
 import type { CompanyTx } from './write.ts';
 
@@ -12,12 +13,13 @@ const MAILED_KINDS = new Set([
 ]);
 
 /** Alerts each of these people once, except the one who is acting. */
-export async function notify({ db, user, now, services }: CompanyTx, userIds: readonly string[], alert: Alert) {
+export async function notify(tx: CompanyTx, userIds: readonly string[], alert: Alert) {
+  const { user, now, services } = tx;
   const toMail = services.settings.smtpUrl && MAILED_KINDS.has(alert.kind) ? (1 as const) : null;
   const rows = [...new Set(userIds)]
     .filter((userId) => userId !== user?.id)
-    .map((userId) => ({ ...alert, id: newId(), userId, read: 0 as const, toMail, at: now }));
-  if (rows.length > 0) await db.insertInto('notifications').values(rows).execute();
+    .map((userId) => ({ id: newId(), userId, read: 0 as const, toMail, at: now, ...alert }));
+  await insertRows(tx, 'notifications', rows);
 }
 
 export const peopleWho = async ({ people }: CompanyTx, permission: Permission) =>

@@ -1,7 +1,9 @@
 import { type Day, dayIn, type Role } from '@payables/domain';
 import { type CompanyDb, scopeToCompany } from './database/company-scope.ts';
 import type { Database } from './database/open.ts';
+import { prepared, preparedUnscoped } from './database/prepared.ts';
 import type { CompanyRow, UserRow } from './database/tables/index.ts';
+import { notFound } from './errors.ts';
 import type { Services } from './services.ts';
 
 export type Member = UserRow & { companyId: string; role: Role };
@@ -26,6 +28,11 @@ export interface Scope extends CompanyScope {
 
 export const isMember = (user: UserRow): user is Member => user.companyId !== null && user.role !== null;
 
+const findCompany = preparedUnscoped((db, { id }: { id: string }) =>
+  db.selectFrom('companies').selectAll().where('id', '=', id),
+);
+const findUsers = prepared((db) => db.selectFrom('users').selectAll());
+
 export function openScope<User extends Member | null>(
   services: Services,
   source: Database,
@@ -35,8 +42,7 @@ export function openScope<User extends Member | null>(
   const db = scopeToCompany(source, company.id);
   const instant = new Date(services.clock().getTime() + company.clockOffsetMs);
   let people: Promise<Map<string, UserRow>> | undefined;
-  const readPeople = async () =>
-    new Map((await db.selectFrom('users').selectAll().execute()).map((row) => [row.id, row]));
+  const readPeople = async () => new Map((await findUsers({ db, company }, {})).map((row) => [row.id, row]));
   const scope: CompanyScope = {
     db,
     company,
@@ -51,10 +57,7 @@ export function openScope<User extends Member | null>(
 
 /** A scope for reading, outside any transaction. */
 export async function readScope<User extends Member | null>(services: Services, companyId: string, user: User) {
-  const company = await services.db
-    .selectFrom('companies')
-    .selectAll()
-    .where('id', '=', companyId)
-    .executeTakeFirstOrThrow();
+  const [company] = await findCompany(services.db, { id: companyId });
+  if (!company) throw notFound('company');
   return openScope(services, services.db, company, user);
 }

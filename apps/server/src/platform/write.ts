@@ -1,14 +1,23 @@
 // The one path that every change takes.
 import type { Permission } from '@payables/domain';
 import type { Database } from './database/open.ts';
-import { broken } from './errors.ts';
 import { authorize, type Caller, stillSignedIn } from './http/authenticate.ts';
+import { preparedUnscoped } from './database/prepared.ts';
+import { broken, notFound } from './errors.ts';
 import { type CompanyScope, type Member, openScope, type Scope } from './scope.ts';
 import type { Services } from './services.ts';
 
 /** A scope inside a write: its company is locked, and all that it stores commits together or not at all. */
 export type CompanyTx = CompanyScope & { readonly locked: true };
 export type Tx = Scope & CompanyTx;
+
+const touchCompany = preparedUnscoped((db, { id }: { id: string }) =>
+  db
+    .updateTable('companies')
+    .set((row) => ({ name: row.ref('name') }))
+    .where('id', '=', id)
+    .returningAll(),
+);
 
 /** Locks the company's row in the transaction `trx`, which makes the company's writes serial on either engine. */
 export async function lockCompany<User extends Member | null>(
@@ -17,13 +26,9 @@ export async function lockCompany<User extends Member | null>(
   companyId: string,
   user: User,
 ) {
-  const company = await trx
-    .updateTable('companies')
-    .set((row) => ({ name: row.ref('name') }))
-    .where('id', '=', companyId)
-    .returningAll()
-    .executeTakeFirstOrThrow();
-  return { ...openScope(services, trx, company, user), locked: true as const };
+  const [company] = await touchCompany(trx, { id: companyId });
+  if (!company) throw notFound('company');
+  return { locked: true as const, ...openScope(services, trx, company, user) };
 }
 
 /** A write that no request asked for, such as a sweep. */

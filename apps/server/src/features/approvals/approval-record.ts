@@ -1,14 +1,14 @@
 import { type ItemKind, NO_MONEY, type PendingItem } from '@payables/domain';
 import { fromJson, toJson } from '#platform/database/json';
+import { insertRows, loadRow, updateRow } from '#platform/database/rows';
 import type { ApprovalRow } from '#platform/database/tables/index';
 import type { CompanyScope } from '#platform/scope';
 import type { CompanyTx, Tx } from '#platform/write';
 
-export const loadApproval = ({ db }: CompanyScope, id: string) =>
-  db.selectFrom('approvals').selectAll().where('id', '=', id).executeTakeFirstOrThrow();
+export const loadApproval = (scope: CompanyScope, id: string) => loadRow(scope, 'approvals', id, 'record');
 
-export const storeApproval = ({ db }: CompanyTx, id: string, changes: Partial<ApprovalRow>) =>
-  db.updateTable('approvals').set(changes).where('id', '=', id).execute();
+export const storeApproval = (tx: CompanyTx, id: string, changes: Partial<ApprovalRow>) =>
+  updateRow(tx, 'approvals', id, changes);
 
 export const pendingItem = (approval: ApprovalRow): PendingItem => ({
   baseAmount: approval.baseAmount,
@@ -17,13 +17,12 @@ export const pendingItem = (approval: ApprovalRow): PendingItem => ({
 });
 
 /** Call on creating an item. */
-export async function openApproval({ db, user }: CompanyTx, kind: ItemKind, id: string) {
-  await db
-    .insertInto('approvals')
-    .values({
+export async function openApproval(tx: CompanyTx, kind: ItemKind, id: string) {
+  await insertRows(tx, 'approvals', [
+    {
       id,
       kind,
-      authors: toJson(user ? [user.id] : []),
+      authors: toJson(tx.user ? [tx.user.id] : []),
       trail: toJson([]),
       approvedBy: toJson([]),
       assignedTo: toJson([]),
@@ -31,8 +30,8 @@ export async function openApproval({ db, user }: CompanyTx, kind: ItemKind, id: 
       baseAmount: NO_MONEY,
       title: '',
       escalations: 0,
-    })
-    .execute();
+    },
+  ]);
 }
 
 export const withAuthor = (approval: ApprovalRow, userId: string) =>

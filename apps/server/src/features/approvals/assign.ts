@@ -8,6 +8,8 @@ import {
   toMoney,
 } from '@payables/domain';
 import { fromJson, toJson } from '#platform/database/json';
+import { prepared } from '#platform/database/prepared';
+import { insertRows } from '#platform/database/rows';
 import type { ApprovalRow, UserRow } from '#platform/database/tables/index';
 import { notify } from '#platform/notify';
 import type { CompanyScope } from '#platform/scope';
@@ -35,6 +37,8 @@ export const aboutItem = ({ kind, id, title }: { kind: ItemKind; id: string; tit
   body: title,
 });
 
+const unassign = prepared((db, { id }: { id: string }) => db.deleteFrom('assignments').where('itemId', '=', id));
+
 const holdersFor = (scope: CompanyScope, approvers: Approver[], approval: ApprovalRow) =>
   assignApprovers(approvers, pendingItem(approval), approval.escalations, scope.company.baseCurrency);
 
@@ -52,12 +56,13 @@ export async function routeItem(
   const keepsAHolder = holders.some((holder) => before.includes(holder));
   const since = (keepsAHolder && approval.heldSince) || tx.now;
   await storeApproval(tx, id, { ...changes, assignedTo: toJson(holders), heldSince: since });
-  if (before.length > 0) await tx.db.deleteFrom('assignments').where('itemId', '=', id).execute();
+  if (before.length > 0) await unassign(tx, { id });
   if (holders.length === 0) return;
-  await tx.db
-    .insertInto('assignments')
-    .values(holders.map((userId) => ({ userId, itemId: id, since, baseAmount })))
-    .execute();
+  await insertRows(
+    tx,
+    'assignments',
+    holders.map((userId) => ({ userId, itemId: id, since, baseAmount })),
+  );
   const newcomers = holders.filter((holder) => !before.includes(holder));
   await notify(tx, newcomers, { ...aboutItem(approval), kind: 'approval.requested', title: 'Approval needed' });
 }
@@ -66,7 +71,7 @@ export async function routeItem(
 export async function closeApproval(tx: CompanyTx, id: string, changes: Partial<ApprovalRow> = {}) {
   const closed = { approvedBy: toJson([]), assignedTo: toJson([]), submittedAt: null, heldSince: null, chaseAt: null };
   await storeApproval(tx, id, { ...closed, ...changes });
-  await tx.db.deleteFrom('assignments').where('itemId', '=', id).execute();
+  await unassign(tx, { id });
 }
 
 /** Call after a change to people, limits or stand-ins. */

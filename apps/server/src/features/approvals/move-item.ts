@@ -1,3 +1,4 @@
+import { updateRow } from '#platform/database/rows';
 import type { ItemRow } from '#platform/database/tables/index';
 import { broken, forbidden } from '#platform/errors';
 import type { Scope } from '#platform/scope';
@@ -7,7 +8,7 @@ import type { ItemType } from './item-type.ts';
 /** Gives the item a new status and version, and lets its own feature follow up. */
 export async function moveItem(tx: Tx, type: ItemType, row: ItemRow<string>, status: string) {
   const moved = { status: status as 'draft', version: row.version + 1, fxRate: row.fxRate };
-  await tx.db.updateTable(type.table).set(moved).where('id', '=', row.id).execute();
+  await updateRow(tx, type.table, row.id, moved);
   await type.afterChange?.(tx, { ...row, ...moved });
 }
 

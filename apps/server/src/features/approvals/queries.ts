@@ -17,7 +17,7 @@ import { fromJson } from '#platform/database/json';
 import { readPage } from '#platform/database/listing';
 import type { ApprovalRow, ItemRow } from '#platform/database/tables/index';
 import type { Scope } from '#platform/scope';
-import { pendingItem } from './approval-record.ts';
+import { loadApproval, pendingItem } from './approval-record.ts';
 import { approvalsNeeded, approversOf, asApprover } from './assign.ts';
 import { isEditable, isHeld, type ItemType, type ItemTypes } from './item-type.ts';
 
@@ -27,22 +27,8 @@ async function named(scope: Scope, ids: string[]) {
 }
 
 /** Each row with the part of its record that all kinds share. A feature adds its own actions to `actions`. */
-export async function withApprovals<Row extends ItemRow<string>>(scope: Scope, type: ItemType<Row>, rows: Row[]) {
-  if (rows.length === 0) return [];
-  const approvals = await scope.db
-    .selectFrom('approvals')
-    .selectAll()
-    .where(
-      'id',
-      'in',
-      rows.map(({ id }) => id),
-    )
-    .execute();
-  const byId = new Map(approvals.map((approval) => [approval.id, approval]));
-  return Promise.all(
-    rows.map(async (row) => ({ row, shared: await present(scope, type, row, byId.get(row.id) as ApprovalRow) })),
-  );
-}
+export const withApprovals = <Row extends ItemRow<string>>(scope: Scope, type: ItemType<Row>, rows: Row[]) =>
+  together(rows, async (row) => ({ row, shared: await present(scope, type, row, await loadApproval(scope, row.id)) }));
 
 async function present(scope: Scope, type: ItemType, row: ItemRow<string>, approval: ApprovalRow): Promise<Approvable> {
   const assignedTo = fromJson(approval.assignedTo);

@@ -13,7 +13,7 @@ import {
 } from '@payables/domain';
 import type { FastifyRequest } from 'fastify';
 import { audit } from '#platform/audit';
-import { insertRows } from '#platform/database/batch';
+import { insertRows } from '#platform/database/rows';
 import { fromJson, toJson } from '#platform/database/json';
 import type { CardTransactionRow } from '#platform/database/tables/cards';
 import { broken, Refusal } from '#platform/errors';

@@ -41,7 +41,7 @@ export const readPairedReceipt = (scope: Scope, id: string) =>
     .where('cardTransactions.id', '=', id)
     .executeTakeFirstOrThrow(() => notFound('receipt'));
 
-const freeReceipts = (scope: Scope) => offeredReceipts(scope).where('cardTransactions.id', 'is', null);
+const freeReceipts = (scope: Scope) => offeredReceipts(scope).where('cardTransactions.receiptId', 'is', null);
 
 /** Only a receipt of the same amount as a charge, or of a day nearby, can be suggested. */
 async function likelyReceipts(scope: Scope, charges: CardTransaction[]) {

@@ -9,8 +9,8 @@ import {
   subtractMoney,
   unbilledValue,
 } from '@payables/domain';
-import { sql } from 'kysely';
 import { STILL_STANDING } from '#features/ledger';
+import { MAY_BE_UNBILLED } from '#features/matching';
 import { fromJson } from '#platform/database/json';
 import type { CompanyScope } from '#platform/scope';
 import { type CashAccount, inBase, type Movement } from './cash-view.ts';
@@ -76,8 +76,7 @@ async function unbilledOrders(scope: CompanyScope): Promise<Entry[]> {
     .select(['po.id', 'number', 'name', 'terms', 'approvedLines', 'billed', 'po.currency', 'fxRate'])
     // While a revision is drafted or decided, the last approved date and lines stay in force.
     .select(({ fn }) => fn.coalesce('awaitedBy', 'deliveryDate').as('deliveryDate'))
-    // In the words of the partial index, which leaves out the many that are delivered and billed in full, but not closed.
-    .where(sql<boolean>`status not in ('closed', 'cancelled') and (status <> 'received' or billed <> received)`)
+    .where(MAY_BE_UNBILLED)
     .execute();
   const open = rows.map((po) => {
     const { approvedLines, billed, currency } = po;

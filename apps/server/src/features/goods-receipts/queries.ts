@@ -12,9 +12,10 @@ function visibleEntries({ db, user }: Scope) {
   const all = db.selectFrom('goodsReceipts').selectAll();
   if (can(user.role, 'books')) return all;
 
-  return all.where(({ eb, exists, selectFrom }) => {
+  // Not `in` or `exists`, for which each engine would first gather every open PO.
+  return all.where(({ eb, selectFrom }) => {
     const order = selectFrom('purchaseOrders').select('id').whereRef('purchaseOrders.id', '=', 'poId');
-    return eb('receivedBy', '=', user.id).or(exists(order.where(openForGoods)));
+    return eb('receivedBy', '=', user.id).or('poId', '=', order.where(openForGoods));
   });
 }
 

@@ -1,9 +1,11 @@
 import { addDays, type BilledLine, foldText, type InvoiceBody, NO_MONEY, toAmount } from '@payables/domain';
+import { sql } from 'kysely';
 import { baseTotal, rateFor } from '#features/approvals';
 import { matchAgainst, matchColumns } from '#features/matching';
 import { requireUploads } from '#features/media';
 import { enteredMoney } from '#platform/amounts';
 import { fromJson, toJson } from '#platform/database/json';
+import { prepared } from '#platform/database/prepared';
 import type { InvoiceRow, OrderRow } from '#platform/database/tables/index';
 import { broken } from '#platform/errors';
 import { newId } from '#platform/ids';
@@ -48,9 +50,9 @@ export async function composeDraft(scope: CompanyScope, edit: InvoiceBody, store
     total,
   };
   return {
+    id: stored?.id ?? newId(),
     ...priced,
     ...matchColumns(priced, matchAgainst(scope, priced, order)),
-    id: stored?.id ?? newId(),
     status: stored?.status ?? 'draft',
     version: (stored?.version ?? 0) + 1,
     createdBy: stored ? stored.createdBy : (scope.user?.id ?? null),
@@ -100,14 +102,17 @@ async function composeLines(
   }));
 }
 
-async function lastInvoicedLines({ db }: CompanyScope, vendorId: string) {
-  const last = await db
+const lastInvoiceOf = prepared((db, { vendorId }: { vendorId: string }) =>
+  db
     .selectFrom('invoices')
     .select('lines')
     .where('vendorId', '=', vendorId)
     .where('status', 'not in', ['draft', 'rejected', 'void'])
     .orderBy('id', 'desc')
-    .limit(1)
-    .executeTakeFirst();
+    .limit(sql.lit(1)),
+);
+
+async function lastInvoicedLines(scope: CompanyScope, vendorId: string) {
+  const [last] = await lastInvoiceOf(scope, { vendorId });
   return last ? fromJson(last.lines) : [];
 }

@@ -1,14 +1,14 @@
 import type { InvoiceFigures } from '@payables/domain';
-import { findRow, loadRow } from '#platform/database/batch';
 import { fromJson } from '#platform/database/json';
+import { findRow, loadRow, updateRow } from '#platform/database/rows';
 import type { InvoiceRow } from '#platform/database/tables/index';
 import type { CompanyScope } from '#platform/scope';
 import type { CompanyTx } from '#platform/write';
 
 export const loadInvoice = (scope: CompanyScope, id: string) => loadRow(scope, 'invoices', id, 'invoice');
 
-export const storeInvoice = ({ db }: CompanyTx, id: string, changes: Partial<InvoiceRow>) =>
-  db.updateTable('invoices').set(changes).where('id', '=', id).execute();
+export const storeInvoice = (tx: CompanyTx, id: string, changes: Partial<InvoiceRow>) =>
+  updateRow(tx, 'invoices', id, changes);
 
 export const findVendor = (scope: CompanyScope, id: string | null) => findRow(scope, 'vendors', id);
 

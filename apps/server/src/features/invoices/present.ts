@@ -11,7 +11,7 @@ import {
 } from '@payables/domain';
 import { isHeld, type ItemType, withApprovals } from '#features/approvals';
 import { creditsOn } from '#features/ledger';
-import { together } from '#platform/database/batch';
+import { lookUp, together } from '#platform/database/batch';
 import { fromJson } from '#platform/database/json';
 import type { InvoiceRow } from '#platform/database/tables/index';
 import { oldestFirst } from '#platform/ids';
@@ -38,15 +38,11 @@ function ownActions({ user }: Scope, row: InvoiceRow, match: MatchResult) {
   return (Object.keys(offered) as Action[]).filter((action) => offered[action]);
 }
 
-async function labelsOf({ db }: Scope, table: 'vendors' | 'purchaseOrders', ids: (string | null)[]) {
-  const wanted = [...new Set(ids)].filter((id) => id !== null);
-  if (wanted.length === 0) return new Map<string | null, string>();
-  const rows =
-    table === 'vendors'
-      ? await db.selectFrom(table).select(['id', 'name as label']).where('id', 'in', wanted).execute()
-      : await db.selectFrom(table).select(['id', 'number as label']).where('id', 'in', wanted).execute();
-  return new Map<string | null, string>(rows.map(({ id, label }) => [id, label]));
-}
+const vendorNames = lookUp((db, ids) => db.selectFrom('vendors').select(['id', 'name']).where('id', 'in', ids), 'id');
+const orderNumbers = lookUp(
+  (db, ids) => db.selectFrom('purchaseOrders').select(['id', 'number']).where('id', 'in', ids),
+  'id',
+);
 
 async function creditsOf(scope: Scope, row: InvoiceRow) {
   const credits = isPartSettled(row) ? oldestFirst(await creditsOn[row.kind](scope, row.id)) : [];
@@ -68,20 +64,12 @@ export async function presentInvoices(
   type: ItemType<InvoiceRow>,
   rows: InvoiceRow[],
 ): Promise<Invoice[]> {
-  const vendorNames = await labelsOf(
-    scope,
-    'vendors',
-    rows.map(({ vendorId }) => vendorId),
-  );
-  const orderNumbers = await labelsOf(
-    scope,
-    'purchaseOrders',
-    rows.map(({ poId }) => poId),
-  );
   const arrivals = await arrivalsOf(scope, rows);
   return Promise.all(
     (await withApprovals(scope, type, rows)).map(async ({ row, shared }) => {
       const { kind, vendorId, number, issueDate, dueDate, currency, fxRate, poId, imageId, status, matchStatus } = row;
+      const [vendor] = vendorId ? await vendorNames(scope, vendorId) : [];
+      const [order] = poId ? await orderNumbers(scope, poId) : [];
       const match = fromJson(row.match);
       const balance = toAmount(row.balance, currency);
       return {
@@ -96,12 +84,12 @@ export async function presentInvoices(
         imageId,
         status,
         matchStatus,
-        vendorName: vendorNames.get(vendorId) ?? null,
-        poNumber: orderNumbers.get(poId) ?? null,
+        vendorName: vendor?.name ?? null,
+        poNumber: order?.number ?? null,
         extraImageIds: fromJson(row.extraImageIds),
         lines: fromJson(row.lines).map((line, index) => ({
-          ...line,
           match: match.lines[index] ?? { reasons: [], po: null },
+          ...line,
         })),
         tax: toAmount(row.tax, currency),
         total: toAmount(row.total, currency),

@@ -2,6 +2,7 @@ import { type InvoiceBody, spellMoney } from '@payables/domain';
 import { addAuthor, dropApproval, isEditable, openApproval } from '#features/approvals';
 import { audit, changesBetween } from '#platform/audit';
 import { fromJson } from '#platform/database/json';
+import { insertRows } from '#platform/database/rows';
 import type { InvoiceRow } from '#platform/database/tables/index';
 import { broken, requireVersion } from '#platform/errors';
 import type { CompanyTx, Tx } from '#platform/write';
@@ -10,7 +11,7 @@ import { findOrder, findVendor, loadInvoice, nameOf, storeInvoice } from './load
 
 export async function insertDraft(tx: CompanyTx, body: InvoiceBody) {
   const row = await composeDraft(tx, body);
-  await tx.db.insertInto('invoices').values(row).execute();
+  await insertRows(tx, 'invoices', [row]);
   await openApproval(tx, 'invoice', row.id);
   return row;
 }

@@ -1,5 +1,9 @@
-import { invoiceNumberKey, plausibilityWarnings, type Warning } from '@payables/domain';
+import { invoiceNumberKey, isOpenOrder, plausibilityWarnings, type Warning } from '@payables/domain';
+import { sql } from 'kysely';
+import { MAY_BE_UNBILLED } from '#features/matching';
+import type { CompanyDb } from '#platform/database/company-scope';
 import { fromJson } from '#platform/database/json';
+import { prepared } from '#platform/database/prepared';
 import type { InvoiceRow } from '#platform/database/tables/index';
 import type { Scope } from '#platform/scope';
 import { accountPrint } from './compose-draft.ts';
@@ -12,30 +16,40 @@ export const invoiceWarnings = async (scope: Scope, row: InvoiceRow): Promise<Wa
   ...plausibilityWarnings(figuresOf(row), scope.today),
 ];
 
-async function lookAlike({ db }: Scope, { id, kind, imageHash, vendorId, total, issueDate, number }: InvoiceRow) {
-  const others = db
+type Likeness = Pick<InvoiceRow, 'id' | 'kind' | 'total' | 'imageHash' | 'vendorId' | 'issueDate' | 'liveNumber'>;
+
+const otherLive = (db: CompanyDb, { id, kind }: Likeness) =>
+  db
     .selectFrom('invoices')
     .select(['id', 'number'])
     .where('liveNumber', 'is not', null)
     .where('kind', '=', kind)
     .where('id', '<>', id)
-    .limit(1);
-  const sameTotal = others.where('total', '=', total);
-  const likenesses = [
-    ['was made from the same file', imageHash && others.where('imageHash', '=', imageHash)],
-    [
-      'has the same vendor, total and date',
-      vendorId && issueDate && sameTotal.where('vendorId', '=', vendorId).where('issueDate', '=', issueDate),
-    ],
-    [
-      'has the same number and total, under another vendor',
-      vendorId &&
-        number &&
-        sameTotal.where('liveNumber', '=', invoiceNumberKey(number)).where('vendorId', '<>', vendorId),
-    ],
-  ] as const;
-  for (const [likeness, search] of likenesses) {
-    const other = search && (await search.executeTakeFirst());
+    .limit(sql.lit(1));
+
+/** Null equals nothing, so a draft is like no other in what it still lacks. */
+const LIKENESSES = {
+  'was made from the same file': prepared((db, own: Likeness) =>
+    otherLive(db, own).where('imageHash', '=', own.imageHash),
+  ),
+  'has the same vendor, total and date': prepared((db, own: Likeness) =>
+    otherLive(db, own)
+      .where('total', '=', own.total)
+      .where('vendorId', '=', own.vendorId)
+      .where('issueDate', '=', own.issueDate),
+  ),
+  'has the same number and total, under another vendor': prepared((db, own: Likeness) =>
+    otherLive(db, own)
+      .where('total', '=', own.total)
+      .where('liveNumber', '=', own.liveNumber)
+      .where('vendorId', '<>', own.vendorId),
+  ),
+};
+
+async function lookAlike(scope: Scope, row: InvoiceRow) {
+  const own = { ...row, liveNumber: row.number && invoiceNumberKey(row.number) };
+  for (const [likeness, search] of Object.entries(LIKENESSES)) {
+    const [other] = await search(scope, own);
     if (other)
       return [
         {
@@ -57,14 +71,17 @@ async function otherBankAccount(scope: Scope, { printedAccount, vendorId }: Invo
   return [{ code: 'bank_details_differ', message }];
 }
 
-async function unusedOrder({ db }: Scope, { kind, poId, vendorId }: InvoiceRow) {
-  if (kind !== 'invoice' || poId || !vendorId) return [];
-  const orders = await db
+const unbilledOrdersOf = prepared((db, { vendorId }: { vendorId: string }) =>
+  db
     .selectFrom('purchaseOrders')
-    .select(['number', 'lines', 'billed'])
+    .select(['number', 'status', 'lines', 'billed'])
     .where('vendorId', '=', vendorId)
-    .where('status', 'in', ['approved', 'sent', 'partially_received', 'received'])
-    .execute();
+    .where(MAY_BE_UNBILLED),
+);
+
+async function unusedOrder(scope: Scope, { kind, poId, vendorId }: InvoiceRow) {
+  if (kind !== 'invoice' || poId || !vendorId) return [];
+  const orders = (await unbilledOrdersOf(scope, { vendorId })).filter(({ status }) => isOpenOrder(status));
   const open = orders.find((order) => {
     const billed = fromJson(order.billed);
     return fromJson(order.lines).some(({ id, qty }) => (billed[id] ?? 0) < qty);

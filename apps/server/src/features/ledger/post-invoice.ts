@@ -9,7 +9,8 @@ import {
   subtractMoney,
   sumMoney,
 } from '@payables/domain';
-import { insertRows, lookUp, updateRow } from '#platform/database/batch';
+import { lookUp } from '#platform/database/batch';
+import { insertRows, updateRow } from '#platform/database/rows';
 import type { InvoiceRow } from '#platform/database/tables/index';
 import type { LedgerRow } from '#platform/database/tables/ledger';
 import { newId } from '#platform/ids';

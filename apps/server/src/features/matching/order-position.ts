@@ -8,11 +8,15 @@ import {
   type OrderPosition,
   type Quantities,
 } from '@payables/domain';
+import { sql } from 'kysely';
 import { fromJson, toJson } from '#platform/database/json';
 import type { InvoiceRow, OrderRow } from '#platform/database/tables/index';
 import type { CompanyScope } from '#platform/scope';
 
 export type Matchable = Pick<InvoiceRow, 'kind' | 'currency' | 'vendorId' | 'lines' | 'tax' | 'fxRate'>;
+
+/** In the words of a partial index, which leaves out the many POs that are delivered and billed in full, but not closed. */
+export const MAY_BE_UNBILLED = sql<boolean>`status not in ('closed', 'cancelled') and (status <> 'received' or billed <> received)`;
 
 export const canBeBilled = (order: OrderRow, invoice: Pick<InvoiceRow, 'vendorId' | 'currency'>) =>
   order.approvedLines !== null &&

@@ -11,8 +11,9 @@ import {
 import { applyCredit } from '#features/invoices';
 import { loadSourceAccount } from '#features/source-accounts';
 import { enteredMoney } from '#platform/amounts';
-import { insertRows, together } from '#platform/database/batch';
+import { together } from '#platform/database/batch';
 import { toJson } from '#platform/database/json';
+import { insertRows } from '#platform/database/rows';
 import type { SourceAccountRow } from '#platform/database/tables/index';
 import { broken, notFound, Refusal, refuseIfAny } from '#platform/errors';
 import { newId } from '#platform/ids';

@@ -1,7 +1,7 @@
 // Who a payment goes to: a vendor, or a colleague who is reimbursed.
 import type { Reason, Terms } from '@payables/domain';
-import { findRow } from '#platform/database/batch';
 import { fromJson } from '#platform/database/json';
+import { findRow } from '#platform/database/rows';
 import type { PaymentRow, StoredBank } from '#platform/database/tables/index';
 import type { CompanyScope } from '#platform/scope';
 

@@ -1,7 +1,7 @@
 import { dayIn, type Day, type PaymentEvent } from '@payables/domain';
 import { audit } from '#platform/audit';
-import { loadRow, updateRow } from '#platform/database/batch';
 import { fromJson, toJson } from '#platform/database/json';
+import { loadRow, updateRow } from '#platform/database/rows';
 import type { PaymentRow } from '#platform/database/tables/index';
 import { newId } from '#platform/ids';
 import { withdrawMail } from '#platform/mail/queue';

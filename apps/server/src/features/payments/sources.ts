@@ -3,7 +3,8 @@ import { type Debt, earlyDiscount, type Reason, subtractMoney, sumMoney } from '
 import { sql } from 'kysely';
 import { isHeld } from '#features/approvals';
 import { invoiceApproval, isApproved } from '#features/invoices';
-import { findRow, lookUp } from '#platform/database/batch';
+import { lookUp } from '#platform/database/batch';
+import { findRow } from '#platform/database/rows';
 import type { ExpenseRow, InvoiceRow } from '#platform/database/tables/index';
 import type { CompanyScope } from '#platform/scope';
 import { loadPayee, type Payee } from './payees.ts';

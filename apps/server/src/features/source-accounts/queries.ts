@@ -1,7 +1,7 @@
 import { dayIn, type Money, NO_MONEY, type SourceAccount, subtractMoney, sumMoney, toAmount } from '@payables/domain';
 import { sql } from 'kysely';
-import { loadRow } from '#platform/database/batch';
 import { fromJson } from '#platform/database/json';
+import { loadRow } from '#platform/database/rows';
 import type { SourceAccountRow } from '#platform/database/tables/index';
 import type { CompanyScope } from '#platform/scope';
 

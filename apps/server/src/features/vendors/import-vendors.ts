@@ -4,7 +4,7 @@ import type { VendorBody, VendorImport } from '@payables/domain';
 import type { FastifyRequest } from 'fastify';
 import { vendorKey } from '#features/capture';
 import { audit } from '#platform/audit';
-import { insertRows } from '#platform/database/batch';
+import { insertRows } from '#platform/database/rows';
 import { broken } from '#platform/errors';
 import { uploadedBytes } from '#platform/http/upload';
 import type { Scope } from '#platform/scope';

@@ -1,7 +1,8 @@
 import { setTimeout as pause } from 'node:timers/promises';
 import { expect, test } from 'vitest';
 import { verifyInstallation } from '#features/integrity';
-import { findRow, together, updateRow } from '#platform/database/batch';
+import { together } from '#platform/database/batch';
+import { findRow, updateRow } from '#platform/database/rows';
 import { readScope } from '#platform/scope';
 import { daysAfter, Firm, PIN, useServer } from '#testing';
 
@@ -30,6 +31,8 @@ test('rows looked up together stay with their own company, and are never stale',
     theirs.vendor.id,
   ]);
   await updateRow(own, 'vendors', ours.vendor.id, { name: 'Renamed' });
+  await updateRow(other, 'vendors', ours.vendor.id, { name: 'Taken' });
+  expect(await findRow(other, 'vendors', ours.vendor.id)).toBeUndefined();
   expect((await findRow(own, 'vendors', ours.vendor.id)).name).toBe('Renamed');
 });
 

@@ -43,7 +43,8 @@ export async function searching(scope: CompanyScope, table: keyof typeof SEARCHE
   const holdsText = column && text !== undefined ? [contains(column, text)] : [];
   const isHit = sql<SqlBool>`(${sql.join([...or, ...holdsText], sql` or `)})`;
   const byText = holdsText.map((condition) => throughTrigrams(scope, table, text ?? '', condition));
-  if (!byText.every((found) => found !== null)) return isHit;
+  // PostgreSQL makes this choice by itself, as long as one index can find every hit.
+  if (!byText.every((found) => found !== null) || (or.length === 0 && engineOf(scope.db) === 'postgres')) return isHit;
 
   const others = or.map(
     (picks) => sql`select id from ${sql.table(table)} where "companyId" = ${scope.company.id} and ${picks}`,

@@ -9,12 +9,13 @@ const server = useServer({}, { alone: true });
 /** Sends the headers, lets `meanwhile` happen once they have been let in, and then sends the body. */
 async function holdBack(person, method, path, body, meanwhile) {
   const { db } = server.services;
-  const reads = vi.spyOn(db, 'selectFrom');
+  const reads = vi.spyOn(db, 'executeQuery');
   const headers = { authorization: `Bearer ${person.accessToken}`, 'content-type': 'application/json' };
   const asking = request(`${server.url}/api${path}`, { method, headers });
   const answered = once(asking, 'response');
   asking.flushHeaders();
-  await vi.waitFor(() => expect(reads).toHaveBeenCalledWith('sessions'), 30_000);
+  const ofSessions = expect.objectContaining({ sql: expect.stringContaining('from "sessions"') });
+  await vi.waitFor(() => expect(reads).toHaveBeenCalledWith(ofSessions), 30_000);
   reads.mockRestore();
   await meanwhile();
   asking.end(JSON.stringify(body));

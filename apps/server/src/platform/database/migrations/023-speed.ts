@@ -25,7 +25,7 @@ export const speedIndexes = (engine: Engine) => [
   ...trigramIndex[engine]('purchaseOrders', 'number'),
   ...trigramIndex[engine]('auditLog', 'searchText'),
   "create index creditNotes on invoices (companyId, id, balance) where kind = 'credit_note'",
-  `create index unbilledOrders on purchaseOrders (companyId, id)
+  `create index unbilledOrders on purchaseOrders (companyId, vendorId)
     where status not in ('closed', 'cancelled') and (status <> 'received' or billed <> received)`,
   'drop index ordersByVendor',
   'create index ordersByVendor on purchaseOrders (companyId, vendorId, status, id)',
