@@ -1,4 +1,4 @@
-import { beforeAll } from 'vitest';
+import { beforeAll, beforeEach } from 'vitest';
 import { firstAccountLink } from '../../../apps/server/src/features/accounts/index.ts';
 import { inSnapshot, listTables, readTable } from '../../../apps/server/src/platform/database/engines.ts';
 import { signUp, useServer } from '../../../apps/server/test/index.ts';
@@ -20,6 +20,8 @@ export function useOperatedServer(variables = {}, options = {}) {
     server.operator = await signUp(server.url, 'Olu Operator', { inviteToken });
     server.document = await (await fetch(`${server.url}/api/openapi.json`)).json();
   });
+  // A long run outlasts an access token.
+  beforeEach(() => server.services.db.updateTable('sessions').set({ accessExpiresAt: '2999' }).execute());
   return server;
 }
 
