@@ -1,2 +1,3 @@
+export { cardWarnings } from './card-warning.ts';
 export { expenseApproval } from './queries.ts';
 export { expenseRoutes } from './routes.ts';

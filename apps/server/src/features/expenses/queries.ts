@@ -5,6 +5,7 @@ import { readPage } from '#platform/database/listing';
 import type { ExpenseRow } from '#platform/database/tables/index';
 import { notFound } from '#platform/errors';
 import type { Scope } from '#platform/scope';
+import { cardWarnings } from './card-warning.ts';
 
 function visibleExpenses({ db, user }: Scope) {
   const all = db.selectFrom('expenses').selectAll();
@@ -83,5 +84,6 @@ export const expenseApproval: ItemType<ExpenseRow> = {
   load: loadExpense,
   read: readExpense,
   describe: async (scope, row) => ({ title: await ownerName(scope, row), subtitle: row.category }),
+  warnings: cardWarnings,
   mayEdit: ({ user }, row) => row.createdBy === user.id,
 };

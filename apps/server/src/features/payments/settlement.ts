@@ -34,11 +34,13 @@ async function creditedOn(scope: CompanyScope, invoiceId: string) {
 
 export const atLeastZero = (money: Money) => (money > 0 ? money : NO_MONEY);
 
-/** Its payments, made or not, and its credits add up to more than its total. */
+/** It is void, or its payments, made or not, and its credits add up to more than its total. */
 export async function isOverpaid(scope: CompanyScope, sourceId: string) {
   const { paid, reserved } = await paymentsOn(scope, sourceId);
   const source = (await findRow(scope, 'invoices', sourceId)) ?? (await findRow(scope, 'expenses', sourceId));
-  return !!source && paid + reserved + (await creditedOn(scope, sourceId)) > source.total;
+  return (
+    source?.status === 'void' || paid + reserved + (await creditedOn(scope, sourceId)) > (source?.total ?? Infinity)
+  );
 }
 
 const allocationsByPayment = lookUp(

@@ -1,12 +1,12 @@
 // What a payment can pay: an approved invoice, or an approved expense that its owner paid for.
 import { type Debt, earlyDiscount, type Reason, subtractMoney, sumMoney } from '@payables/domain';
-import { sql } from 'kysely';
 import { isHeld } from '#features/approvals';
+import { cardWarnings } from '#features/expenses';
 import { invoiceApproval, isApproved } from '#features/invoices';
-import { lookUp } from '#platform/database/batch';
 import { findRow } from '#platform/database/rows';
 import type { ExpenseRow, InvoiceRow } from '#platform/database/tables/index';
 import type { CompanyScope } from '#platform/scope';
+import { doubtOnVoided, inDoubt, paidAsVoided } from './late-debits.ts';
 import { loadPayee, type Payee } from './payees.ts';
 import { atLeastZero, paymentsOn } from './settlement.ts';
 
@@ -26,34 +26,6 @@ const notApproved = (label: string) => ({
   code: 'not_approved',
   message: `${label} is not an approved invoice or personal expense.`,
 });
-const inDoubt = (label: string) => ({
-  code: 'on_hold',
-  message: `A failed payment of ${label} was later reported as paid. Resolve that payment first.`,
-});
-
-const paymentsInDoubt = lookUp(
-  (db, ids) =>
-    db.selectFrom('payments').select(['id', 'payeeId']).where('payeeId', 'in', ids).where('disputed', '=', sql.lit(1)),
-  'payeeId',
-);
-
-/** A voided invoice may have been entered again, so a payment in doubt on it holds all of that vendor's invoices. */
-async function doubtOnVoided(scope: CompanyScope, vendorId: string) {
-  const doubted = await paymentsInDoubt(scope, vendorId);
-  if (doubted.length === 0) return null;
-  const voided = await scope.db
-    .selectFrom('allocations')
-    .innerJoin('invoices', 'invoices.id', 'allocations.sourceId')
-    .select('label')
-    .where(
-      'paymentId',
-      'in',
-      doubted.map(({ id }) => id),
-    )
-    .where('status', '=', 'void')
-    .executeTakeFirst();
-  return voided ? inDoubt(voided.label) : null;
-}
 
 export async function invoiceSource(scope: CompanyScope, row: InvoiceRow): Promise<Source> {
   const { id, currency } = row;
@@ -62,7 +34,7 @@ export async function invoiceSource(scope: CompanyScope, row: InvoiceRow): Promi
   const available = atLeastZero(subtractMoney(row.balance, row.reserved));
   const held = isHeld(invoiceApproval, row)
     ? { code: 'on_hold', message: `${label} has a new exception, which must clear or be overridden.` }
-    : await doubtOnVoided(scope, payee.id);
+    : ((await doubtOnVoided(scope, payee.id)) ?? (await paidAsVoided(scope, row)));
   return {
     id,
     type: 'invoice',
@@ -81,6 +53,7 @@ export async function invoiceSource(scope: CompanyScope, row: InvoiceRow): Promi
 export async function expenseSource(scope: CompanyScope, row: ExpenseRow): Promise<Source> {
   const label = `${row.category} ${row.date}`;
   const { paid, reserved, disputed } = await paymentsOn(scope, row.id);
+  const [onCard] = await cardWarnings(scope, row);
   const isPayable = row.paidBy === 'personal' && (row.status === 'approved' || row.status === 'reimbursed');
   return {
     id: row.id,
@@ -93,7 +66,13 @@ export async function expenseSource(scope: CompanyScope, row: ExpenseRow): Promi
     payee: await loadPayee(scope, 'employee', row.createdBy),
     available: atLeastZero(subtractMoney(row.total, sumMoney([paid, reserved]))),
     discount: null,
-    obstacle: !isPayable ? notApproved(label) : disputed ? inDoubt(label) : null,
+    obstacle: !isPayable
+      ? notApproved(label)
+      : disputed
+        ? inDoubt(label)
+        : onCard
+          ? { ...onCard, code: 'on_hold' }
+          : null,
   };
 }
 

@@ -71,7 +71,7 @@ async function noteOverpayment(tx: Tx, payment: PaymentRow) {
   for (const { sourceId, label } of await allocationsOf(tx, payment.id))
     if (await isOverpaid(tx, sourceId)) labels.push(label);
   if (labels.length === 0) return payment;
-  const summary = `Another payment also covers ${labels.join(', ')}. Cancel that one, or ask for a refund if it has left`;
+  const summary = `${labels.join(', ')} was voided or is covered by another payment. Cancel any other payment, or ask for a refund if it has left`;
   await alertPayers(tx, payment, 'payment.overpaid', 'Paid twice', `${summary}.`);
   return recordEvent(tx, payment, { type: 'payment.overpaid', summary });
 }

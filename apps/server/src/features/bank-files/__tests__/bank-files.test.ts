@@ -90,6 +90,13 @@ test('a late debit for a voided invoice holds the one that replaced it', async (
   });
   await report(debit(OWN_IBAN, payment.providerRef, 120.5));
   expect((await firm.payer.try('POST', '/payments', firm.paymentBody([again], 120.5))).codes).toEqual(['on_hold']);
+
+  const word = { outcome: 'paid', note: 'On the statement after all', pin: PIN };
+  const resolved = await firm.payer.post(`/payments/${payment.id}/resolve`, word);
+  expect(resolved.events.at(-1).type).toBe('payment.overpaid');
+  expect((await firm.payer.try('POST', '/payments', firm.paymentBody([again], 120.5))).codes).toEqual(['on_hold']);
+  const other = await firm.approved({ id: invoice.vendorId, currency: 'EUR' }, [[1, 30]]);
+  expect((await firm.payer.try('POST', '/payments', firm.paymentBody([other], 30))).status).toBe(201);
 });
 
 const refusal = (content, code) =>

@@ -56,3 +56,22 @@ test('an employee follows a claim to its reimbursement, and a card expense is ne
   await server.passDays(firm, 3);
   expect(await seen()).toMatchObject({ status: 'reimbursed', payDate });
 });
+
+test('a claim whose receipt is paired with a company card charge is flagged, and not reimbursed', async () => {
+  const firm = await Firm.open(server.url);
+  const { clerk, approver, payer, today: date } = firm;
+  await firm.openAccount({ rail: 'manual' });
+  const receipt = await clerk.post('/receipts', { fileKey: await clerk.upload(PIXEL) });
+  const charge = await clerk.post('/card-transactions', { cardLast4: '4242', merchant: 'Taxi', amount: 18, date });
+  await clerk.post(`/card-transactions/${charge.id}/pair`, { receiptId: receipt.id });
+  const claim = { category: 'Taxi', amount: 18, currency: 'USD', date, paidBy: 'personal', receiptIds: [receipt.id] };
+  const { id } = await clerk.post('/expenses', claim);
+  const { version, warnings } = await clerk.post(`/expenses/${id}/submit`);
+  expect(warnings).toMatchObject([{ code: 'paid_by_card' }]);
+  await approver.post(`/expenses/${id}/approve`, { version });
+
+  const pay = () => payer.try('POST', '/payments', firm.paymentBody([{ id }], 18, { method: 'manual' }));
+  expect((await pay()).codes).toEqual(['on_hold']);
+  await clerk.post(`/card-transactions/${charge.id}/unpair`);
+  expect((await pay()).status).toBe(201);
+});

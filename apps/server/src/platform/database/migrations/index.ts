@@ -19,6 +19,7 @@ import { alertMail } from './020-alert-mail.ts';
 import { sweepClaims } from './021-sweep-claims.ts';
 import { speedIndexes } from './023-speed.ts';
 import { mainAccount } from './024-main-account.ts';
+import { voidInvoices } from './026-void-invoices.ts';
 import { type Engine, script } from './script.ts';
 
 /** A released migration is never edited. Add the next one. */
@@ -42,4 +43,5 @@ export const migrationsFor = (engine: Engine, sign: Sign | null = null): Record<
   '021-sweep-claims': script(engine, sweepClaims),
   '023-speed': script(engine, speedIndexes(engine)),
   '024-main-account': script(engine, mainAccount),
+  '026-void-invoices': script(engine, voidInvoices),
 });
