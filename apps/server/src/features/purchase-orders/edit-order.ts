@@ -53,23 +53,21 @@ export async function editOrder(tx: Tx, id: string, patch: Patch) {
 
 async function editedColumns(tx: Tx, order: OrderRow, patch: Patch) {
   const { vendorId = order.vendorId, currency = order.currency, deliveryDate = order.deliveryDate } = patch;
-  // Invoices go on matching against the approved lines, which were agreed with this vendor in this currency.
-  if (order.approvedLines && (vendorId !== order.vendorId || currency !== order.currency)) {
-    const field = vendorId === order.vendorId ? 'currency' : 'vendorId';
-    throw broken('frozen', 'A revision keeps its vendor and currency. Raise a new PO instead.', field);
-  }
-  if (vendorId !== order.vendorId) await requireActiveVendor(tx, vendorId);
-  const lines = patch.lines ? composeLines(patch.lines, fromJson(order.lines)) : fromJson(order.lines);
   // A rate belongs to the currency that it was entered for.
   const { fxRate = currency === order.currency ? order.fxRate : null } = patch;
+  const footing = { vendorId, currency, fxRate: rateFor(tx, currency, fxRate) };
+  // Invoices, accruals and the forecast go on using the approved lines, which were agreed on this footing.
+  const moved = (['vendorId', 'currency', 'fxRate'] as const).find((field) => footing[field] !== order[field]);
+  if (order.approvedLines && moved)
+    throw broken('frozen', 'A revision keeps its vendor, currency and rate. Raise a new PO instead.', moved);
+  if (vendorId !== order.vendorId) await requireActiveVendor(tx, vendorId);
+  const lines = patch.lines ? composeLines(patch.lines, fromJson(order.lines)) : fromJson(order.lines);
   const { deliveryAddress = order.deliveryAddress, vendorNote = order.vendorNote } = patch;
   return {
-    vendorId,
-    currency,
+    ...footing,
     deliveryDate,
     deliveryAddress: deliveryAddress || null,
     vendorNote: vendorNote || null,
-    fxRate: rateFor(tx, currency, fxRate),
     lines: toJson(lines),
     total: orderTotal(lines, currency),
   };

@@ -81,7 +81,13 @@ function OrderEditor({ order, repeated }: { order?: PurchaseOrder; repeated?: Pu
           />
         </View>
         {!!editor.rateHint && (
-          <NumberField control={control} name="fxRate" label="Exchange rate" hint={editor.rateHint} />
+          <NumberField
+            control={control}
+            name="fxRate"
+            label="Exchange rate"
+            editable={!isRevision}
+            hint={editor.rateHint}
+          />
         )}
       </Card>
       {editor.lines.map(({ key, ...line }) => (

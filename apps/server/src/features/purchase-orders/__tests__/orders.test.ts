@@ -130,3 +130,11 @@ describe('ending', () => {
     await expect(firm.receive(order, 1)).rejects.toThrow('already_ended');
   });
 });
+
+test('a revision keeps the approved rate', async () => {
+  const order = await firm.order(await firm.vendor({ currency: 'EUR' }), [[1, 100]], { fxRate: 1.1 });
+  const revise = (fxRate) =>
+    firm.clerk.try('PATCH', pathOf(order), { version: order.version, fxRate, vendorNote: 'Soon' });
+  expect((await revise(0.01)).body.reasons).toMatchObject([{ code: 'frozen', field: 'fxRate' }]);
+  expect((await revise(1.1)).body).toMatchObject({ revision: 2, fxRate: 1.1 });
+});
