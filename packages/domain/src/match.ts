@@ -107,9 +107,12 @@ function checkQuantity({ qty, unitPrice }: Line, po: Position, currency: string)
   );
 }
 
+export const isAgreedPrice = (billed: number, ordered: number, tolerancePercent: number) =>
+  new Big(billed).minus(ordered).abs().times(100).lte(new Big(ordered).times(tolerancePercent));
+
 function checkPrice({ qty, unitPrice }: Line, po: Position, tolerancePercent: number, currency: string) {
+  if (isAgreedPrice(unitPrice, po.unitPrice, tolerancePercent)) return [];
   const difference = new Big(unitPrice).minus(po.unitPrice).abs();
-  if (difference.times(100).lte(new Big(po.unitPrice).times(tolerancePercent))) return [];
   const [direction, wayOut] = unitPrice > po.unitPrice ? ['more', 'Ask for a credit note'] : ['less', 'Check the line'];
   return raise(
     'price',

@@ -1,4 +1,4 @@
-import { type companyBody, DEFAULT_APPROVAL_LIMITS } from '@payables/domain';
+import { type companyBody, DEFAULT_APPROVAL_LIMITS, DEFAULT_PRICE_TOLERANCE_PERCENT } from '@payables/domain';
 import type * as z from 'zod';
 import { audit } from '#platform/audit';
 import { EMPTY_LOG } from '#platform/audit-chain';
@@ -9,8 +9,6 @@ import { newId } from '#platform/ids';
 import type { Services } from '#platform/services';
 import { lockCompany } from '#platform/write';
 import { toCompany } from './queries.ts';
-
-const DEFAULT_PRICE_TOLERANCE_PERCENT = 2;
 
 export async function setUpCompany(
   services: Services,

@@ -1,4 +1,4 @@
-import { invoiceNumberKey, isOpenOrder, plausibilityWarnings, type Warning } from '@payables/domain';
+import { invoiceNumberKey, isAgreedPrice, plausibilityWarnings, type Warning } from '@payables/domain';
 import { sql } from 'kysely';
 import { MAY_BE_UNBILLED } from '#features/matching';
 import type { CompanyDb } from '#platform/database/company-scope';
@@ -7,12 +7,13 @@ import { prepared } from '#platform/database/prepared';
 import type { InvoiceRow } from '#platform/database/tables/index';
 import type { Scope } from '#platform/scope';
 import { accountPrint } from './compose-draft.ts';
-import { figuresOf, findVendor } from './load.ts';
+import { figuresOf, findOrder, findVendor } from './load.ts';
 
 export const invoiceWarnings = async (scope: Scope, row: InvoiceRow): Promise<Warning[]> => [
   ...(await lookAlike(scope, row)),
   ...(await otherBankAccount(scope, row)),
   ...(await unusedOrder(scope, row)),
+  ...(await priceCreditOnGoods(scope, row)),
   ...plausibilityWarnings(figuresOf(row), scope.today),
 ];
 
@@ -74,17 +75,31 @@ async function otherBankAccount(scope: Scope, { printedAccount, vendorId }: Invo
 const unbilledOrdersOf = prepared((db, { vendorId }: { vendorId: string }) =>
   db
     .selectFrom('purchaseOrders')
-    .select(['number', 'status', 'lines', 'billed'])
+    .select(['number', 'approvedLines', 'billed'])
     .where('vendorId', '=', vendorId)
     .where(MAY_BE_UNBILLED),
 );
 
 async function unusedOrder(scope: Scope, { kind, poId, vendorId }: InvoiceRow) {
   if (kind !== 'invoice' || poId || !vendorId) return [];
-  const orders = (await unbilledOrdersOf(scope, { vendorId })).filter(({ status }) => isOpenOrder(status));
+  const orders = await unbilledOrdersOf(scope, { vendorId });
   const open = orders.find((order) => {
     const billed = fromJson(order.billed);
-    return fromJson(order.lines).some(({ id, qty }) => (billed[id] ?? 0) < qty);
+    return order.approvedLines && fromJson(order.approvedLines).some(({ id, qty }) => (billed[id] ?? 0) < qty);
   });
   return open ? [{ code: 'open_po', message: `No PO is linked, though ${open.number} is open for this vendor.` }] : [];
+}
+
+/** A credit for a price difference gives no goods back, yet its link to a PO line would let them be billed again. */
+async function priceCreditOnGoods(scope: Scope, { kind, poId, lines }: InvoiceRow) {
+  const ordered = kind === 'credit_note' && (await findOrder(scope, poId))?.approvedLines;
+  if (!ordered) return [];
+  const prices = new Map(fromJson(ordered).map(({ id, unitPrice }) => [id, unitPrice]));
+  const place = fromJson(lines).findIndex(({ poLineId, unitPrice }) => {
+    const agreed = prices.get(poLineId ?? '') ?? 0;
+    return unitPrice < agreed && !isAgreedPrice(unitPrice, agreed, scope.company.priceTolerancePercent);
+  });
+  if (place < 0) return [];
+  const message = `Line ${place + 1} credits less than the PO's price, yet frees its quantity to be billed again. Unlink it if it corrects only a price.`;
+  return [{ code: 'credit_frees_goods', message }];
 }

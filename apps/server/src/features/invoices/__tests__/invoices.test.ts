@@ -102,3 +102,17 @@ test('exceptions are listed by money at stake', async () => {
     50, 20, 10,
   ]);
 });
+
+test('a credit for a price is flagged where it would free the goods', async () => {
+  const order = await firm.order(vendor, [[10, 100]]);
+  const warningsAt = async (price) =>
+    (await firm.draft(vendor, [[10, price]], { order, kind: 'credit_note' })).warnings;
+  expect(await warningsAt(3)).toMatchObject([{ code: 'credit_frees_goods' }]);
+  expect(await warningsAt(100)).toEqual([]);
+});
+
+test('a PO whose revision waits is still pointed out to an invoice without one', async () => {
+  const { id, version } = await firm.order(vendor, [[10, 100]]);
+  await firm.clerk.patch(`/purchase-orders/${id}`, { version, vendorNote: 'Use gate 4' });
+  expect((await firm.draft(vendor, [[10, 100]])).warnings).toMatchObject([{ code: 'open_po' }]);
+});
