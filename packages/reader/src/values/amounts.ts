@@ -51,7 +51,7 @@ export function findAmounts(text: string, mark: DecimalMark = '.'): FoundAmount[
     const parsed = parseDigits(digits, mark);
     if (!parsed || !Number.isFinite(parsed.value)) return [];
     const isMoney = parsed.decimals === 2 || Boolean(before ?? after ?? percent);
-    const [lead, tail] = [folded.slice(0, start), folded.slice(end)];
+    const [lead, tail] = [folded.slice(Math.max(0, start - 2), start), folded.slice(end)];
     if (!isMoney && (/[a-z#_][-/]?$|\d[-/:]$/.test(lead) || /^[-/:]\d|^[a-z]+\d/.test(tail))) return [];
     const bracketed = Boolean(open ?? inner) && close === ')' && !percent;
     const negative = Boolean(minus) || inner === '-' || close === '-' || bracketed;
