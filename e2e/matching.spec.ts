@@ -1,9 +1,6 @@
 import type { Page } from '@playwright/test';
-import { expect, signIn, tab, test } from './support/index.ts';
-
-// Pages further down the stack stay mounted, so every lookup keeps to what is on show.
-const button = (page: Page, name: string) => page.getByRole('button', { name, exact: true });
-const words = (page: Page, text: string | RegExp) => page.getByText(text, { exact: true }).filter({ visible: true });
+import { invoicePdf } from '../apps/server/test/papers.ts';
+import { button, expect, inView, signIn, tab, test } from './support/index.ts';
 
 async function openInvoice(page: Page, person: { email: string }, { id }: { id: string }) {
   await signIn(page, person);
@@ -26,13 +23,13 @@ test('acceptance 3: billing 8 with 6 received is an exception, which only an ove
 
   await openInvoice(page, firm.clerk, invoice);
   await button(page, 'Submit for approval').click();
-  await expect(words(page, 'Waiting on Abe Approver')).toBeVisible();
+  await expect(inView(page, 'Waiting on Abe Approver')).toBeVisible();
   await expect(button(page, 'Approve')).toHaveCount(0);
 
   await openInvoice(page, firm.approver, invoice);
-  await expect(words(page, 'Exception')).toBeVisible();
-  await expect(words(page, /^8 billed, 6 received/)).toBeVisible();
-  await expect(words(page, '$200.00 at stake')).toBeVisible();
+  await expect(inView(page, 'Exception')).toBeVisible();
+  await expect(inView(page, /^8 billed, 6 received/)).toBeVisible();
+  await expect(inView(page, '$200.00 at stake')).toBeVisible();
   for (const name of ['Ordered 10', 'Received 6', 'Billed before 0', 'Billed now 8']) {
     await expect(page.getByRole('group', { name })).toBeVisible();
   }
@@ -40,9 +37,9 @@ test('acceptance 3: billing 8 with 6 received is an exception, which only an ove
 
   await button(page, 'Override').click();
   await button(page, 'Override and approve').click();
-  await expect(words(page, 'Give a reason.')).toBeVisible();
+  await expect(inView(page, 'Give a reason.')).toBeVisible();
   await giveReason(page, 'The last two are on the van', 'Override and approve');
-  await expect(words(page, 'Overridden by Abe Approver')).toBeVisible();
+  await expect(inView(page, 'Overridden by Abe Approver')).toBeVisible();
   expect(await firm.reread(invoice)).toMatchObject({
     status: 'approved',
     approvals: [{ reason: 'The last two are on the van' }],
@@ -66,7 +63,7 @@ test('acceptance 4: against a PO price of 100, 101.50 matches and 103 is an exce
   await page.getByRole('radio', { name: 'Exceptions' }).click();
   await expect(near).toHaveCount(0);
   await dear.click();
-  await expect(words(page, /^Billed at 103.*ordered at 100/)).toBeVisible();
+  await expect(inView(page, /^Billed at 103.*ordered at 100/)).toBeVisible();
   await expect(page.getByRole('group', { name: 'Difference +$3.00' })).toBeVisible();
 });
 
@@ -78,15 +75,15 @@ test('an exception clears when the goods arrive, and the approver is told', asyn
 
   await openInvoice(page, firm.approver, invoice);
   await button(page, 'Ask to confirm delivery').click();
-  await expect(words(page, /^Asked Cleo Clerk to confirm delivery/)).toBeVisible();
+  await expect(inView(page, /^Asked Cleo Clerk to confirm delivery/)).toBeVisible();
   expect((await firm.clerk.get('/notifications')).items[0]).toMatchObject({ kind: 'receipt.requested' });
   await firm.receive(order, 4);
 
   await page.goto('/alerts');
   await page.getByRole('button', { name: /Exception cleared/ }).click();
-  await expect(words(page, 'Matched')).toBeVisible();
+  await expect(inView(page, 'Matched')).toBeVisible();
   await button(page, 'Approve').click();
-  await expect(words(page, 'Approved by Abe Approver')).toBeVisible();
+  await expect(inView(page, 'Approved by Abe Approver')).toBeVisible();
 });
 
 test('a rejected invoice goes back with the reason, is fixed, and is approved', async ({ page, firm }) => {
@@ -95,20 +92,20 @@ test('a rejected invoice goes back with the reason, is fixed, and is approved', 
   await openInvoice(page, firm.approver, invoice);
   await button(page, 'Reject').click();
   await giveReason(page, 'The paper says TY-81', 'Reject and send back');
-  await expect(words(page, 'Rejected by Abe Approver')).toBeVisible();
+  await expect(inView(page, 'Rejected by Abe Approver')).toBeVisible();
 
   await openInvoice(page, firm.clerk, invoice);
   await expect(page.getByRole('alert').filter({ hasText: 'sent this back' })).toContainText('The paper says TY-81');
   await button(page, 'Edit').click();
   await page.getByRole('textbox', { name: /number/i }).fill('TY-81');
   await page.getByRole('button', { name: /^Submit/ }).click();
-  await expect(words(page, 'Waiting on Abe Approver')).toBeVisible();
+  await expect(inView(page, 'Waiting on Abe Approver')).toBeVisible();
 
   await openInvoice(page, firm.approver, invoice);
   await expect(page.getByRole('heading', { name: 'Invoice TY-81' })).toBeVisible();
   await button(page, 'Approve').click();
-  await expect(words(page, 'Approved by Abe Approver')).toBeVisible();
-  await expect(words(page, 'Rejected by Abe Approver')).toBeVisible();
+  await expect(inView(page, 'Approved by Abe Approver')).toBeVisible();
+  await expect(inView(page, 'Rejected by Abe Approver')).toBeVisible();
 });
 
 test('a line that is not on the PO is relinked from its exception', async ({ page, firm }) => {
@@ -126,8 +123,8 @@ test('a line that is not on the PO is relinked from its exception', async ({ pag
     .getByRole('button', { name: /Brass hinges/ })
     .click();
   await button(page, 'Submit').click();
-  await expect(words(page, 'Waiting on Abe Approver')).toBeVisible();
-  await expect(words(page, 'Matched')).toBeVisible();
+  await expect(inView(page, 'Waiting on Abe Approver')).toBeVisible();
+  await expect(inView(page, 'Matched')).toBeVisible();
 });
 
 test('a return after approval holds the invoice until an approver lifts the hold', async ({ page, firm }) => {
@@ -138,10 +135,10 @@ test('a return after approval holds the invoice until an approver lifts the hold
   await firm.receive(order, -1);
 
   await openInvoice(page, firm.approver, invoice);
-  await expect(words(page, 'On hold')).toBeVisible();
+  await expect(inView(page, 'On hold')).toBeVisible();
   await button(page, 'Override').click();
   await giveReason(page, 'A replacement is on its way', 'Override and lift the hold');
-  await expect(words(page, 'Overridden')).toBeVisible();
+  await expect(inView(page, 'Overridden')).toBeVisible();
 });
 
 test('an override does not cover an exception that grew while its reason was being typed', async ({ page, firm }) => {
@@ -171,7 +168,7 @@ test('approving moves on to the next item, and a comment stays with its invoice'
   await expect(page.getByRole('textbox', { name: 'Comment' })).toHaveValue('');
 
   await openInvoice(page, firm.clerk, second);
-  await expect(words(page, 'Which job was this for?')).toBeVisible();
+  await expect(inView(page, 'Which job was this for?')).toBeVisible();
 });
 
 test('clean items are approved together, each with its own result', async ({ page, firm }) => {
@@ -188,7 +185,7 @@ test('clean items are approved together, each with its own result', async ({ pag
   await button(page, 'Approve 2 items').click();
 
   await expect(page.getByRole('heading', { name: '1 of 2 approved' })).toBeVisible();
-  await expect(words(page, /^Not approved\. .+/)).toBeVisible();
+  await expect(inView(page, /^Not approved\. .+/)).toBeVisible();
   expect((await firm.reread(clean)).status).toBe('approved');
   expect((await firm.reread(flagged)).status).toBe('pending_approval');
 });
@@ -204,16 +201,57 @@ test('a credit is applied, an invoice voided and a draft deleted', async ({ page
   await button(page, 'Apply a credit').click();
   await page.getByRole('dialog').getByRole('button', { name: /CN-1/ }).click();
   await button(page, 'Apply credit').click();
-  await expect(words(page, '$380.00')).toBeVisible();
+  await expect(inView(page, '$380.00')).toBeVisible();
 
   await page.goto(`/invoice/${mistake.id}`);
   await button(page, 'Void invoice').click();
   await giveReason(page, 'Sent to us in error', 'Mark as void');
-  await expect(words(page, 'Void')).toBeVisible();
+  await expect(inView(page, 'Void')).toBeVisible();
 
   await page.goto(`/invoice/${draft.id}`);
   await button(page, 'Delete draft').click();
   await button(page, 'Delete').click();
   await expect(tab(page, 'Invoices')).toBeVisible();
   expect((await firm.payer.try('GET', `/invoices/${draft.id}`)).status).toBe(404);
+});
+
+test('a credit note for a price starts at the difference, frees no goods, and takes its PDF', async ({
+  page,
+  firm,
+}) => {
+  const vendor = await firm.vendor();
+  const order = await firm.order(vendor, [[10, 100]]);
+  await firm.receive(order, 10);
+  await openInvoice(page, firm.clerk, await firm.submitted(vendor, [[10, 103]], { order }));
+  await button(page, 'Record credit note').click();
+  await page.getByRole('textbox', { name: 'Credit note number' }).fill('CN-3');
+  const [chooser] = await Promise.all([
+    page.waitForEvent('filechooser'),
+    button(page, 'Attach a PDF or XML file').click(),
+  ]);
+  const buffer = await invoicePdf(vendor.name, 'CN-3', firm.today);
+  await chooser.setFiles({ name: 'credit.pdf', mimeType: 'application/pdf', buffer });
+  await expect(button(page, 'Remove the document')).toBeVisible();
+  await button(page, 'Submit').click();
+  await expect(page.getByRole('heading', { name: 'Credit note CN-3' })).toBeVisible();
+
+  const [note] = (await firm.clerk.get('/invoices?kind=credit_note')).items;
+  expect(note).toMatchObject({ total: 30, lines: [{ qty: 10, unitPrice: 3, poLineId: null }] });
+  expect(await firm.clerk.get(`/media/${note.imageId}`)).toEqual(buffer);
+});
+
+test("an edit that meets a colleague's waits in the outbox, and its fix keeps both", async ({ page, firm }) => {
+  const draft = await firm.draft(await firm.vendor(), [[1, 10]]);
+  await signIn(page, firm.clerk);
+  await page.goto(`/invoice/edit?id=${draft.id}`);
+  await page.getByRole('textbox', { name: 'Invoice number' }).fill('MINE-1');
+  await firm.payer.patch(`/invoices/${draft.id}`, { version: draft.version, dueDate: '2099-01-01' });
+  await button(page, 'Save draft').click();
+  await expect(inView(page, /^Someone else changed this meanwhile/)).toBeVisible();
+
+  await page.goto('/outbox');
+  await button(page, 'Fix').click();
+  await expect(page.getByRole('textbox', { name: 'Invoice number' })).toHaveValue('MINE-1');
+  await button(page, 'Save draft').click();
+  await expect.poll(() => firm.reread(draft)).toMatchObject({ number: 'MINE-1', dueDate: '2099-01-01' });
 });

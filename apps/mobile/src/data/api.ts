@@ -3,13 +3,15 @@ import { createApi, type BaseQueryFn } from '@reduxjs/toolkit/query/react';
 import { toFailure, type ApiFailure } from './failure';
 import { request, type ApiRequest } from './request';
 
-const baseQuery: BaseQueryFn<ApiRequest | string, unknown, ApiFailure> = async (call, { signal }) => {
-  try {
-    return { data: await request(typeof call === 'string' ? { url: call } : call, { signal }) };
-  } catch (error) {
-    return { error: toFailure(error) };
-  }
-};
+/** What RTK Query wants of a query's function. */
+export const asResult = <Data>(work: Promise<Data>) =>
+  work.then(
+    (data) => ({ data }),
+    (error: unknown) => ({ error: toFailure(error) }),
+  );
+
+const baseQuery: BaseQueryFn<ApiRequest | string, unknown, ApiFailure> = (call, { signal }) =>
+  asResult(request(typeof call === 'string' ? { url: call } : call, { signal }));
 
 /** Puts entries, by their cache keys, into the cache. */
 export const answersRestored = createAction<Record<string, object>>('cache/restored');

@@ -7,7 +7,7 @@ export { authHeaders, uploadFile, useMediaSource, type MediaSource } from './med
 export { filesOf, isWaitingFile, timeOf, type OutboxEntry, type OutboxItem, type OutboxKind } from './outbox/item';
 export { discardItem, enqueue, enqueueForEditor, holdItem, keepFile, retryItem } from './outbox/queue';
 export { sendOutbox } from './outbox/send';
-export { discardForm, useKeptForm } from './outbox/useKeptForm';
+export { discardForm, toastPending, useKeptForm, type SaveStep } from './outbox/useKeptForm';
 export { useOutbox, useQueued } from './outbox/useOutbox';
 export { itemsOf, paged, type Cursor, type ListPage } from './paged';
 export { request, type ApiRequest } from './request';

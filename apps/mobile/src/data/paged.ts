@@ -1,4 +1,4 @@
-import type { ApiRequest } from './request';
+import { request, type ApiRequest } from './request';
 
 export type ListPage<Item> = { items: Item[]; nextCursor: string | null };
 
@@ -23,6 +23,18 @@ export function paged<Filters>(source: string | ((filters: Filters) => ApiReques
       return { ...call, params: { limit: PAGE_SIZE, ...call.params, cursor: pageParam ?? undefined } };
     },
   };
+}
+
+/** Every page of a list that a screen needs whole. */
+export async function readAll<Item>(url: string): Promise<Item[]> {
+  const items: Item[] = [];
+  let cursor: string | undefined;
+  do {
+    const page: ListPage<Item> = await request({ url, params: { limit: 200, cursor } });
+    items.push(...page.items);
+    cursor = page.nextCursor ?? undefined;
+  } while (cursor);
+  return items;
 }
 
 export const itemsOf = <Item>(data: { pages: { items: Item[] }[] } | undefined): Item[] =>

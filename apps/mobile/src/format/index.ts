@@ -25,6 +25,11 @@ export const formatAmount = (amount: number, currency: string) => formatMoney(am
 /** A unit price may be finer than the currency's minor unit, and rounding it would hide a difference. */
 export const formatPrice = (price: number, currency: string) => formatMoney(price, currency, 6);
 
+const plainFormat = new Intl.NumberFormat(undefined, { maximumFractionDigits: 10 });
+
+/** A quantity or a rate. */
+export const formatQty = (qty: number) => plainFormat.format(qty);
+
 const UNITS = [
   [1e9, 'B'],
   [1e6, 'M'],

@@ -33,7 +33,7 @@ export function Notice({ message, title, tone = 'info', icon, children }: Props)
         <Copy variant="small" tone={tone}>
           {message}
         </Copy>
-        {children}
+        {!!children && <View style={styles.extras}>{children}</View>}
       </View>
     </View>
   );
@@ -41,5 +41,6 @@ export function Notice({ message, title, tone = 'info', icon, children }: Props)
 
 const styles = StyleSheet.create({
   box: { flexDirection: 'row', gap: space.sm, padding: space.md, borderRadius: radius.md },
+  extras: { gap: space.sm, marginTop: space.xs },
   words: { flex: 1, gap: space.xs },
 });

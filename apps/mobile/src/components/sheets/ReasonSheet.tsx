@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { useState, type ReactNode } from 'react';
 import { Button } from '../basics/Button';
 import { Copy } from '../basics/Copy';
 import { Input } from '../fields/Input';
@@ -16,18 +16,15 @@ interface Props {
   error?: string;
   onConfirm: (reason: string) => void;
   onClose: () => void;
+  /** A next step, in the form's place. iOS cannot open a second sheet while the first is closing. */
+  next?: ReactNode;
 }
 
 /** Asks for a reason. The text stays until the caller closes the sheet, so a failed save loses nothing. */
-export function ReasonSheet({ visible, title, onClose, ...form }: Props) {
-  return (
-    <Sheet visible={visible} title={title} onClose={onClose}>
-      <ReasonForm {...form} />
-    </Sheet>
-  );
-}
+export const ReasonSheet = (props: Props) => props.visible && <OpenReasonSheet {...props} />;
 
-function ReasonForm({
+function OpenReasonSheet({
+  title,
   message,
   label = 'Reason',
   confirmLabel,
@@ -36,23 +33,29 @@ function ReasonForm({
   loading,
   error,
   onConfirm,
-}: Omit<Props, 'visible' | 'title' | 'onClose'>) {
+  onClose,
+  next,
+}: Props) {
   const [text, setText] = useState('');
   const [tried, setTried] = useState(false);
   const missing = !optional && text.trim() === '';
   const confirm = () => (missing ? setTried(true) : onConfirm(text.trim()));
   return (
-    <>
-      {!!message && <Copy muted>{message}</Copy>}
-      <Input
-        label={label}
-        multiline
-        autoFocus
-        value={text}
-        onChangeText={setText}
-        error={tried && missing ? 'Give a reason.' : error}
-      />
-      <Button label={confirmLabel} variant={danger ? 'danger' : 'filled'} loading={loading} onPress={confirm} />
-    </>
+    <Sheet visible title={title} hasText={text !== ''} onClose={onClose}>
+      {next || (
+        <>
+          {!!message && <Copy muted>{message}</Copy>}
+          <Input
+            label={label}
+            multiline
+            autoFocus
+            value={text}
+            onChangeText={setText}
+            error={tried && missing ? 'Give a reason.' : error}
+          />
+          <Button label={confirmLabel} variant={danger ? 'danger' : 'filled'} loading={loading} onPress={confirm} />
+        </>
+      )}
+    </Sheet>
   );
 }

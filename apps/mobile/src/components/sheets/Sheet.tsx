@@ -1,6 +1,6 @@
 import X from 'lucide-react-native/icons/x';
 import type { ReactNode } from 'react';
-import { KeyboardAvoidingView, Modal, Pressable, ScrollView, StyleSheet, View } from 'react-native';
+import { Keyboard, KeyboardAvoidingView, Modal, Pressable, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { column, radius, space, usePalette } from '@/theme';
 import { Copy } from '../basics/Copy';
@@ -14,14 +14,17 @@ export interface SheetProps {
   /** Stays above the scrolling part: a search field. */
   header?: ReactNode;
   footer?: ReactNode;
+  /** Something is typed, which a stray tap beside the sheet must not throw away. */
+  hasText?: boolean;
   children?: ReactNode;
 }
 
 // React Native's Modal, unlike Paper's, holds keyboard focus and closes on Escape.
-export function Sheet({ visible, title, onClose, header, footer, children }: SheetProps) {
+export function Sheet({ visible, title, onClose, header, footer, hasText, children }: SheetProps) {
   const palette = usePalette();
   const insets = useSafeAreaInsets();
   if (!visible) return null;
+  const tapBeside = () => (hasText || Keyboard.isVisible() ? Keyboard.dismiss() : onClose());
   return (
     <Modal
       transparent
@@ -32,7 +35,7 @@ export function Sheet({ visible, title, onClose, header, footer, children }: She
       onRequestClose={onClose}
     >
       <KeyboardAvoidingView behavior="padding" style={[styles.scrim, { backgroundColor: palette.scrim }]}>
-        <Pressable aria-hidden tabIndex={-1} onPress={onClose} style={StyleSheet.absoluteFill} />
+        <Pressable aria-hidden tabIndex={-1} onPress={tapBeside} style={StyleSheet.absoluteFill} />
         <View
           style={[
             column,

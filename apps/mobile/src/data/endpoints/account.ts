@@ -1,7 +1,6 @@
 import type { Company, Invitation, ServerInfo, User, changePasswordBody, profileBody } from '@payables/domain';
 import type * as z from 'zod';
-import { api } from '../api';
-import { toFailure } from '../failure';
+import { api, asResult } from '../api';
 import { request } from '../request';
 
 export type Account = { user: User; company: Company | null };
@@ -14,11 +13,7 @@ export async function fetchAccount(): Promise<Account> {
 export const accountApi = api.injectEndpoints({
   endpoints: (build) => ({
     account: build.query<Account, void>({
-      queryFn: () =>
-        fetchAccount().then(
-          (data) => ({ data }),
-          (error: unknown) => ({ error: toFailure(error) }),
-        ),
+      queryFn: () => asResult(fetchAccount()),
       providesTags: ['Me', 'Company'],
     }),
     // The argument only keeps each server's answer apart in the cache.

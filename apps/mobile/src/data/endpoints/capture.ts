@@ -1,6 +1,5 @@
 import type { InvoiceReading, MediaInfo } from '@payables/domain';
-import { api } from '../api';
-import { toFailure } from '../failure';
+import { api, asResult } from '../api';
 import { request } from '../request';
 
 const READING_TIMEOUT_MS = 20_000;
@@ -10,12 +9,11 @@ const captureApi = api.injectEndpoints({
     mediaInfo: build.query<MediaInfo, string>({ query: (fileKey) => `/media/${fileKey}/info` }),
     readInvoice: build.mutation<InvoiceReading, string>({
       queryFn: (fileKey, { signal }) =>
-        request<InvoiceReading>(
-          { url: '/invoices/extract', method: 'POST', body: { fileKey } },
-          { signal, timeout: READING_TIMEOUT_MS },
-        ).then(
-          (data) => ({ data }),
-          (error: unknown) => ({ error: toFailure(error) }),
+        asResult(
+          request<InvoiceReading>(
+            { url: '/invoices/extract', method: 'POST', body: { fileKey } },
+            { signal, timeout: READING_TIMEOUT_MS },
+          ),
         ),
     }),
   }),

@@ -10,15 +10,8 @@ import type {
   userPatch,
 } from '@payables/domain';
 import type * as z from 'zod';
-import { api } from '../api';
-import { toFailure } from '../failure';
-import { paged, type Cursor, type ListPage } from '../paged';
-import { request } from '../request';
-
-async function fetchEveryMember(cursor?: string): Promise<User[]> {
-  const { items, nextCursor } = await request<ListPage<User>>({ url: '/users', params: { limit: 200, cursor } });
-  return nextCursor ? [...items, ...(await fetchEveryMember(nextCursor))] : items;
-}
+import { api, asResult } from '../api';
+import { paged, readAll, type Cursor, type ListPage } from '../paged';
 
 // Limits, roles and the tolerance decide who holds an item and whether it matches.
 const ROUTED = ['Invoice', 'Order', 'Expense', 'Waiting', 'Dashboard', 'Activity'] as const;
@@ -34,11 +27,7 @@ const companyApi = api.injectEndpoints({
       invalidatesTags: ['Company', ...ROUTED],
     }),
     members: build.query<User[], void>({
-      queryFn: () =>
-        fetchEveryMember().then(
-          (data) => ({ data }),
-          (error: unknown) => ({ error: toFailure(error) }),
-        ),
+      queryFn: () => asResult(readAll<User>('/users')),
       providesTags: ['User'],
     }),
     inviteMember: build.mutation<OneTimeLink, { companyId: string } & z.infer<typeof inviteBody>>({

@@ -24,14 +24,12 @@ import type {
 } from '@payables/domain';
 import type * as z from 'zod';
 import type { FileToSend } from '@/platform/formFile';
-import { api } from '../api';
-import { toFailure } from '../failure';
-import { paged, type Cursor, type ListPage } from '../paged';
+import { api, asResult } from '../api';
+import { paged, readAll, type Cursor, type ListPage } from '../paged';
 import { postFile } from '../postFile';
-import { request } from '../request';
 
 /** What changes when money moves. */
-export const MONEY_TAGS = ['Payment', 'Invoice', 'Expense', 'Dashboard', 'Activity', 'Alert'] as const;
+export const MONEY_TAGS = ['Payment', 'Invoice', 'Order', 'Expense', 'Dashboard', 'Activity', 'Alert'] as const;
 
 export type PaymentFilters = {
   status?: PaymentStatus;
@@ -40,23 +38,6 @@ export type PaymentFilters = {
   attention?: PaymentAttention;
   q?: string;
 };
-
-async function readAll<Item>(url: string): Promise<Item[]> {
-  const items: Item[] = [];
-  let cursor: string | undefined;
-  do {
-    const page: ListPage<Item> = await request({ url, params: { limit: 200, cursor } });
-    items.push(...page.items);
-    cursor = page.nextCursor ?? undefined;
-  } while (cursor);
-  return items;
-}
-
-const settle = <Data>(work: Promise<Data>) =>
-  work.then(
-    (data) => ({ data }),
-    (error: unknown) => ({ error: toFailure(error) }),
-  );
 
 export const {
   usePayablesQuery,
@@ -90,8 +71,8 @@ export const {
   endpoints: (build) => ({
     // Read whole, so that "select all due" means all.
     payables: build.query<Payable[], void>({
-      queryFn: () => settle(readAll<Payable>('/payables')),
-      providesTags: ['Payment', 'Invoice', 'Expense', 'Vendor'],
+      queryFn: () => asResult(readAll<Payable>('/payables')),
+      providesTags: ['Payment', 'Invoice', 'Order', 'Expense', 'Vendor'],
     }),
     payments: build.infiniteQuery<TotalledPage<Payment>, PaymentFilters, Cursor>({
       ...paged<PaymentFilters>('/payments'),
@@ -127,7 +108,7 @@ export const {
       invalidatesTags: MONEY_TAGS,
     }),
     sourceAccounts: build.query<SourceAccount[], void>({
-      queryFn: () => settle(readAll<SourceAccount>('/source-accounts')),
+      queryFn: () => asResult(readAll<SourceAccount>('/source-accounts')),
       providesTags: ['Payment'],
     }),
     addSourceAccount: build.mutation<SourceAccount, SourceAccountBody>({

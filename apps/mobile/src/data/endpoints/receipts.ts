@@ -2,8 +2,7 @@ import type { Receipt, ReceiptReading, receiptPatch } from '@payables/domain';
 import type { ThunkAction, UnknownAction } from '@reduxjs/toolkit';
 import type * as z from 'zod';
 import { inTurn } from '@/platform/inTurn';
-import { api } from '../api';
-import { toFailure } from '../failure';
+import { api, asResult } from '../api';
 import { paged, type Cursor, type ListPage } from '../paged';
 import { request } from '../request';
 
@@ -31,11 +30,7 @@ export const receiptsApi = api.injectEndpoints({
     }),
     receipt: build.query<Receipt, string>({ query: (id) => `/receipts/${id}`, providesTags: ['Receipt'] }),
     readReceipt: build.mutation<Receipt, Receipt>({
-      queryFn: (receipt) =>
-        fillFromPicture(receipt).then(
-          (data) => ({ data }),
-          (error: unknown) => ({ error: toFailure(error) }),
-        ),
+      queryFn: (receipt) => asResult(fillFromPicture(receipt)),
       invalidatesTags: ['Receipt'],
     }),
     updateReceipt: build.mutation<Receipt, ReceiptDetails & { id: string }>({

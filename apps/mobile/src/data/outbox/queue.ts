@@ -57,13 +57,17 @@ export async function enqueueForEditor(entry: OutboxEntry, take: (fileKeys: stri
 }
 
 /**
- * Stores an entry, and waits a while for it to arrive. Gives its record, or nothing if it is still in the outbox.
- * A refusal is thrown and not parked, since the form that can put it right is still open.
+ * Stores an entry, and waits a while for it to arrive. Gives its record, or why it is still in the outbox. A refusal
+ * is thrown and not parked, since the form that can put it right is still open. A conflict stays parked, since only a
+ * form opened on the latest version can.
  */
-export async function sendOrQueue<Saved>(entry: OutboxEntry, replaces?: OutboxItem): Promise<Saved | undefined> {
+export async function sendOrQueue<Saved>(
+  entry: OutboxEntry,
+  replaces?: OutboxItem,
+): Promise<{ record: Saved } | 'pending' | 'conflict'> {
   const userId = owner();
   const { id } = await storeEntry(entry, replaces);
-  if (!isOnline()) return undefined;
+  if (!isOnline()) return 'pending';
   let patience: ReturnType<typeof setTimeout> | undefined;
   const outcome = await new Promise<Outcome | void>((resolve) => {
     awaited.set(id, resolve);
@@ -72,8 +76,9 @@ export async function sendOrQueue<Saved>(entry: OutboxEntry, replaces?: OutboxIt
   });
   clearTimeout(patience);
   awaited.delete(id);
-  if (!outcome) return undefined;
-  if ('record' in outcome) return outcome.record as Saved;
+  if (!outcome) return 'pending';
+  if ('record' in outcome) return { record: outcome.record as Saved };
+  if (outcome.refusal.status === 409) return 'conflict';
   if (!replaces) await removeItem(userId, id);
   throw outcome.refusal;
 }

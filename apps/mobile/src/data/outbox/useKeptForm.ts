@@ -11,6 +11,8 @@ import { releaseItem, sendOrQueue } from './queue';
 import { formShelf, openUserId } from './shelves';
 import { formTakenUp } from './slice';
 
+export type SaveStep = 'draft' | 'submit';
+
 interface Options {
   /** The form's route. With the route's parameters, it tells one form from another. */
   pathname: string;
@@ -23,6 +25,11 @@ interface Options {
 }
 
 const TYPING_PAUSE_MS = 250;
+const CONFLICT =
+  'Someone else changed this meanwhile. Your changes are in the outbox: tap Fix to put them over theirs.';
+const NOT_SUBMITTED = 'The server did not answer. Your draft is pending; submit it once it has gone up.';
+
+export const toastPending = () => toast.success('Saved on this device. It goes up when you are online.');
 
 export async function discardForm(key: string): Promise<void> {
   store.dispatch(formTakenUp(key));
@@ -59,6 +66,7 @@ export function useKeptForm<Values extends FieldValues>(
   });
   const replaced = () => store.getState().outbox.items.find(({ id }) => id === queued);
   const isStored = useRef(false);
+  const isSending = useRef(false);
 
   const restore = useEffectEvent(() => {
     const { unfinished, items } = store.getState().outbox;
@@ -72,6 +80,7 @@ export function useKeptForm<Values extends FieldValues>(
   });
 
   const keep = useEffectEvent(() => {
+    if (isSending.current) return;
     isStored.current = true;
     const kept = { ...typed(), params: { ...params, ...(queued && { queued }) }, title, at: Date.now() };
     formShelf.write(userId, key, kept).catch(showStorageFailure);
@@ -114,16 +123,25 @@ export function useKeptForm<Values extends FieldValues>(
   }, [unsaved, subscribe]);
 
   return {
-    /** Saves through the outbox. Gives the record, or nothing while it is pending. Throws a refusal. */
-    async send<Saved>(entry: Omit<OutboxEntry, 'form'>): Promise<Saved | undefined> {
+    /** Saves through the outbox. Gives the record, or nothing while it stays there, which is announced. Throws a refusal. */
+    async send<Saved>(entry: Omit<OutboxEntry, 'form'>, step: SaveStep = 'draft'): Promise<Saved | undefined> {
       // The outbox has it from here on, and a restart must not offer it a second time.
+      isSending.current = true;
       await formShelf.remove(userId, key).catch(showStorageFailure);
       const over = entry.over && { id: entry.over.id, version: entry.over.version };
-      return sendOrQueue<Saved>({ ...entry, over, form: typed() }, replaced()).catch((error: unknown) => {
+      try {
+        const result = await sendOrQueue<Saved>({ ...entry, over, form: typed() }, replaced());
+        if (typeof result === 'object') return result.record;
+        if (result === 'conflict') toast.error(CONFLICT);
+        else if (step === 'submit') toast.error(NOT_SUBMITTED);
+        else toastPending();
+      } catch (error) {
         formShelf.write(userId, key, { ...typed(), title, at: Date.now() }).catch(showStorageFailure);
         isStored.current = true;
         throw error;
-      });
+      } finally {
+        isSending.current = false;
+      }
     },
   };
 }

@@ -7,3 +7,5 @@ export { Thumbnail } from './components/Thumbnail';
 export { FileDrop } from './components/FileDrop';
 export { QueuedUploads } from './components/QueuedUploads';
 export { queueFiles } from './queueFiles';
+export { UploadStatus } from './components/UploadStatus';
+export { useUpload } from './hooks/useUpload';

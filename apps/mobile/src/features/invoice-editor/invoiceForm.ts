@@ -9,7 +9,9 @@ import {
   type Invoice,
   type InvoiceBody,
   type InvoiceKind,
+  type InvoiceLine,
   type InvoiceReading,
+  type MatchException,
   type PricedLine,
   type PurchaseOrder,
 } from '@payables/domain';
@@ -39,6 +41,8 @@ export interface InvoiceForm {
   /** Left blank, the total is lines + tax. */
   total: Figure;
   iban?: string;
+  /** The document's pages or files, in order. */
+  fileKeys: string[];
 }
 
 export const blankLine: LineForm = { desc: '', qty: 1, unitPrice: null, poLineId: null, accountCode: '' };
@@ -55,6 +59,7 @@ export const blankForm = (currency: string): InvoiceForm => ({
   lines: [],
   tax: null,
   total: null,
+  fileKeys: [],
 });
 
 export function formOf(invoice: Invoice): InvoiceForm {
@@ -78,14 +83,26 @@ export function formOf(invoice: Invoice): InvoiceForm {
     })),
     tax: invoice.tax || null,
     total: invoice.total || null,
+    fileKeys: invoice.imageId ? [invoice.imageId, ...invoice.extraImageIds] : [],
   };
 }
 
-/** Starts as a credit for the whole invoice. The total is blank, so that it follows the lines as they are cut down. */
-export function creditNoteFor(invoice: Invoice, today: string): InvoiceForm {
-  const form = formOf(invoice);
-  const lines = form.lines.map((line) => ({ ...line, id: undefined }));
-  return { ...form, kind: 'credit_note', number: '', issueDate: today, dueDate: today, lines, total: null };
+/** What a credit note must say to put one line's exception right. Only goods that are given back keep their PO line. */
+function creditFor({ qty, unitPrice, poLineId, match: { po } }: InvoiceLine, exception?: MatchException['code']) {
+  if (po && exception === 'price') return { qty, unitPrice: po.priceDifference, poLineId: null };
+  if (po && exception === 'quantity')
+    return { qty: Math.min(qty, sumQty([po.billedBeforeQty, qty, -po.receivedQty])), unitPrice, poLineId };
+  return { qty, unitPrice, poLineId };
+}
+
+/** Starts as a credit for one kind of exception, or for the whole invoice. The blank total follows the lines. */
+export function creditNoteFor(invoice: Invoice, today: string, exception?: MatchException['code']): InvoiceForm {
+  const lines = invoice.lines
+    .filter(({ match }) => !exception || match.reasons.some(({ code }) => code === exception))
+    .map((line) => ({ desc: line.desc, accountCode: line.accountCode ?? '', ...creditFor(line, exception) }));
+  const tax = exception ? null : invoice.tax || null;
+  const dates = { issueDate: today, dueDate: today };
+  return { ...formOf(invoice), ...dates, kind: 'credit_note', number: '', fileKeys: [], lines, tax, total: null };
 }
 
 /** What is still to be billed on a PO: the goods received, or the goods ordered while none have arrived. */
@@ -151,13 +168,14 @@ export function suggestLinks(line: LineForm, lines: LineForm[], order: PurchaseO
     .map(({ ordered }) => ordered);
 }
 
-const orZero = (figure: Figure) => (typeof figure === 'number' && Number.isFinite(figure) ? figure : 0);
+export const isFigure = (figure: Figure): figure is number => Number.isFinite(figure);
+const orZero = (figure: Figure) => (isFigure(figure) ? figure : 0);
 const priced = ({ qty, unitPrice }: LineForm): PricedLine => ({ qty: orZero(qty), unitPrice: orZero(unitPrice) });
 
 export const amountOfLines = (lines: LineForm[], currency: string) =>
   toAmount(linesTotal(lines.map(priced), currency), currency);
 
-export const linesPlusTax = ({ lines, tax, currency }: InvoiceForm) =>
+export const linesPlusTax = ({ lines, tax, currency }: Pick<InvoiceForm, 'lines' | 'tax' | 'currency'>) =>
   toAmount(sumMoney([linesTotal(lines.map(priced), currency), toMoney(orZero(tax), currency)]), currency);
 
 /** What the total has beyond lines + tax, or 0 within the rounding that the server allows. */
@@ -173,8 +191,10 @@ export function differenceOf({ lines, tax, total, currency }: InvoiceForm): numb
 }
 
 /** The request for these values, still to be checked by `invoiceBody`: a blank figure on a line becomes NaN. */
-export const bodyOf = (form: InvoiceForm, baseCurrency: string): InvoiceBody => ({
+export const bodyOf = ({ fileKeys, ...form }: InvoiceForm, baseCurrency: string): InvoiceBody => ({
   ...form,
+  imageId: fileKeys[0] ?? null,
+  extraImageIds: fileKeys.slice(1),
   vendorId: form.vendorId || null,
   number: form.number.trim() || null,
   issueDate: form.issueDate || null,

@@ -3,4 +3,4 @@ export { PendingPill, usePendingCards } from './components/PendingCard';
 export { SignOutButton } from './components/SignOutButton';
 export { useKeptPages } from './hooks/useKeptPages';
 export { keepPages, queueReceipt } from './queueCapture';
-export { openOutbox, toastPending } from './wording';
+export { openOutbox } from './wording';

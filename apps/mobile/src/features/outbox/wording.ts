@@ -5,7 +5,7 @@ import PackageCheck from 'lucide-react-native/icons/package-check';
 import Receipt from 'lucide-react-native/icons/receipt';
 import ScanLine from 'lucide-react-native/icons/scan-line';
 import Wallet from 'lucide-react-native/icons/wallet';
-import { toast, type IconType } from '@/components';
+import type { IconType } from '@/components';
 import { timeOf, type OutboxItem, type OutboxKind } from '@/data';
 import { formatAmount, formatSince } from '@/format';
 
@@ -26,10 +26,3 @@ export const noteOf = ({ id, summary: { note, amount, currency } }: OutboxItem) 
   [note, amount !== undefined && currency && formatAmount(amount, currency), sinceOf(timeOf(id))]
     .filter(Boolean)
     .join(' · ');
-
-/** For a form whose entry is still in the outbox. */
-export function toastPending(step: 'draft' | 'submit' = 'draft'): void {
-  if (step === 'submit')
-    toast.error('The server did not answer. Your draft is pending; submit it once it has gone up.');
-  else toast.success('Saved on this device. It goes up when you are online.');
-}

@@ -33,7 +33,7 @@ function answerPill(order: PurchaseOrder): PillProps | undefined {
   if (order.status !== 'sent') return undefined;
   if (order.decline) return { label: 'Declined', tone: 'bad' };
   if (order.acknowledgement) return { label: 'Acknowledged', tone: 'good' };
-  return order.portalUrl && order.sending?.mail?.state === 'failed'
+  return order.sending?.link === 'live' && order.sending.mail?.state === 'failed'
     ? { label: 'Email failed', tone: 'bad' }
     : undefined;
 }

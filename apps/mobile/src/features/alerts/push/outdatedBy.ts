@@ -5,7 +5,7 @@ type Tags = Parameters<typeof api.util.invalidateTags>[0];
 
 const DECIDED: Tags = ['Waiting', 'Dashboard', 'Activity'];
 /** A payment's fate changes the balance of whatever it pays. */
-const PAID: Tags = ['Payment', 'Invoice', 'Expense', 'Dashboard', 'Activity'];
+const PAID: Tags = ['Payment', 'Invoice', 'Order', 'Expense', 'Dashboard', 'Activity'];
 
 const BY_RECORD: Record<string, Tags | undefined> = {
   invoice: ['Invoice', ...DECIDED],

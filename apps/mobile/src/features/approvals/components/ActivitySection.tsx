@@ -2,7 +2,7 @@ import type { Activity } from '@payables/domain';
 import MessageSquare from 'lucide-react-native/icons/message-square';
 import RotateCw from 'lucide-react-native/icons/rotate-cw';
 import { StyleSheet, View } from 'react-native';
-import { Button, Card, Copy, Disc, Input, Section } from '@/components';
+import { Button, Card, Copy, Disc, Input, LeaveGuard, Section } from '@/components';
 import { formatDateTime } from '@/format';
 import { radius, space, usePalette } from '@/theme';
 import { useActivity } from '../hooks/useActivity';
@@ -36,6 +36,7 @@ export function ActivitySection({ kind, item }: ItemProps) {
           <Button label="Show earlier" variant="text" size="small" onPress={activity.showEarlier} />
         )}
       </Card>
+      <LeaveGuard when={activity.comment.trim() !== ''} />
     </Section>
   );
 }

@@ -2,18 +2,15 @@ import type { ItemKind } from '@payables/domain';
 import { useState } from 'react';
 import type { FieldValues, UseFormReturn } from 'react-hook-form';
 import { toast } from '@/components';
-import { isOnline, OFFLINE, showFailure } from '@/data';
+import { isOnline, OFFLINE, showFailure, type SaveStep } from '@/data';
 import { useSubmitItemMutation } from '@/data/endpoints/approvals';
-import { toastPending } from '@/features/outbox';
 import { goBack, replaceWithRecord } from '@/navigation';
-
-type Step = 'draft' | 'submit';
 
 interface Options<Values, Item> {
   kind: ItemKind;
   isNew: boolean;
   /** Gives nothing while the draft waits in the outbox. A second call must edit the draft that the first one made. */
-  store: (values: Values) => Promise<Item | undefined>;
+  store: (values: Values, step: SaveStep) => Promise<Item | undefined>;
   nameOf: (item: Item) => string;
   leave: (go: () => void) => void;
 }
@@ -24,14 +21,11 @@ export function useDraftSaving<Values extends FieldValues, Item extends { id: st
   { kind, isNew, store, nameOf, leave }: Options<Values, Item>,
 ) {
   const [submitItem] = useSubmitItemMutation();
-  const [running, setRunning] = useState<Step>();
+  const [running, setRunning] = useState<SaveStep>();
 
-  async function take(step: Step, values: Values) {
-    const item = await store(values);
-    if (!item) {
-      toastPending(step);
-      return leave(goBack);
-    }
+  async function take(step: SaveStep, values: Values) {
+    const item = await store(values, step);
+    if (!item) return leave(goBack);
     const isOpen = item.status === 'draft' || item.status === 'rejected';
     if (isOpen && step === 'submit') await submitItem({ kind, id: item.id }).unwrap();
     if (isOpen) toast.success(`${nameOf(item)} ${step === 'submit' ? 'submitted' : 'saved as a draft'}`);
@@ -39,7 +33,7 @@ export function useDraftSaving<Values extends FieldValues, Item extends { id: st
     leave(isNew ? () => replaceWithRecord(kind, item.id) : goBack);
   }
 
-  const save = (step: Step) =>
+  const save = (step: SaveStep) =>
     handleSubmit(async (values) => {
       if (step === 'submit' && !isOnline()) return showFailure(OFFLINE);
       setRunning(step);

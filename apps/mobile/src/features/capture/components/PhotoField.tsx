@@ -1,6 +1,6 @@
 import Camera from 'lucide-react-native/icons/camera';
 import Images from 'lucide-react-native/icons/images';
-import { useState } from 'react';
+import { useEffect, useState } from 'react';
 import { useController, type FieldValues } from 'react-hook-form';
 import { Modal, StyleSheet, View } from 'react-native';
 
@@ -23,13 +23,16 @@ export function PhotoField<Values extends FieldValues, Output = Values>({
   control,
   name,
   queued,
+  onUnsent,
   ...frame
-}: FormField<Values, Output> & { queued?: boolean }) {
+}: FormField<Values, Output> & { queued?: boolean; onUnsent?: (isUnsent: boolean) => void }) {
   const {
     field: { value, onChange },
     fieldState,
   } = useController({ control, name });
   const upload = useUpload(([fileKey]) => onChange(fileKey));
+  const isUnsent = upload.state.step !== 'idle';
+  useEffect(() => onUnsent?.(isUnsent), [onUnsent, isUnsent]);
   const [aiming, setAiming] = useState(false);
 
   const close = () => setAiming(false);
@@ -45,7 +48,7 @@ export function PhotoField<Values extends FieldValues, Output = Values>({
 
   return (
     <FieldFrame {...frame} error={fieldState.error?.message}>
-      {upload.state.step !== 'idle' ? (
+      {isUnsent ? (
         <UploadStatus upload={upload} />
       ) : value ? (
         <>

@@ -3,8 +3,8 @@ import { router, useLocalSearchParams } from 'expo-router';
 import { useEffect, useState } from 'react';
 
 import { toast } from '@/components';
-import { showFailure } from '@/data';
-import { queueReceipt, toastPending, useKeptPages } from '@/features/outbox';
+import { showFailure, toastPending } from '@/data';
+import { queueReceipt, useKeptPages } from '@/features/outbox';
 import { goBack } from '@/navigation';
 import { pickDocuments, pickPhotos, type LocalFile } from '@/platform/pickers';
 

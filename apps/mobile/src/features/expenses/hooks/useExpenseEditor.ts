@@ -2,7 +2,7 @@ import { zodResolver } from '@hookform/resolvers/zod';
 import { expenseBody, type Expense, type ExpenseBody, type Receipt } from '@payables/domain';
 import { useEffect, useEffectEvent, useState } from 'react';
 import { useForm, useWatch } from 'react-hook-form';
-import { useKeptForm, useMe } from '@/data';
+import { useKeptForm, useMe, type SaveStep } from '@/data';
 import { useDraftSaving } from '@/features/approvals';
 import { useLeaving } from '@/navigation/useLeaving';
 
@@ -36,10 +36,10 @@ export function useExpenseEditor(loaded?: Expense, from?: Receipt) {
   const title = expense ? `Changes to an expense for ${expense.category}` : 'New expense';
   const kept = useKeptForm(form, { pathname: '/expense/edit', title, recordId: loaded?.id, unsaved });
 
-  const store = async (values: ExpenseBody) => {
+  const store = async (values: ExpenseBody, step: SaveStep) => {
     const body = { ...values, fxRate: isForeign ? values.fxRate : null };
     const summary = { title: body.category, note: 'Expense', amount: body.amount, currency: body.currency };
-    const draft = await kept.send<Expense>({ kind: 'expense', body, over: expense, summary });
+    const draft = await kept.send<Expense>({ kind: 'expense', body, over: expense, summary }, step);
     if (!draft) return undefined;
     setExpense(draft);
     form.reset(draft);

@@ -8,6 +8,7 @@ import { formatAmount, formatCount } from '@/format';
 import { space } from '@/theme';
 
 import type { InvoiceEditor } from '../hooks/useInvoiceEditor';
+import { DocumentFiles } from './DocumentFiles';
 import { FirstFields, HeadingFields } from './HeadingFields';
 import { LineFields } from './LineFields';
 import { CheckNotices, ReadingNotice } from './Notices';
@@ -44,6 +45,7 @@ export function EditorLayout({ editor }: { editor: InvoiceEditor }) {
           <HeadingFields editor={editor} />
           {!linesFirst && <LineFields editor={editor} />}
           <TotalFields editor={editor} />
+          <DocumentFiles editor={editor} />
         </Page>
       </View>
       <LeaveGuard when={editor.hasUnsavedWork} />

@@ -4,7 +4,7 @@ import Trash2 from 'lucide-react-native/icons/trash-2';
 import { StyleSheet, View } from 'react-native';
 
 import { Button, Card, Copy, Notice, NumberField, PickField, RoundButton, TextField } from '@/components';
-import { formatAmount, formatPrice } from '@/format';
+import { formatAmount, formatPrice, formatQty } from '@/format';
 import { space } from '@/theme';
 
 import type { InvoiceEditor } from '../hooks/useInvoiceEditor';
@@ -25,7 +25,7 @@ export function LineCard({ editor, index, onRemove }: Props) {
   const orderedChoices = order?.lines.map(({ id, desc, qty, unitPrice, receivedQty, billedQty }) => ({
     value: id,
     label: desc,
-    note: `${qty} at ${formatPrice(unitPrice, order.currency)} · ${receivedQty} received · ${billedQty} billed`,
+    note: `${formatQty(qty)} at ${formatPrice(unitPrice, order.currency)} · ${formatQty(receivedQty)} received · ${formatQty(billedQty)} billed`,
   }));
   return (
     <View role="group" aria-label={title}>
@@ -85,7 +85,12 @@ function LineVerdict({ match }: { match: LineMatch | undefined }) {
   if (match?.reasons.length)
     return match.reasons.map(({ code, message }) => <Notice key={code} tone="bad" message={message} />);
   if (!match?.po) return null;
-  return <Notice tone="good" message={`Matched: ${match.po.orderedQty} ordered, ${match.po.receivedQty} received.`} />;
+  return (
+    <Notice
+      tone="good"
+      message={`Matched: ${formatQty(match.po.orderedQty)} ordered, ${formatQty(match.po.receivedQty)} received.`}
+    />
+  );
 }
 
 const styles = StyleSheet.create({

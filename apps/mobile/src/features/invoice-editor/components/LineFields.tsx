@@ -5,11 +5,11 @@ import { memo, useState } from 'react';
 import { View } from 'react-native';
 
 import { Button, Card, Notice, Pill, Row, Section } from '@/components';
-import { formatAmount, formatPrice } from '@/format';
+import { formatAmount, formatPrice, formatQty } from '@/format';
 import { space, usePalette } from '@/theme';
 
 import type { InvoiceEditor } from '../hooks/useInvoiceEditor';
-import { amountOfLines, type LineForm } from '../invoiceForm';
+import { amountOfLines, isFigure, type LineForm } from '../invoiceForm';
 import { LineCard } from './LineCard';
 
 /** An invoice of more lines folds them into rows and opens one at a time, which keeps typing quick at any length. */
@@ -71,7 +71,9 @@ interface FoldedProps extends LineForm {
 // The form hands out new line objects at each keystroke, so this takes their values one by one.
 const FoldedLine = memo(function FoldedLine({ index, currency, fault, onOpen, ...line }: FoldedProps) {
   const palette = usePalette();
-  const figures = `${line.qty ?? '?'} × ${typeof line.unitPrice === 'number' && Number.isFinite(line.unitPrice) ? formatPrice(line.unitPrice, currency) : '?'}${line.poLineId ? ' · on the PO' : ''}`;
+  const qty = isFigure(line.qty) ? formatQty(line.qty) : '?';
+  const price = isFigure(line.unitPrice) ? formatPrice(line.unitPrice, currency) : '?';
+  const figures = `${qty} × ${price}${line.poLineId ? ' · on the PO' : ''}`;
   return (
     <Card variant="rows">
       <Row

@@ -1,15 +1,11 @@
-import { CURRENCIES } from '@payables/domain';
-
 import { DateField, NumberField, PickField, TextField } from '@/components';
 import { VendorField } from '@/features/vendors';
-import { formatAmount, formatDate } from '@/format';
+import { formatAmount, formatDate, currencyChoices } from '@/format';
 
 import type { SingleField } from '../documentReading';
 import type { InvoiceEditor } from '../hooks/useInvoiceEditor';
 import { NewVendorOffer } from './NewVendorOffer';
 import { Printed } from './Printed';
-
-const CURRENCY_CHOICES = CURRENCIES.map((code) => ({ value: code, label: code }));
 
 interface Props {
   editor: InvoiceEditor;
@@ -75,7 +71,7 @@ function Control({ editor, name }: Props) {
         />
       );
     case 'currency':
-      return <PickField {...field} label="Currency" options={CURRENCY_CHOICES} onPicked={editor.currencyPicked} />;
+      return <PickField {...field} label="Currency" options={currencyChoices} onPicked={editor.currencyPicked} />;
     case 'tax':
       return <NumberField {...field} label="Tax" placeholder="0" />;
     case 'total': {

@@ -1,12 +1,14 @@
-import { addDays, type Invoice, type PurchaseOrder, type Vendor } from '@payables/domain';
+import { addDays, isOpenOrder, type Invoice, type PurchaseOrder, type Vendor } from '@payables/domain';
 import { skipToken } from '@reduxjs/toolkit/query';
 import { useEffect, useRef, useState } from 'react';
 import { useFieldArray, useForm, useFormState, type Path } from 'react-hook-form';
 import { useWindowDimensions } from 'react-native';
 
-import { itemsOf, useMe } from '@/data';
+import { toast } from '@/components';
+import { itemsOf, useMe, type SaveStep } from '@/data';
 import { useOrderQuery, useOrdersInfiniteQuery } from '@/data/endpoints/orders';
 import { useVendorQuery } from '@/data/endpoints/vendors';
+import { useUpload } from '@/features/capture';
 
 import { missingFields, unsureFields, type PrintedField } from '../documentReading';
 import { blankLine, bodyOf, differenceOf, linesPlusTax, unbilledLines, type InvoiceForm } from '../invoiceForm';
@@ -14,7 +16,7 @@ import { useArrivedReading } from './useArrivedReading';
 import { useLiveCheck } from './useLiveCheck';
 import { useReading } from './useReading';
 import { useReviewWalk } from './useReviewWalk';
-import { useSaving, type Intent } from './useSaving';
+import { useSaving } from './useSaving';
 import { useShownValues } from './useShownValues';
 
 export interface EditorStart {
@@ -25,7 +27,8 @@ export interface EditorStart {
   capturedKeys: string[];
 }
 
-const BILLABLE = 'approved,sent,partially_received,received';
+/** A draft or pending PO counts where it is a revision, since the last approved one is still in force. */
+const BILLABLE = 'approved,sent,partially_received,received,draft,pending';
 /** From this width the document stands beside the form. */
 const DESK_WIDTH = 900;
 
@@ -36,7 +39,7 @@ export function useInvoiceEditor({ values: start, invoice, capturedKeys }: Edito
   const lines = useFieldArray({ control, name: 'lines', keyName: 'key' });
   const values = useShownValues(form);
   const { errors } = useFormState({ control });
-  const { vendorId, poId, issueDate } = values;
+  const { vendorId, poId, issueDate, fileKeys } = values;
 
   const walk = useReviewWalk(invoice);
   const saving = useSaving(invoice, form, values, walk.findNext, {
@@ -54,16 +57,11 @@ export function useInvoiceEditor({ values: start, invoice, capturedKeys }: Edito
   const order = useOrderQuery(poId ?? skipToken).currentData;
   const openOrders = itemsOf(
     useOrdersInfiniteQuery(vendorId ? { vendorId, status: BILLABLE, limit: 200 } : skipToken).currentData,
-  );
+  ).filter(({ status, revision }) => revision > 1 || isOpenOrder(status));
   const orders = order && !openOrders.some(({ id }) => id === order.id) ? [order, ...openOrders] : openOrders;
 
-  const fileKeys = invoice?.imageId ? [invoice.imageId, ...invoice.extraImageIds] : capturedKeys;
-  const requestOf = (typed: InvoiceForm) => ({
-    ...bodyOf(typed, baseCurrency),
-    imageId: fileKeys[0] ?? null,
-    extraImageIds: fileKeys.slice(1),
-  });
-  const { check, blockersOf } = useLiveCheck(requestOf(values), saving.stored?.id);
+  const upload = useUpload((added) => setValue('fileKeys', [...getValues('fileKeys'), ...added]));
+  const { check, blockersOf } = useLiveCheck(bodyOf(values, baseCurrency), saving.stored?.id);
 
   // A refusal is about the value that was sent, so it goes when that value changes.
   useEffect(
@@ -96,9 +94,11 @@ export function useInvoiceEditor({ values: start, invoice, capturedKeys }: Edito
   function linkOrder(picked: PurchaseOrder | undefined) {
     if (picked) setValue('currency', picked.currency);
     const typed = getValues('lines');
-    if (picked && typed.length === 0) return lines.replace(unbilledLines(picked));
+    // A credit note's link frees goods to be billed again, so only a person makes one.
+    const linkable = getValues('kind') === 'invoice' ? picked : undefined;
+    if (linkable && typed.length === 0) return lines.replace(unbilledLines(linkable));
     for (const [index, line] of typed.entries()) {
-      const same = picked?.lines.find(({ id, desc }) => id === line.poLineId || desc === line.desc);
+      const same = linkable?.lines.find(({ id, desc }) => id === line.poLineId || desc === line.desc);
       setValue(`lines.${index}.poLineId`, same?.id ?? null);
     }
   }
@@ -108,6 +108,8 @@ export function useInvoiceEditor({ values: start, invoice, capturedKeys }: Edito
     values,
     baseCurrency,
     fileKeys,
+    upload,
+    removeDocument: () => setValue('fileKeys', []),
     isNew: !invoice,
     beside: atDesk && fileKeys.length > 0,
     walk,
@@ -148,9 +150,10 @@ export function useInvoiceEditor({ values: start, invoice, capturedKeys }: Edito
       lines.append({ ...blankLine, desc, unitPrice: difference }, { shouldFocus: false });
       clearErrors('total');
     },
-    save(intent: Intent) {
+    save(intent: SaveStep) {
+      if (upload.state.step !== 'idle') return toast.error('The document has not gone up yet.');
       clearErrors();
-      const body = requestOf(getValues());
+      const body = bodyOf(getValues(), baseCurrency);
       void saving.save(body, getValues('currency'), intent, blockersOf(body));
     },
   };

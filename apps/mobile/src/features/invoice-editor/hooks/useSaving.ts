@@ -4,19 +4,16 @@ import { useEffect, useState } from 'react';
 import type { Path, UseFormReturn } from 'react-hook-form';
 
 import { toast } from '@/components';
-import { isOnline, OFFLINE, showFailure, toFailure, useKeptForm } from '@/data';
+import { isOnline, OFFLINE, showFailure, toFailure, useKeptForm, type SaveStep } from '@/data';
 import { useSubmitItemMutation } from '@/data/endpoints/approvals';
 import { useDeleteInvoiceMutation } from '@/data/endpoints/invoices';
-import { toastPending } from '@/features/outbox';
 import { goBack } from '@/navigation';
 
 import { formOf, type InvoiceForm } from '../invoiceForm';
 import { openDraft } from './useReviewWalk';
 
-export type Intent = 'draft' | 'submit';
-
 /** Everything that can be known to be wrong without the server. A draft may be incomplete; a submission may not. */
-function faultsOf(body: InvoiceBody, currency: string, intent: Intent) {
+function faultsOf(body: InvoiceBody, currency: string, intent: SaveStep) {
   const { error } = invoiceBody.safeParse(body);
   if (error) return error.issues.map(({ code, path, message }) => ({ code, message, field: path.join('.') }));
   if (intent === 'draft') return [];
@@ -45,7 +42,7 @@ export function useSaving(
   const [submit] = useSubmitItemMutation();
   // A refused submit leaves a draft behind, which the next try must edit rather than repeat.
   const [stored, setStored] = useState(existing);
-  const [busy, setBusy] = useState<Intent | 'delete'>();
+  const [busy, setBusy] = useState<SaveStep | 'delete'>();
   const [finished, setFinished] = useState<{ nextId?: string; isPending?: boolean }>();
 
   const untouched = existing && stored ? formOf(stored) : start.values;
@@ -71,13 +68,10 @@ export function useSaving(
     if (field) form.setFocus(field as Path<InvoiceForm>);
   }
 
-  async function store(body: InvoiceBody, intent: Intent) {
+  async function store(body: InvoiceBody, intent: SaveStep) {
     const summary = { title, note: 'Draft', amount: body.total ?? undefined, currency: body.currency ?? undefined };
-    const draft = await kept.send<Invoice>({ kind: 'invoice', body, over: stored, summary });
-    if (!draft) {
-      toastPending(intent);
-      return setFinished({ isPending: true });
-    }
+    const draft = await kept.send<Invoice>({ kind: 'invoice', body, over: stored, summary }, intent);
+    if (!draft) return setFinished({ isPending: true });
     setStored(draft);
     if (intent === 'submit') await submit({ kind: 'invoice', id: draft.id }).unwrap();
     toast.success(intent === 'submit' ? 'Submitted for approval' : 'Draft saved');
@@ -96,7 +90,7 @@ export function useSaving(
   }
 
   /** `blockers` are refusals that the server has already foretold; heeding them leaves no stray draft. */
-  async function save(body: InvoiceBody, currency: string, intent: Intent, blockers: Reason[]) {
+  async function save(body: InvoiceBody, currency: string, intent: SaveStep, blockers: Reason[]) {
     if (intent === 'submit' && !isOnline()) return showFailure(OFFLINE);
     const faults = faultsOf(body, currency, intent);
     const reasons = faults.length === 0 && intent === 'submit' ? blockers : faults;

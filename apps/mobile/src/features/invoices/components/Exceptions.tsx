@@ -24,11 +24,11 @@ export function Exceptions({ invoice, actions }: { invoice: Invoice; actions: In
   const overridden = isLive(invoice.status) && !invoice.needsOverride;
   const tone = overridden ? 'waiting' : 'bad';
   const change = invoice.actions.includes('edit') ? actions.edit : () => actions.open('recall');
-  const buttons: Record<WayOut, { label: string; onPress: () => void }> = {
-    request_receipt: { label: 'Ask to confirm delivery', onPress: actions.requestReceipt },
-    credit_note: { label: 'Record credit note', onPress: actions.recordCreditNote },
-    relink: { label: 'Relink line', onPress: change },
-    correct: { label: 'Correct the tax', onPress: change },
+  const buttons: Record<WayOut, { label: string; take: (code: MatchException['code']) => void }> = {
+    request_receipt: { label: 'Ask to confirm delivery', take: actions.requestReceipt },
+    credit_note: { label: 'Record credit note', take: actions.recordCreditNote },
+    relink: { label: 'Relink line', take: change },
+    correct: { label: 'Correct the tax', take: change },
   };
 
   return (
@@ -52,7 +52,8 @@ export function Exceptions({ invoice, actions }: { invoice: Invoice; actions: In
                 {ways.map((way) => (
                   <Button
                     key={way}
-                    {...buttons[way]}
+                    label={buttons[way].label}
+                    onPress={() => buttons[way].take(code)}
                     variant="outlined"
                     size="small"
                     disabled={actions.busy}

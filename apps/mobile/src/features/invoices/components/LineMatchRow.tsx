@@ -1,7 +1,7 @@
 import { linesTotal, toAmount, type InvoiceLine, type MatchException } from '@payables/domain';
 import { StyleSheet, View } from 'react-native';
 import { Copy } from '@/components';
-import { formatAmount, formatPrice } from '@/format';
+import { formatAmount, formatPrice, formatQty } from '@/format';
 import { radius, space, usePalette } from '@/theme';
 
 /** One billed line, beside what was ordered and received. */
@@ -11,7 +11,7 @@ export function LineMatchRow({ line, currency }: { line: InvoiceLine; currency: 
   const fails = (check: MatchException['code']) => reasons.some(({ code }) => code === check);
   const price = (figure: number) => formatPrice(figure, currency);
   const notes = [
-    `${line.qty} × ${price(line.unitPrice)}`,
+    `${formatQty(line.qty)} × ${price(line.unitPrice)}`,
     line.accountCode && `Account ${line.accountCode}`,
     po && po.desc !== line.desc && `Ordered as “${po.desc}”`,
   ];
@@ -34,10 +34,10 @@ export function LineMatchRow({ line, currency }: { line: InvoiceLine; currency: 
       {po && (
         <View style={[styles.table, { backgroundColor: palette.inset }]}>
           <View style={styles.figures}>
-            <Figure label="Ordered" value={po.orderedQty} />
-            <Figure label="Received" value={po.receivedQty} wrong={fails('quantity')} />
-            <Figure label="Billed before" value={po.billedBeforeQty} />
-            <Figure label="Billed now" value={line.qty} wrong={fails('quantity')} />
+            <Figure label="Ordered" value={formatQty(po.orderedQty)} />
+            <Figure label="Received" value={formatQty(po.receivedQty)} wrong={fails('quantity')} />
+            <Figure label="Billed before" value={formatQty(po.billedBeforeQty)} />
+            <Figure label="Billed now" value={formatQty(line.qty)} wrong={fails('quantity')} />
           </View>
           <View style={[styles.rule, { backgroundColor: palette.border }]} />
           <View style={styles.figures}>
@@ -57,7 +57,7 @@ export function LineMatchRow({ line, currency }: { line: InvoiceLine; currency: 
   );
 }
 
-function Figure({ label, value, wrong }: { label: string; value: string | number; wrong?: boolean }) {
+function Figure({ label, value, wrong }: { label: string; value: string; wrong?: boolean }) {
   return (
     <View accessible role="group" aria-label={`${label} ${value}`}>
       <Copy variant="caption" muted>

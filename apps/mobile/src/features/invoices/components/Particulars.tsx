@@ -3,7 +3,7 @@ import ClipboardList from 'lucide-react-native/icons/clipboard-list';
 import { View } from 'react-native';
 import { Card, Pair, Row, Section } from '@/components';
 import { useMe } from '@/data';
-import { formatAmount, formatDate } from '@/format';
+import { formatAmount, formatDate, formatQty } from '@/format';
 import { openRecord } from '@/navigation';
 import { space } from '@/theme';
 import { timingOf } from '../invoiceLook';
@@ -27,7 +27,7 @@ export function Particulars({ invoice }: { invoice: Invoice }) {
           />
           {currency !== baseCurrency && !!fxRate && (
             <>
-              <Pair label="Rate" value={`1 ${currency} = ${fxRate} ${baseCurrency}`} />
+              <Pair label="Rate" value={`1 ${currency} = ${formatQty(fxRate)} ${baseCurrency}`} />
               <Pair label={`Total in ${baseCurrency}`} value={formatAmount(inBase(fxRate), baseCurrency)} />
             </>
           )}

@@ -1,3 +1,4 @@
+import type { MatchException } from '@payables/domain';
 import { router } from 'expo-router';
 import { useState } from 'react';
 import { toast } from '@/components';
@@ -43,7 +44,8 @@ export function useInvoiceActions(id: string) {
     open: (name: SheetName) => setSheet(name),
     close: () => setSheet(undefined),
     edit,
-    recordCreditNote: () => router.push({ pathname: '/invoice/edit', params: { creditFor: id } }),
+    recordCreditNote: (exception?: MatchException['code']) =>
+      router.push({ pathname: '/invoice/edit', params: { creditFor: id, exception } }),
     recallAndEdit: () => run(() => recallItem({ kind: 'invoice', id }), 'Recalled', edit),
     requestReceipt: () => run(() => requestGoodsReceipt(id), 'The receiver has been asked to confirm delivery'),
     markVoid: (reason: string) => run(() => voidInvoice({ id, reason }), 'Marked as void'),

@@ -1,13 +1,12 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import { CURRENCIES, RAILS, type SourceAccount, sourceAccountBody, type SourceAccountBody } from '@payables/domain';
+import { RAILS, type SourceAccount, sourceAccountBody, type SourceAccountBody } from '@payables/domain';
 import { useForm, useWatch } from 'react-hook-form';
 import { Button, NumberField, PickField, Sheet, TextField, toast } from '@/components';
 import { serverAddress, showFailure, useMe } from '@/data';
 import { useServerInfoQuery } from '@/data/endpoints/account';
 import { useAddSourceAccountMutation, useEditSourceAccountMutation } from '@/data/endpoints/payments';
+import { currencyChoices } from '@/format';
 import { RAIL_NAMES } from '../wording';
-
-const CURRENCY_CHOICES = CURRENCIES.map((code) => ({ value: code, label: code }));
 
 interface Props {
   visible: boolean;
@@ -59,7 +58,7 @@ export function AccountSheet({ visible, stored, onClose, onSaved = onClose }: Pr
     >
       <TextField control={control} name="name" label="Name" />
       {!stored && <PickField control={control} name="rail" label="Kind" options={rails} />}
-      {!stored && <PickField control={control} name="currency" label="Currency" options={CURRENCY_CHOICES} />}
+      {!stored && <PickField control={control} name="currency" label="Currency" options={currencyChoices} />}
       {rail === 'nacha' && (
         <>
           <TextField control={control} name="bankCode" label="Routing number" keyboardType="number-pad" />

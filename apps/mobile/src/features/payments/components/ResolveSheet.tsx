@@ -1,5 +1,5 @@
 import { useState } from 'react';
-import { ReasonSheet, Sheet, toast } from '@/components';
+import { ReasonSheet, toast } from '@/components';
 import { PinPad } from './PinPad';
 
 export type Outcome = 'paid' | 'failed';
@@ -20,19 +20,7 @@ const CAUTIONS = {
 
 /** Takes the payer's word: how they know, then the PIN. */
 export function ResolveSheet({ title, outcome, what, resolve, onClose }: Props) {
-  const [note, setNote] = useState<string>();
-  const sheet = { visible: true, title, onClose };
-  if (!note) {
-    return (
-      <ReasonSheet
-        {...sheet}
-        label="How you know"
-        confirmLabel="Confirm with PIN"
-        message={`${what}. ${CAUTIONS[outcome]}`}
-        onConfirm={setNote}
-      />
-    );
-  }
+  const [note, setNote] = useState('');
   const confirm = async (pin: string) => {
     const { error } = await resolve({ outcome, note, pin });
     if (error) return error;
@@ -40,8 +28,15 @@ export function ResolveSheet({ title, outcome, what, resolve, onClose }: Props) 
     onClose();
   };
   return (
-    <Sheet {...sheet}>
-      <PinPad prompt={what} onPin={confirm} />
-    </Sheet>
+    <ReasonSheet
+      visible
+      title={title}
+      label="How you know"
+      confirmLabel="Confirm with PIN"
+      message={`${what}. ${CAUTIONS[outcome]}`}
+      onConfirm={setNote}
+      onClose={onClose}
+      next={note !== '' && <PinPad prompt={what} onPin={confirm} />}
+    />
   );
 }

@@ -1,5 +1,5 @@
 import { useRef, useState } from 'react';
-import { toFailure } from '@/data';
+import { OFFLINE, toFailure } from '@/data';
 import { usePinStateQuery } from '@/data/endpoints/payments';
 
 export const PIN_LENGTH = 6;
@@ -28,7 +28,7 @@ export function usePinEntry(act: PinAction) {
     const error = await act(digits.current);
     if (!error) return;
     const { status, reasons, message } = toFailure(error);
-    setProblem(status === 0 ? NO_ANSWER : (reasons[0]?.message ?? message));
+    setProblem(status === 0 && message !== OFFLINE.message ? NO_ANSWER : (reasons[0]?.message ?? message));
     keep('');
     void state.refetch();
   };

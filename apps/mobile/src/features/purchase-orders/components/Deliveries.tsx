@@ -7,7 +7,7 @@ import { itemsOf } from '@/data';
 import { useGoodsReceiptsInfiniteQuery } from '@/data/endpoints/orders';
 import { DocumentView } from '@/features/capture';
 import { usePendingCards } from '@/features/outbox';
-import { formatDate, formatDateTime } from '@/format';
+import { formatDate, formatDateTime, formatQty } from '@/format';
 
 const isReturn = ({ lines }: GoodsReceipt) => lines.some(({ qty }) => qty < 0);
 
@@ -37,7 +37,7 @@ export function Deliveries({ order }: { order: PurchaseOrder }) {
                   tone={isReturn(entry) ? 'waiting' : 'good'}
                   title={`${isReturn(entry) ? 'Returned' : 'Received'} ${formatDate(entry.receivedAt)}`}
                   note={goodsOf(entry, order)
-                    .map(({ qty, desc }) => `${Math.abs(qty)} × ${desc}`)
+                    .map(({ qty, desc }) => `${formatQty(Math.abs(qty))} × ${desc}`)
                     .join(', ')}
                   onPress={() => setOpened(entry)}
                 />
@@ -51,7 +51,7 @@ export function Deliveries({ order }: { order: PurchaseOrder }) {
         <Sheet visible title={isReturn(opened) ? 'Return' : 'Delivery'} onClose={() => setOpened(undefined)}>
           <Card>
             {goodsOf(opened, order).map(({ qty, desc }, position) => (
-              <Pair key={position} label={desc} value={String(qty)} />
+              <Pair key={position} label={desc} value={formatQty(qty)} />
             ))}
           </Card>
           <Card>

@@ -1,7 +1,7 @@
-import { hasActivity, spellQty, type PurchaseOrder } from '@payables/domain';
+import { hasActivity, type PurchaseOrder } from '@payables/domain';
 import { StyleSheet, View } from 'react-native';
 import { Card, Copy, Section, useFirstFew } from '@/components';
-import { formatAmount, formatPrice } from '@/format';
+import { formatAmount, formatPrice, formatQty } from '@/format';
 import { radius, space, usePalette, type Tone } from '@/theme';
 import { runningTotal } from '../orderForm';
 
@@ -11,7 +11,7 @@ function Progress({ label, qty, of, tone }: { label: string; qty: number; of: nu
   return (
     <View style={styles.progress}>
       <Copy variant="captionStrong" muted tone={tone === 'bad' ? tone : undefined}>
-        {`${spellQty(qty)} of ${spellQty(of)} ${label}`}
+        {`${formatQty(qty)} of ${formatQty(of)} ${label}`}
       </Copy>
       <View style={[styles.track, { backgroundColor: palette.inset }]}>
         <View style={[styles.bar, fill]} />
@@ -36,7 +36,7 @@ function Line({
         <View style={styles.words}>
           <Copy variant="label">{desc}</Copy>
           <Copy variant="small" muted>
-            {`${spellQty(qty)} × ${formatPrice(unitPrice, order.currency)}${accountCode ? ` · Account ${accountCode}` : ''}`}
+            {`${formatQty(qty)} × ${formatPrice(unitPrice, order.currency)}${accountCode ? ` · Account ${accountCode}` : ''}`}
           </Copy>
         </View>
         <Copy variant="strong">{formatAmount(runningTotal([line], order.currency), order.currency)}</Copy>

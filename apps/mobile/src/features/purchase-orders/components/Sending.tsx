@@ -25,12 +25,16 @@ function WithoutLink({ order }: { order: PurchaseOrder }) {
   const { sending, vendorId, vendorName } = order;
   const sendsMail = useServerInfoQuery(serverAddress()).data?.sendsMail;
   const vendor = useVendorQuery(vendorId, { skip: !sendsMail }).currentData;
-  const maySend = order.actions.includes('send');
+  // The device keeps no links, so a copy of the PO from there lacks a link that still works.
+  const isLive = sending?.link === 'live';
+  const maySend = order.actions.includes('send') && !isLive;
   const story = !sending
     ? `${vendorName} gets a link to confirm this PO, send the invoice and follow its payment. It lasts ${PORTAL_LINK_DAYS} days.`
     : sending.link === 'expired'
       ? `The link expired on ${formatDateTime(sending.expiresAt)}.`
-      : 'The link no longer works.';
+      : isLive
+        ? `The link works until ${formatDate(sending.expiresAt)}. It is shown once you are online.`
+        : 'The link no longer works.';
   return (
     <Card variant="rows">
       <View style={styles.story}>

@@ -3,7 +3,6 @@ import { outstandingQty, type OrderLine, type PurchaseOrder } from '@payables/do
 import { useFieldArray, useForm, useWatch } from 'react-hook-form';
 import { toast } from '@/components';
 import { showFailure, useKeptForm, useQueued } from '@/data';
-import { toastPending } from '@/features/outbox';
 import { useLeaving } from '@/navigation/useLeaving';
 import { blankLines, goodsFormSchema, toGoodsReceiptBody, type Direction, type GoodsForm } from '../goodsForm';
 import { awaitsGoods } from '../orderLook';
@@ -42,7 +41,6 @@ export function useGoodsReceipt(order: PurchaseOrder) {
         .then(
           (recorded) => {
             if (recorded) toast.success(isReturn ? 'Return recorded' : 'Delivery recorded');
-            else toastPending();
             leave();
           },
           (error: unknown) => showFailure(error, setError),

@@ -10,7 +10,7 @@ import {
 } from '@payables/domain';
 import { useState } from 'react';
 import { useFieldArray, useForm, useWatch } from 'react-hook-form';
-import { useKeptForm, useMe } from '@/data';
+import { useKeptForm, useMe, type SaveStep } from '@/data';
 import { useVendorQuery } from '@/data/endpoints/vendors';
 import { useDraftSaving } from '@/features/approvals';
 import { useLeaving } from '@/navigation/useLeaving';
@@ -38,13 +38,16 @@ export function useOrderEditor(opened?: PurchaseOrder, repeated?: PurchaseOrder)
   const name = stored ? `Changes to ${stored.number}` : 'New PO';
   const kept = useKeptForm(form, { pathname: '/order/edit', title: name, recordId: opened?.id, unsaved });
 
-  const store = async (body: OrderBody) => {
-    const order = await kept.send<PurchaseOrder>({
-      kind: 'order',
-      body: { ...body, fxRate: body.fxRate ?? null },
-      over: stored,
-      summary: { title: vendor?.name ?? name, note: name, amount: runningTotal(body.lines, currency), currency },
-    });
+  const store = async (body: OrderBody, step: SaveStep) => {
+    const order = await kept.send<PurchaseOrder>(
+      {
+        kind: 'order',
+        body: { ...body, fxRate: body.fxRate ?? null },
+        over: stored,
+        summary: { title: vendor?.name ?? name, note: name, amount: runningTotal(body.lines, currency), currency },
+      },
+      step,
+    );
     if (!order) return undefined;
     // If the submit that follows is refused, the next try edits this draft and makes no second one.
     setStored(order);

@@ -1,4 +1,4 @@
-import { spellQty, type PurchaseOrder } from '@payables/domain';
+import { type PurchaseOrder } from '@payables/domain';
 import { useLocalSearchParams } from 'expo-router';
 import CheckCheck from 'lucide-react-native/icons/check-check';
 import PackageX from 'lucide-react-native/icons/package-x';
@@ -17,6 +17,7 @@ import {
   TextField,
 } from '@/components';
 import { PhotoField } from '@/features/capture';
+import { formatQty } from '@/format';
 import { replaceWithRecord } from '@/navigation';
 import { space } from '@/theme';
 import { WithOrder } from '../components/WithOrder';
@@ -109,15 +110,15 @@ function GoodsReceiptForm({ order }: { order: PurchaseOrder }) {
               placeholder="0"
               hint={
                 isReturn
-                  ? `${spellQty(movable)} received so far`
-                  : `${spellQty(movable)} of ${spellQty(line.qty)} still to come`
+                  ? `${formatQty(movable)} received so far`
+                  : `${formatQty(movable)} of ${formatQty(line.qty)} still to come`
               }
             />
           ) : (
             <Pair
               key={key}
               label={line.desc}
-              value={isReturn ? 'None received' : `All ${spellQty(line.qty)} received`}
+              value={isReturn ? 'None received' : `All ${formatQty(line.qty)} received`}
             />
           ),
         )}

@@ -3,7 +3,7 @@ import PackageCheck from 'lucide-react-native/icons/package-check';
 import { Page, PagedList, RecordCard } from '@/components';
 import { useMe } from '@/data';
 import { useUnbilledInfiniteQuery } from '@/data/endpoints/reports';
-import { formatAmount } from '@/format';
+import { formatAmount, formatQty } from '@/format';
 import { openRecord } from '@/navigation';
 import { AsOfChoice } from '../components/DateChoice';
 import { ExportButton } from '../components/ExportButton';
@@ -29,7 +29,7 @@ export function UnbilledScreen() {
         renderItem={(order) => (
           <RecordCard
             title={order.vendorName}
-            note={order.lines.map(({ qty, desc }) => `${qty} × ${desc}`).join('\n')}
+            note={order.lines.map(({ qty, desc }) => `${formatQty(qty)} × ${desc}`).join('\n')}
             pills={billedAs(order, baseCurrency)}
             icon={PackageCheck}
             amount={formatAmount(order.baseAmount, baseCurrency)}

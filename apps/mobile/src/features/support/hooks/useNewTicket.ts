@@ -1,5 +1,6 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { ticketBody, type TicketBody } from '@payables/domain';
+import { useState } from 'react';
 import { useForm } from 'react-hook-form';
 import { toast } from '@/components';
 import { showFailure, useKeptForm } from '@/data';
@@ -13,15 +14,17 @@ export function useNewTicket() {
     resolver: zodResolver(ticketBody),
     defaultValues: { subject: '', body: '', attachmentId: null },
   });
+  const [awaitsScreenshot, setAwaitsScreenshot] = useState(false);
   const unsaved = form.formState.isDirty && !left;
   useKeptForm(form, { pathname: '/ticket/new', title: 'New ticket', unsaved });
 
   const send = form.handleSubmit(async (values) => {
+    if (awaitsScreenshot) return toast.error('The screenshot has not gone up yet.');
     const { error } = await openTicket(values);
     if (error) return showFailure(error, form.setError);
     toast.success('Ticket sent');
     leave();
   });
 
-  return { control: form.control, unsaved, sending: isLoading, send };
+  return { control: form.control, unsaved, sending: isLoading, send, setAwaitsScreenshot };
 }

@@ -3,7 +3,7 @@ import { PhotoField } from '@/features/capture';
 import { useNewTicket } from '../hooks/useNewTicket';
 
 export function NewTicketScreen() {
-  const { control, unsaved, sending, send } = useNewTicket();
+  const { control, unsaved, sending, send, setAwaitsScreenshot } = useNewTicket();
   return (
     <Page
       title="New ticket"
@@ -13,7 +13,12 @@ export function NewTicketScreen() {
       <Card variant="form">
         <TextField control={control} name="subject" label="Subject" />
         <TextField control={control} name="body" label="What happened" multiline />
-        <PhotoField control={control} name="attachmentId" label="Screenshot (optional)" />
+        <PhotoField
+          control={control}
+          name="attachmentId"
+          label="Screenshot (optional)"
+          onUnsent={setAwaitsScreenshot}
+        />
       </Card>
       <Copy variant="small" muted>
         Support sees this ticket, your name and your company’s name, but none of your records.
