@@ -9,7 +9,7 @@ import { foundSmallCompany } from '../apps/server/test/small-company.ts';
 import { startPayables } from '../trials/payables-process.ts';
 
 const [name, program] = process.argv.slice(2);
-if (!name) throw new Error('Name the release: npm run fixture -- 1.1.0');
+if (!name) throw new Error('Name its last migration: npm run fixture -- schema-021');
 const file = fileURLToPath(new URL(`../apps/server/src/cli/__tests__/fixtures/${name}.tar.gz`, import.meta.url));
 
 const DATA_DIR = await mkdtemp(join(tmpdir(), 'payables-fixture-'));

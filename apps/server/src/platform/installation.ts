@@ -4,7 +4,7 @@ import { writeArchive } from './backup/archive.ts';
 import { newTally, partsOf } from './backup/contents.ts';
 import { engineOf, inSnapshot, withSchemaLock } from './database/engines.ts';
 import { appliedMigrations, migrate, pendingMigrations } from './database/migrate.ts';
-import { AUDIT_CHAIN, keyCheck } from './database/migrations/017-audit-chain.ts';
+import { AUDIT_CHAIN, keyCheck } from './database/migrations/014-audit-chain.ts';
 import { type Database, openDatabase } from './database/open.ts';
 import { tellPlanner } from './database/planner.ts';
 import { findKey, newKey, secretsFrom, storeKey } from './secrets.ts';

@@ -15,7 +15,7 @@ import { dump, emptyPlace, expectSmallCompany, served, signIn } from './support.
 const FIXTURES = fileURLToPath(new URL('fixtures', import.meta.url));
 const onOneMachine = (settings) => ({ ...settings, databaseUrl: undefined, s3: undefined });
 
-describe.each(readdirSync(FIXTURES))('the data folder of release %s', (name) => {
+describe.each(readdirSync(FIXTURES))('the released data folder %s', (name) => {
   async function unpack() {
     const settings = await emptyPlace();
     await extract({ file: join(FIXTURES, name), cwd: settings.dataDir });

@@ -149,7 +149,7 @@ test('entries from before the chain are chained on upgrade, and stay so on Postg
 test('data made to look older than the chain is not chained again', async () => {
   const settings = await emptyPlace();
   await (await openServices(settings)).close();
-  await withDatabase(settings, (db) => run(db, "delete from kysely_migration where name = '017-audit-chain'"));
+  await withDatabase(settings, (db) => run(db, "delete from kysely_migration where name = '014-audit-chain'"));
   await expect(openServices(settings)).rejects.toThrow('does not belong to this database');
 });
 

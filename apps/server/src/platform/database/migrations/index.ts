@@ -11,15 +11,15 @@ import { intakeTables } from './008-intake.ts';
 import { paymentFollowUp } from './009-payment-follow-up.ts';
 import { orderingInDepth } from './010-ordering.ts';
 import { forecastTables } from './011-forecast.ts';
-import { ledgerTables } from './015-ledger.ts';
-import { operationTables } from './013-operations.ts';
-import { AUDIT_CHAIN, auditChain } from './017-audit-chain.ts';
-import { receiptCurrency } from './019-receipt-currency.ts';
-import { alertMail } from './020-alert-mail.ts';
-import { sweepClaims } from './021-sweep-claims.ts';
-import { speedIndexes } from './023-speed.ts';
-import { mainAccount } from './024-main-account.ts';
-import { voidInvoices } from './026-void-invoices.ts';
+import { operationTables } from './012-operations.ts';
+import { ledgerTables } from './013-ledger.ts';
+import { AUDIT_CHAIN, auditChain } from './014-audit-chain.ts';
+import { receiptCurrency } from './015-receipt-currency.ts';
+import { alertMail } from './016-alert-mail.ts';
+import { sweepClaims } from './017-sweep-claims.ts';
+import { speedIndexes } from './018-speed.ts';
+import { mainAccount } from './019-main-account.ts';
+import { voidInvoices } from './020-void-invoices.ts';
 import { type Engine, script } from './script.ts';
 
 /** A released migration is never edited. Add the next one. */
@@ -35,13 +35,13 @@ export const migrationsFor = (engine: Engine, sign: Sign | null = null): Record<
   '009-payment-follow-up': script(engine, paymentFollowUp),
   '010-ordering': script(engine, orderingInDepth),
   '011-forecast': script(engine, forecastTables),
-  '015-ledger': script(engine, ledgerTables),
-  '013-operations': script(engine, operationTables),
+  '012-operations': script(engine, operationTables),
+  '013-ledger': script(engine, ledgerTables),
   [AUDIT_CHAIN]: auditChain(engine, sign),
-  '019-receipt-currency': script(engine, receiptCurrency),
-  '020-alert-mail': script(engine, alertMail),
-  '021-sweep-claims': script(engine, sweepClaims),
-  '023-speed': script(engine, speedIndexes(engine)),
-  '024-main-account': script(engine, mainAccount),
-  '026-void-invoices': script(engine, voidInvoices),
+  '015-receipt-currency': script(engine, receiptCurrency),
+  '016-alert-mail': script(engine, alertMail),
+  '017-sweep-claims': script(engine, sweepClaims),
+  '018-speed': script(engine, speedIndexes(engine)),
+  '019-main-account': script(engine, mainAccount),
+  '020-void-invoices': script(engine, voidInvoices),
 });

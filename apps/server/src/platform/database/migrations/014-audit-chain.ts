@@ -3,7 +3,7 @@ import { EMPTY_LOG, headAt, linkAfter, type Sign, type Unchained } from '../../a
 import type { Database } from '../open.ts';
 import { type Engine, script } from './script.ts';
 
-export const AUDIT_CHAIN = '017-audit-chain';
+export const AUDIT_CHAIN = '014-audit-chain';
 
 const BATCH_ROWS = 500;
 
