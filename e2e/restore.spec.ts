@@ -3,7 +3,7 @@ import { mkdtempSync, rmSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { foundSmallCompany } from '../apps/server/test/small-company.ts';
-import { enterPin, expect, Person, PIN, press, see, signIn, startServer, test } from './support/index.ts';
+import { enterPin, expect, Colleague, PIN, press, see, signIn, startServer, test } from './support/index.ts';
 
 test('after a restore, a payer reviews the payments in flight and resumes sending', async ({ page }) => {
   const folder = mkdtempSync(join(tmpdir(), 'payables-e2e-'));
@@ -25,7 +25,7 @@ test('after a restore, a payer reviews the payments in flight and resumes sendin
     await press(page, 'Resume sending');
     await enterPin(page);
     await see(page, 'Sending is on');
-    const file = await new Person(url, { accessToken: firm.payer.accessToken }).post('/bank-files', {
+    const file = await new Colleague(url, { accessToken: firm.payer.accessToken }).post('/bank-files', {
       sourceAccountId: firm.account.id,
       pin: PIN,
     });

@@ -1,27 +1,27 @@
 // The simulation's own bank. It keeps the true ledger, and tells of it late, twice, out of order or never.
 import type { Dice } from './dice.ts';
-import type { Account, Currency } from './model.ts';
+import type { PayingAccount, TradedCurrency } from './model.ts';
 
 export interface Instruction {
   reference: string;
-  account: Account;
+  account: PayingAccount;
   amount: number;
   /** Known where the instruction came in a file. */
   payeeAccount?: string;
 }
 
-export interface Transfer extends Instruction {
+export interface BankTransfer extends Instruction {
   state: 'received' | 'debited' | 'rejected' | 'returned';
 }
 
 export interface Notice {
   id: string;
-  transfer: Transfer;
+  transfer: BankTransfer;
   outcome: 'paid' | 'failed';
 }
 
 export interface Bank {
-  transfers: Map<string, Transfer>;
+  transfers: Map<string, BankTransfer>;
   /** On their way to the company. */
   notices: Notice[];
   issued: number;
@@ -32,14 +32,14 @@ export const openBank = (): Bank => ({ transfers: new Map(), notices: [], issued
 export const OWN_IBAN = 'DE89370400440532013000';
 export const PAYEE_ROUTING = '021000021';
 
-export function accountNumberFor(currency: Currency, serial: number) {
+export function accountNumberFor(currency: TradedCurrency, serial: number) {
   const digits = String(55_500_000 + serial);
   if (currency === 'USD') return digits;
   const national = `3704004400${digits}`;
   return `DE${String(98n - (BigInt(`${national}131400`) % 97n)).padStart(2, '0')}${national}`;
 }
 
-function book(bank: Bank, dice: Dice, transfer: Transfer, state: Transfer['state']) {
+function book(bank: Bank, dice: Dice, transfer: BankTransfer, state: BankTransfer['state']) {
   transfer.state = state;
   const notice = { id: `event-${++bank.issued}`, transfer, outcome: state === 'debited' ? 'paid' : 'failed' } as const;
   const copies = dice.chance(0.12) ? 0 : dice.chance(0.2) ? 2 : 1;
@@ -47,7 +47,7 @@ function book(bank: Bank, dice: Dice, transfer: Transfer, state: Transfer['state
 }
 
 /** Carries out or rejects an instruction. Some money comes back at once, so that the two notices can cross. */
-export function execute(bank: Bank, dice: Dice, transfer: Transfer) {
+export function execute(bank: Bank, dice: Dice, transfer: BankTransfer) {
   book(bank, dice, transfer, dice.chance(0.1) ? 'rejected' : 'debited');
   if (transfer.state === 'debited' && dice.chance(0.1)) book(bank, dice, transfer, 'returned');
 }
@@ -60,7 +60,7 @@ export function workAWhile(bank: Bank, dice: Dice) {
   if (old?.state === 'debited' && dice.chance(0.05)) book(bank, dice, old, 'returned');
 }
 
-export function readInstructions(account: Account, text: string): Instruction[] {
+export function readInstructions(account: PayingAccount, text: string): Instruction[] {
   if (account.rail === 'nacha') {
     return (text.match(/^6.{93}/gm) ?? []).map((entry) => ({
       account,
@@ -76,7 +76,7 @@ export function readInstructions(account: Account, text: string): Instruction[] 
   });
 }
 
-export function achReturn({ reference, amount, payeeAccount = '' }: Transfer) {
+export function achReturn({ reference, amount, payeeAccount = '' }: BankTransfer) {
   const entry = `621${PAYEE_ROUTING}${payeeAccount.padEnd(17)}${String(amount).padStart(10, '0')}`;
   const records = ['101 011000015 021000021', '5220', entry, `799R02${reference}`, '8220', '9000001'];
   return records.map((record) => record.padEnd(94)).join('\r\n');

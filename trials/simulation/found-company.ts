@@ -3,7 +3,7 @@ import type { Company, Role, Session } from '@payables/domain';
 import { accountNumberFor, openBank, OWN_IBAN, PAYEE_ROUTING } from './bank.ts';
 import { demand, type Login, PASSWORD, PIN, type Request, send, signIn, type Transport } from './client.ts';
 import type { Dice } from './dice.ts';
-import { type Account, DISCOUNT_DAYS, type Person, type Vendor } from './model.ts';
+import { type PayingAccount, DISCOUNT_DAYS, type Staffer, type Vendor } from './model.ts';
 import type { World } from './world.ts';
 
 const STAFF: [Role, number][] = [
@@ -41,7 +41,7 @@ export async function foundCompany(transport: Transport, dice: Dice): Promise<Wo
     (await demand(transport, by, { path, body, method, key: randomUUID() })).json<Answer>();
 
   const unlimited = { role: 'admin', limit: Infinity, peakLimit: Infinity } as const;
-  const founder: Person = { ...(await signUp(transport, 'founder', newEmail())), ...unlimited };
+  const founder: Staffer = { ...(await signUp(transport, 'founder', newEmail())), ...unlimited };
   const profile = { name: 'Tern Joinery', baseCurrency: 'USD', country: 'US', timeZone: dice.one(TIME_ZONES) };
   const company = await ask<Company>(founder, '/companies', profile);
   const secondApproverAbove = dice.chance(0.5) ? 2000 : null;
@@ -60,7 +60,7 @@ export async function foundCompany(transport: Transport, dice: Dice): Promise<Wo
   for (const person of people.filter(({ role }) => role === 'payer' || role === 'admin'))
     await ask(person, '/me/pin', { password: PASSWORD, pin: PIN }, 'PUT');
 
-  const accounts: Account[] = [];
+  const accounts: PayingAccount[] = [];
   for (const account of ACCOUNTS) {
     const { id } = await ask(founder, '/source-accounts', { ...account, name: `${account.rail} ${account.currency}` });
     accounts.push({ id, rail: account.rail, currency: account.currency });

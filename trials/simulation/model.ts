@@ -3,7 +3,7 @@
 import type { Invoice, Payment, PurchaseOrder, Rail, Role } from '@payables/domain';
 import type { Login } from './client.ts';
 
-export interface Person extends Login {
+export interface Staffer extends Login {
   id: string;
   name: string;
   role: Role;
@@ -12,18 +12,18 @@ export interface Person extends Login {
   peakLimit: number;
 }
 
-export type Currency = 'USD' | 'EUR';
+export type TradedCurrency = 'USD' | 'EUR';
 
 export const DISCOUNT_DAYS = 10;
 
 export interface Vendor {
   id: string;
-  currency: Currency;
+  currency: TradedCurrency;
   discountPercent: number;
   account: string;
   /** The accounts that were confirmed at some moment of this turn. */
   trusted: string[];
-  change: { account: string; by: Person } | null;
+  change: { account: string; by: Staffer } | null;
 }
 
 export interface Line {
@@ -38,12 +38,12 @@ interface Approvable {
   path: string;
   stage: 'draft' | 'pending' | 'approved' | 'ended';
   total: number;
-  currency: Currency;
+  currency: TradedCurrency;
   /** Base cents for 10,000 of the item's own. */
   rate: number;
-  owner: Person;
-  authors: Set<Person>;
-  approvers: Set<Person>;
+  owner: Staffer;
+  authors: Set<Staffer>;
+  approvers: Set<Staffer>;
   /** As last read, which is all that a person would know. */
   version: number;
 }
@@ -92,17 +92,17 @@ export interface Share {
   discount: number;
 }
 
-export interface Account {
+export interface PayingAccount {
   id: string;
   rail: Rail;
-  currency: Currency;
+  currency: TradedCurrency;
 }
 
 export interface Payout {
   kind: 'payment';
   id: string;
   name: string;
-  account: Account;
+  account: PayingAccount;
   amount: number;
   isManual: boolean;
   payDate: string;
@@ -113,19 +113,19 @@ export interface Payout {
   seen: Payment;
 }
 
-export const sum = <Row>(rows: readonly Row[], figure: (row: Row) => number) =>
+export const addUp = <Row>(rows: readonly Row[], figure: (row: Row) => number) =>
   rows.reduce((total, row) => total + figure(row), 0);
 
 export const cents = (amount: number) => Math.round(amount * 100);
 export const inBase = (amount: number, { rate }: Item) => Math.floor((amount * rate + 5000) / 10_000);
-export const linesTotal = (lines: Line[]) => sum(lines, ({ qty, price }) => qty * price);
+export const linesTotal = (lines: Line[]) => addUp(lines, ({ qty, price }) => qty * price);
 export const daysAfter = (day: string, days: number) =>
   new Date(Date.parse(day) + days * 86_400_000).toISOString().slice(0, 10);
 
 export const isLive = ({ stage }: Item) => stage === 'pending' || stage === 'approved';
 
 const settledBy = (debt: Debt, fate: Payout['fate']) =>
-  sum(debt.shares, ({ payout, cash, discount }) => (payout.fate === fate ? cash + discount : 0));
+  addUp(debt.shares, ({ payout, cash, discount }) => (payout.fate === fate ? cash + discount : 0));
 export const unpaid = (debt: Debt) => debt.total - debt.credited - settledBy(debt, 'paid');
 export const uncommitted = (debt: Debt) => unpaid(debt) - settledBy(debt, 'open');
 

@@ -1,7 +1,7 @@
 import type { Bank } from './bank.ts';
 import { demand, type Request, type Transport } from './client.ts';
 import type { Dice } from './dice.ts';
-import type { Account, Bill, Claim, Item, Order, Payout, Person, Vendor } from './model.ts';
+import type { PayingAccount, Bill, Claim, Item, Order, Payout, Staffer, Vendor } from './model.ts';
 
 /** One company, its bank and all that the simulation knows of them. */
 export interface World {
@@ -15,15 +15,15 @@ export interface World {
   /** Numbers what the simulation names, since the server's ids differ from run to run. */
   serial: number;
   secondApproverAbove: number | null;
-  founder: Person;
-  people: Person[];
+  founder: Staffer;
+  people: Staffer[];
   vendors: Vendor[];
-  accounts: Account[];
+  accounts: PayingAccount[];
   orders: Order[];
   bills: Bill[];
   claims: Claim[];
   payouts: Payout[];
-  uploads: { fileKey: string; by: Person; sha256: string }[];
+  uploads: { fileKey: string; by: Staffer; sha256: string }[];
   /** What this turn may have changed, to be read again and checked. */
   touched: Set<Item | Payout>;
   /** Checks that wait until all of this turn's answers are in the books. */
@@ -32,13 +32,13 @@ export interface World {
 
 /** One request, and what it means for the books once it is acknowledged. */
 export interface Move<Answer = never> extends Request {
-  by: Person;
+  by: Staffer;
   about?: (Item | Payout)[];
   /**
    * Two moves whose order the books could not tell from their answers name the same thing here, and never race.
    * Naming an order also has all of its invoices read again.
    */
-  alone?: Order | Person | Vendor | 'clock';
+  alone?: Order | Staffer | Vendor | 'clock';
   /** An edit has no Idempotency-Key, so its repeat is refused as stale. This tells whether the first one arrived. */
   arrived?(record: Answer): boolean;
   done?(answer: Answer): void;
@@ -70,7 +70,7 @@ export const insistEqual = (rule: Rule, what: string, found: unknown, expected: 
 export const read = async <Body>({ transport, founder }: World, path: string, as = founder) =>
   (await demand(transport, as, { method: 'GET', path })).json<Body>();
 
-export async function readAll<Row>(world: World, path: string, as?: Person) {
+export async function readAll<Row>(world: World, path: string, as?: Staffer) {
   const rows: Row[] = [];
   for (let cursor: string | null = ''; cursor !== null;) {
     const query: string = `${path.includes('?') ? '&' : '?'}limit=200${cursor && `&cursor=${encodeURIComponent(cursor)}`}`;
@@ -82,7 +82,7 @@ export async function readAll<Row>(world: World, path: string, as?: Person) {
 }
 
 /** Mostly someone whose job it is, and now and then anyone at all. */
-export function someone({ dice, people, founder }: World, ...roles: Person['role'][]) {
+export function someone({ dice, people, founder }: World, ...roles: Staffer['role'][]) {
   return dice.any(dice.chance(0.03) ? people : people.filter(({ role }) => roles.includes(role))) ?? founder;
 }
 export const bookkeeper = (world: World) => someone(world, 'clerk', ...(world.dice.chance(0.3) ? SENIORS : []));

@@ -1,3 +1,3 @@
 import { screen } from '@/screens/screen';
 
-export default screen('ResetPasswordScreen');
+export default screen('NewPasswordScreen');

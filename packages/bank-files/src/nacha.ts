@@ -1,6 +1,6 @@
 // An ACH file of credits: records of 94 characters, in blocks of ten.
-import { groupBy } from '@payables/domain';
-import { bankText, listNumbers, type Transfer, type TransferFile } from './transfer-file.ts';
+import { gatherBy } from '@payables/domain';
+import { bankText, listNumbers, type CreditTransfer, type TransferFile } from './transfer-file.ts';
 
 const CREDITS_ONLY = '220';
 const CHECKING_CREDIT = '22';
@@ -17,7 +17,7 @@ function digits(value: number, width: number) {
 }
 
 /** The entry hash, the debits and the credits. */
-function controlTotals(transfers: Transfer[]) {
+function controlTotals(transfers: CreditTransfer[]) {
   const hash = transfers.reduce((sum, { payee }) => sum + Number(payee.bankCode?.slice(0, 8)), 0) % 1e10;
   return (
     digits(hash, 10) +
@@ -30,13 +30,13 @@ function controlTotals(transfers: Transfer[]) {
 }
 
 /** An addenda record takes X12 segments. Receivables systems post `RMR*IV` by themselves; a note holds more. */
-function addendaText({ numbers, isStaff }: Transfer) {
+function addendaText({ numbers, isStaff }: CreditTransfer) {
   const segments = numbers.map((number) => `RMR*IV*${bankText(number)}\\`).join('');
   const note = `NTE*PMT*${listNumbers(numbers, ADDENDA_WIDTH - 'NTE*PMT*\\'.length)}\\`;
   return (isStaff || segments.length > ADDENDA_WIDTH ? note : segments).toUpperCase().padEnd(ADDENDA_WIDTH);
 }
 
-function entryRecords(transfer: Transfer) {
+function entryRecords(transfer: CreditTransfer) {
   const { payee, amount, reference, numbers } = transfer;
   const entry = [
     '6',
@@ -62,7 +62,7 @@ export function writeNacha({ payer, transfers, createdAt, earlierToday }: Transf
   const fileId = FILE_IDS[earlierToday % FILE_IDS.length];
   const header = `101 ${routing}${origin}${shortDate(createdAt)}${time}${fileId}094101${blank(23)}${text(payer.name, 23)}${blank(8)}`;
 
-  const batches = [...groupBy(transfers, ({ payDate, isStaff }) => `${payDate} ${isStaff}`).values()];
+  const batches = [...gatherBy(transfers, ({ payDate, isStaff }) => `${payDate} ${isStaff}`).values()];
   const body = batches.flatMap((batch, index) => {
     const [{ payDate, isStaff }] = batch;
     const purpose = isStaff ? `PPD${text('EXPENSES', 10)}` : `CCD${text('VENDOR PAY', 10)}`;

@@ -1,8 +1,8 @@
 // ISO 20022 customer credit transfer initiation, pain.001.001.09.
-import { groupBy, minorDigits, type Money, sumMoney, toAmount } from '@payables/domain';
+import { gatherBy, minorDigits, type MinorUnits, sumMoney, toAmount } from '@payables/domain';
 import { XMLBuilder } from 'fast-xml-parser';
 import { isSEPACountry } from 'ibantools';
-import { bankText, listNumbers, type Party, type Transfer, type TransferFile } from './transfer-file.ts';
+import { bankText, listNumbers, type Party, type CreditTransfer, type TransferFile } from './transfer-file.ts';
 
 const builder = new XMLBuilder({ ignoreAttributes: false, format: true });
 
@@ -22,15 +22,15 @@ export const batchIdOf = (messageId: string, currency: string, payDate: string, 
   `${messageId}-${payDate}${currency === 'EUR' && !isInSepa(payeeIban) ? '-X' : ''}`;
 
 export function writePain001({ messageId, createdAt, currency, payer, transfers }: TransferFile) {
-  const figure = (money: Money) => toAmount(money, currency).toFixed(minorDigits(currency));
-  const totals = (batch: Transfer[]) => ({
+  const figure = (money: MinorUnits) => toAmount(money, currency).toFixed(minorDigits(currency));
+  const totals = (batch: CreditTransfer[]) => ({
     NbOfTxs: batch.length,
     CtrlSum: figure(sumMoney(batch.map(({ amount }) => amount))),
   });
-  const isSepa = ({ payee }: Transfer) =>
+  const isSepa = ({ payee }: CreditTransfer) =>
     currency === 'EUR' && isInSepa(payer.accountNumber) && isInSepa(payee.accountNumber);
 
-  const batches = groupBy(transfers, ({ payDate, payee }) =>
+  const batches = gatherBy(transfers, ({ payDate, payee }) =>
     batchIdOf(messageId, currency, payDate, payee.accountNumber),
   );
   const PmtInf = [...batches].map(([PmtInfId, batch]) => ({

@@ -1,4 +1,4 @@
-import type { Day, Money } from '@payables/domain';
+import type { Day, MinorUnits } from '@payables/domain';
 import anyAscii from 'any-ascii';
 
 export interface Party {
@@ -9,12 +9,12 @@ export interface Party {
   country?: string | null;
 }
 
-export interface Transfer {
+export interface CreditTransfer {
   /** The trace number or EndToEndId. */
   reference: string;
   payee: Party;
   isStaff: boolean;
-  amount: Money;
+  amount: MinorUnits;
   payDate: Day;
   /** Of the invoices that it pays; for staff, what each expense was. */
   numbers: string[];
@@ -28,7 +28,7 @@ export interface TransferFile {
   earlierToday: number;
   currency: string;
   payer: Party & { originatorId: string | null };
-  transfers: Transfer[];
+  transfers: CreditTransfer[];
 }
 
 /** Text in the restricted Latin set of SEPA, which ACH takes too. */

@@ -1,27 +1,27 @@
 // How a payment's cash is spread over what it pays.
 import Big from 'big.js';
 import { addDays, type Day } from './dates.ts';
-import { type Money, NO_MONEY, subtractMoney, sumMoney, toAmount, toMoney } from './money.ts';
+import { type MinorUnits, NO_MONEY, subtractMoney, sumMoney, toAmount, toMoney } from './money.ts';
 import type { Terms } from './vendors.ts';
 
 export interface Discount {
-  amount: Money;
+  amount: MinorUnits;
   until: Day;
 }
 
 export interface Debt {
   dueDate: Day;
-  available: Money;
+  available: MinorUnits;
   discount: Discount | null;
 }
 
 /** What `percent` takes off, unless that would leave nothing to pay. */
-export function discountOf(percent: number, available: Money, currency: string): Money {
+export function discountOf(percent: number, available: MinorUnits, currency: string): MinorUnits {
   const amount = toMoney(new Big(toAmount(available, currency)).times(percent).div(100), currency);
   return amount < available ? amount : NO_MONEY;
 }
 
-export function earlyDiscount(terms: Terms, issueDate: Day, available: Money, currency: string): Discount | null {
+export function earlyDiscount(terms: Terms, issueDate: Day, available: MinorUnits, currency: string): Discount | null {
   if (!terms.discountPercent || terms.discountDays === undefined) return null;
   const amount = discountOf(terms.discountPercent, available, currency);
   return amount > 0 ? { amount, until: addDays(issueDate, terms.discountDays) } : null;
@@ -35,7 +35,7 @@ export const cashToSettle = (debts: readonly Debt[], discountOn: Day | null) =>
   sumMoney(debts.map((debt) => subtractMoney(debt.available, savingOn(debt, discountOn))));
 
 /** Earliest due first. A discount is earned only by settling its debt. Debts that the cash does not reach are left out. */
-export function allocate<Item extends Debt>(cash: Money, debts: readonly Item[], discountOn: Day | null) {
+export function allocate<Item extends Debt>(cash: MinorUnits, debts: readonly Item[], discountOn: Day | null) {
   let left = cash;
   return [...debts]
     .sort((a, b) => a.dueDate.localeCompare(b.dueDate))
@@ -49,5 +49,5 @@ export function allocate<Item extends Debt>(cash: Money, debts: readonly Item[],
 }
 
 /** An approved invoice's status follows its balance, and the part of it that is in payments not yet made. */
-export const statusByBalance = (balance: Money, reserved: Money) =>
+export const statusByBalance = (balance: MinorUnits, reserved: MinorUnits) =>
   balance <= 0 ? 'paid' : reserved >= balance ? 'scheduled' : 'approved';

@@ -2,7 +2,7 @@
 import { cashToSettle, type Debt } from './allocation.ts';
 import { addDays, type Day, daysBetween, isWeekend } from './dates.ts';
 import type { Planning } from './forecast.ts';
-import { type Money, NO_MONEY, subtractMoney, sumMoney, toAmount, toMoney } from './money.ts';
+import { type MinorUnits, NO_MONEY, subtractMoney, sumMoney, toAmount, toMoney } from './money.ts';
 import { dailyBalances, notBefore, outlookOf, type Projection } from './projection.ts';
 
 /** Pay dates by invoice id. An invoice without one stays where the forecast has it. */
@@ -32,19 +32,19 @@ const outgoing = (bill: Bill, payDate: Day | undefined) => ({
   amount: cashToSettle([bill], payDate ?? null),
 });
 
-function afterMoves(today: Day, balances: readonly Money[], moves: { bill: Bill; from?: Day; to: Day }[]) {
+function afterMoves(today: Day, balances: readonly MinorUnits[], moves: { bill: Bill; from?: Day; to: Day }[]) {
   const changes = moves.flatMap(({ bill, from, to }) => {
     const { date, amount } = outgoing(bill, to);
     return [outgoing(bill, from), { date, amount: -amount }];
   });
   const shifts = dailyBalances(today, NO_MONEY, changes);
-  return balances.map((balance, place) => (balance + (shifts[place] ?? 0)) as Money);
+  return balances.map((balance, place) => (balance + (shifts[place] ?? 0)) as MinorUnits);
 }
 
 export function tryPlan(planning: Planning, payDates: PayDates) {
   const start = exactly(planning);
   const { today, currency } = start;
-  const shown = (money: Money) => toAmount(money, currency);
+  const shown = (money: MinorUnits) => toAmount(money, currency);
   const moves = start.bills.flatMap((bill) => {
     const chosen = payDates[bill.id];
     if (!chosen) return [];
@@ -90,7 +90,7 @@ class Draft {
   readonly today: Day;
   readonly floor: number;
   readonly bills: Bill[];
-  balances: readonly Money[];
+  balances: readonly MinorUnits[];
 
   constructor({ today, minimum, balances, bills }: ReturnType<typeof exactly>) {
     this.today = today;

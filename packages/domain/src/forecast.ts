@@ -7,7 +7,7 @@ export const LAYERS = ['scheduled', 'approved', 'awaiting', 'ordered', 'expenses
 export type Layer = (typeof LAYERS)[number];
 /** `sent` and `received` lie between a balance's date and today. */
 export const FLOWS = [...LAYERS, 'inflow', 'sent', 'received'] as const;
-export type Flow = (typeof FLOWS)[number];
+export type FlowKind = (typeof FLOWS)[number];
 
 export const REPEATS = ['once', 'weekly', 'fortnightly', 'monthly'] as const;
 export type Repeat = (typeof REPEATS)[number];
@@ -37,7 +37,7 @@ export const inflowSchema = z.object({
   repeat: z.enum(REPEATS),
   lastDate: z.string().nullable(),
 });
-export type Inflow = z.infer<typeof inflowSchema>;
+export type ExpectedInflow = z.infer<typeof inflowSchema>;
 
 /** One account in its own currency or, without `accountId`, all of them in the base currency. */
 export const forecastQuery = z.object({ accountId: idText.optional() });

@@ -1,5 +1,5 @@
 /** The items under each key, in the order in which the keys first appear. Hermes and Node 20 have no `Map.groupBy`. */
-export function groupBy<Item>(items: readonly Item[], keyOf: (item: Item, index: number) => string) {
+export function gatherBy<Item>(items: readonly Item[], keyOf: (item: Item, index: number) => string) {
   const groups = new Map<string, [Item, ...Item[]]>();
   items.forEach((item, index) => {
     const key = keyOf(item, index);

@@ -3,14 +3,14 @@ import type { Warning } from './approvals.ts';
 import { addDays, type Day } from './dates.ts';
 import { foldText, type Reason } from './fields.ts';
 import { isTaxHigh, type MatchedInvoice } from './match.ts';
-import { linesTotal, type Money, spellMoney, subtractMoney, sumMoney } from './money.ts';
+import { linesTotal, type MinorUnits, spellMoney, subtractMoney, sumMoney } from './money.ts';
 
 export interface InvoiceFigures extends MatchedInvoice {
   vendorId: string | null;
   number: string | null;
   issueDate: Day | null;
   dueDate: Day | null;
-  total: Money;
+  total: MinorUnits;
 }
 
 /** Runs of letters and of digits, without case, separators or leading zeros: INV-007 = inv7, but 1-23 ≠ 12-3. */

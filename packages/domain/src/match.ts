@@ -2,7 +2,7 @@
 import Big from 'big.js';
 import type { MatchStatus } from './approvals.ts';
 import type { BilledLine, InvoiceKind, LineMatch, MatchException } from './invoices.ts';
-import { linesTotal, type Money, NO_MONEY, spellMoney, sumMoney, sumQty, toAmount, toMoney } from './money.ts';
+import { linesTotal, type MinorUnits, NO_MONEY, spellMoney, sumMoney, sumQty, toAmount, toMoney } from './money.ts';
 import type { OrderedLine } from './orders.ts';
 
 export const DEFAULT_PRICE_TOLERANCE_PERCENT = 2;
@@ -15,7 +15,7 @@ export interface MatchedInvoice {
   kind: InvoiceKind;
   currency: string;
   lines: readonly Pick<BilledLine, 'qty' | 'unitPrice' | 'poLineId'>[];
-  tax: Money;
+  tax: MinorUnits;
 }
 
 export interface OrderPosition {
@@ -89,7 +89,7 @@ export function matchInvoice(invoice: MatchedInvoice, order: OrderPosition | nul
 type Line = MatchedInvoice['lines'][number];
 type Position = NonNullable<LineMatch['po']>;
 
-function raise(code: MatchException['code'], atStake: Money, currency: string, tell: (money: string) => string) {
+function raise(code: MatchException['code'], atStake: MinorUnits, currency: string, tell: (money: string) => string) {
   return [{ code, atStake: toAmount(atStake, currency), message: tell(spellMoney(atStake, currency)) }];
 }
 
@@ -123,7 +123,7 @@ function checkPrice({ qty, unitPrice }: Line, po: Position, tolerancePercent: nu
   );
 }
 
-function checkUnordered(amount: Money, currency: string) {
+function checkUnordered(amount: MinorUnits, currency: string) {
   if (amount <= NO_MONEY) return [];
   return raise(
     'not_on_po',

@@ -1,10 +1,10 @@
 import Big from 'big.js';
 
 /** A whole number of a currency's minor units: cents, yen or fils. */
-export type Money = number & { readonly brand: 'Money' };
+export type MinorUnits = number & { readonly brand: 'MinorUnits' };
 
 export const MAX_TOTAL = 999_999_999_999;
-export const NO_MONEY = 0 as Money;
+export const NO_MONEY = 0 as MinorUnits;
 
 // From ISO 4217, since `Intl` disagrees with it on several currencies.
 const CODES_BY_DIGITS = {
@@ -28,17 +28,18 @@ export const isCurrency = (code: string) => DIGITS.has(code);
 export const minorDigits = (currency: string) => DIGITS.get(currency) ?? 2;
 
 /** Rounds half away from zero to the currency's minor unit. */
-export function toMoney(amount: number | Big, currency: string): Money {
+export function toMoney(amount: number | Big, currency: string): MinorUnits {
   const minorUnits = new Big(amount).times(10 ** minorDigits(currency)).round(0, Big.roundHalfUp);
   // Adding zero turns -0 into 0.
-  return (minorUnits.toNumber() + 0) as Money;
+  return (minorUnits.toNumber() + 0) as MinorUnits;
 }
 
 /** The figure that the API and people use: 3550 cents is 35.5. */
-export const toAmount = (money: Money, currency: string) => money / 10 ** minorDigits(currency);
+export const toAmount = (money: MinorUnits, currency: string) => money / 10 ** minorDigits(currency);
 
-export const sumMoney = (amounts: readonly Money[]) => amounts.reduce((sum, amount) => sum + amount, 0) as Money;
-export const subtractMoney = (from: Money, amount: Money) => (from - amount) as Money;
+export const sumMoney = (amounts: readonly MinorUnits[]) =>
+  amounts.reduce((sum, amount) => sum + amount, 0) as MinorUnits;
+export const subtractMoney = (from: MinorUnits, amount: MinorUnits) => (from - amount) as MinorUnits;
 
 /** Adds the API's figures exactly. */
 export const addAmounts = (amounts: readonly number[], currency: string) =>
@@ -47,7 +48,7 @@ export const addAmounts = (amounts: readonly number[], currency: string) =>
 export const fitsCurrency = (amount: number, currency: string) =>
   toAmount(toMoney(amount, currency), currency) === amount;
 
-export const convertMoney = (money: Money, currency: string, fxRate: number, baseCurrency: string) =>
+export const convertMoney = (money: MinorUnits, currency: string, fxRate: number, baseCurrency: string) =>
   toMoney(new Big(toAmount(money, currency)).times(fxRate), baseCurrency);
 
 export interface PricedLine {
@@ -72,7 +73,7 @@ function grouped(figure: string) {
 }
 
 /** A figure inside a sentence, such as "1,200.00 USD". */
-export const spellMoney = (money: Money, currency: string) =>
+export const spellMoney = (money: MinorUnits, currency: string) =>
   `${grouped(toAmount(money, currency).toFixed(minorDigits(currency)))} ${currency}`;
 
 export const spellQty = (qty: number) => grouped(new Big(qty).toFixed());

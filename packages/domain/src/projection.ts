@@ -2,7 +2,7 @@
 import { addDays, type Day, daysBetween } from './dates.ts';
 import type { Outlook, Repeat } from './forecast.ts';
 import type { Quantities } from './match.ts';
-import { linesTotal, type Money, type PricedLine, sumQty, toAmount } from './money.ts';
+import { linesTotal, type MinorUnits, type PricedLine, sumQty, toAmount } from './money.ts';
 
 export const FORECAST_WEEKS = 13;
 export const FORECAST_DAYS = FORECAST_WEEKS * 7;
@@ -20,25 +20,25 @@ export const forecastWeeks = (today: Day) =>
   }));
 
 /** What each day closes at. Money that leaves is negative. */
-export function dailyBalances(today: Day, opening: Money, changes: readonly { date: Day; amount: number }[]) {
+export function dailyBalances(today: Day, opening: MinorUnits, changes: readonly { date: Day; amount: number }[]) {
   const byDay = new Map<number, number>();
   for (const { date, amount } of changes) {
     const place = Math.max(0, daysBetween(today, date));
     byDay.set(place, (byDay.get(place) ?? 0) + amount);
   }
   let balance: number = opening;
-  return Array.from({ length: FORECAST_DAYS }, (_, place) => (balance += byDay.get(place) ?? 0) as Money);
+  return Array.from({ length: FORECAST_DAYS }, (_, place) => (balance += byDay.get(place) ?? 0) as MinorUnits);
 }
 
 export interface Projection {
   today: Day;
   currency: string;
-  minimum: Money | null;
-  balances: readonly Money[];
+  minimum: MinorUnits | null;
+  balances: readonly MinorUnits[];
 }
 
 export function outlookOf({ today, currency, minimum, balances }: Projection): Outlook {
-  const lowest = Math.min(...balances) as Money;
+  const lowest = Math.min(...balances) as MinorUnits;
   const under = balances.findIndex((balance) => balance < (minimum ?? 0));
   return {
     minimum: minimum === null ? null : toAmount(minimum, currency),

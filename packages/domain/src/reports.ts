@@ -66,7 +66,7 @@ export type OpenItemsFilter = z.infer<typeof openItemsQuery>;
 
 /** `to` is today, and `from` the first of its month, where they are left out. */
 export const periodQuery = z.object({ from: dayText.optional(), to: dayText.optional(), vendorId: idText.optional() });
-export type PeriodFilter = z.infer<typeof periodQuery>;
+export type ReportPeriodFilter = z.infer<typeof periodQuery>;
 
 export const entriesQuery = periodQuery.extend({
   /** `spend` is invoices and credit notes whose issue date falls in the period, whenever they were recorded. */

@@ -1,6 +1,6 @@
 // Who may decide on an invoice, PO or expense, and whose desk it lands on.
 import type { Reason } from './fields.ts';
-import { type Money, spellMoney } from './money.ts';
+import { type MinorUnits, spellMoney } from './money.ts';
 
 export const REMIND_AFTER_DAYS = 2;
 export const ESCALATE_AFTER_DAYS = 4;
@@ -8,13 +8,13 @@ export const ESCALATE_AFTER_DAYS = 4;
 export interface Approver {
   id: string;
   /** In base currency. */
-  limit: Money;
+  limit: MinorUnits;
   /** Set while they are away. */
   standInId: string | null;
 }
 
 export interface PendingItem {
-  baseAmount: Money;
+  baseAmount: MinorUnits;
   /** Whoever created, edited or submitted it. */
   authors: readonly string[];
   /** Approvals given since it was last submitted. */
@@ -60,5 +60,5 @@ export function assignApprovers(
   return [...holders].map(({ id }) => id);
 }
 
-export const approversNeeded = (baseAmount: Money, secondApproverAbove: Money | null) =>
+export const approversNeeded = (baseAmount: MinorUnits, secondApproverAbove: MinorUnits | null) =>
   secondApproverAbove !== null && baseAmount > secondApproverAbove ? 2 : 1;

@@ -1,8 +1,8 @@
 import type { Dashboard, Tile } from '@payables/domain';
-import { cents, daysAfter, inBase, isLive, sum, unpaid } from '../model.ts';
+import { cents, daysAfter, inBase, isLive, addUp, unpaid } from '../model.ts';
 import { insistEqual, read, readAll, type World } from '../world.ts';
 
-const tell = (amounts: number[]) => `${sum(amounts, (amount) => amount)} in ${amounts.length}`;
+const tell = (amounts: number[]) => `${addUp(amounts, (amount) => amount)} in ${amounts.length}`;
 const insistSums = (what: string, { amount, count }: Tile, amounts: number[]) =>
   insistEqual('dashboard', what, `${cents(amount)} in ${count}`, tell(amounts));
 
@@ -29,11 +29,11 @@ export async function checkFigures(world: World) {
   for (const tile of dashboard.horizons)
     insistSums(`the horizon of ${tile.days} days`, tile, due(today, daysAfter(today, tile.days)));
   for (const bar of dashboard.buckets) insistSums(`the bar from ${bar.from}`, bar, due(bar.from, bar.to));
-  const inBars = sum(dashboard.buckets, ({ amount }) => cents(amount));
+  const inBars = addUp(dashboard.buckets, ({ amount }) => cents(amount));
   insistEqual('dashboard', 'the sum of the bars', inBars, cents(dashboard.due.amount));
   const scheduled = world.payouts
     .filter(({ seen }) => seen.status === 'scheduled')
-    .map(({ shares }) => sum(shares, ({ cash, debt }) => inBase(cash, debt)));
+    .map(({ shares }) => addUp(shares, ({ cash, debt }) => inBase(cash, debt)));
   insistSums('scheduled', dashboard.scheduled, scheduled);
 }
 

@@ -12,7 +12,7 @@ import {
   isUncovered,
   type Item,
 } from '../model.ts';
-import { type Order, type Payout, sum, uncommitted, unpaid } from '../model.ts';
+import { type Order, type Payout, addUp, uncommitted, unpaid } from '../model.ts';
 import { insist, insistEqual, type World } from '../world.ts';
 
 const STAGES: Record<string, Item['stage']> = {
@@ -129,8 +129,8 @@ export function checkLedger({ accounts, bank }: World, payments: Payment[]) {
     insistEqual(
       'bank',
       `what is paid from the ${account.rail} account in ${account.currency}`,
-      `${sum(paid, ({ amount }) => cents(amount))} in ${paid.length}`,
-      `${sum(debits, ({ amount }) => amount)} in ${debits.length}`,
+      `${addUp(paid, ({ amount }) => cents(amount))} in ${paid.length}`,
+      `${addUp(debits, ({ amount }) => amount)} in ${debits.length}`,
     );
   }
 }

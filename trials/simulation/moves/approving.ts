@@ -1,5 +1,5 @@
 import type { BulkResult } from '@payables/domain';
-import { aheadOn, inBase, isUncovered, type Item, type Person } from '../model.ts';
+import { aheadOn, inBase, isUncovered, type Item, type Staffer } from '../model.ts';
 import { bookkeeper, insist, move, type Planner, someone, type World } from '../world.ts';
 import { goodsOf } from './drafting.ts';
 
@@ -60,7 +60,7 @@ export const recall = sendBack('recall');
 export const reject = sendBack('reject');
 
 /** Notes what the approver is shown now, and answers what to enter in the books if the approval goes through. */
-function decision(world: World, item: Item, by: Person, overrides: boolean) {
+function decision(world: World, item: Item, by: Staffer, overrides: boolean) {
   const bill = item.kind === 'invoice' ? item : null;
   const [shown, wasUncovered] = bill ? [aheadOn(bill), isUncovered(bill)] : [[], false];
   return () => {

@@ -1,7 +1,7 @@
 import type { BankFile, BankReportResult } from '@payables/domain';
 import { accountNumberFor, achReturn, type Notice, readInstructions, statement, statusReport } from '../bank.ts';
 import { demand, PIN } from '../client.ts';
-import { type Account, daysAfter, type Payout } from '../model.ts';
+import { type PayingAccount, daysAfter, type Payout } from '../model.ts';
 import { bookkeeper, insist, insistEqual, move, type Planner, someone, treasurer, type World } from '../world.ts';
 
 /** A return is final, so a payment that has failed stays failed whatever is heard later. */
@@ -9,7 +9,7 @@ const hear = (payout: Payout, outcome: Notice['outcome']) => {
   if (payout.fate !== 'failed') payout.fate = outcome;
 };
 
-async function takeToBank(world: World, account: Account, file: BankFile) {
+async function takeToBank(world: World, account: PayingAccount, file: BankFile) {
   const request = { method: 'GET', path: `/bank-files/${file.id}/content` } as const;
   const instructions = readInstructions(account, String((await demand(world.transport, world.founder, request)).bytes));
   insistEqual('bank', `the number of transfers in ${file.fileName}`, instructions.length, file.paymentIds.length);

@@ -1,7 +1,7 @@
 import type { Expense, Invoice } from '@payables/domain';
 import type { Dice } from '../dice.ts';
 import { type Bill, type Claim, daysAfter, isLive, type Line, linesTotal, type Order } from '../model.ts';
-import { cents, sum, uncommitted, unpaid } from '../model.ts';
+import { cents, addUp, uncommitted, unpaid } from '../model.ts';
 import { bookkeeper, move, type Planner, someone, treasurer } from '../world.ts';
 import { asSent, goodsOf, newDraft, newLine, newRate } from './drafting.ts';
 
@@ -9,7 +9,7 @@ import { asSent, goodsOf, newDraft, newLine, newRate } from './drafting.ts';
 function linesFor(dice: Dice, order: Order, isCredit: boolean) {
   const billed = order.bills.filter((bill) => isLive(bill) && !bill.isCredit).flatMap(({ lines }) => lines);
   return order.approvedLines.flatMap(({ poLineId = '', qty: ordered, price }): Line | [] => {
-    const taken = sum(billed, (line) => (line.poLineId === poLineId ? line.qty : 0));
+    const taken = addUp(billed, (line) => (line.poLineId === poLineId ? line.qty : 0));
     const fair = isCredit ? Math.min(taken, dice.between(1, 8) / 2) : (order.received[poLineId] ?? 0) - taken;
     const qty = !isCredit && dice.chance(0.25) ? dice.between(1, ordered * 2) / 2 : fair;
     return qty > 0 ? { poLineId, qty, price: dice.chance(0.1) ? price + 2 * dice.between(1, 100) : price } : [];

@@ -1,6 +1,6 @@
 import type { Payment } from '@payables/domain';
 import { PIN } from '../client.ts';
-import { cents, daysAfter, type Debt, DISCOUNT_DAYS, type Payout, sum, uncommitted, unpaid } from '../model.ts';
+import { cents, daysAfter, type Debt, DISCOUNT_DAYS, type Payout, addUp, uncommitted, unpaid } from '../model.ts';
 import { insist, insistEqual, move, type Planner, treasurer, type World } from '../world.ts';
 
 const payeeOf = (debt: Debt) => (debt.kind === 'invoice' ? debt.vendor : debt.owner);
@@ -23,9 +23,9 @@ function planPayment(world: World) {
   const others = owed.filter((debt) => debt !== first && payeeOf(debt) === payeeOf(first) && dice.chance(0.3));
   const debts = [first, ...others.slice(-2)];
   const payDate = daysAfter(world.today, dice.chance(0.55) ? 0 : dice.between(1, 12));
-  const saving = sum(debts, (debt) => discountOn(debt, payDate, uncommitted(debt)));
+  const saving = addUp(debts, (debt) => discountOn(debt, payDate, uncommitted(debt)));
   const takeDiscount = dice.chance(saving > 0 ? 0.7 : 0.03);
-  const full = sum(debts, isCareless ? unpaid : uncommitted) - (takeDiscount ? saving : 0);
+  const full = addUp(debts, isCareless ? unpaid : uncommitted) - (takeDiscount ? saving : 0);
   const amount = !takeDiscount && dice.chance(0.3) ? dice.between(1, full) : full;
   const isManual = first.kind === 'expense' || dice.chance(0.12);
 
@@ -44,7 +44,7 @@ function planPayment(world: World) {
       payout.shares.push(share);
       debt.shares.push(share);
     }
-    const allocated = sum(payout.shares, ({ cash }) => cash);
+    const allocated = addUp(payout.shares, ({ cash }) => cash);
     insistEqual('books', `what ${name} allocates`, allocated, amount);
     for (const { debt } of payout.shares) {
       if (debt.kind !== 'invoice' || debt.uncoveredSince === null) continue;

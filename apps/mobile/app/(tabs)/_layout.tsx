@@ -1,1 +1,1 @@
-export { TabsLayout as default } from '@/features/shell';
+export { HomeTabs as default } from '@/features/shell';

@@ -12,7 +12,7 @@ import {
   onCredentialsChange,
   saveCredentials,
 } from './credentials';
-import { accountApi, fetchAccount, type Account } from './endpoints/account';
+import { accountApi, fetchAccount, type Membership } from './endpoints/account';
 import { forgetIdempotencyKeys, loadIdempotencyKeys } from './idempotency';
 import { resumeWork, storedWork } from './outbox/follow';
 import { request } from './request';
@@ -22,7 +22,7 @@ import { DEVICE, shelf, showStorageFailure } from './storage/shelf';
 import { store } from './store';
 
 /** The last known user and company, so that the app opens at once, and opens offline. */
-const lastAccount = shelf<Account>('account');
+const lastAccount = shelf<Membership>('account');
 
 const openAccount = () => store.getState().session.account;
 
@@ -33,7 +33,7 @@ function clearDevice(): void {
   clearing = Promise.all([clearAnswers(), lastAccount.clear(), clearPictureCache()]).catch(showStorageFailure);
 }
 
-async function open(account: Account): Promise<void> {
+async function open(account: Membership): Promise<void> {
   const userId = account.user.id;
   await clearing;
   // With storage out of order the app still works online, and says so.
@@ -54,7 +54,7 @@ function close(): void {
   clearDevice();
 }
 
-async function rememberedAccount(userId: string): Promise<Account | null> {
+async function rememberedAccount(userId: string): Promise<Membership | null> {
   const account = await lastAccount.read(DEVICE, 'last').catch(showStorageFailure);
   return account?.user.id === userId ? account : null;
 }

@@ -1,7 +1,7 @@
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
-import { accountApi, type Account } from './endpoints/account';
+import { accountApi, type Membership } from './endpoints/account';
 
-type SessionSlice = { restored: boolean; account: Account | null };
+type SessionSlice = { restored: boolean; account: Membership | null };
 
 const initialState: SessionSlice = { restored: false, account: null };
 
@@ -9,7 +9,7 @@ export const sessionSlice = createSlice({
   name: 'session',
   initialState,
   reducers: {
-    sessionOpened: (_, { payload }: PayloadAction<Account>) => ({ restored: true, account: payload }),
+    sessionOpened: (_, { payload }: PayloadAction<Membership>) => ({ restored: true, account: payload }),
     sessionClosed: () => ({ restored: true, account: null }),
   },
   extraReducers: (builder) =>

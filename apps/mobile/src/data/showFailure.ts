@@ -1,5 +1,5 @@
 import type { FieldValues, Path, UseFormSetError } from 'react-hook-form';
-import { toast } from '@/platform/notices';
+import { flash } from '@/platform/notices';
 import { toFailure } from './failure';
 
 /**
@@ -11,5 +11,5 @@ export function showFailure<Fields extends FieldValues>(error: unknown, setError
   for (const { code, field, message: explanation } of reasons) {
     if (field) setError?.(field as Path<Fields>, { type: code, message: explanation });
   }
-  toast.error(reasons[0]?.message ?? message);
+  flash.error(reasons[0]?.message ?? message);
 }

@@ -64,7 +64,7 @@ function dateFormat(parts: Intl.DateTimeFormatOptions) {
 
 const DAY = { month: 'short', day: 'numeric' } as const;
 
-export const formatDate = dateFormat({ ...DAY, year: 'numeric' });
+export const formatFullDate = dateFormat({ ...DAY, year: 'numeric' });
 export const formatDay = dateFormat(DAY);
 export const formatWeekday = dateFormat({ weekday: 'short' });
 export const formatPeriod = ({ from, to }: { from: string; to: string }) =>
@@ -79,5 +79,5 @@ export function formatSince(time: string): string {
   if (minutes < 60) return `${minutes} min ago`;
   if (minutes < 24 * 60) return `${formatCount(Math.floor(minutes / 60), 'hour')} ago`;
   if (minutes < 7 * 24 * 60) return `${formatCount(Math.floor(minutes / (24 * 60)), 'day')} ago`;
-  return formatDate(time);
+  return formatFullDate(time);
 }

@@ -7,7 +7,7 @@ function show(type: string, text1: string, visibilityTime: number): void {
   Toast.show({ type, text1, visibilityTime });
 }
 
-export const toast = {
+export const flash = {
   success: (message: string) => show('success', message, 2500),
   error: (message: string) => show('error', message, 6000),
 };

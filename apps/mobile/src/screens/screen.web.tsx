@@ -1,5 +1,5 @@
 import { useEffect, useState, type ComponentType } from 'react';
-import { LoadFailure, Page, Spinner } from '@/components';
+import { LoadFailure, PageFrame, Spinner } from '@/components';
 import { useOnline } from '@/data';
 import type * as Later from './later';
 
@@ -21,6 +21,8 @@ export function screen(name: keyof typeof Later): ComponentType {
     const Screen = loaded?.[name];
     if (Screen) return <Screen />;
     // After an update the server no longer has this page's script, so trying again means loading the page anew.
-    return <Page>{failed ? <LoadFailure error={null} onRetry={() => location.reload()} /> : <Spinner />}</Page>;
+    return (
+      <PageFrame>{failed ? <LoadFailure error={null} onRetry={() => location.reload()} /> : <Spinner />}</PageFrame>
+    );
   };
 }

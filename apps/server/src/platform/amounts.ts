@@ -1,4 +1,4 @@
-import { fitsCurrency, minorDigits, toMoney, type Money, toAmount } from '@payables/domain';
+import { fitsCurrency, minorDigits, toMoney, type MinorUnits, toAmount } from '@payables/domain';
 import { broken } from './errors.ts';
 import type { CompanyScope } from './scope.ts';
 
@@ -10,7 +10,7 @@ export function enteredMoney(amount: number, currency: string, field: string) {
 }
 
 /** The `totals` of a list that is summed in the base currency. */
-export const baseTotals = ({ company }: CompanyScope, { count, amount }: { count: number; amount: Money }) => ({
+export const baseTotals = ({ company }: CompanyScope, { count, amount }: { count: number; amount: MinorUnits }) => ({
   count,
   amount: toAmount(amount, company.baseCurrency),
   currency: company.baseCurrency,

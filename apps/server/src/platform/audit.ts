@@ -8,7 +8,7 @@ import type { AuditHead } from './database/tables/index.ts';
 import { newId } from './ids.ts';
 import type { CompanyTx } from './write.ts';
 
-export interface AuditEntry {
+export interface AuditedChange {
   refType: string;
   refId: string;
   /** Such as `invoice.submitted`. */
@@ -54,7 +54,7 @@ const append = batched(async (tx: CompanyTx, entries: readonly Unchained[]) =>
   insertRows(tx, 'auditLog', await takeNextLinks(tx, entries)),
 );
 
-export async function audit(tx: CompanyTx, { changes = [], ...entry }: AuditEntry): Promise<Activity> {
+export async function audit(tx: CompanyTx, { changes = [], ...entry }: AuditedChange): Promise<Activity> {
   const [userName, summary] = [storable(tx.user?.name ?? 'Payables'), storable(entry.summary)];
   const activity = { id: newId(), at: tx.now, userId: tx.user?.id ?? null, userName, ...entry, summary };
   const row = { changes: toJson(changes), searchText: foldText(`${userName} ${entry.action} ${summary}`), ...activity };

@@ -14,7 +14,7 @@ interface Column {
 }
 
 /** Places in a row. Of a list, each row uses the first that it fills. */
-export interface Layout {
+export interface StatementColumns {
   dates: number[];
   merchants: number[];
   /** One column, or money out and money in. */
@@ -133,7 +133,7 @@ function findMerchants(columns: Column[]) {
 
 const isSide = (cell: string) => SIDES.in.test(wordsOf(cell)) || SIDES.out.test(wordsOf(cell));
 
-export function findLayout(header: string[], sample: string[][]): Layout {
+export function findLayout(header: string[], sample: string[][]): StatementColumns {
   const columns = Array.from({ length: Math.max(...sample.map((row) => row.length)) }, (_, place): Column => {
     const [heading, cells] = [header[place] ?? '', sample.map((row) => row[place] ?? '')];
     return { place, heading, name: wordsOf(heading), cells, filled: cells.filter((cell) => !isBlank(cell)) };

@@ -1,7 +1,7 @@
 import type { TableRow } from '../table.ts';
 import { amountFrom, currencyIn, hasDecimalComma, isBlank, sideOf } from './amounts.ts';
 import type { Choose } from './choices.ts';
-import { findLayout, type Layout } from './columns.ts';
+import { findLayout, type StatementColumns } from './columns.ts';
 import { dayFrom, isDayFirst } from './dates.ts';
 import { asSpending } from './signs.ts';
 import { leftOutRow, type Statement, tidyMerchant } from './statement.ts';
@@ -13,14 +13,14 @@ const cellsAt = (cells: string[], places: (number | undefined)[]) =>
 const columnsAt = (rows: TableRow[], places: number[]) => rows.flatMap(({ cells }) => cellsAt(cells, places));
 
 /** Decides the date order once, for the whole file. */
-function dayReader(rows: TableRow[], { dates }: Layout, choose: Choose) {
+function dayReader(rows: TableRow[], { dates }: StatementColumns, choose: Choose) {
   const dayFirst = isDayFirst(columnsAt(rows, dates.slice(0, 1)), columnsAt(rows, dates.slice(1)), choose);
   const days = new Map<string, string | undefined>();
   return (cell: string) => days.get(cell) ?? days.set(cell, dayFrom(cell, dayFirst)).get(cell);
 }
 
 /** Decides the decimal mark once, for the whole file. Of two columns, the second counts against the first. */
-function amountReader(rows: TableRow[], { amounts }: Layout, choose: Choose) {
+function amountReader(rows: TableRow[], { amounts }: StatementColumns, choose: Choose) {
   const comma = hasDecimalComma(columnsAt(rows, amounts), choose);
   const figure = (cell = '') => (isBlank(cell) ? 0 : (amountFrom(cell, comma) ?? NaN));
   const [first = -1, second] = amounts;
@@ -34,7 +34,7 @@ function amountReader(rows: TableRow[], { amounts }: Layout, choose: Choose) {
 }
 
 /** Tells why a row is no transaction, whatever its date and amount. Takes the rows in order. */
-function rowSifter(header: string[], sample: string[][], at: Layout) {
+function rowSifter(header: string[], sample: string[][], at: StatementColumns) {
   const width = Math.max(header.length, commonest(sample.map((cells) => cells.length)) ?? 0);
   let isOtherTable = false;
   return (row: TableRow) => {

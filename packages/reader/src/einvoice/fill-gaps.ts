@@ -1,5 +1,5 @@
 import type { InvoiceReading } from '@payables/domain';
-import { sameMoney, sum } from '../invoice/figures.ts';
+import { sameMoney, addUp } from '../invoice/figures.ts';
 import { pricedLines, type StatedInvoice } from './stated-invoice.ts';
 
 const OFTEN_ONLY_PRINTED = ['poNumber', 'dueDate'] as const;
@@ -16,7 +16,7 @@ export function fillGaps(stated: StatedInvoice, reading: InvoiceReading, printed
     filled.evidence[field] = { ...printed.evidence[field], sure: false };
   }
   const { lines = [] } = printed;
-  const net = sum(lines.map(({ qty, unitPrice }) => qty * unitPrice));
+  const net = addUp(lines.map(({ qty, unitPrice }) => qty * unitPrice));
   if (
     pricedLines(stated).length === 0 &&
     lines.length > 0 &&

@@ -1,7 +1,7 @@
 import { addsUp, type InvoiceReading } from '@payables/domain';
 import Big from 'big.js';
 import { electronicFormatIBAN, isValidIBAN } from 'ibantools';
-import { sameMoney, sum } from '../invoice/figures.ts';
+import { sameMoney, addUp } from '../invoice/figures.ts';
 import { pricedLines, type StatedInvoice, type StatedLine } from './stated-invoice.ts';
 
 const QTY_DECIMALS = 4;
@@ -19,7 +19,7 @@ function toLine({ desc = 'Item', qty: statedQty = 1, unitPrice = 0, amount }: St
 function taxOf({ taxTotals, net, total }: StatedInvoice): number {
   const gap = net === undefined || total === undefined ? undefined : total - net;
   if (taxTotals.length === 0) return gap ?? 0;
-  return taxTotals.find((tax) => gap !== undefined && sameMoney(tax, gap)) ?? sum(taxTotals);
+  return taxTotals.find((tax) => gap !== undefined && sameMoney(tax, gap)) ?? addUp(taxTotals);
 }
 
 function statedLines(stated: StatedInvoice, tax: number): StatedLine[] {
@@ -32,7 +32,7 @@ function statedLines(stated: StatedInvoice, tax: number): StatedLine[] {
       ? []
       : [{ desc: 'Goods and services as invoiced', amount: new Big(total).minus(tax).toNumber() }];
   }
-  const cancelOut = sameMoney(sum(adjustments.map(({ amount }) => amount)), 0);
+  const cancelOut = sameMoney(addUp(adjustments.map(({ amount }) => amount)), 0);
   return cancelOut ? priced : [...priced, ...adjustments];
 }
 

@@ -1,12 +1,12 @@
 import type { WrappedPdfiumModule } from '@embedpdf/pdfium';
 import { boxAround, joinBoxes, type Point } from '../boxes.ts';
-import type { Box, Page, Word } from '../page.ts';
+import type { Outline, WordPage, Word } from '../page.ts';
 import { heap, withMemory } from './pdf-memory.ts';
 
 /** PDFium gives device positions as whole numbers, so they are asked for in hundredths. */
 const PRECISION = 100;
 
-function continues(word: Box, letter: Box): boolean {
+function continues(word: Outline, letter: Outline): boolean {
   const size = Math.max(word.height, letter.height);
   const gap = letter.x - (word.x + word.width);
   const drift = Math.abs(word.y + word.height / 2 - letter.y - letter.height / 2);
@@ -19,7 +19,7 @@ const repeats = (a: Word, b: Word) =>
   a.text === b.text && Math.abs(a.box.x - b.box.x) < 1 && Math.abs(a.box.y - b.box.y) < 1;
 
 /** The words of a page's text layer, in points, as the page is displayed. */
-export function readTextLayer(pdfium: WrappedPdfiumModule, page: number): Page {
+export function readTextLayer(pdfium: WrappedPdfiumModule, page: number): WordPage {
   const width = pdfium.FPDF_GetPageWidthF(page);
   const height = pdfium.FPDF_GetPageHeightF(page);
   const [across, down] = [Math.round(width * PRECISION), Math.round(height * PRECISION)];

@@ -3,7 +3,7 @@ import { createRequire } from 'node:module';
 import { init, type WrappedPdfiumModule } from '@embedpdf/pdfium';
 import sharp from 'sharp';
 import { once } from '../once.ts';
-import type { Page } from '../page.ts';
+import type { WordPage } from '../page.ts';
 import { Unreadable } from '../unreadable.ts';
 import { heap, withMemory } from './pdf-memory.ts';
 import { readTextLayer } from './pdf-text.ts';
@@ -27,7 +27,7 @@ export const loadPdfium = once(async () => {
 /** An open PDF. Pages count from 0. */
 export interface Pdf {
   pageCount: number;
-  text(index: number): Page;
+  text(index: number): WordPage;
   render(index: number): Promise<Raster>;
   attachments(): Uint8Array[];
 }

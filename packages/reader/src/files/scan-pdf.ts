@@ -1,7 +1,7 @@
 import { createHash } from 'node:crypto';
 import { LRUCache } from 'lru-cache';
 import { scanPicture, type ScanOptions } from '../ocr/scan-picture.ts';
-import type { Page } from '../page.ts';
+import type { WordPage } from '../page.ts';
 import type { Scan } from '../scan.ts';
 import type { Pdf } from './pdf.ts';
 
@@ -12,12 +12,12 @@ const TURN_MS = 13_000;
 const scannedPages = new LRUCache<string, Scan>({ max: 150 });
 
 /** False for a scan with a stamped header, and for fonts whose codes map to no letters. */
-function hasUsableText({ words }: Page): boolean {
+function hasUsableText({ words }: WordPage): boolean {
   const legible = words.filter(({ text }) => /[a-z]{2}|\d/i.test(text) && !/\p{Co}|\uFFFD/u.test(text));
   return legible.length >= 12 && legible.length > words.length * 0.4;
 }
 
-const asPrinted = (page: Page): Scan => ({
+const asPrinted = (page: WordPage): Scan => ({
   page,
   locate: ({ x, y, width, height }) => ({
     x: x / page.width,
@@ -30,7 +30,7 @@ const asPrinted = (page: Page): Scan => ({
 interface Turn extends Pick<ScanOptions, 'focus'> {
   turnMs?: number;
   /** Whether these pages hold the whole document, so that the rest are terms or enclosures. */
-  isComplete?: (pages: Page[]) => boolean;
+  isComplete?: (pages: WordPage[]) => boolean;
 }
 
 /** The words of every page, or of as many as one turn allows, which is at least one. `unreadPages` counts from 1. */

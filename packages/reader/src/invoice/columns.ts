@@ -1,4 +1,4 @@
-import type { Box } from '../page.ts';
+import type { Outline } from '../page.ts';
 import { fold } from '../values/index.ts';
 import { isMoney, type Figure } from './figures.ts';
 import { middle, overlap, type Row, type Sheet } from './layout.ts';
@@ -8,7 +8,7 @@ export type ColumnRole = (typeof COLUMN_HEADS)[number][0];
 
 export interface TableHead {
   row: Row;
-  columns: { role?: ColumnRole; box: Box }[];
+  columns: { role?: ColumnRole; box: Outline }[];
 }
 
 const roleOfHead = (text: string) => COLUMN_HEADS.find(([, pattern]) => pattern.test(text))?.[0];
@@ -53,7 +53,7 @@ export function findTableHead(sheet: Sheet, figures: Figure[][]): TableHead | un
 }
 
 /** The role of the heading that stands most nearly above a box. */
-export function columnAt(head: TableHead | undefined, box: Box): ColumnRole | undefined {
+export function columnAt(head: TableHead | undefined, box: Outline): ColumnRole | undefined {
   const nearest = (head?.columns ?? []).toSorted((a, b) => overlap(b.box, box) - overlap(a.box, box));
   return (nearest.find((column) => column.role && overlap(column.box, box) > 0) ?? nearest[0])?.role;
 }

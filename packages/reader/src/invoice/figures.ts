@@ -1,4 +1,4 @@
-import type { Box } from '../page.ts';
+import type { Outline } from '../page.ts';
 import { findAmounts, findDates, type Amount } from '../values/index.ts';
 import { cellAbove, cellBefore, placeOf, type Cell, type Place, type Row, type Sheet } from './layout.ts';
 import { COLUMN_HEADS, FIGURE_LABELS, INCLUDING } from './vocabulary.ts';
@@ -24,7 +24,7 @@ export const MOST_RATES = 4;
 
 export const isMoney = (figure: Amount): boolean => !figure.percent && (figure.decimals === 2 || figure.hasCurrency);
 export const sameMoney = (a: number, b: number, slack = 0.005): boolean => Math.abs(a - b) < slack;
-export const sum = (values: number[]): number => values.reduce((total, value) => total + value, 0);
+export const addUp = (values: number[]): number => values.reduce((total, value) => total + value, 0);
 
 /** Every choice from a list, the whole list first. */
 export const subsets = <T>(list: T[]): T[][] =>
@@ -46,7 +46,7 @@ function headsTaxTable({ rows }: Sheet, heading: Cell): boolean {
 }
 
 /** The heading right above a figure, or that of its column in a tax table of several rates. */
-function headingOf(sheet: Sheet, cell: Cell, box: Box, rates = MOST_RATES): Cell | undefined {
+function headingOf(sheet: Sheet, cell: Cell, box: Outline, rates = MOST_RATES): Cell | undefined {
   const above = cellAbove(sheet, cell, 3, box);
   if (!above || !/\d[.,]\d\d(?! ?%)/.test(above.text)) return above;
   const heading =

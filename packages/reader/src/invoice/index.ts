@@ -1,4 +1,4 @@
-import type { Page } from '../page.ts';
+import type { WordPage } from '../page.ts';
 import { detectCurrency } from '../values/index.ts';
 import { findTableHead, type TableHead } from './columns.ts';
 import { readDates } from './dates.ts';
@@ -41,7 +41,7 @@ function linesEvidence(sheet: Sheet, { items, balanced }: Totals): FieldEvidence
 }
 
 /** Reads an invoice or credit note from the words on its pages. A field that was not found is left out. */
-export function readInvoice(pages: Page[], context: InvoiceContext): InvoiceReading {
+export function readInvoice(pages: WordPage[], context: InvoiceContext): InvoiceReading {
   const sheet = layOut(pages);
   const printed = findFigures(sheet);
   const negative = isPrintedNegative(printed.flat());

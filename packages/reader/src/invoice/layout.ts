@@ -1,4 +1,4 @@
-import type { Box, Page, Word } from '../page.ts';
+import type { Outline, WordPage, Word } from '../page.ts';
 import { detectDecimalMark, fold, isPartOfDate, type DecimalMark } from '../values/index.ts';
 import { closeUp } from './spaced-letters.ts';
 import { mendLabels } from './spelling.ts';
@@ -6,7 +6,7 @@ import { mendLabels } from './spelling.ts';
 export interface Place {
   /** Index into the document's pages. */
   page: number;
-  box: Box;
+  box: Outline;
 }
 
 /** Words that stand close together on one line: a label, a table cell or a sentence. */
@@ -26,7 +26,7 @@ export interface Row extends Place {
 
 /** A whole document as rows of cells, in reading order. */
 export interface Sheet {
-  pages: Page[];
+  pages: WordPage[];
   rows: Row[];
   cells: Cell[];
   text: string;
@@ -34,20 +34,20 @@ export interface Sheet {
   scanned: boolean;
 }
 
-export const right = (box: Box): number => box.x + box.width;
-export const bottom = (box: Box): number => box.y + box.height;
-export const middle = (box: Box): number => box.y + box.height / 2;
-export const centre = (box: Box): number => box.x + box.width / 2;
+export const right = (box: Outline): number => box.x + box.width;
+export const bottom = (box: Outline): number => box.y + box.height;
+export const middle = (box: Outline): number => box.y + box.height / 2;
+export const centre = (box: Outline): number => box.x + box.width / 2;
 /** Shared width; negative for a gap. */
-export const overlap = (a: Box, b: Box): number => Math.min(right(a), right(b)) - Math.max(a.x, b.x);
+export const overlap = (a: Outline, b: Outline): number => Math.min(right(a), right(b)) - Math.max(a.x, b.x);
 
-export function enclose(boxes: Box[]): Box {
+export function enclose(boxes: Outline[]): Outline {
   const x = Math.min(...boxes.map((box) => box.x));
   const y = Math.min(...boxes.map((box) => box.y));
   return { x, y, width: Math.max(...boxes.map(right)) - x, height: Math.max(...boxes.map(bottom)) - y };
 }
 
-const drift = (a: Box, b: Box) => Math.abs(middle(a) - middle(b)) / Math.max(a.height, b.height);
+const drift = (a: Outline, b: Outline) => Math.abs(middle(a) - middle(b)) / Math.max(a.height, b.height);
 
 /** OCR reads a zero as the letter O, even inside an amount. */
 const mendZeros = (text: string) =>
@@ -75,7 +75,7 @@ const isEcho = ({ text, box }: Word, words: Word[]) =>
       overlap(other.box, box) > 0.15 * box.height,
   );
 
-function groupPhrases(page: Page): Word[][] {
+function groupPhrases(page: WordPage): Word[][] {
   const phrases: Word[][] = [];
   const mend = (text: string) => (page.source === 'ocr' ? mendZeros(mendDollars(text)) : text);
   const words = page.words.map(({ text, ...word }) => ({
@@ -121,7 +121,7 @@ function groupRows(cells: Cell[]): Cell[][] {
   return rows.sort((a, b) => level(a) - level(b));
 }
 
-export function layOut(pages: Page[]): Sheet {
+export function layOut(pages: WordPage[]): Sheet {
   const grouped = pages.flatMap((page, index) => {
     const cells = groupPhrases(page).map((words): Cell => {
       const text = words.map((word) => word.text).join(' ');
@@ -154,7 +154,7 @@ export function placeOf(cell: Cell, start: number, end: number): Place {
 }
 
 /** A place in fractions of its page. */
-export function shareOf({ pages }: Sheet, { page, box }: Place): Box {
+export function shareOf({ pages }: Sheet, { page, box }: Place): Outline {
   const { width = 1, height = 1 } = pages[page] ?? {};
   return { x: box.x / width, y: box.y / height, width: box.width / width, height: box.height / height };
 }
@@ -179,7 +179,7 @@ export function cellBefore(sheet: Sheet, cell: Cell): Cell | undefined {
   return cells[cells.indexOf(cell) - 1];
 }
 
-function nearestInColumn(sheet: Sheet, cell: Cell, step: 1 | -1, reach: number, box: Box): Cell | undefined {
+function nearestInColumn(sheet: Sheet, cell: Cell, step: 1 | -1, reach: number, box: Outline): Cell | undefined {
   for (let distance = 1; distance <= 5; distance++) {
     const row = sheet.rows[cell.row + step * distance];
     if (row?.page !== cell.page) return undefined;

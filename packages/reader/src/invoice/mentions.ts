@@ -1,4 +1,4 @@
-import type { Box } from '../page.ts';
+import type { Outline } from '../page.ts';
 import { findDates, provenOrder, type DateOrder } from '../values/index.ts';
 import { isMoney, type Figure } from './figures.ts';
 import { cellAbove, cellBefore, placeOf, shareOf, type Cell, type Sheet } from './layout.ts';
@@ -16,7 +16,7 @@ export interface Mention {
   /** Counted from 1. */
   page: number;
   /** In fractions of the page. */
-  box: Box;
+  box: Outline;
 }
 
 const MOST_MENTIONS = 400;

@@ -1,5 +1,5 @@
 import { roundCents } from '../values/index.ts';
-import { isMoney, MOST_RATES, subsets, sum, type Figure } from './figures.ts';
+import { isMoney, MOST_RATES, subsets, addUp, type Figure } from './figures.ts';
 import { NO_TAX } from './vocabulary.ts';
 
 /** A figure that may be the invoice's tax. */
@@ -61,7 +61,7 @@ export function taxOptions(money: Figure[], total: Figure): TaxOption[] {
       source: closing.includes(figure) && isMoney(figure) && !isOneOfSeveral(figure) ? 'labelled' : 'nearLabel',
     })),
     ...rates.map((some): TaxOption => ({
-      value: roundCents(sum(some.map(({ value }) => value))),
+      value: roundCents(addUp(some.map(({ value }) => value))),
       figure: some[0],
       source: 'summed',
     })),

@@ -1,5 +1,5 @@
 import { chargesOf, strayCharges } from './charges.ts';
-import { isMoney, sameMoney, subsets, sum, type Figure, type Role } from './figures.ts';
+import { isMoney, sameMoney, subsets, addUp, type Figure, type Role } from './figures.ts';
 import type { Item } from './items.ts';
 import { indexRuns, type RunFinder } from './runs.ts';
 import { TAX_WEIGHTS, taxOptions, withoutPartSums, type TaxOption } from './taxes.ts';
@@ -45,7 +45,7 @@ const labelWeight = (total: Figure) =>
   (TOTAL_WEIGHTS[total.role ?? 'other'] ?? 0) - Number(total.headed) - Number(!isMoney(total));
 
 function reckon({ subtotals, chargeSets, strays, findRun }: Sums, total: Figure, tax: TaxOption): Reckoning {
-  const less = (amount: number, charges: InvoiceLine[]) => amount - sum(charges.map(({ unitPrice }) => unitPrice));
+  const less = (amount: number, charges: InvoiceLine[]) => amount - addUp(charges.map(({ unitPrice }) => unitPrice));
   const taxRow = tax.value > 0 ? (tax.figure?.cell.row ?? NaN) : NaN;
   const countsTax = (run: Item[]) =>
     run.some(({ row }) => row.index === taxRow) ||

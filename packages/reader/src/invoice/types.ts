@@ -1,4 +1,4 @@
-import type { Box } from '../page.ts';
+import type { Outline } from '../page.ts';
 import type { Place } from './layout.ts';
 import type { Mention } from './mentions.ts';
 
@@ -35,7 +35,7 @@ export interface FieldEvidence {
   /** Counted from 1. */
   page?: number;
   /** In fractions of the page. */
-  box?: Box;
+  box?: Outline;
 }
 
 export interface InvoiceReading extends Partial<InvoiceFields> {

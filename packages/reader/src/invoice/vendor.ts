@@ -1,6 +1,6 @@
 import { distance } from 'fastest-levenshtein';
 import { fold, squash } from '../values/index.ts';
-import { sum } from './figures.ts';
+import { addUp } from './figures.ts';
 import { cellAbove, cellBelow, isClear, type Cell, type Sheet } from './layout.ts';
 import { blocksOf, linesFrom, nameIn, stemOf, type Name } from './names.ts';
 import type { Finding, InvoiceContext } from './types.ts';
@@ -115,9 +115,9 @@ export function readVendor(sheet: Sheet, context: InvoiceContext, tableRows: Set
     .map((printing) => {
       const same = printings.filter(({ stem }) => stem === printing.stem);
       const pooled = printing.clues.map((_, at) => Math.max(...same.map(({ clues }) => clues[at] ?? 0)));
-      return { ...printing, score: sum(pooled) };
+      return { ...printing, score: addUp(pooled) };
     })
-    .sort((a, b) => b.score - a.score || sum(b.clues) - sum(a.clues));
+    .sort((a, b) => b.score - a.score || addUp(b.clues) - addUp(a.clues));
   const [best] = ranked;
   if (!best || best.score < 0) return undefined;
 

@@ -1,6 +1,6 @@
 import { boxAround, cornersOf, type Point } from '../boxes.ts';
 import { edit, toRaster, type Raster } from '../files/raster.ts';
-import type { Box, Page, Word } from '../page.ts';
+import type { Outline, WordPage, Word } from '../page.ts';
 import type { Scan } from '../scan.ts';
 import { findDates, mayBeDate } from '../values/index.ts';
 import { restoreCurrencySigns } from './currency-signs.ts';
@@ -47,11 +47,16 @@ function wordsOf({ strip, tokens }: TextRun, { toPage }: Levelling): Word[] {
 export interface ScanOptions {
   paper?: keyof typeof PAPERS;
   /** Given a first reading of the page, the places that are worth reading again, in fractions of the page. */
-  focus?: (page: Page) => Box[];
+  focus?: (page: WordPage) => Outline[];
 }
 
 /** The runs in the given places, faint figures, and what may be a date that a dropped digit hid from the first reading. */
-function worthRereading(runs: TextRun[], places: Box[], { width, height }: Raster, levelling: Levelling): TextRun[] {
+function worthRereading(
+  runs: TextRun[],
+  places: Outline[],
+  { width, height }: Raster,
+  levelling: Levelling,
+): TextRun[] {
   const isInFocus = (run: TextRun) =>
     wordsOf(run, levelling).some(({ box }) => {
       const [x, y] = [(box.x + box.width / 2) / width, (box.y + box.height / 2) / height];
@@ -81,7 +86,7 @@ export async function scanPicture(picture: Raster, { paper = 'page', focus }: Sc
     runs.map((run) => run.strip),
     angle,
   );
-  const pageOf = (read: TextRun[]): Page => ({
+  const pageOf = (read: TextRun[]): WordPage => ({
     width,
     height,
     words: read.flatMap((run) => wordsOf(run, levelling)),

@@ -2,7 +2,7 @@ import { readFile } from 'node:fs/promises';
 import { createRequire } from 'node:module';
 import { edit, type Raster } from '../files/raster.ts';
 import { once } from '../once.ts';
-import type { Page } from '../page.ts';
+import type { WordPage } from '../page.ts';
 import { parsePaymentCode, type PaymentCode } from './parse.ts';
 
 const loadScanner = once(async () => {
@@ -17,7 +17,7 @@ const loadScanner = once(async () => {
 });
 
 /** A code is printed beside its account number, so other pages need not be drawn and searched. */
-export const mayHavePaymentCode = ({ words }: Page) =>
+export const mayHavePaymentCode = ({ words }: WordPage) =>
   words.some(({ text }) => /IBAN|GiroCode|^(?:CH|LI)\d\d/i.test(text));
 
 export async function findPaymentCode(raster: Raster): Promise<PaymentCode | undefined> {

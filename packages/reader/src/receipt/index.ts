@@ -1,7 +1,7 @@
 import type { ReceiptReading } from '@payables/domain';
 import { evidenceOf } from '../invoice/evidence.ts';
 import { layOut } from '../invoice/layout.ts';
-import type { Page } from '../page.ts';
+import type { WordPage } from '../page.ts';
 import { detectCurrency } from '../values/index.ts';
 import { readAmount } from './amount.ts';
 import { readDate } from './date.ts';
@@ -13,7 +13,7 @@ export interface ReceiptContext {
 }
 
 /** Reads a till receipt from the words on its pages. A field that was not found is left out. */
-export function readReceipt(pages: Page[], context: ReceiptContext): ReceiptReading {
+export function readReceipt(pages: WordPage[], context: ReceiptContext): ReceiptReading {
   const sheet = layOut(pages);
   const detected = detectCurrency(sheet.text, context.country, sheet.scanned);
   const findings = Object.entries({

@@ -70,7 +70,7 @@ export function findAmounts(text: string, mark: DecimalMark = '.'): FoundAmount[
 }
 
 /** The value of a text that holds exactly one number. */
-export function parseAmount(text: string, mark: DecimalMark = '.'): number | undefined {
+export function printedAmount(text: string, mark: DecimalMark = '.'): number | undefined {
   const found = findAmounts(text, mark);
   return found.length === 1 ? found[0]?.value : undefined;
 }

@@ -4,7 +4,7 @@ import Share2 from 'lucide-react-native/icons/share-2';
 import type { ReactNode } from 'react';
 import { formatDateTime } from '@/format';
 import { copyText } from '@/platform/clipboard';
-import { toast } from '@/platform/notices';
+import { flash } from '@/platform/notices';
 import { canShareText, shareText } from '@/platform/shareText';
 import { Input } from '../fields/Input';
 import { Button } from './Button';
@@ -23,10 +23,10 @@ interface Props {
 /** A private link, to be passed on by hand. */
 export function LinkCard({ label, recipient, link, reusable, children }: Props) {
   const copy = async () => {
-    if (await copyText(link.url)) toast.success('Link copied');
-    else toast.error('The link could not be copied. Select it and copy it by hand.');
+    if (await copyText(link.url)) flash.success('Link copied');
+    else flash.error('The link could not be copied. Select it and copy it by hand.');
   };
-  const share = () => shareText(link.url).catch(() => toast.error('Sharing did not open. Copy the link instead.'));
+  const share = () => shareText(link.url).catch(() => flash.error('Sharing did not open. Copy the link instead.'));
   return (
     <Card variant="form">
       <Copy>Send this link to {recipient}, and to nobody else.</Copy>

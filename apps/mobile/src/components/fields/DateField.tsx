@@ -4,7 +4,7 @@ import Calendar from 'lucide-react-native/icons/calendar';
 import { useState } from 'react';
 import { useController, type FieldValues } from 'react-hook-form';
 import { Platform } from 'react-native';
-import { formatDate } from '@/format';
+import { formatFullDate } from '@/format';
 import { usePalette } from '@/theme';
 import { Button } from '../basics/Button';
 import { Sheet } from '../sheets/Sheet';
@@ -40,7 +40,7 @@ export function DateField<Values extends FieldValues, Output = Values>({
       <PickBox
         {...box}
         icon={Calendar}
-        text={value ? formatDate(value) : undefined}
+        text={value ? formatFullDate(value) : undefined}
         error={fieldState.error?.message}
         onPress={show}
       />

@@ -10,7 +10,7 @@ import { Row } from '../basics/Row';
 import { Sheet } from '../sheets/Sheet';
 import type { FormField } from './FieldFrame';
 import { PickBox } from './PickBox';
-import { SearchField } from './SearchField';
+import { SearchBox } from './SearchBox';
 
 interface Extras<T> {
   options: readonly Choice<T>[];
@@ -58,7 +58,7 @@ export function PickField<Values extends FieldValues, T, Output = Values>({
         visible={open}
         title={box.label}
         onClose={() => setOpen(false)}
-        header={options.length >= SEARCH_FROM && <SearchField label="Search" value={search} onChange={setSearch} />}
+        header={options.length >= SEARCH_FROM && <SearchBox label="Search" value={search} onChange={setSearch} />}
       >
         <Card variant="rows">
           {found.map((option) => (

@@ -3,16 +3,16 @@ import type * as z from 'zod';
 import { api, asResult } from '../api';
 import { request } from '../request';
 
-export type Account = { user: User; company: Company | null };
+export type Membership = { user: User; company: Company | null };
 
-export async function fetchAccount(): Promise<Account> {
+export async function fetchAccount(): Promise<Membership> {
   const user = await request<User>({ url: '/me' });
   return { user, company: user.companyId ? await request<Company>({ url: `/companies/${user.companyId}` }) : null };
 }
 
 export const accountApi = api.injectEndpoints({
   endpoints: (build) => ({
-    account: build.query<Account, void>({
+    account: build.query<Membership, void>({
       queryFn: () => asResult(fetchAccount()),
       providesTags: ['Me', 'Company'],
     }),

@@ -3,7 +3,7 @@ import type {
   CashEntryQuery,
   Forecast,
   ForecastQuery,
-  Inflow,
+  ExpectedInflow,
   InflowBody,
   ListPage,
   MinimumBody,
@@ -42,11 +42,11 @@ export const {
       query: (body) => ({ url: '/forecast/minimum', method: 'PUT', body }),
       invalidatesTags: ['Dashboard'],
     }),
-    inflows: build.query<ListPage<Inflow>, void>({
+    inflows: build.query<ListPage<ExpectedInflow>, void>({
       query: () => ({ url: '/inflows', params: { limit: 200 } }),
       providesTags: ['Dashboard'],
     }),
-    saveInflow: build.mutation<Inflow, InflowBody & { id?: string }>({
+    saveInflow: build.mutation<ExpectedInflow, InflowBody & { id?: string }>({
       query: ({ id, ...body }) => ({ url: id ? `/inflows/${id}` : '/inflows', method: id ? 'PUT' : 'POST', body }),
       invalidatesTags: ['Dashboard'],
     }),

@@ -4,7 +4,7 @@ import type {
   EntriesFilter,
   OpenItems,
   OpenItemsFilter,
-  PeriodFilter,
+  ReportPeriodFilter,
   RollForward,
   Spend,
   Unbilled,
@@ -32,11 +32,14 @@ export const {
       providesTags,
     }),
     unbilled: build.infiniteQuery<Unbilled, { asOf: string }, Cursor>({ ...paged('/reports/unbilled'), providesTags }),
-    rollForward: build.query<RollForward, PeriodFilter>({
+    rollForward: build.query<RollForward, ReportPeriodFilter>({
       query: (params) => ({ url: '/reports/roll-forward', params }),
       providesTags,
     }),
     entries: build.infiniteQuery<Entries, EntriesFilter, Cursor>({ ...paged('/reports/entries'), providesTags }),
-    spend: build.query<Spend, PeriodFilter>({ query: (params) => ({ url: '/reports/spend', params }), providesTags }),
+    spend: build.query<Spend, ReportPeriodFilter>({
+      query: (params) => ({ url: '/reports/spend', params }),
+      providesTags,
+    }),
   }),
 });

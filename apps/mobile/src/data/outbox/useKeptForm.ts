@@ -2,7 +2,7 @@ import { useLocalSearchParams } from 'expo-router';
 import { useEffect, useEffectEvent, useRef, useState } from 'react';
 import { AppState } from 'react-native';
 import type { FieldValues, UseFormReturn } from 'react-hook-form';
-import { toast } from '@/platform/notices';
+import { flash } from '@/platform/notices';
 import { showStorageFailure } from '../storage/shelf';
 import { store } from '../store';
 import { useMe } from '../useSession';
@@ -29,7 +29,7 @@ const CONFLICT =
   'Someone else changed this meanwhile. Your changes are in the outbox: tap Fix to put them over theirs.';
 const NOT_SUBMITTED = 'The server did not answer. Your draft is pending; submit it once it has gone up.';
 
-export const toastPending = () => toast.success('Saved on this device. It goes up when you are online.');
+export const toastPending = () => flash.success('Saved on this device. It goes up when you are online.');
 
 export async function discardForm(key: string): Promise<void> {
   store.dispatch(formTakenUp(key));
@@ -76,7 +76,7 @@ export function useKeptForm<Values extends FieldValues>(
     if (!unfinished[key]) return;
     isStored.current = true;
     store.dispatch(formTakenUp(key));
-    toast.success('Your unfinished work is back');
+    flash.success('Your unfinished work is back');
   });
 
   const keep = useEffectEvent(() => {
@@ -132,8 +132,8 @@ export function useKeptForm<Values extends FieldValues>(
       try {
         const result = await sendOrQueue<Saved>({ ...entry, over, form: typed() }, replaced());
         if (typeof result === 'object') return result.record;
-        if (result === 'conflict') toast.error(CONFLICT);
-        else if (step === 'submit') toast.error(NOT_SUBMITTED);
+        if (result === 'conflict') flash.error(CONFLICT);
+        else if (step === 'submit') flash.error(NOT_SUBMITTED);
         else toastPending();
       } catch (error) {
         formShelf.write(userId, key, { ...typed(), title, at: Date.now() }).catch(showStorageFailure);

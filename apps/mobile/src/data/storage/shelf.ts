@@ -1,6 +1,6 @@
 // The one door to the device's storage. A row's key is payables/<shelf>/<owner>/<id>.
 import { inTurn } from '@/platform/inTurn';
-import { toast } from '@/platform/notices';
+import { flash } from '@/platform/notices';
 import { deleteRows, readRows, rowKeys, watchRows, writeRow } from '@/platform/rows';
 import type { ApiFailure } from '../failure';
 import { migrate } from './migrations';
@@ -95,5 +95,5 @@ let lastShown = 0;
 export function showStorageFailure(): void {
   if (Date.now() - lastShown < QUIET_MS) return;
   lastShown = Date.now();
-  toast.error(STORAGE_FAILURE.message);
+  flash.error(STORAGE_FAILURE.message);
 }

@@ -1,3 +1,3 @@
 export { LockScreen } from './components/LockScreen';
 export { LockSetting } from './components/LockSetting';
-export { useAppLock } from './hooks/useAppLock';
+export { useDeviceLock } from './hooks/useDeviceLock';

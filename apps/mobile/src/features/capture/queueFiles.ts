@@ -1,4 +1,4 @@
-import { toast } from '@/components';
+import { flash } from '@/components';
 import { enqueue, keepFile, showFailure, toFailure } from '@/data';
 import type { LocalFile } from '@/platform/localFile';
 import { shrinkPhoto } from '@/platform/shrinkPhoto';
@@ -23,5 +23,5 @@ export async function queueFiles(files: LocalFile[]) {
       oversize.push(file.name);
     }
   }
-  if (oversize.length > 0) toast.error(`Left out, being over 10 MB: ${oversize.join(', ')}`);
+  if (oversize.length > 0) flash.error(`Left out, being over 10 MB: ${oversize.join(', ')}`);
 }

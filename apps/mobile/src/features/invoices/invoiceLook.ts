@@ -5,7 +5,7 @@ import Pause from 'lucide-react-native/icons/pause';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import type { PillProps } from '@/components';
 import { MATCH_PILLS } from '@/features/approvals';
-import { formatCount, formatDate } from '@/format';
+import { formatCount, formatFullDate } from '@/format';
 import type { Tone } from '@/theme';
 
 export const statusLook: Record<InvoiceStatus, { label: string; tone: Tone }> = {
@@ -54,10 +54,10 @@ export function pillsOf(invoice: Invoice): PillProps[] {
 export function timingOf(invoice: Invoice, today: Day): { text: string; tone?: Tone } {
   const { dueDate, issueDate, status, balance } = invoice;
   if (!dueDate || isCreditNote(invoice) || status === 'paid' || status === 'void') {
-    return { text: issueDate ? `Issued ${formatDate(issueDate)}` : '' };
+    return { text: issueDate ? `Issued ${formatFullDate(issueDate)}` : '' };
   }
   const daysLate = daysBetween(dueDate, today);
-  if (!isLive(status) || balance <= 0 || daysLate < 0) return { text: `Due ${formatDate(dueDate)}` };
+  if (!isLive(status) || balance <= 0 || daysLate < 0) return { text: `Due ${formatFullDate(dueDate)}` };
   if (daysLate === 0) return { text: 'Due today', tone: 'waiting' };
   return { text: `${formatCount(daysLate, 'day')} overdue`, tone: 'bad' };
 }

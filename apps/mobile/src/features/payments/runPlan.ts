@@ -7,7 +7,7 @@ import {
   discountPayDate,
   DUE_SOON_DAYS,
   fitsCurrency,
-  groupBy,
+  gatherBy,
   MAX_SOURCES,
   type Payable,
   type PaymentOrder,
@@ -41,7 +41,7 @@ export interface RunLine {
   isPart: boolean;
 }
 
-export interface PlannedPayment {
+export interface PaymentInRun {
   order: PaymentOrder;
   /** The first of what it pays. */
   payable: Payable;
@@ -121,14 +121,14 @@ function chequeAfter(first: string, count: number) {
 }
 
 /** One payment for each payee and day. A part amount goes alone, since the server fills the earliest due first. */
-export function planPayments(lines: RunLine[], terms: RunTerms): PlannedPayment[] {
+export function planPayments(lines: RunLine[], terms: RunTerms): PaymentInRun[] {
   const { method, sourceAccountId, chequeNumber, timing, paidOn } = terms;
-  const byPayeeAndDay = groupBy(
+  const byPayeeAndDay = gatherBy(
     lines.filter(({ amount }) => amount > 0),
     ({ payable, payDate, isPart }) => (isPart ? payable.id : `${payable.payeeId} ${payDate}`),
   );
   const groups = [...byPayeeAndDay.values()].flatMap((group) => [
-    ...groupBy(group, (_, index) => String(Math.floor(index / MAX_SOURCES))).values(),
+    ...gatherBy(group, (_, index) => String(Math.floor(index / MAX_SOURCES))).values(),
   ]);
   return groups.map((group, index) => {
     const [{ payable, payDate }] = group;

@@ -1,6 +1,6 @@
 import { daysBetween, type Day, type OrderStatus, type PurchaseOrder } from '@payables/domain';
 import type { PillProps } from '@/components';
-import { formatCount, formatDate } from '@/format';
+import { formatCount, formatFullDate } from '@/format';
 import type { Tone } from '@/theme';
 
 export const statusLook: Record<OrderStatus, { label: string; tone: Tone }> = {
@@ -47,7 +47,7 @@ export function pillsOf(order: PurchaseOrder): PillProps[] {
 
 export function timingOf({ awaitedBy, deliveryDate }: PurchaseOrder, today: Day): { text: string; tone?: Tone } {
   const daysLate = awaitedBy ? daysBetween(awaitedBy, today) : -1;
-  if (daysLate < 0) return { text: `Delivery ${formatDate(deliveryDate)}` };
+  if (daysLate < 0) return { text: `Delivery ${formatFullDate(deliveryDate)}` };
   if (daysLate === 0) return { text: 'Expected today', tone: 'waiting' };
   return { text: `${formatCount(daysLate, 'day')} late`, tone: 'bad' };
 }

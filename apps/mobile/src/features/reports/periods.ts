@@ -1,5 +1,5 @@
 import { addDays, lastMonthEnd, monthStart, type Day } from '@payables/domain';
-import { formatDate } from '@/format';
+import { formatFullDate } from '@/format';
 
 export type Period = { from: Day; to: Day };
 
@@ -18,4 +18,4 @@ export function monthWithin(month: string, { from, to }: Period): Period {
   return { from: first > from ? first : from, to: last < to ? last : to };
 }
 
-export const describePeriod = ({ from, to }: Period) => `${formatDate(from)} – ${formatDate(to)}`;
+export const describePeriod = ({ from, to }: Period) => `${formatFullDate(from)} – ${formatFullDate(to)}`;

@@ -1,5 +1,5 @@
 export { CrashScreen } from './screens/CrashScreen';
-export { NotFoundScreen } from './screens/NotFoundScreen';
+export { NoSuchPageScreen } from './screens/NoSuchPageScreen';
 export { RootLayout } from './screens/RootLayout';
-export { TabsLayout } from './screens/TabsLayout';
+export { HomeTabs } from './screens/HomeTabs';
 export { redirectSystemPath } from './links';

@@ -1,4 +1,4 @@
-import { formatDate, formatMonth, formatNumber, parseTypedNumber } from '..';
+import { formatFullDate, formatMonth, formatNumber, parseTypedNumber } from '..';
 
 test.each([
   // Typed, read where decimals follow a point, read where they follow a comma.
@@ -28,7 +28,7 @@ test.each(['.', ','] as const)('a number shown with "%s" reads back as itself', 
 
 test('a calendar date keeps its day, and text that is no date stays as it is', () => {
   const local = (parts: Intl.DateTimeFormatOptions) => new Date(2027, 0, 1, 12).toLocaleDateString(undefined, parts);
-  expect(formatDate('2027-01-01')).toBe(local({ day: 'numeric', month: 'short', year: 'numeric' }));
+  expect(formatFullDate('2027-01-01')).toBe(local({ day: 'numeric', month: 'short', year: 'numeric' }));
   expect(formatMonth('2027-01')).toBe(local({ month: 'short', year: 'numeric' }));
-  expect(formatDate('soon')).toBe('soon');
+  expect(formatFullDate('soon')).toBe('soon');
 });

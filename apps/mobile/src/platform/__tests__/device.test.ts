@@ -6,7 +6,7 @@ import { copyText } from '../clipboard';
 import { watchFileDrops } from '../fileDrop';
 import { homeServer } from '../homeServer';
 import { inTurn } from '../inTurn';
-import { carryToastOver, toast } from '../notices';
+import { carryToastOver, flash } from '../notices';
 import { keepAppForOffline } from '../offlineShell';
 import { prepareCamera } from '../prepareCamera';
 import { deviceRegion } from '../region';
@@ -76,7 +76,7 @@ test('copying says whether it worked', async () => {
 test('a toast outlasts its sheet for the time that it has left', () => {
   jest.useFakeTimers();
   const show = jest.spyOn(Toast, 'show').mockImplementation();
-  toast.error('Refused');
+  flash.error('Refused');
   jest.advanceTimersByTime(4000);
   carryToastOver();
   jest.advanceTimersByTime(2000);

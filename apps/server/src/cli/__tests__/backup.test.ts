@@ -7,7 +7,7 @@ import { sendWaitingMail } from '#platform/mail/send';
 import { queueMail } from '#platform/mail/queue';
 import { openServices } from '#platform/services';
 import { writeUnattended } from '#platform/write';
-import { openMailbox, Person, PIN } from '#testing';
+import { openMailbox, Colleague, PIN } from '#testing';
 import { foundSmallCompany } from '../../../test/small-company.ts';
 import { restoreBackup, takeBackup } from '../backup.ts';
 import { dump, emptyPlace, expectSmallCompany, served, signIn } from './support.ts';
@@ -36,8 +36,8 @@ test('a restore equals its source, and sends nothing until a payer has confirmed
 
   const { url, services } = await served(target);
   const [payer, clerk] = [
-    new Person(url, { accessToken: firm.payer.accessToken }),
-    new Person(url, { accessToken: firm.clerk.accessToken }),
+    new Colleague(url, { accessToken: firm.payer.accessToken }),
+    new Colleague(url, { accessToken: firm.clerk.accessToken }),
   ];
   expect(await clerk.get('/restore-review')).toEqual({ restoredFrom: takenAt });
   expect((await payer.try('POST', '/bank-files', { sourceAccountId: facts.accountId, pin: PIN })).codes).toEqual([
@@ -106,8 +106,8 @@ test('a reset link from the command line works once, is audited, and ends sessio
   const { server, firm } = await running();
   const link = new URL(await issueConsoleResetLink(server.services, firm.payer.email.toUpperCase()));
   const body = { token: link.searchParams.get('token'), password: 'another-long-phrase-77' };
-  const reset = () => new Person(server.url).try('POST', '/auth/reset-password', body);
-  const payer = new Person(server.url, (await reset()).body);
+  const reset = () => new Colleague(server.url).try('POST', '/auth/reset-password', body);
+  const payer = new Colleague(server.url, (await reset()).body);
 
   expect((await reset()).codes).toEqual(['invalid_link']);
   expect((await firm.payer.try('GET', '/me')).status).toBe(401);

@@ -1,7 +1,7 @@
 import { rm } from 'node:fs/promises';
 import { expect, onTestFinished } from 'vitest';
 import { inSnapshot, listTables, readTable } from '#platform/database/engines';
-import { newSettings, PASSWORD, Person, PIN, serve } from '#testing';
+import { newSettings, PASSWORD, Colleague, PIN, serve } from '#testing';
 import { SCAN } from '../../../test/small-company.ts';
 import { withDatabase } from '../command.ts';
 
@@ -18,7 +18,7 @@ export async function served(settings, options) {
 }
 
 export const signIn = async (url, email, password = PASSWORD) =>
-  new Person(url, await new Person(url).post('/auth/sign-in', { email, password }));
+  new Colleague(url, await new Colleague(url).post('/auth/sign-in', { email, password }));
 
 /** Every table's rows, in an order that is the same on both engines. */
 export const dump = (settings) =>

@@ -4,7 +4,7 @@ import { join } from 'node:path';
 import { afterAll, beforeAll, expect, test } from 'vitest';
 import { openServices } from '#platform/services';
 import { readSettings } from '#platform/settings';
-import { daysAfter, Firm, Person } from '#testing';
+import { daysAfter, Firm, Colleague } from '#testing';
 import { createApp } from '../../app.ts';
 import { seedDemo } from '../index.ts';
 
@@ -26,12 +26,12 @@ afterAll(async () => {
 });
 
 const signIn = async (email, password = 'payables-demo') =>
-  new Person(url, await new Person(url).post('/auth/sign-in', { email, password }));
+  new Colleague(url, await new Colleague(url).post('/auth/sign-in', { email, password }));
 const everyOne = async (person, path) => (await person.get(`${path}?limit=200`)).items;
 const distinct = (items, field) => [...new Set(items.map((item) => item[field]))].sort().join(' ');
 
 test('each offered account signs in with its role, and support is the operator', async () => {
-  const { demoAccounts } = await new Person(url).get('/server');
+  const { demoAccounts } = await new Colleague(url).get('/server');
   expect(distinct(demoAccounts, 'role')).toBe('admin approver clerk employee payer');
   for (const { role, email, password } of demoAccounts) expect((await signIn(email, password)).user.role).toBe(role);
   expect((await signIn('support@demo.test')).user.isOperator).toBe(true);

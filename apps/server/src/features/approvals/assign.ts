@@ -4,7 +4,7 @@ import {
   assignApprovers,
   type ItemKind,
   limitOf,
-  type Money,
+  type MinorUnits,
   toMoney,
 } from '@payables/domain';
 import { fromJson, toJson } from '#platform/database/json';
@@ -28,8 +28,10 @@ export function asApprover({ company, today }: CompanyScope, person: UserRow): A
 export const approversOf = async (scope: CompanyScope) =>
   [...(await scope.people()).values()].filter(({ active }) => active).map((person) => asApprover(scope, person));
 
-export const approvalsNeeded = ({ company: { secondApproverAbove, baseCurrency } }: CompanyScope, baseAmount: Money) =>
-  approversNeeded(baseAmount, secondApproverAbove === null ? null : toMoney(secondApproverAbove, baseCurrency));
+export const approvalsNeeded = (
+  { company: { secondApproverAbove, baseCurrency } }: CompanyScope,
+  baseAmount: MinorUnits,
+) => approversNeeded(baseAmount, secondApproverAbove === null ? null : toMoney(secondApproverAbove, baseCurrency));
 
 export const aboutItem = ({ kind, id, title }: { kind: ItemKind; id: string; title: string }) => ({
   refType: kind,

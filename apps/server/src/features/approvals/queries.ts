@@ -4,7 +4,7 @@ import {
   assignApprovers,
   can,
   decisionObstacle,
-  type Money,
+  type MinorUnits,
   type PageQuery,
   spellMoney,
   toAmount,
@@ -66,7 +66,7 @@ export const waitingTotals = (scope: Scope) =>
   assignedToCaller(scope)
     .select(({ fn, lit }) => [
       fn.countAll<number>().as('count'),
-      fn.coalesce(fn.sum<Money>('baseAmount'), lit(0 as Money)).as('amount'),
+      fn.coalesce(fn.sum<MinorUnits>('baseAmount'), lit(0 as MinorUnits)).as('amount'),
     ])
     .executeTakeFirstOrThrow();
 

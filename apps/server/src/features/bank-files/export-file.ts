@@ -1,4 +1,4 @@
-import { type Transfer, writeNacha, writePain001 } from '@payables/bank-files';
+import { type CreditTransfer, writeNacha, writePain001 } from '@payables/bank-files';
 import { addDays, BANK_NOTICE_DAYS, type Day, spellMoney, sumMoney, wallTimeIn } from '@payables/domain';
 import { allocationsOf, dropLapsedDiscounts, holdOn, loadPayee, recordEvent } from '#features/payments';
 import { loadSourceAccount } from '#features/source-accounts';
@@ -46,7 +46,7 @@ function unsealed({ services }: Scope, stored: Json<StoredBank> | null) {
   return { bankCode, accountNumber: services.secrets.unseal(sealedAccount) };
 }
 
-async function asTransfer(tx: Tx, payment: PaymentRow, reference: string): Promise<Transfer> {
+async function asTransfer(tx: Tx, payment: PaymentRow, reference: string): Promise<CreditTransfer> {
   const { name, town, country } = await loadPayee(tx, payment.payeeType, payment.payeeId);
   return {
     reference,

@@ -6,7 +6,7 @@ import {
   type Horizon,
   HORIZONS,
   type InvoiceStatus,
-  type Money,
+  type MinorUnits,
   type PaymentFilter,
   sumMoney,
   type Tile,
@@ -22,8 +22,8 @@ import type { Scope } from '#platform/scope';
 
 export async function readDashboard(scope: Scope, horizon: Horizon): Promise<Dashboard> {
   const { today, company } = scope;
-  const shown = (money: Money) => toAmount(money, company.baseCurrency);
-  const tileOf = ({ count, amount }: { count: number; amount: Money }, list: string): Tile => ({
+  const shown = (money: MinorUnits) => toAmount(money, company.baseCurrency);
+  const tileOf = ({ count, amount }: { count: number; amount: MinorUnits }, list: string): Tile => ({
     count,
     amount: shown(amount),
     list,
@@ -42,7 +42,7 @@ export async function readDashboard(scope: Scope, horizon: Horizon): Promise<Das
       'dueDate',
       'status',
       fn.countAll<number>().as('count'),
-      fn.sum<Money>('baseBalance').as('amount'),
+      fn.sum<MinorUnits>('baseBalance').as('amount'),
     ])
     .groupBy(['dueDate', 'status'])
     .execute();

@@ -2,9 +2,9 @@ import {
   type CashEntryQuery,
   dailyBalances,
   type Day,
-  groupBy,
+  gatherBy,
   LAYERS,
-  type Money,
+  type MinorUnits,
   notBefore,
   type Projection,
   sumMoney,
@@ -17,7 +17,10 @@ import { invoicesByDay } from './open-invoices.ts';
 /** Leaves a few hundred movements, however many records there are. */
 const sumByDay = (movements: Movement[]) =>
   [
-    ...groupBy(movements, ({ flow, date, currency, accountId }) => `${flow} ${date} ${currency} ${accountId}`).values(),
+    ...gatherBy(
+      movements,
+      ({ flow, date, currency, accountId }) => `${flow} ${date} ${currency} ${accountId}`,
+    ).values(),
   ].map((alike): Movement => {
     const { flow, date, currency, accountId } = alike[0] as Movement;
     return {
@@ -57,7 +60,7 @@ export const totalOf = (view: CashView, movements: Movement[]) => ({
   amount: sumMoney(movements.map(view.worth)),
 });
 
-export function project(scope: CompanyScope, book: CashBook, view: CashView): Projection & { balance: Money } {
+export function project(scope: CompanyScope, book: CashBook, view: CashView): Projection & { balance: MinorUnits } {
   const balance = sumMoney(
     view.accounts.map(({ balance: amount, currency, rate }) =>
       view.worth({ amount, baseAmount: inBase(scope, amount, currency, rate) }),

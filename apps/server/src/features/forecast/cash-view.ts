@@ -1,5 +1,5 @@
 // The forecast is read for one account in its own currency, or for all of them in the base currency.
-import { convertMoney, type Day, dayIn, type Flow, type Money, NO_MONEY } from '@payables/domain';
+import { convertMoney, type Day, dayIn, type FlowKind, type MinorUnits, NO_MONEY } from '@payables/domain';
 import { lastApprovedRate } from '#features/approvals';
 import { isMainAmong, loadSourceAccounts } from '#features/source-accounts';
 import type { SourceAccountRow } from '#platform/database/tables/index';
@@ -8,12 +8,12 @@ import type { CompanyScope } from '#platform/scope';
 
 /** Money that moves on a day: one record's, or the sum of `count` records. */
 export interface Movement {
-  flow: Flow;
+  flow: FlowKind;
   date: Day;
   count: number;
   currency: string;
-  amount: Money;
-  baseAmount: Money;
+  amount: MinorUnits;
+  baseAmount: MinorUnits;
   /** Set once the account is chosen, as for a payment or an inflow. */
   accountId?: string;
 }
@@ -39,7 +39,7 @@ export async function loadAccounts(scope: CompanyScope): Promise<CashAccount[]> 
 }
 
 /** Nothing while there is no rate. */
-export const inBase = ({ company }: CompanyScope, money: Money, currency: string, rate: number | null) =>
+export const inBase = ({ company }: CompanyScope, money: MinorUnits, currency: string, rate: number | null) =>
   currency === company.baseCurrency
     ? money
     : rate

@@ -5,7 +5,7 @@ import {
   type Day,
   inflowDays,
   lastForecastDay,
-  type Money,
+  type MinorUnits,
   subtractMoney,
   unbilledValue,
 } from '@payables/domain';
@@ -111,7 +111,7 @@ async function expensesToReimburse(scope: CompanyScope): Promise<Entry[]> {
     .select(({ selectFrom }) =>
       selectFrom('allocations')
         .innerJoin('payments', 'payments.id', 'allocations.paymentId')
-        .select(({ fn }) => fn.sum<Money>('allocations.amount').as('covered'))
+        .select(({ fn }) => fn.sum<MinorUnits>('allocations.amount').as('covered'))
         .whereRef('sourceId', '=', 'expenses.id')
         .where('payments.status', 'not in', ['failed', 'cancelled'])
         .as('covered'),

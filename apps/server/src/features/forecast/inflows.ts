@@ -1,4 +1,4 @@
-import { type Inflow, type InflowBody, type PageQuery, spellMoney, toAmount } from '@payables/domain';
+import { type ExpectedInflow, type InflowBody, type PageQuery, spellMoney, toAmount } from '@payables/domain';
 import { loadSourceAccount } from '#features/source-accounts';
 import { enteredMoney } from '#platform/amounts';
 import { audit } from '#platform/audit';
@@ -26,7 +26,7 @@ const loadInflow = ({ db }: Scope, id: string) =>
     .executeTakeFirstOrThrow(() => notFound('inflow'));
 
 /** Replaces the inflow `id`, or adds one. */
-export async function saveInflow(tx: Tx, body: InflowBody, id?: string): Promise<Inflow> {
+export async function saveInflow(tx: Tx, body: InflowBody, id?: string): Promise<ExpectedInflow> {
   const stored = id ? await loadInflow(tx, id) : undefined;
   const { currency } = await loadSourceAccount(tx, body.sourceAccountId);
   const row = {

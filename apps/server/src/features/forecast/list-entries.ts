@@ -3,7 +3,7 @@ import {
   type CashEntryQuery,
   type Day,
   lastForecastDay,
-  type Money,
+  type MinorUnits,
   type PageQuery,
   toAmount,
 } from '@payables/domain';
@@ -41,7 +41,7 @@ export async function pageOfEntries(
   view: CashView,
   entries: Entry[],
   { limit, cursor }: PageQuery,
-  totals: { count: number; amount: Money },
+  totals: { count: number; amount: MinorUnits },
 ): Promise<CashEntryPage> {
   const placeOf = ({ date, id }: Entry) => `${date} ${id}`;
   const after = cursor ? decodeCursor(cursor, 2).join(' ') : '';

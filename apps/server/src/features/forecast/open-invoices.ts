@@ -1,5 +1,5 @@
 // Invoices can be many, so the database sums and pages them.
-import { type Day, lastForecastDay, type Money } from '@payables/domain';
+import { type Day, lastForecastDay, type MinorUnits } from '@payables/domain';
 import { sql } from 'kysely';
 import type { CompanyScope } from '#platform/scope';
 import type { CashView, Movement } from './cash-view.ts';
@@ -8,8 +8,8 @@ export const STATUS_OF_LAYER = { approved: 'approved', awaiting: 'pending_approv
 export const layerOf = (status: string) => (status === 'approved' ? 'approved' : 'awaiting');
 
 /** What is in a payment already is counted with that payment. */
-export const unscheduled = sql<Money>`(balance - reserved)`;
-export const baseUnscheduled = sql<Money>`(case when reserved = 0 then "baseBalance"
+export const unscheduled = sql<MinorUnits>`(balance - reserved)`;
+export const baseUnscheduled = sql<MinorUnits>`(case when reserved = 0 then "baseBalance"
   else round("baseBalance" * 1.0 * (balance - reserved) / balance) end)`;
 
 /** Invoices with something left to schedule. Given a view, those that it pays. */
@@ -27,8 +27,8 @@ export async function invoicesByDay(scope: CompanyScope): Promise<Movement[]> {
       'status',
       'currency',
       fn.countAll<number>().as('count'),
-      fn.sum<Money>(unscheduled).as('amount'),
-      fn.sum<Money>(baseUnscheduled).as('baseAmount'),
+      fn.sum<MinorUnits>(unscheduled).as('amount'),
+      fn.sum<MinorUnits>(baseUnscheduled).as('baseAmount'),
     ])
     .groupBy(['dueDate', 'status', 'currency'])
     .$narrowType<{ date: Day }>()

@@ -2,7 +2,7 @@ import {
   type Day,
   type ForecastQuery,
   lastForecastDay,
-  type Money,
+  type MinorUnits,
   type Planning,
   type Suggestion,
   suggestPlan,
@@ -25,7 +25,7 @@ export async function readPlanning(scope: Scope, { accountId }: ForecastQuery): 
   const book = await loadCashBook(scope);
   const view = openView(scope, book.accounts, accountId);
   const { currency, minimum, balances } = project(scope, book, view);
-  const shown = (money: Money) => toAmount(money, currency);
+  const shown = (money: MinorUnits) => toAmount(money, currency);
 
   const offers = (await openDiscounts(scope, lastForecastDay(today)))
     .filter((offer) => offer.flow === 'approved' && view.holds(offer))

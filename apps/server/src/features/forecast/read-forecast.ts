@@ -6,7 +6,7 @@ import {
   forecastWeeks,
   lastForecastDay,
   LAYERS,
-  type Money,
+  type MinorUnits,
   NO_MONEY,
   outlookOf,
   toAmount,
@@ -22,7 +22,7 @@ export async function readForecast(scope: Scope, { accountId }: ForecastQuery): 
   const view = openView(scope, book.accounts, accountId);
   const projection = project(scope, book, view);
   const held = book.movements.filter(view.holds);
-  const shown = (money: Money) => toAmount(money, view.currency);
+  const shown = (money: MinorUnits) => toAmount(money, view.currency);
 
   const sum = (among: Movement[], filter: EntryFilter) => totalOf(view, chooseMovements(today, among, filter));
   function tile(among: Movement[], filter: EntryFilter) {
@@ -51,7 +51,7 @@ export async function readForecast(scope: Scope, { accountId }: ForecastQuery): 
     balanceDate: view.accounts.map(({ balanceDate }) => balanceDate).sort()[0] ?? null,
     sent: tile(held, { flow: 'sent' }),
     received: tile(held, { flow: 'received' }),
-    opening: shown((projection.balance + sinceBalance) as Money),
+    opening: shown((projection.balance + sinceBalance) as MinorUnits),
     balances: projection.balances.map(shown),
     untilLowest: tile(held, { from: today, to: outlook.lowest.day }),
     whole: period({ from: today, to: lastForecastDay(today) }),

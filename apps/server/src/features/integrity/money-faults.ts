@@ -1,10 +1,10 @@
 // Works every balance out again from payments and credits, with none of the code that stored it.
-import { isLive, type Money, spellMoney } from '@payables/domain';
+import { isLive, type MinorUnits, spellMoney } from '@payables/domain';
 import { STILL_STANDING } from '#features/ledger';
 import { fromJson } from '#platform/database/json';
 import type { CompanyScope } from '#platform/scope';
 
-const spell = (amount: number, currency: string) => spellMoney(amount as Money, currency);
+const spell = (amount: number, currency: string) => spellMoney(amount as MinorUnits, currency);
 
 class Totals extends Map<string, number> {
   of = (id: string) => this.get(id) ?? 0;

@@ -1,4 +1,4 @@
-import { type Money, NO_MONEY, spellMoney, statusByBalance, subtractMoney, sumMoney } from '@payables/domain';
+import { type MinorUnits, NO_MONEY, spellMoney, statusByBalance, subtractMoney, sumMoney } from '@payables/domain';
 import { netBalance, postInvoice } from '#features/ledger';
 import { enteredMoney } from '#platform/amounts';
 import { audit } from '#platform/audit';
@@ -12,7 +12,7 @@ import { isApproved } from './present.ts';
 
 const inDoubt = () => broken('on_hold', 'A payment of this invoice is in doubt. Resolve it first.');
 
-async function storeBalance(tx: Tx, row: InvoiceRow, balance: Money, entry: { action: string; summary: string }) {
+async function storeBalance(tx: Tx, row: InvoiceRow, balance: MinorUnits, entry: { action: string; summary: string }) {
   const status = row.kind === 'invoice' ? statusByBalance(balance, row.reserved) : row.status;
   await storeInvoice(tx, row.id, {
     ...balanceColumns(tx, { ...row, balance, status }),

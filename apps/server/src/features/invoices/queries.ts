@@ -4,7 +4,7 @@ import {
   type InvoiceCheck,
   type InvoicePage,
   type InvoiceQuery,
-  type Money,
+  type MinorUnits,
   toAmount,
 } from '@payables/domain';
 import { sql } from 'kysely';
@@ -45,7 +45,7 @@ const totalOf = (rows: Invoices) =>
   rows
     .select(({ fn, lit }) => [
       fn.countAll<number>().as('count'),
-      fn.coalesce(fn.sum<Money>('baseBalance'), lit(0 as Money)).as('amount'),
+      fn.coalesce(fn.sum<MinorUnits>('baseBalance'), lit(0 as MinorUnits)).as('amount'),
     ])
     .executeTakeFirstOrThrow();
 

@@ -4,7 +4,7 @@ import {
   dayIn,
   type EntryType,
   isLive,
-  type Money,
+  type MinorUnits,
   NO_MONEY,
   subtractMoney,
   sumMoney,
@@ -21,12 +21,12 @@ import { notBefore, STILL_STANDING } from './standing.ts';
 interface Effect {
   type: EntryType;
   causeId: string;
-  amount: Money;
+  amount: MinorUnits;
   /** When it came about, as near as the records tell. */
   since: Day;
 }
 
-const less = (money: Money) => subtractMoney(NO_MONEY, money);
+const less = (money: MinorUnits) => subtractMoney(NO_MONEY, money);
 
 /** All that bears on the document's balance now. */
 async function effectsOn(tx: CompanyTx, row: InvoiceRow): Promise<Effect[]> {

@@ -1,4 +1,4 @@
-import { groupBy, spellMoney } from '@payables/domain';
+import { gatherBy, spellMoney } from '@payables/domain';
 import type { PaymentRow } from '#platform/database/tables/index';
 import { notify, peopleWho } from '#platform/notify';
 import type { CompanyTx } from '#platform/write';
@@ -43,7 +43,7 @@ export async function gatheringAlerts<Result>(tx: CompanyTx, work: () => Promise
   const gathered: News[] = [];
   gathering.set(tx, gathered);
   const result = await work().finally(() => gathering.delete(tx));
-  for (const alike of groupBy(gathered, ({ kind }) => kind).values()) {
+  for (const alike of gatherBy(gathered, ({ kind }) => kind).values()) {
     if (alike.length > MOST_ALERTS) await tell(tx, alike);
     else for (const news of alike) await tell(tx, [news]);
   }

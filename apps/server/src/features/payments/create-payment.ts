@@ -2,7 +2,7 @@ import {
   allocate,
   cashToSettle,
   convertMoney,
-  type Money,
+  type MinorUnits,
   type PaymentOrder,
   type PaymentRun,
   spellMoney,
@@ -114,7 +114,7 @@ async function requireSources(tx: Tx, ids: string[], currency: string) {
 }
 
 /** The payee's bank details, if a transfer of this amount from this account can get there. */
-export function requireReachable(tx: Tx, { rail, name, currency }: SourceAccountRow, payee: Payee, amount: Money) {
+export function requireReachable(tx: Tx, { rail, name, currency }: SourceAccountRow, payee: Payee, amount: MinorUnits) {
   const obstacle = transferObstacle(payee);
   if (obstacle) throw new Refusal(422, [obstacle]);
   const provider = PROVIDERS[rail];

@@ -1,4 +1,4 @@
-import { addDays, ANSWER_DAYS, foldText, type Money, type PaymentFilter } from '@payables/domain';
+import { addDays, ANSWER_DAYS, foldText, type MinorUnits, type PaymentFilter } from '@payables/domain';
 import { sql } from 'kysely';
 import { searching, vendorNamed } from '#platform/database/search';
 import type { CompanyScope } from '#platform/scope';
@@ -65,6 +65,6 @@ export const sumPayments = async (scope: CompanyScope, filter: PaymentFilter) =>
     .clearSelect()
     .select(({ fn, lit }) => [
       fn.countAll<number>().as('count'),
-      fn.coalesce(fn.sum<Money>('baseAmount'), lit(0 as Money)).as('amount'),
+      fn.coalesce(fn.sum<MinorUnits>('baseAmount'), lit(0 as MinorUnits)).as('amount'),
     ])
     .executeTakeFirstOrThrow();

@@ -1,4 +1,4 @@
-import type { Money, Rail } from '@payables/domain';
+import type { MinorUnits, Rail } from '@payables/domain';
 import { railReaches } from '#features/source-accounts';
 import type { PaymentRow, StoredBank } from '#platform/database/tables/index';
 import type { CompanyScope } from '#platform/scope';
@@ -6,7 +6,7 @@ import type { CompanyScope } from '#platform/scope';
 /** Whoever moves a transfer's money. What became of it comes back later, through `hearAnswer`. */
 export interface Provider {
   /** The most that one transfer can carry, in minor units. */
-  limit: Money | null;
+  limit: MinorUnits | null;
   reaches(scope: CompanyScope, bank: StoredBank): boolean;
   /** Offers it a transfer on its pay date. Answers the provider's reference, or null where a payer must carry it there. */
   submit(payment: PaymentRow): string | null;
@@ -14,7 +14,7 @@ export interface Provider {
 
 /** The transfer gets its reference when a payer exports it, and its answer when they import a report. */
 const bankFiles = (rail: Rail, limit: number): Provider => ({
-  limit: limit as Money,
+  limit: limit as MinorUnits,
   reaches: (scope, bank) => railReaches(scope, rail, bank),
   submit: () => null,
 });

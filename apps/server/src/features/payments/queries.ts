@@ -3,7 +3,7 @@ import {
   type AttentionTotals,
   can,
   daysBetween,
-  type Money,
+  type MinorUnits,
   type Payment,
   type PaymentAttention,
   type paymentQuery,
@@ -53,7 +53,7 @@ export async function presentPayments(scope: Scope, rows: PaymentRow[]): Promise
       : [];
   return Promise.all(
     rows.map(async (row) => {
-      const shown = (money: Money) => toAmount(money, row.currency);
+      const shown = (money: MinorUnits) => toAmount(money, row.currency);
       const own = await allocationsOf(scope, row.id);
       const attention = await attentionFor(scope, row);
       const isOthers = !ownClaim(scope, row.payeeId);

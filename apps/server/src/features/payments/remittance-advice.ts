@@ -1,5 +1,5 @@
 // The document that tells a payee what a payment covers.
-import { type Money, NO_MONEY, spellMoney, sumMoney } from '@payables/domain';
+import { type MinorUnits, NO_MONEY, spellMoney, sumMoney } from '@payables/domain';
 import { audit } from '#platform/audit';
 import { fromJson } from '#platform/database/json';
 import type { AllocationRow, PaymentRow } from '#platform/database/tables/index';
@@ -45,9 +45,9 @@ async function composeAdvice(scope: CompanyScope, payment: PaymentRow): Promise<
   const { currency, bank, chequeNumber, providerRef } = payment;
   const lines = [];
   for (const share of await allocationsOf(scope, payment.id)) lines.push(await adviceLine(scope, payment, share));
-  const figure = (money: Money) => spellMoney(money, currency).replace(` ${currency}`, '');
-  const deduction = (money: Money) => (money > 0 ? `-${figure(money)}` : '');
-  const total = (label: string, money: Money) =>
+  const figure = (money: MinorUnits) => spellMoney(money, currency).replace(` ${currency}`, '');
+  const deduction = (money: MinorUnits) => (money > 0 ? `-${figure(money)}` : '');
+  const total = (label: string, money: MinorUnits) =>
     money > NO_MONEY ? [{ label, value: spellMoney(money, currency) }] : [];
   const reference = chequeNumber ? { label: 'Cheque', value: chequeNumber } : null;
   const figureWidth = DIGIT_WIDTH * (Math.max(10, ...lines.map((line) => figure(line.total).length)) + 3);

@@ -1,6 +1,6 @@
 // What payments and credits have done to an invoice or an expense.
 import { isDeepStrictEqual } from 'node:util';
-import { type Money, NO_MONEY, statusByBalance, subtractMoney, sumMoney } from '@payables/domain';
+import { type MinorUnits, NO_MONEY, statusByBalance, subtractMoney, sumMoney } from '@payables/domain';
 import { balanceColumns } from '#features/invoices';
 import { creditsOn, paymentShares, postInvoice } from '#features/ledger';
 import { lookUp, together } from '#platform/database/batch';
@@ -32,7 +32,7 @@ async function creditedOn(scope: CompanyScope, invoiceId: string) {
   return sumMoney(credits.map(({ amount }) => amount));
 }
 
-export const atLeastZero = (money: Money) => (money > 0 ? money : NO_MONEY);
+export const atLeastZero = (money: MinorUnits) => (money > 0 ? money : NO_MONEY);
 
 /** It is void, or its payments, made or not, and its credits add up to more than its total. */
 export async function isOverpaid(scope: CompanyScope, sourceId: string) {

@@ -5,8 +5,8 @@ import {
   AGES,
   type Aging,
   type Day,
-  groupBy,
-  type Money,
+  gatherBy,
+  type MinorUnits,
   type OpenItemsFilter,
   type PageQuery,
   sumMoney,
@@ -50,8 +50,8 @@ const summed = (scope: Scope, filter: OpenItemsFilter) =>
   balances(scope, filter)
     .select(({ fn }) => [
       'currency',
-      fn.sum<Money>('balance').as('amount'),
-      fn.sum<Money>('baseBalance').as('baseAmount'),
+      fn.sum<MinorUnits>('balance').as('amount'),
+      fn.sum<MinorUnits>('baseBalance').as('baseAmount'),
     ])
     .groupBy('currency');
 
@@ -61,13 +61,13 @@ export const owedOn = async (scope: Scope, filter: OpenItemsFilter) =>
 /** Each vendor's balances in each currency, in all and by age. */
 function byVendor(scope: Scope, asOf: Day) {
   const sumWhere = (condition: Expression<SqlBool>) =>
-    sql<Money>`coalesce(sum("baseBalance") filter (where ${condition}), 0)`;
+    sql<MinorUnits>`coalesce(sum("baseBalance") filter (where ${condition}), 0)`;
   const sums = balances(scope, { asOf })
     .select(({ fn }) => [
       'vendorId',
       'currency',
-      fn.sum<Money>('balance').as('amount'),
-      fn.sum<Money>('baseBalance').as('baseAmount'),
+      fn.sum<MinorUnits>('balance').as('amount'),
+      fn.sum<MinorUnits>('baseBalance').as('baseAmount'),
     ])
     .select(AGES.map((age) => sumWhere(isOfAge(age, asOf)).as(age)))
     .groupBy(['vendorId', 'currency']);
@@ -86,7 +86,7 @@ export async function readAging(scope: Scope, asOf = scope.today): Promise<Aging
     return { total: figureOf(scope, parts), ages };
   }
   const named = await vendorNamer(scope, sums);
-  const vendors = [...groupBy(sums, ({ vendorId }) => vendorId)].map(([id, parts]) =>
+  const vendors = [...gatherBy(sums, ({ vendorId }) => vendorId)].map(([id, parts]) =>
     Object.assign(named(id), aged(parts)),
   );
   return { currency: scope.company.baseCurrency, asOf, ...aged(sums), vendors: vendors.sort(largestFirst) };

@@ -1,12 +1,20 @@
 // What the reports share: sums in both currencies, vendors' names and the period asked for.
-import { type Figure, groupBy, type Money, monthStart, type PeriodFilter, sumMoney, toAmount } from '@payables/domain';
+import {
+  type Figure,
+  gatherBy,
+  type MinorUnits,
+  monthStart,
+  type ReportPeriodFilter,
+  sumMoney,
+  toAmount,
+} from '@payables/domain';
 import { broken } from '#platform/errors';
 import type { Scope } from '#platform/scope';
 
 export interface Sum {
   currency: string;
-  amount: Money;
-  baseAmount: Money;
+  amount: MinorUnits;
+  baseAmount: MinorUnits;
 }
 
 export const baseSum = ({ company }: Scope, sums: Sum[]) =>
@@ -16,7 +24,7 @@ export function figureOf(scope: Scope, sums: Sum[]): Figure {
   const foreign = sums.filter(({ currency }) => currency !== scope.company.baseCurrency);
   return {
     amount: baseSum(scope, sums),
-    foreign: [...groupBy(foreign, ({ currency }) => currency)]
+    foreign: [...gatherBy(foreign, ({ currency }) => currency)]
       .map(([currency, parts]) => ({
         currency,
         amount: toAmount(sumMoney(parts.map(({ amount }) => amount)), currency),
@@ -49,7 +57,7 @@ export async function presentRows<Row extends Sum & { vendorId: string }>(scope:
 
 export const largestFirst = (a: { total: Figure }, b: { total: Figure }) => b.total.amount - a.total.amount;
 
-export function periodOf({ today }: Scope, { to = today, from = monthStart(to) }: PeriodFilter) {
+export function periodOf({ today }: Scope, { to = today, from = monthStart(to) }: ReportPeriodFilter) {
   if (from > to) throw broken('invalid', 'The period must not end before it starts.', 'to');
   return { from, to };
 }

@@ -3,13 +3,13 @@ import {
   addDays,
   type EntriesFilter,
   ENTRY_TYPES,
-  groupBy,
-  type Money,
+  gatherBy,
+  type MinorUnits,
   type Movement,
   MOVEMENT_OF,
   NO_MONEY,
   type PageQuery,
-  type PeriodFilter,
+  type ReportPeriodFilter,
   type RollForward,
   type Spend,
   subtractMoney,
@@ -36,8 +36,8 @@ function entries(scope: Scope, filter: EntriesFilter) {
 const summed = (scope: Scope, filter: EntriesFilter) =>
   entries(scope, filter).select(({ fn }) => [
     'currency',
-    fn.sum<Money>('amount').as('amount'),
-    fn.sum<Money>('baseAmount').as('baseAmount'),
+    fn.sum<MinorUnits>('amount').as('amount'),
+    fn.sum<MinorUnits>('baseAmount').as('baseAmount'),
   ]);
 
 export const sumOfEntries = async (scope: Scope, filter: EntriesFilter) =>
@@ -59,7 +59,7 @@ const negated = ({ currency, amount, baseAmount }: Sum) => ({
 });
 
 /** Opening and closing come from balances and the rest from entries, so that each checks the other. */
-export async function readRollForward(scope: Scope, filter: PeriodFilter): Promise<RollForward> {
+export async function readRollForward(scope: Scope, filter: ReportPeriodFilter): Promise<RollForward> {
   const { vendorId } = filter;
   const { from, to } = periodOf(scope, filter);
   const sums = await summed(scope, { from, to, vendorId }).select('type').groupBy(['type', 'currency']).execute();
@@ -77,7 +77,7 @@ export async function readRollForward(scope: Scope, filter: PeriodFilter): Promi
   };
 }
 
-export async function readSpend(scope: Scope, filter: PeriodFilter): Promise<Spend> {
+export async function readSpend(scope: Scope, filter: ReportPeriodFilter): Promise<Spend> {
   const sums = await summed(scope, { ...filter, movement: 'spend' })
     .select(['vendorId', sql<string>`substr(${sql.ref('issueDate')}, 1, 7)`.as('month')])
     .groupBy(['month', 'vendorId', 'currency'])
@@ -87,10 +87,13 @@ export async function readSpend(scope: Scope, filter: PeriodFilter): Promise<Spe
   const spent = sums.filter(({ amount, baseAmount }) => amount !== 0 || baseAmount !== 0);
   const byMonth = (parts: typeof sums) => ({
     total: figureOf(scope, parts),
-    months: [...groupBy(parts, ({ month }) => month)].map(([month, some]) => ({ month, total: figureOf(scope, some) })),
+    months: [...gatherBy(parts, ({ month }) => month)].map(([month, some]) => ({
+      month,
+      total: figureOf(scope, some),
+    })),
   });
   const named = await vendorNamer(scope, spent);
-  const vendors = [...groupBy(spent, ({ vendorId }) => vendorId)].map(([id, parts]) =>
+  const vendors = [...gatherBy(spent, ({ vendorId }) => vendorId)].map(([id, parts]) =>
     Object.assign(named(id), byMonth(parts)),
   );
   const currency = scope.company.baseCurrency;

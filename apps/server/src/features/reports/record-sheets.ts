@@ -2,9 +2,9 @@
 import {
   convertMoney,
   type ExportFilter,
-  groupBy,
+  gatherBy,
   linesTotal,
-  type Money,
+  type MinorUnits,
   type PageQuery,
   subtractMoney,
   sumMoney,
@@ -42,7 +42,8 @@ export async function* invoiceLinesSheet(scope: Scope, filter: ExportFilter): Ro
       amount: linesTotal([line], currency),
     }));
     const rounding = subtractMoney(total, sumMoney([tax, ...parts.map(({ amount }) => amount)]));
-    const extra = (name: string, amount: Money) => (amount === 0 ? [] : [{ cells: [name, null, null, null], amount }]);
+    const extra = (name: string, amount: MinorUnits) =>
+      amount === 0 ? [] : [{ cells: [name, null, null, null], amount }];
     let [sum, baseSum] = [sumMoney([]), sumMoney([])];
     for (const { cells, amount } of [...parts, ...extra('Tax', tax), ...extra('Rounding', rounding)]) {
       // The running sum is converted, so that the rows add up to the total in base currency too.
@@ -71,7 +72,7 @@ export async function* paymentsSheet(scope: Scope, filter: ExportFilter): Rows {
     const page = await readPage(payments, query, ['payDate', 'payments.id'], 'asc');
     const ids = ['', ...page.items.map(({ id }) => id)];
     const all = await scope.db.selectFrom('allocations').selectAll().where('paymentId', 'in', ids).execute();
-    const byPayment = groupBy(all, ({ paymentId }) => paymentId);
+    const byPayment = gatherBy(all, ({ paymentId }) => paymentId);
     return { ...page, items: page.items.map((row) => ({ ...row, allocations: byPayment.get(row.id) ?? [] })) };
   }
 

@@ -1,4 +1,4 @@
-import type { Day, Money, PageQuery } from '@payables/domain';
+import type { Day, MinorUnits, PageQuery } from '@payables/domain';
 import { fromJson } from '#platform/database/json';
 import { readPage } from '#platform/database/listing';
 import type { Scope } from '#platform/scope';
@@ -11,8 +11,8 @@ export async function unbilledOn(scope: Scope, asOf?: Day) {
   const sums = accruals(scope, asOf)
     .select(({ fn }) => [
       'currency',
-      fn.sum<Money>('amount').as('amount'),
-      fn.sum<Money>('baseAmount').as('baseAmount'),
+      fn.sum<MinorUnits>('amount').as('amount'),
+      fn.sum<MinorUnits>('baseAmount').as('baseAmount'),
     ])
     .groupBy('currency');
   return figureOf(scope, await sums.execute());

@@ -1,4 +1,12 @@
-import { dayIn, type Money, NO_MONEY, type SourceAccount, subtractMoney, sumMoney, toAmount } from '@payables/domain';
+import {
+  dayIn,
+  type MinorUnits,
+  NO_MONEY,
+  type SourceAccount,
+  subtractMoney,
+  sumMoney,
+  toAmount,
+} from '@payables/domain';
 import { sql } from 'kysely';
 import { fromJson } from '#platform/database/json';
 import { loadRow } from '#platform/database/rows';
@@ -21,7 +29,7 @@ export async function presentSourceAccount(scope: CompanyScope, row: SourceAccou
   const balanceDate = dayIn(scope.company.timeZone, new Date(row.balanceAt));
   const payments = scope.db
     .selectFrom('payments')
-    .select(({ fn }) => fn.coalesce(fn.sum<Money>('amount'), sql.lit(NO_MONEY)).as('amount'))
+    .select(({ fn }) => fn.coalesce(fn.sum<MinorUnits>('amount'), sql.lit(NO_MONEY)).as('amount'))
     .where('sourceAccountId', '=', row.id)
     .where('status', 'not in', ['failed', 'cancelled'])
     // What was paid before the balance was read is already out of it, however late it was recorded.

@@ -2,7 +2,7 @@ import { expect, test } from 'vitest';
 import { scopeToCompany } from '#platform/database/company-scope';
 import { openServices } from '#platform/services';
 import { readSettings } from '#platform/settings';
-import { Firm, Person, useServer } from '#testing';
+import { Firm, Colleague, useServer } from '#testing';
 
 const server = useServer();
 
@@ -44,7 +44,7 @@ test('the audit log cannot be changed', async () => {
 });
 
 test('every documented route that needs a token refuses a stranger', async () => {
-  const stranger = new Person(server.url);
+  const stranger = new Colleague(server.url);
   const { paths } = await stranger.get('/openapi.json');
   const guarded = Object.entries(paths).flatMap(([path, methods]) =>
     Object.entries(methods)

@@ -1,6 +1,6 @@
 // Code that handles one record can run for many at once, and still make one query where each would have made its own.
 // Nothing is remembered between calls, so no answer is ever stale.
-import { groupBy } from '@payables/domain';
+import { gatherBy } from '@payables/domain';
 import DataLoader from 'dataloader';
 import type { Compilable } from 'kysely';
 import type { CompanyDb } from './company-scope.ts';
@@ -35,7 +35,7 @@ export function lookUp<Column extends string, Row extends Record<Column, string 
       others.length === 0
         ? await readOne(scope, { key })
         : (await scope.db.executeQuery(read(scope.db, [key, ...others]).compile())).rows;
-    const found = groupBy(rows, (row) => row[column] ?? '');
+    const found = gatherBy(rows, (row) => row[column] ?? '');
     return keys.map((asked) => found.get(asked) ?? []);
   });
 }

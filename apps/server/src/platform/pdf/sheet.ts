@@ -55,7 +55,7 @@ const printable = (text: string) =>
     .replaceAll('\t', ' ')
     .replace(/(?!\n)[\p{Cc}\p{Cf}]/gu, '');
 
-export interface Box {
+export interface PrintArea {
   x: number;
   width: number;
   align?: 'right';
@@ -70,7 +70,7 @@ export const lineWidth = (sheet: Sheet, style: Style, text: string) =>
   styled(sheet, style).widthOfString(printable(text));
 
 /** Draws text from `y` down, and answers where it ends. */
-export const put = (sheet: Sheet, style: Style, text: string, y: number, { x, ...box }: Box) =>
+export const put = (sheet: Sheet, style: Style, text: string, y: number, { x, ...box }: PrintArea) =>
   styled(sheet, style).text(printable(text), x, y, { ...box, ellipsis: box.height !== undefined }).y;
 
 export const rule = (sheet: Sheet, y: number, from = MARGIN, colour = INK.rule) =>

@@ -1,5 +1,16 @@
 import type { Column } from './document.ts';
-import { type Box, contentWidth, INK, lineWidth, MARGIN, measure, put, roomFor, rule, type Sheet } from './sheet.ts';
+import {
+  type PrintArea,
+  contentWidth,
+  INK,
+  lineWidth,
+  MARGIN,
+  measure,
+  put,
+  roomFor,
+  rule,
+  type Sheet,
+} from './sheet.ts';
 
 const HEADER = 24;
 const PAD = 6;
@@ -14,7 +25,7 @@ const fitted = (sheet: Sheet, columns: Column[], rows: string[][]) =>
     return { ...column, width: Math.max(column.width ?? 0, lineWidth(sheet, 'body', longest) + 3 * PAD) };
   });
 
-function cellBoxes(sheet: Sheet, columns: Column[]): Box[] {
+function cellBoxes(sheet: Sheet, columns: Column[]): PrintArea[] {
   const rest = columns.reduce((left, { width = 0 }) => left - width, contentWidth(sheet));
   let x = MARGIN;
   return columns.map(({ width = rest, align }) => {

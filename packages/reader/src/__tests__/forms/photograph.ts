@@ -1,8 +1,8 @@
-import type { Page, Word } from '../../page.ts';
+import type { WordPage, Word } from '../../page.ts';
 import type { Dice } from './dice.ts';
 
 /** The words of a page as OCR reports a photo of it: tilted, without accents, and with its usual slips. */
-export function photograph(page: Page, { between, chance }: Dice): Page {
+export function photograph(page: WordPage, { between, chance }: Dice): WordPage {
   const slope = between(-6, 6) / 1000;
   const words: Word[] = [];
   for (const { text: printed, box } of page.words) {

@@ -1,4 +1,4 @@
-import type { Page } from '../../page.ts';
+import type { WordPage } from '../../page.ts';
 
 type Blanks = Record<string, string>;
 
@@ -8,8 +8,8 @@ const FIGURE =
   /^\W*(?:[A-Z]{3} )?\{(?:[qpa]|l[tg]|disc|sub|ship|off|net|tax\d?|total|paid|rest|owed|carry|tip|tipped|cash|change)\}/;
 
 /** Sets a form's lines as words with boxes. Figures keep their right edge, and all else its left. */
-export function setPages(body: string, blanks: Blanks, items: Blanks[], isTill: boolean): Page[] {
-  const pages: Page[] = [];
+export function setPages(body: string, blanks: Blanks, items: Blanks[], isTill: boolean): WordPage[] {
+  const pages: WordPage[] = [];
   let y = 0;
   const turnPage = () => {
     pages.push({ width: isTill ? 270 : 600, height: isTill ? 500 : 840, words: [], source: 'text' });

@@ -1,5 +1,5 @@
 import { dice } from '../../__tests__/forms/dice.ts';
-import type { Page } from '../../page.ts';
+import type { WordPage } from '../../page.ts';
 import { addDays, roundCents } from '../../values/index.ts';
 import type { InvoiceFields, InvoiceLine } from '../types.ts';
 import { Printer, type Run } from './printer.ts';
@@ -18,7 +18,7 @@ const GOODS = [
 ];
 
 export interface Generated {
-  pages: Page[];
+  pages: WordPage[];
   kind: 'invoice' | 'credit_note';
   fields: Omit<InvoiceFields, 'iban'>;
   lines: Omit<InvoiceLine, 'desc'>[];

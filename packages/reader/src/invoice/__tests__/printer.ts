@@ -1,4 +1,4 @@
-import type { Page } from '../../page.ts';
+import type { WordPage } from '../../page.ts';
 
 const [WIDTH, HEIGHT, MARGIN] = [600, 840, 40];
 const LINE = 15;
@@ -8,12 +8,12 @@ export type Run = [x: number, text: string, size?: number];
 
 /** Sets lines of text on pages, as the PDF reader or OCR would report them. */
 export class Printer {
-  readonly pages: Page[] = [];
+  readonly pages: WordPage[] = [];
   private y = HEIGHT;
 
   /** `slope` is what is left of a photo's tilt after straightening. */
   constructor(
-    private readonly source: Page['source'] = 'text',
+    private readonly source: WordPage['source'] = 'text',
     private readonly slope = 0,
   ) {}
 

@@ -1,5 +1,5 @@
 import { expect, it } from 'vitest';
-import { detectCurrency, findDates, parseAmount } from '../index.ts';
+import { detectCurrency, findDates, printedAmount } from '../index.ts';
 
 it.each([
   ['$1,234.50', '.', 1234.5],
@@ -16,7 +16,7 @@ it.each([
   ['01.02.2026', ',', undefined],
   ['AB-1234', '.', undefined],
 ] as const)('reads the amount %s with the decimal mark %s', (text, mark, value) =>
-  expect(parseAmount(text, mark)).toBe(value),
+  expect(printedAmount(text, mark)).toBe(value),
 );
 
 it.each([

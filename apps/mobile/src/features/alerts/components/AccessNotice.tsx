@@ -1,11 +1,11 @@
 import Bell from 'lucide-react-native/icons/bell';
 import BellOff from 'lucide-react-native/icons/bell-off';
-import { Button, Notice, toast } from '@/components';
+import { Button, Notice, flash } from '@/components';
 import { openSettings } from '@/platform/openSettings';
 import type { AlertAccess } from '@/platform/systemAlert';
 
 async function showSettings() {
-  if (!(await openSettings())) toast.error('Allow notifications in the site settings, beside the address bar.');
+  if (!(await openSettings())) flash.error('Allow notifications in the site settings, beside the address bar.');
 }
 
 /** What stands between an alert and this device's notifications, with the way to remove it. */

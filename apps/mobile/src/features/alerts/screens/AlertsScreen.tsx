@@ -1,7 +1,7 @@
 import type { Notification } from '@payables/domain';
 import Bell from 'lucide-react-native/icons/bell';
 import CheckCheck from 'lucide-react-native/icons/check-check';
-import { Page, PagedList, RoundButton } from '@/components';
+import { PageFrame, PagedList, RoundButton } from '@/components';
 import { AccessNotice } from '../components/AccessNotice';
 import { AlertCard } from '../components/AlertCard';
 import { useAlerts } from '../hooks/useAlerts';
@@ -9,7 +9,7 @@ import { useAlerts } from '../hooks/useAlerts';
 export function AlertsScreen() {
   const { query, hasUnread, markAllRead, open, mayAsk, ask } = useAlerts();
   return (
-    <Page
+    <PageFrame
       title="Alerts"
       scroll={false}
       actions={hasUnread && <RoundButton icon={CheckCheck} label="Mark all read" onPress={markAllRead} />}
@@ -24,6 +24,6 @@ export function AlertsScreen() {
           message: 'Requests for your approval and decisions on your items appear here.',
         }}
       />
-    </Page>
+    </PageFrame>
   );
 }

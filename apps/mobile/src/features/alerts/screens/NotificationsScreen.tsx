@@ -1,6 +1,6 @@
 import Bell from 'lucide-react-native/icons/bell';
 import Mail from 'lucide-react-native/icons/mail';
-import { Card, Page, Row, SwitchRow } from '@/components';
+import { Card, PageFrame, Row, SwitchRow } from '@/components';
 import { LockSetting } from '@/features/app-lock';
 import { AccessNotice } from '../components/AccessNotice';
 import { useNotificationSetting } from '../hooks/useNotificationSetting';
@@ -9,7 +9,7 @@ import { NOTIFICATIONS_TITLE } from '../wording';
 export function NotificationsScreen() {
   const { enabled, setEnabled, access, ask, email, sendsMail } = useNotificationSetting();
   return (
-    <Page title={NOTIFICATIONS_TITLE}>
+    <PageFrame title={NOTIFICATIONS_TITLE}>
       <Card variant="form">
         <SwitchRow
           label="Notifications"
@@ -38,6 +38,6 @@ export function NotificationsScreen() {
         </>
       )}
       <LockSetting />
-    </Page>
+    </PageFrame>
   );
 }

@@ -1,7 +1,7 @@
 import Lock from 'lucide-react-native/icons/lock';
 import { useEffect, useState } from 'react';
 import { Keyboard, View } from 'react-native';
-import { Button, Empty, Page } from '@/components';
+import { Button, Empty, PageFrame } from '@/components';
 import { showFailure, signOut } from '@/data';
 import type { OwnerCheck } from '@/platform/deviceLock';
 import { unlock } from '../lock';
@@ -20,7 +20,7 @@ export function LockScreen() {
   }, []);
   return (
     <Cover>
-      <Page>
+      <PageFrame>
         <View style={{ flex: 1, justifyContent: 'center' }}>
           <Empty
             icon={Lock}
@@ -31,7 +31,7 @@ export function LockScreen() {
             <Button label="Sign out and use my password" variant="text" onPress={() => signOut().catch(showFailure)} />
           </Empty>
         </View>
-      </Page>
+      </PageFrame>
     </Cover>
   );
 }

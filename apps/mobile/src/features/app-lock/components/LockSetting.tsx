@@ -1,12 +1,12 @@
-import { Card, Section, SwitchRow, toast } from '@/components';
+import { Card, Section, SwitchRow, flash } from '@/components';
 import { showFailure } from '@/data';
 import { HAS_DEVICE_LOCK } from '@/platform/deviceLock';
 import { setLockEnabled, useLock } from '../lock';
 
 async function choose(enabled: boolean) {
   const check = await setLockEnabled(enabled).catch((error: unknown) => showFailure(error));
-  if (check === 'unset') toast.error('Set a passcode, face or fingerprint in this device’s settings first.');
-  if (check === 'failed') toast.error('That was not recognised, so the lock is unchanged.');
+  if (check === 'unset') flash.error('Set a passcode, face or fingerprint in this device’s settings first.');
+  if (check === 'failed') flash.error('That was not recognised, so the lock is unchanged.');
 }
 
 export function LockSetting() {

@@ -1,6 +1,6 @@
 import type { Approvable } from '@payables/domain';
 import { useState } from 'react';
-import { toast } from '@/components';
+import { flash } from '@/components';
 import { showFailure, toFailure, useMe, useOnline } from '@/data';
 import {
   useApproveItemMutation,
@@ -35,10 +35,10 @@ export function useDecision({ kind, item }: ItemProps) {
   const seen = { ...target, version: question?.version ?? item.version };
 
   async function run(step: Step, send: () => { unwrap: () => Promise<Approvable> }, done: (now: Approvable) => string) {
-    if (!online) return toast.error("You're offline");
+    if (!online) return flash.error("You're offline");
     setRunning(step);
     try {
-      toast.success(done(await send().unwrap()));
+      flash.success(done(await send().unwrap()));
       if (step === 'approve' || step === 'override') haptics.success();
       setQuestion(undefined);
       if (item.assignedTo.includes(user.id)) void moveOn(item.id);

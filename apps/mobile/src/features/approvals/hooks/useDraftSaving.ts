@@ -1,7 +1,7 @@
 import type { ItemKind } from '@payables/domain';
 import { useState } from 'react';
 import type { FieldValues, UseFormReturn } from 'react-hook-form';
-import { toast } from '@/components';
+import { flash } from '@/components';
 import { isOnline, OFFLINE, showFailure, type SaveStep } from '@/data';
 import { useSubmitItemMutation } from '@/data/endpoints/approvals';
 import { goBack, replaceWithRecord } from '@/navigation';
@@ -28,8 +28,8 @@ export function useDraftSaving<Values extends FieldValues, Item extends { id: st
     if (!item) return leave(goBack);
     const isOpen = item.status === 'draft' || item.status === 'rejected';
     if (isOpen && step === 'submit') await submitItem({ kind, id: item.id }).unwrap();
-    if (isOpen) toast.success(`${nameOf(item)} ${step === 'submit' ? 'submitted' : 'saved as a draft'}`);
-    else toast.success(`Nothing changed, so ${nameOf(item)} stays approved`);
+    if (isOpen) flash.success(`${nameOf(item)} ${step === 'submit' ? 'submitted' : 'saved as a draft'}`);
+    else flash.success(`Nothing changed, so ${nameOf(item)} stays approved`);
     leave(isNew ? () => replaceWithRecord(kind, item.id) : goBack);
   }
 

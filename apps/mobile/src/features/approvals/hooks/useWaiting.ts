@@ -1,6 +1,6 @@
 import { sumMoney, toAmount, toMoney, type WaitingItem } from '@payables/domain';
 import { useState } from 'react';
-import { toast } from '@/components';
+import { flash } from '@/components';
 import { itemsOf, showFailure, useMe, useOnline } from '@/data';
 import { useApproveManyMutation, useWaitingInfiniteQuery } from '@/data/endpoints/approvals';
 import { haptics } from '@/platform/haptics';
@@ -30,7 +30,7 @@ export function useWaiting() {
   const allTicked = ticked.length === Math.min(clean.length, MOST_AT_ONCE);
 
   async function approveTicked() {
-    if (!online) return toast.error("You're offline");
+    if (!online) return flash.error("You're offline");
     const { data, error } = await approveMany(ticked.map(({ id, kind, version }) => ({ id, kind, version })));
     if (!data) return showFailure(error);
     if (data.results.some(({ approved }) => approved)) haptics.success();

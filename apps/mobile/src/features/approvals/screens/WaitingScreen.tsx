@@ -1,6 +1,6 @@
 import CheckCheck from 'lucide-react-native/icons/check-check';
 import { StyleSheet, View } from 'react-native';
-import { Button, Copy, Page, PagedList, TotalBar } from '@/components';
+import { Button, Copy, PageFrame, PagedList, TotalBar } from '@/components';
 import { formatCount } from '@/format';
 import { space } from '@/theme';
 import { OutcomeSheet } from '../components/OutcomeSheet';
@@ -12,7 +12,7 @@ export function WaitingScreen() {
   const count = waiting.ticked.length;
   const totals = waiting.query.data?.pages[0]?.totals;
   return (
-    <Page
+    <PageFrame
       title="Waiting on me"
       scroll={false}
       header={
@@ -57,7 +57,7 @@ export function WaitingScreen() {
         }}
       />
       <OutcomeSheet outcomes={waiting.outcomes} onClose={waiting.dismissOutcomes} />
-    </Page>
+    </PageFrame>
   );
 }
 

@@ -1,7 +1,7 @@
 import ReceiptText from 'lucide-react-native/icons/receipt-text';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { Copy, Disc, Page, type IconType } from '@/components';
+import { Copy, Disc, PageFrame, type IconType } from '@/components';
 import { space } from '@/theme';
 
 interface Props {
@@ -14,7 +14,7 @@ interface Props {
 /** The frame of the pages that come before the tabs. */
 export function WelcomePage({ headline, subline, icon = ReceiptText, children }: Props) {
   return (
-    <Page>
+    <PageFrame>
       <View style={styles.column}>
         <View style={styles.head}>
           <Disc icon={icon} size={64} />
@@ -27,7 +27,7 @@ export function WelcomePage({ headline, subline, icon = ReceiptText, children }:
         </View>
         {children}
       </View>
-    </Page>
+    </PageFrame>
   );
 }
 

@@ -1,6 +1,6 @@
 import Unlink from 'lucide-react-native/icons/unlink';
 import UserPlus from 'lucide-react-native/icons/user-plus';
-import { Button, Page, Spinner, TextField } from '@/components';
+import { Button, PageFrame, Spinner, TextField } from '@/components';
 import { useSignedInEmail } from '@/data';
 import { JoinForm } from '../components/JoinForm';
 import { LinkGate } from '../components/LinkGate';
@@ -24,9 +24,9 @@ function SignUpForm() {
   const page = useSignUp();
   if (page.checking)
     return (
-      <Page>
+      <PageFrame>
         <Spinner />
-      </Page>
+      </PageFrame>
     );
   if (page.linkEnded) {
     return (

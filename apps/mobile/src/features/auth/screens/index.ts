@@ -1,2 +1,2 @@
-export { ResetPasswordScreen } from './ResetPasswordScreen';
+export { NewPasswordScreen } from './NewPasswordScreen';
 export { SignUpScreen } from './SignUpScreen';

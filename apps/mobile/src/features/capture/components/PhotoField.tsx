@@ -4,7 +4,7 @@ import { useEffect, useState } from 'react';
 import { useController, type FieldValues } from 'react-hook-form';
 import { Modal, StyleSheet, View } from 'react-native';
 
-import { Button, FieldFrame, Page, toast, ToastHost, type FormField } from '@/components';
+import { Button, FieldFrame, PageFrame, flash, ToastHost, type FormField } from '@/components';
 import { keepFile, showFailure } from '@/data';
 import { pickPhotos, type LocalFile } from '@/platform/pickers';
 import { radius, space } from '@/theme';
@@ -41,7 +41,7 @@ export function PhotoField<Values extends FieldValues, Output = Values>({
     if (queued && photos[0]) keepFile(photos[0]).then(onChange, showFailure);
     else void upload.send(photos);
   };
-  const choose = () => pickPhotos().then(send, () => toast.error('That photo could not be opened. Choose another.'));
+  const choose = () => pickPhotos().then(send, () => flash.error('That photo could not be opened. Choose another.'));
   const chooseButton = (
     <Button label="Choose from photos" icon={Images} variant="outlined" size="small" onPress={choose} />
   );
@@ -63,12 +63,12 @@ export function PhotoField<Values extends FieldValues, Output = Values>({
       )}
       {aiming && (
         <Modal statusBarTranslucent navigationBarTranslucent aria-label={frame.label} onRequestClose={close}>
-          <Page title={frame.label} nav="close" onBack={close} scroll={false}>
+          <PageFrame title={frame.label} nav="close" onBack={close} scroll={false}>
             <View style={styles.stage}>
               <Viewfinder prompt="Hold the camera still" onPhoto={(photo) => send([photo])} />
               {chooseButton}
             </View>
-          </Page>
+          </PageFrame>
           <ToastHost />
         </Modal>
       )}

@@ -1,6 +1,6 @@
 import Share from 'lucide-react-native/icons/share';
 
-import { RoundButton, toast } from '@/components';
+import { RoundButton, flash } from '@/components';
 import { useMediaSource } from '@/data';
 import { useMediaInfoQuery } from '@/data/endpoints/capture';
 import { shareFile } from '@/platform/shareFile';
@@ -13,7 +13,7 @@ export function ShareButton({ fileKey, label }: { fileKey: string; label: string
   const name = `document-${fileKey.slice(0, 8)}.${type.split('/')[1]}`;
   const share = () =>
     shareFile({ uri: source.uri, headers: source.headers, name, type }).catch(() =>
-      toast.error('The file could not be shared. Try again.'),
+      flash.error('The file could not be shared. Try again.'),
     );
   return <RoundButton icon={Share} label={label} onPress={share} />;
 }

@@ -5,7 +5,7 @@ import FlashlightOff from 'lucide-react-native/icons/flashlight-off';
 import { useRef, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { Empty, Pill, RoundButton, Spinner, Tap, toast } from '@/components';
+import { Empty, Pill, RoundButton, Spinner, Tap, flash } from '@/components';
 import { useCameraAccess } from '@/platform/cameraAccess';
 import { haptics } from '@/platform/haptics';
 import type { LocalFile } from '@/platform/localFile';
@@ -53,7 +53,7 @@ function LiveCamera({ prompt, onPhoto, onBroken }: Props & { onBroken: () => voi
     haptics.shutter();
     const picture = await camera.current?.takePictureAsync({ imageType: 'jpg', quality: 0.95 }).catch(() => null);
     if (picture) onPhoto(await shrinkPhoto({ uri: picture.uri, name: 'photo.jpg', type: 'image/jpeg' }));
-    else toast.error('The photo was not taken. Try again.');
+    else flash.error('The photo was not taken. Try again.');
     setTaking(false);
   }
 

@@ -2,7 +2,7 @@ import { MAX_FILES } from '@payables/domain';
 import { router, useLocalSearchParams } from 'expo-router';
 import { useEffect, useState } from 'react';
 
-import { toast } from '@/components';
+import { flash } from '@/components';
 import { showFailure, toastPending } from '@/data';
 import { queueReceipt, useKeptPages } from '@/features/outbox';
 import { goBack } from '@/navigation';
@@ -22,7 +22,7 @@ export function useCapture() {
   async function send(files: LocalFile[]) {
     if (subject === 'invoice' || !files[0]) return upload.send(files);
     await queueReceipt(files[0]).then(() => {
-      toast.success('Receipt saved');
+      flash.success('Receipt saved');
       setReceiptSaved(true);
     }, showFailure);
   }
@@ -44,7 +44,7 @@ export function useCapture() {
     router.replace('/to-review');
   }
 
-  const cannotOpen = () => toast.error('That file could not be opened. Choose another.');
+  const cannotOpen = () => flash.error('That file could not be opened. Choose another.');
 
   return {
     subject,

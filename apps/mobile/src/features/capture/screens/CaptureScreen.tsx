@@ -4,7 +4,7 @@ import Images from 'lucide-react-native/icons/images';
 import Keyboard from 'lucide-react-native/icons/keyboard';
 import { StyleSheet, View } from 'react-native';
 
-import { Button, LeaveGuard, Page } from '@/components';
+import { Button, LeaveGuard, PageFrame } from '@/components';
 import { space } from '@/theme';
 
 import { FileDrop } from '../components/FileDrop';
@@ -16,7 +16,7 @@ import { useCapture, type Capture } from '../hooks/useCapture';
 export function CaptureScreen() {
   const capture = useCapture();
   return (
-    <Page title={capture.subject === 'invoice' ? 'New invoice' : 'New receipt'} nav="close" scroll={false}>
+    <PageFrame title={capture.subject === 'invoice' ? 'New invoice' : 'New receipt'} nav="close" scroll={false}>
       <View style={styles.stage}>
         <CaptureStep capture={capture} />
       </View>
@@ -24,7 +24,7 @@ export function CaptureScreen() {
         <FileDrop onDrop={capture.sendAsDrafts} />
       )}
       <LeaveGuard when={capture.hasUnsavedWork} />
-    </Page>
+    </PageFrame>
   );
 }
 

@@ -4,7 +4,7 @@ import CreditCard from 'lucide-react-native/icons/credit-card';
 import ReceiptIcon from 'lucide-react-native/icons/receipt';
 import Undo2 from 'lucide-react-native/icons/undo-2';
 import { Card, Row } from '@/components';
-import { formatAmount, formatDate } from '@/format';
+import { formatAmount, formatFullDate } from '@/format';
 
 function lookOf({ reconciled, hasSuggestion, amount }: CardTransaction) {
   if (reconciled) return { state: 'Paired', icon: Check, tone: 'good' } as const;
@@ -20,7 +20,7 @@ export function ChargeRow({ charge, onPress }: { charge: CardTransaction; onPres
       <Row
         {...look}
         title={charge.merchant}
-        note={`${state}\n${formatDate(charge.date)} · Card ${charge.cardLast4}`}
+        note={`${state}\n${formatFullDate(charge.date)} · Card ${charge.cardLast4}`}
         value={formatAmount(charge.amount, charge.currency)}
         onPress={onPress}
       />

@@ -1,9 +1,9 @@
 import type { CardTransaction } from '@payables/domain';
 import { useState } from 'react';
-import { Button, Copy, Loaded, Sheet, toast } from '@/components';
+import { Button, Copy, Loaded, Sheet, flash } from '@/components';
 import { showFailure } from '@/data';
 import { useCandidatesQuery, useDeleteChargeMutation, usePairChargeMutation } from '@/data/endpoints/cards';
-import { formatAmount, formatDate } from '@/format';
+import { formatAmount, formatFullDate } from '@/format';
 import { Candidates } from './Candidates';
 import { PairedReceipt } from './PairedReceipt';
 
@@ -17,7 +17,7 @@ export function PairSheet({ charge, onClose }: { charge: CardTransaction; onClos
   const finish = (work: { unwrap(): Promise<unknown> }, message: string) =>
     work.unwrap().then(
       () => {
-        toast.success(message);
+        flash.success(message);
         onClose();
       },
       (error) => showFailure(error),
@@ -38,7 +38,7 @@ export function PairSheet({ charge, onClose }: { charge: CardTransaction; onClos
 
   return (
     <Sheet visible title={charge.merchant} onClose={onClose} footer={footer}>
-      <Copy>{`${formatAmount(charge.amount, currency)} on ${formatDate(charge.date)}`}</Copy>
+      <Copy>{`${formatAmount(charge.amount, currency)} on ${formatFullDate(charge.date)}`}</Copy>
       {reconciled ? (
         <PairedReceipt chargeId={id} />
       ) : (

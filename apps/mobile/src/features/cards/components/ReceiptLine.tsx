@@ -3,12 +3,12 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Copy } from '@/components';
 import { Thumbnail } from '@/features/capture';
-import { formatAmount, formatDate } from '@/format';
+import { formatAmount, formatFullDate } from '@/format';
 import { radius, space } from '@/theme';
 
 export function ReceiptLine({ receipt, children }: { receipt: CardReceipt; children?: ReactNode }) {
   const { merchant, amount, currency, date, fileKey, ownerName } = receipt;
-  const facts = [amount !== null && formatAmount(amount, currency ?? ''), date && formatDate(date), ownerName];
+  const facts = [amount !== null && formatAmount(amount, currency ?? ''), date && formatFullDate(date), ownerName];
   return (
     <View style={styles.line}>
       <Thumbnail fileKey={fileKey} style={styles.picture} />

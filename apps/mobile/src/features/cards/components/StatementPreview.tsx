@@ -1,7 +1,7 @@
 import type { StatementChoices, StatementResult } from '@payables/domain';
 import { Fragment } from 'react';
 import { Button, Card, Copy, ImportSummary, Pair, Row } from '@/components';
-import { formatAmount, formatDate } from '@/format';
+import { formatAmount, formatFullDate } from '@/format';
 import { swapsOf } from '../choices';
 
 interface Props {
@@ -15,8 +15,8 @@ export function StatementPreview({ fileName, result, onAnswer }: Props) {
   return (
     <>
       <Card>
-        <Pair label="From" value={formatDate(period.from)} />
-        <Pair label="To" value={formatDate(period.to)} />
+        <Pair label="From" value={formatFullDate(period.from)} />
+        <Pair label="To" value={formatFullDate(period.to)} />
         {totals.map(({ currency, spent, credited }) => (
           <Fragment key={currency}>
             <Pair strong label="Spent" value={formatAmount(spent, currency)} />
@@ -33,7 +33,7 @@ export function StatementPreview({ fileName, result, onAnswer }: Props) {
       <ImportSummary fileName={fileName} result={result}>
         <Card variant="rows">
           {firstRows.map(({ merchant, date, amount, currency }, place) => (
-            <Row key={place} title={merchant} note={formatDate(date)} value={formatAmount(amount, currency)} />
+            <Row key={place} title={merchant} note={formatFullDate(date)} value={formatAmount(amount, currency)} />
           ))}
         </Card>
       </ImportSummary>

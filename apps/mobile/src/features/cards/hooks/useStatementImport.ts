@@ -1,7 +1,7 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { statementFields, type StatementChoices, type StatementFields } from '@payables/domain';
 import { useForm, useWatch } from 'react-hook-form';
-import { toast } from '@/components';
+import { flash } from '@/components';
 import { showFailure, type ApiFailure } from '@/data';
 import { useSendStatementMutation } from '@/data/endpoints/cards';
 import { formatCount } from '@/format';
@@ -37,7 +37,7 @@ export function useStatementImport() {
       if (!upload) return;
       const { data, error } = await save({ ...upload, step: 'import' });
       if (error) return showFailure(error);
-      toast.success(`${formatCount(data.imported, 'transaction')} imported`);
+      flash.success(`${formatCount(data.imported, 'transaction')} imported`);
       goBack();
     },
   };

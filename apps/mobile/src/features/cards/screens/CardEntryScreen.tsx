@@ -1,7 +1,7 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { cardEntryBody, type CardEntry } from '@payables/domain';
 import { useForm } from 'react-hook-form';
-import { Button, Card, DateField, LeaveGuard, NumberField, Page, TextField } from '@/components';
+import { Button, Card, DateField, LeaveGuard, NumberField, PageFrame, TextField } from '@/components';
 import { showFailure, useMe } from '@/data';
 import { useEnterChargeMutation } from '@/data/endpoints/cards';
 import { useLeaving } from '@/navigation/useLeaving';
@@ -20,7 +20,7 @@ export function CardEntryScreen() {
     leave();
   });
   return (
-    <Page
+    <PageFrame
       title="New transaction"
       nav="close"
       footer={<Button label="Save" size="footer" loading={isLoading} onPress={save} />}
@@ -44,6 +44,6 @@ export function CardEntryScreen() {
         <DateField control={control} name="date" label="Date" />
       </Card>
       <LeaveGuard when={formState.isDirty && !left} />
-    </Page>
+    </PageFrame>
   );
 }

@@ -2,7 +2,7 @@ import type { CardTransaction } from '@payables/domain';
 import { router } from 'expo-router';
 import CreditCard from 'lucide-react-native/icons/credit-card';
 import { useState } from 'react';
-import { Button, Chips, Fab, Page, PagedList, type Choice } from '@/components';
+import { Button, Chips, Fab, PageFrame, PagedList, type Choice } from '@/components';
 import { useChargesInfiniteQuery, type CardFilter } from '@/data/endpoints/cards';
 import { ChargeRow } from '../components/ChargeRow';
 import { PairSheet } from '../components/PairSheet';
@@ -30,7 +30,7 @@ export function CardsScreen() {
   const [opened, setOpened] = useState<CardTransaction>();
   const query = useChargesInfiniteQuery({ filter });
   return (
-    <Page
+    <PageFrame
       title="Cards"
       scroll={false}
       actions={<Button label="Import" variant="outlined" size="small" onPress={importStatement} />}
@@ -43,6 +43,6 @@ export function CardsScreen() {
         empty={{ icon: CreditCard, ...EMPTY[filter ?? 'all'] }}
       />
       {opened && <PairSheet charge={opened} onClose={() => setOpened(undefined)} />}
-    </Page>
+    </PageFrame>
   );
 }

@@ -1,4 +1,4 @@
-import { Button, Card, Notice, Page, TextField } from '@/components';
+import { Button, Card, Notice, PageFrame, TextField } from '@/components';
 import { answersTo } from '../choices';
 import { StatementPreview } from '../components/StatementPreview';
 import { useStatementImport } from '../hooks/useStatementImport';
@@ -6,7 +6,7 @@ import { useStatementImport } from '../hooks/useStatementImport';
 export function StatementScreen() {
   const { control, result, problem, question, answer, ...statement } = useStatementImport();
   return (
-    <Page
+    <PageFrame
       title="Import a statement"
       nav="close"
       footer={
@@ -39,6 +39,6 @@ export function StatementScreen() {
         </Notice>
       )}
       {result && <StatementPreview fileName={statement.fileName} result={result} onAnswer={answer} />}
-    </Page>
+    </PageFrame>
   );
 }

@@ -1,7 +1,7 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { companyBody } from '@payables/domain';
 import { useForm } from 'react-hook-form';
-import { toast } from '@/components';
+import { flash } from '@/components';
 import { showFailure, useMe } from '@/data';
 import { useUpdateCompanyMutation } from '@/data/endpoints/company';
 
@@ -15,7 +15,7 @@ export function useCompanyDetails() {
   const save = handleSubmit(async (values) => {
     const { error } = await updateCompany({ id, ...values });
     if (error) showFailure(error, setError);
-    else toast.success('Company details saved');
+    else flash.success('Company details saved');
   });
   return { control, busy: update.isLoading, save };
 }

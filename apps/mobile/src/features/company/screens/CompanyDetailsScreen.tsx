@@ -1,14 +1,14 @@
-import { Button, Card, Page } from '@/components';
+import { Button, Card, PageFrame } from '@/components';
 import { CompanyFields } from '../components/CompanyFields';
 import { useCompanyDetails } from '../hooks/useCompanyDetails';
 
 export function CompanyDetailsScreen() {
   const { control, busy, save } = useCompanyDetails();
   return (
-    <Page title="Company details" footer={<Button label="Save" loading={busy} onPress={save} />}>
+    <PageFrame title="Company details" footer={<Button label="Save" loading={busy} onPress={save} />}>
       <Card variant="form">
         <CompanyFields control={control} />
       </Card>
-    </Page>
+    </PageFrame>
   );
 }

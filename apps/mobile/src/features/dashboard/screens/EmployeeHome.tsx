@@ -1,20 +1,20 @@
 import { router } from 'expo-router';
 import Camera from 'lucide-react-native/icons/camera';
 import PackageCheck from 'lucide-react-native/icons/package-check';
-import { Button, Card, Copy, Fab, Loaded, Page, Row, Section, type PageProps } from '@/components';
+import { Button, Card, Copy, Fab, Loaded, PageFrame, Row, Section, type PageFrameProps } from '@/components';
 import { itemsOf } from '@/data';
 import { useExpectedDeliveriesQuery } from '@/data/endpoints/dashboard';
 import { useExpensesInfiniteQuery } from '@/data/endpoints/expenses';
 import { ExpenseCard } from '@/features/expenses';
-import { formatDate } from '@/format';
+import { formatFullDate } from '@/format';
 
 const RECENT_EXPENSES = 3;
 
-export function EmployeeHome(top: Pick<PageProps, 'title' | 'actions'>) {
+export function EmployeeHome(top: Pick<PageFrameProps, 'title' | 'actions'>) {
   const deliveries = useExpectedDeliveriesQuery();
   const expenses = useExpensesInfiniteQuery();
   return (
-    <Page
+    <PageFrame
       {...top}
       nav="tab"
       onRefresh={() => Promise.all([deliveries.refetch(), expenses.refetch()])}
@@ -37,7 +37,7 @@ export function EmployeeHome(top: Pick<PageProps, 'title' | 'actions'>) {
                     key={id}
                     icon={PackageCheck}
                     title={vendorName}
-                    note={`${number} · expected ${formatDate(deliveryDate)}`}
+                    note={`${number} · expected ${formatFullDate(deliveryDate)}`}
                     onPress={() => router.push({ pathname: '/order/receive', params: { id } })}
                   />
                 ))}
@@ -60,6 +60,6 @@ export function EmployeeHome(top: Pick<PageProps, 'title' | 'actions'>) {
         </Loaded>
         <Button label="New expense" variant="outlined" onPress={() => router.push('/expense/edit')} />
       </Section>
-    </Page>
+    </PageFrame>
   );
 }

@@ -1,5 +1,5 @@
 import Camera from 'lucide-react-native/icons/camera';
-import { Card, Fab, Loaded, Page, Row, Section, type PageProps } from '@/components';
+import { Card, Fab, Loaded, PageFrame, Row, Section, type PageFrameProps } from '@/components';
 import { ProjectedBalance } from '@/features/forecast';
 import { SendingPausedNotice } from '@/features/restore-review';
 import { DueChart } from '../components/DueChart';
@@ -11,10 +11,10 @@ import { Tiles } from '../components/Tiles';
 import { UrgentRow } from '../components/UrgentRow';
 import { usePayablesHome } from '../hooks/usePayablesHome';
 
-export function PayablesHome(top: Pick<PageProps, 'title' | 'actions'>) {
+export function PayablesHome(top: Pick<PageFrameProps, 'title' | 'actions'>) {
   const home = usePayablesHome();
   return (
-    <Page
+    <PageFrame
       {...top}
       nav="tab"
       onRefresh={home.refresh}
@@ -56,6 +56,6 @@ export function PayablesHome(top: Pick<PageProps, 'title' | 'actions'>) {
           </>
         )}
       </Loaded>
-    </Page>
+    </PageFrame>
   );
 }

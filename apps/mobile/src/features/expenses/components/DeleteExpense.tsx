@@ -1,5 +1,5 @@
 import { useState } from 'react';
-import { Button, ConfirmSheet, toast } from '@/components';
+import { Button, ConfirmSheet, flash } from '@/components';
 import { showFailure } from '@/data';
 import { useDeleteExpenseMutation } from '@/data/endpoints/expenses';
 import { goBack } from '@/navigation';
@@ -11,7 +11,7 @@ export function DeleteExpense({ id }: { id: string }) {
     const { error } = await remove(id);
     if (error) return showFailure(error);
     setAsking(false);
-    toast.success('Draft deleted');
+    flash.success('Draft deleted');
     goBack();
   }
   return (

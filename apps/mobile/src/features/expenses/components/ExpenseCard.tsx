@@ -1,7 +1,7 @@
 import type { Expense } from '@payables/domain';
 import Wallet from 'lucide-react-native/icons/wallet';
 import { RecordCard } from '@/components';
-import { formatAmount, formatDate } from '@/format';
+import { formatAmount, formatFullDate } from '@/format';
 import { openRecord } from '@/navigation';
 import { PAID_BY, statusOf } from '../wording';
 
@@ -15,7 +15,7 @@ export function ExpenseCard({ expense }: { expense: Expense }) {
       title={expense.category}
       note={`${expense.userName} · ${PAID_BY[expense.paidBy]}`}
       amount={formatAmount(expense.amount, expense.currency)}
-      date={formatDate(expense.date)}
+      date={formatFullDate(expense.date)}
       onPress={() => openRecord('expense', expense.id)}
     />
   );

@@ -9,7 +9,7 @@ import {
   LeaveGuard,
   Loaded,
   NumberField,
-  Page,
+  PageFrame,
   PickField,
   Segments,
 } from '@/components';
@@ -30,9 +30,9 @@ export function ExpenseEditorScreen() {
   const settled = useSettled(expense);
   if (id ? settled : !receiptId || receipt.data) return <ExpenseForm expense={expense.data} from={receipt.data} />;
   return (
-    <Page title={id ? 'Edit expense' : 'New expense'} nav="close">
+    <PageFrame title={id ? 'Edit expense' : 'New expense'} nav="close">
       <Loaded query={{ ...(id ? expense : receipt), data: undefined }}>{() => null}</Loaded>
-    </Page>
+    </PageFrame>
   );
 }
 
@@ -40,7 +40,7 @@ function ExpenseForm({ expense, from }: { expense?: Expense; from?: Receipt }) {
   const { control, running, ...editor } = useExpenseEditor(expense, from);
   const categories = [...new Set(expense ? [...CATEGORIES, expense.category] : CATEGORIES)].map(asChoice);
   return (
-    <Page
+    <PageFrame
       title={expense ? 'Edit expense' : 'New expense'}
       nav="close"
       footer={
@@ -71,6 +71,6 @@ function ExpenseForm({ expense, from }: { expense?: Expense; from?: Receipt }) {
         </FieldFrame>
       </Card>
       <LeaveGuard when={editor.unsaved} />
-    </Page>
+    </PageFrame>
   );
 }

@@ -1,7 +1,7 @@
 import { router, useLocalSearchParams } from 'expo-router';
 import Pencil from 'lucide-react-native/icons/pencil';
 import Wallet from 'lucide-react-native/icons/wallet';
-import { Card, Loaded, Page, Pair, RecordHead, RoundButton } from '@/components';
+import { Card, Loaded, PageFrame, Pair, RecordHead, RoundButton } from '@/components';
 import { useExpenseQuery } from '@/data/endpoints/expenses';
 import {
   ActivitySection,
@@ -12,7 +12,7 @@ import {
 } from '@/features/approvals';
 import { DocumentView } from '@/features/capture';
 import { SourcePayments } from '@/features/payments';
-import { formatAmount, formatDate } from '@/format';
+import { formatAmount, formatFullDate } from '@/format';
 import { DeleteExpense } from '../components/DeleteExpense';
 import { PAID_BY, statusOf } from '../wording';
 
@@ -22,7 +22,7 @@ export function ExpenseScreen() {
   const edit = () => router.push({ pathname: '/expense/edit', params: { id } });
   const shown = query.data;
   return (
-    <Page
+    <PageFrame
       title="Expense"
       onRefresh={query.refetch}
       actions={shown?.actions.includes('edit') && <RoundButton icon={Pencil} label="Edit" onPress={edit} />}
@@ -41,11 +41,11 @@ export function ExpenseScreen() {
             <ApprovalNotices item={expense} />
             <Card>
               <Pair label="Filed by" value={expense.userName} />
-              <Pair label="Date" value={formatDate(expense.date)} />
+              <Pair label="Date" value={formatFullDate(expense.date)} />
               <Pair label="Paid by" value={PAID_BY[expense.paidBy]} />
               <Pair
                 label={expense.status === 'reimbursed' ? 'Reimbursed on' : 'To be paid on'}
-                value={expense.payDate && formatDate(expense.payDate)}
+                value={expense.payDate && formatFullDate(expense.payDate)}
               />
               <Pair label="Exchange rate" value={expense.fxRate === 1 ? null : expense.fxRate?.toString()} />
               <Pair label="Card statement" value={expense.cardTxnId && 'Paired'} />
@@ -62,6 +62,6 @@ export function ExpenseScreen() {
           </>
         )}
       </Loaded>
-    </Page>
+    </PageFrame>
   );
 }

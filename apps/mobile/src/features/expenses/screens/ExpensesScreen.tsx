@@ -1,7 +1,7 @@
 import type { Expense } from '@payables/domain';
 import { router } from 'expo-router';
 import Wallet from 'lucide-react-native/icons/wallet';
-import { Fab, Page, PagedList } from '@/components';
+import { Fab, PageFrame, PagedList } from '@/components';
 import { useExpensesInfiniteQuery } from '@/data/endpoints/expenses';
 import { usePendingCards } from '@/features/outbox';
 import { ExpenseCard } from '../components/ExpenseCard';
@@ -12,7 +12,7 @@ export function ExpensesScreen() {
   const query = useExpensesInfiniteQuery();
   const pending = usePendingCards(['expense']);
   return (
-    <Page title="Expenses" scroll={false} fab={<Fab label="New expense" onPress={fileExpense} />}>
+    <PageFrame title="Expenses" scroll={false} fab={<Fab label="New expense" onPress={fileExpense} />}>
       <PagedList<Expense>
         query={query}
         pending={pending}
@@ -24,6 +24,6 @@ export function ExpensesScreen() {
           action: { label: 'File an expense', onPress: fileExpense },
         }}
       />
-    </Page>
+    </PageFrame>
   );
 }

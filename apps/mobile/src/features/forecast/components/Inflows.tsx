@@ -1,4 +1,4 @@
-import type { Inflow, Repeat } from '@payables/domain';
+import type { ExpectedInflow, Repeat } from '@payables/domain';
 import { router } from 'expo-router';
 import ArrowDownLeft from 'lucide-react-native/icons/arrow-down-left';
 import Plus from 'lucide-react-native/icons/plus';
@@ -13,10 +13,10 @@ export const REPEAT_NAMES: Record<Repeat, string> = {
   monthly: 'Monthly',
 };
 
-const scheduleOf = ({ repeat, firstDate, lastDate }: Inflow) =>
+const scheduleOf = ({ repeat, firstDate, lastDate }: ExpectedInflow) =>
   `${REPEAT_NAMES[repeat]} ${repeat === 'once' ? 'on' : 'from'} ${formatDay(firstDate)}${lastDate ? ` to ${formatDay(lastDate)}` : ''}`;
 
-export function Inflows({ inflows, accountId }: { inflows: Inflow[]; accountId?: string }) {
+export function Inflows({ inflows, accountId }: { inflows: ExpectedInflow[]; accountId?: string }) {
   return (
     <Section title="Expected inflows">
       <Card variant="rows">

@@ -2,7 +2,7 @@ import { zodResolver } from '@hookform/resolvers/zod';
 import { type InflowBody, inflowBody } from '@payables/domain';
 import { useEffect, useState } from 'react';
 import { type DefaultValues, useForm, useWatch } from 'react-hook-form';
-import { toast } from '@/components';
+import { flash } from '@/components';
 import { showFailure } from '@/data';
 import { useRemoveInflowMutation, useSaveInflowMutation } from '@/data/endpoints/forecast';
 import { goBack } from '@/navigation';
@@ -22,7 +22,7 @@ export function useInflowForm(defaultValues: DefaultValues<InflowBody>, id?: str
   }, [isDone]);
   const finish = (message: string, { error }: { error?: unknown }) => {
     if (error) return showFailure(error, setError);
-    toast.success(message);
+    flash.success(message);
     setDone(true);
   };
   return {

@@ -6,10 +6,10 @@ import CheckCheck from 'lucide-react-native/icons/check-check';
 import ClipboardList from 'lucide-react-native/icons/clipboard-list';
 import FileText from 'lucide-react-native/icons/file-text';
 import Wallet from 'lucide-react-native/icons/wallet';
-import { Button, Page, PagedList, type PillProps, RecordCard, TotalBar } from '@/components';
+import { Button, PageFrame, PagedList, type PillProps, RecordCard, TotalBar } from '@/components';
 import { useMe } from '@/data';
 import { type CashListFilters, useCashListInfiniteQuery } from '@/data/endpoints/forecast';
-import { formatAmount, formatCount, formatDate } from '@/format';
+import { formatAmount, formatCount, formatFullDate } from '@/format';
 import { openRecord } from '@/navigation';
 import { LAYER_LOOKS } from '../layers';
 
@@ -35,7 +35,7 @@ export function CashListScreen() {
   const { user, company } = useMe();
   const offersPaying = can(user.role, 'treasury') && !!filters.of && !!totals?.count;
   return (
-    <Page
+    <PageFrame
       title={title}
       scroll={false}
       header={totals && <TotalBar {...totals} label={formatCount(totals.count, filters.of ? 'discount' : 'item')} />}
@@ -55,7 +55,7 @@ export function CashListScreen() {
             icon={ICONS[refType]}
             tone={PILLS[flow].tone}
             amount={formatAmount(amount, totals?.currency ?? '')}
-            date={`${filters.of ? 'Pay by ' : date < company.today && flow in LAYER_LOOKS ? 'Since ' : ''}${formatDate(date)}`}
+            date={`${filters.of ? 'Pay by ' : date < company.today && flow in LAYER_LOOKS ? 'Since ' : ''}${formatFullDate(date)}`}
             onPress={() => openRecord(refType, refId)}
           />
         )}
@@ -65,6 +65,6 @@ export function CashListScreen() {
           message: 'Nothing falls under this heading now. Go back and choose another.',
         }}
       />
-    </Page>
+    </PageFrame>
   );
 }

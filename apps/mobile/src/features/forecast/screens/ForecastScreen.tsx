@@ -2,7 +2,7 @@ import type { Forecast } from '@payables/domain';
 import { router } from 'expo-router';
 import Landmark from 'lucide-react-native/icons/landmark';
 import ShieldAlert from 'lucide-react-native/icons/shield-alert';
-import { BalanceCurve, Button, Card, Chips, HeroFigure, Loaded, Notice, Page, Row, Section } from '@/components';
+import { BalanceCurve, Button, Card, Chips, HeroFigure, Loaded, Notice, PageFrame, Row, Section } from '@/components';
 import { formatAmount, formatCount, formatDay } from '@/format';
 import { openList } from '@/navigation';
 import { Inflows } from '../components/Inflows';
@@ -19,7 +19,7 @@ export function ForecastScreen() {
   const screen = useForecast();
   const { query, accountId, accountChoices } = screen;
   return (
-    <Page
+    <PageFrame
       title="Cash flow"
       onRefresh={query.refetch}
       header={
@@ -47,7 +47,7 @@ export function ForecastScreen() {
           )
         }
       </Loaded>
-    </Page>
+    </PageFrame>
   );
 }
 

@@ -1,4 +1,4 @@
-import { type Forecast, type Inflow, REPEATS } from '@payables/domain';
+import { type Forecast, type ExpectedInflow, REPEATS } from '@payables/domain';
 import { useLocalSearchParams } from 'expo-router';
 import { useState } from 'react';
 import {
@@ -9,7 +9,7 @@ import {
   LeaveGuard,
   LoadFailure,
   NumberField,
-  Page,
+  PageFrame,
   PickField,
   Spinner,
   TextField,
@@ -25,16 +25,16 @@ export function InflowScreen() {
   const forecast = useForecastQuery({});
   const inflows = useInflowsQuery();
   // Kept once found, so that the form outlives the removal of its inflow.
-  const [stored, setStored] = useState<Inflow>();
+  const [stored, setStored] = useState<ExpectedInflow>();
   const found = inflows.data?.items.find((inflow) => inflow.id === id);
   if (found && !stored) setStored(found);
   if (forecast.data && (stored || !id))
     return <InflowForm forecast={forecast.data} stored={stored} accountId={accountId} />;
   const error = forecast.error ?? inflows.error ?? (id && !found && !inflows.isFetching ? { status: 404 } : undefined);
   return (
-    <Page title="Inflow" nav="close">
+    <PageFrame title="Inflow" nav="close">
       {error ? <LoadFailure error={error} onRetry={() => [forecast.refetch(), inflows.refetch()]} /> : <Spinner />}
-    </Page>
+    </PageFrame>
   );
 }
 
@@ -44,7 +44,7 @@ function InflowForm({
   accountId,
 }: {
   forecast: Forecast;
-  stored?: Inflow;
+  stored?: ExpectedInflow;
   accountId?: string;
 }) {
   const blank = {
@@ -59,7 +59,7 @@ function InflowForm({
   const [isRemoving, setRemoving] = useState(false);
   const currency = accounts.find(({ id }) => id === form.accountId)?.currency;
   return (
-    <Page
+    <PageFrame
       title={stored ? 'Edit inflow' : 'New inflow'}
       nav="close"
       footer={<Button label="Save inflow" size="footer" loading={form.isSaving} onPress={form.save} />}
@@ -96,6 +96,6 @@ function InflowForm({
         </>
       )}
       <LeaveGuard when={form.hasChanges} />
-    </Page>
+    </PageFrame>
   );
 }

@@ -4,7 +4,17 @@ import CalendarCheck from 'lucide-react-native/icons/calendar-check';
 import Sparkles from 'lucide-react-native/icons/sparkles';
 import Undo2 from 'lucide-react-native/icons/undo-2';
 import { useWindowDimensions, View } from 'react-native';
-import { BalanceCurve, Button, Copy, LeaveGuard, Loaded, Page, PagedList, RoundButton, Section } from '@/components';
+import {
+  BalanceCurve,
+  Button,
+  Copy,
+  LeaveGuard,
+  Loaded,
+  PageFrame,
+  PagedList,
+  RoundButton,
+  Section,
+} from '@/components';
 import { usePlanningQuery } from '@/data/endpoints/forecast';
 import { goBack } from '@/navigation';
 import { space } from '@/theme';
@@ -22,9 +32,9 @@ export function PlanScreen() {
   const query = usePlanningQuery({ accountId });
   if (query.data) return <Planner planning={query.data} isOfAccount={!!accountId} refetch={query.refetch} />;
   return (
-    <Page title={TITLE}>
+    <PageFrame title={TITLE}>
       <Loaded query={query}>{() => null}</Loaded>
-    </Page>
+    </PageFrame>
   );
 }
 
@@ -71,7 +81,7 @@ function Planner({ planning, isOfAccount, refetch }: Props) {
     </>
   );
   return (
-    <Page
+    <PageFrame
       title={TITLE}
       scroll={false}
       shows={planning}
@@ -107,6 +117,6 @@ function Planner({ planning, isOfAccount, refetch }: Props) {
       />
       {editing && <PayDateSheet bill={editing} plan={plan} planning={planning} />}
       <LeaveGuard when={plan.isUnsaved} />
-    </Page>
+    </PageFrame>
   );
 }

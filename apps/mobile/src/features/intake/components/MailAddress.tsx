@@ -2,7 +2,7 @@ import { can } from '@payables/domain';
 import CopyIcon from 'lucide-react-native/icons/copy';
 import { useState } from 'react';
 
-import { Button, Card, Copy, Loaded, Notice, Section, toast } from '@/components';
+import { Button, Card, Copy, Loaded, Notice, Section, flash } from '@/components';
 import { showFailure, useMe } from '@/data';
 import { useIntakeAddressQuery, useReplaceIntakeAddressMutation } from '@/data/endpoints/intake';
 import { copyText } from '@/platform/clipboard';
@@ -32,8 +32,8 @@ function Address({ address }: { address: string }) {
   const [replaceAddress, { isLoading }] = useReplaceIntakeAddressMutation();
   const [asking, setAsking] = useState(false);
   const copy = async () => {
-    if (await copyText(address)) toast.success('Address copied');
-    else toast.error('The address could not be copied. Select it and copy it by hand.');
+    if (await copyText(address)) flash.success('Address copied');
+    else flash.error('The address could not be copied. Select it and copy it by hand.');
   };
   const replace = () =>
     replaceAddress()

@@ -2,7 +2,7 @@ import { isBeingRead } from '@payables/domain';
 import { router, useIsFocused } from 'expo-router';
 import { useEffect, useState } from 'react';
 
-import { toast } from '@/components';
+import { flash } from '@/components';
 import { itemsOf } from '@/data';
 import { useToReviewInfiniteQuery } from '@/data/endpoints/intake';
 import { queueFiles } from '@/features/capture';
@@ -32,7 +32,7 @@ export function useToReview() {
     picking
       // An iPhone cannot show a picker over a sheet that is closing.
       .finally(() => setAdding(false))
-      .then(queueFiles, () => toast.error('Those files could not be opened. Choose others.'));
+      .then(queueFiles, () => flash.error('Those files could not be opened. Choose others.'));
 
   return {
     query,

@@ -3,7 +3,7 @@ import Images from 'lucide-react-native/icons/images';
 import Inbox from 'lucide-react-native/icons/inbox';
 import Plus from 'lucide-react-native/icons/plus';
 
-import { Button, Card, Copy, Page, PagedList, RoundButton, Row, Sheet } from '@/components';
+import { Button, Card, Copy, PageFrame, PagedList, RoundButton, Row, Sheet } from '@/components';
 import { FileDrop, QueuedUploads, queueFiles } from '@/features/capture';
 import { formatCount } from '@/format';
 
@@ -17,7 +17,7 @@ export function ToReviewScreen() {
   const add = { label: 'Add invoices', onPress: () => list.setAdding(true) };
   return (
     <>
-      <Page
+      <PageFrame
         title="To review"
         scroll={false}
         actions={<RoundButton icon={Plus} {...add} />}
@@ -56,7 +56,7 @@ export function ToReviewScreen() {
           </Card>
           <MailAddress />
         </Sheet>
-      </Page>
+      </PageFrame>
       <FileDrop onDrop={queueFiles} />
     </>
   );

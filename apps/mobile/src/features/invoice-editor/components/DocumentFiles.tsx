@@ -3,7 +3,7 @@ import FileText from 'lucide-react-native/icons/file-text';
 import Images from 'lucide-react-native/icons/images';
 import Trash2 from 'lucide-react-native/icons/trash-2';
 
-import { Card, Row, Section, toast } from '@/components';
+import { Card, Row, Section, flash } from '@/components';
 import { UploadStatus } from '@/features/capture';
 import { pickDocuments, pickPhotos, type LocalFile } from '@/platform/pickers';
 
@@ -13,7 +13,7 @@ import type { InvoiceEditor } from '../hooks/useInvoiceEditor';
 export function DocumentFiles({ editor: { fileKeys, upload, removeDocument } }: { editor: InvoiceEditor }) {
   const room = MAX_FILES - fileKeys.length;
   const add = (picking: Promise<LocalFile[]>) =>
-    picking.then(upload.send, () => toast.error('That file could not be opened. Choose another.'));
+    picking.then(upload.send, () => flash.error('That file could not be opened. Choose another.'));
   return (
     <Section title="Document">
       {upload.state.step !== 'idle' ? (

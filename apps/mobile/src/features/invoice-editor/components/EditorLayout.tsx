@@ -1,7 +1,7 @@
 import { FormProvider } from 'react-hook-form';
 import { StyleSheet, View } from 'react-native';
 
-import { Button, Copy, LeaveGuard, Page, Pill, type PillProps } from '@/components';
+import { Button, Copy, LeaveGuard, PageFrame, Pill, type PillProps } from '@/components';
 import { DocumentPane, DocumentView } from '@/features/capture';
 import { arrivalNote } from '@/features/intake';
 import { formatAmount, formatCount } from '@/format';
@@ -26,7 +26,7 @@ export function EditorLayout({ editor }: { editor: InvoiceEditor }) {
         {beside && (
           <DocumentPane fileKeys={fileKeys} turns={editor.turns} spot={editor.spotOf(editor.inspected.at(-1))} />
         )}
-        <Page
+        <PageFrame
           title={`${verb} ${values.kind === 'invoice' ? 'invoice' : 'credit note'}`}
           nav="close"
           actions={arrival && <ReviewActions editor={editor} />}
@@ -46,7 +46,7 @@ export function EditorLayout({ editor }: { editor: InvoiceEditor }) {
           {!linesFirst && <LineFields editor={editor} />}
           <TotalFields editor={editor} />
           <DocumentFiles editor={editor} />
-        </Page>
+        </PageFrame>
       </View>
       <LeaveGuard when={editor.hasUnsavedWork} />
     </FormProvider>

@@ -1,6 +1,6 @@
 import { DateField, NumberField, PickField, TextField } from '@/components';
 import { VendorField } from '@/features/vendors';
-import { formatAmount, formatDate, currencyChoices } from '@/format';
+import { formatAmount, formatFullDate, currencyChoices } from '@/format';
 
 import type { SingleField } from '../documentReading';
 import type { InvoiceEditor } from '../hooks/useInvoiceEditor';
@@ -85,7 +85,7 @@ const orderChoices = ({ orders }: InvoiceEditor) =>
   orders.map(({ id, number, total, currency, deliveryDate }) => ({
     value: id,
     label: number,
-    note: `${formatAmount(total, currency)} · delivery ${formatDate(deliveryDate)}`,
+    note: `${formatAmount(total, currency)} · delivery ${formatFullDate(deliveryDate)}`,
   }));
 
 function orderHint({ values, read }: InvoiceEditor) {

@@ -4,7 +4,7 @@ import { useEffect, useRef, useState } from 'react';
 import { useFieldArray, useForm, useFormState, type Path } from 'react-hook-form';
 import { useWindowDimensions } from 'react-native';
 
-import { toast } from '@/components';
+import { flash } from '@/components';
 import { itemsOf, useMe, type SaveStep } from '@/data';
 import { useOrderQuery, useOrdersInfiniteQuery } from '@/data/endpoints/orders';
 import { useVendorQuery } from '@/data/endpoints/vendors';
@@ -151,7 +151,7 @@ export function useInvoiceEditor({ values: start, invoice, capturedKeys }: Edito
       clearErrors('total');
     },
     save(intent: SaveStep) {
-      if (upload.state.step !== 'idle') return toast.error('The document has not gone up yet.');
+      if (upload.state.step !== 'idle') return flash.error('The document has not gone up yet.');
       clearErrors();
       const body = bodyOf(getValues(), baseCurrency);
       void saving.save(body, getValues('currency'), intent, blockersOf(body));

@@ -1,7 +1,7 @@
 import type { Invoice } from '@payables/domain';
 import { router } from 'expo-router';
 
-import { toast } from '@/components';
+import { flash } from '@/components';
 import { useLazyReviewQuery } from '@/data/endpoints/intake';
 import { useReviewCount } from '@/features/intake';
 import { goBack } from '@/navigation';
@@ -19,7 +19,7 @@ export function useReviewWalk(draft: Invoice | undefined) {
     async skip() {
       const id = await findNext();
       if (id) openDraft(id);
-      else toast.error('No other draft could be opened.');
+      else flash.error('No other draft could be opened.');
     },
   };
 }

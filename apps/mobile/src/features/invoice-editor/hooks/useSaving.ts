@@ -3,7 +3,7 @@ import { router } from 'expo-router';
 import { useEffect, useState } from 'react';
 import type { Path, UseFormReturn } from 'react-hook-form';
 
-import { toast } from '@/components';
+import { flash } from '@/components';
 import { isOnline, OFFLINE, showFailure, toFailure, useKeptForm, type SaveStep } from '@/data';
 import { useSubmitItemMutation } from '@/data/endpoints/approvals';
 import { useDeleteInvoiceMutation } from '@/data/endpoints/invoices';
@@ -74,7 +74,7 @@ export function useSaving(
     if (!draft) return setFinished({ isPending: true });
     setStored(draft);
     if (intent === 'submit') await submit({ kind: 'invoice', id: draft.id }).unwrap();
-    toast.success(intent === 'submit' ? 'Submitted for approval' : 'Draft saved');
+    flash.success(intent === 'submit' ? 'Submitted for approval' : 'Draft saved');
     setFinished({ nextId: intent === 'submit' ? await findNext() : undefined });
   }
 
@@ -85,7 +85,7 @@ export function useSaving(
     const { error } = await remove(stored.id);
     setBusy(undefined);
     if (error) return showFailure(error);
-    toast.success('Draft deleted');
+    flash.success('Draft deleted');
     setFinished({ nextId });
   }
 

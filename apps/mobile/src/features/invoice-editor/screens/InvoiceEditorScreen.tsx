@@ -3,7 +3,7 @@ import { skipToken } from '@reduxjs/toolkit/query';
 import { Redirect, useLocalSearchParams } from 'expo-router';
 import { useState } from 'react';
 
-import { LoadFailure, Page, Spinner } from '@/components';
+import { LoadFailure, PageFrame, Spinner } from '@/components';
 import { useMe, useSettled } from '@/data';
 import { useInvoiceQuery } from '@/data/endpoints/invoices';
 
@@ -31,9 +31,9 @@ export function InvoiceEditorScreen() {
   if (source && id) return <Editor values={formOf(source)} invoice={source} capturedKeys={[]} />;
   if (source) return <Editor values={creditNoteFor(source, company.today, exception)} capturedKeys={[]} />;
   return (
-    <Page title="Invoice" nav="close">
+    <PageFrame title="Invoice" nav="close">
       {query.error ? <LoadFailure error={query.error} onRetry={query.refetch} /> : <Spinner />}
-    </Page>
+    </PageFrame>
   );
 }
 

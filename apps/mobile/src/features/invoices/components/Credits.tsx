@@ -4,7 +4,7 @@ import Undo2 from 'lucide-react-native/icons/undo-2';
 import { useState } from 'react';
 import { View } from 'react-native';
 import { Card, ReasonSheet, RoundButton, Row, Section } from '@/components';
-import { formatAmount, formatDate } from '@/format';
+import { formatAmount, formatFullDate } from '@/format';
 import { openRecord } from '@/navigation';
 import { space } from '@/theme';
 import type { InvoiceActions } from '../hooks/useInvoiceActions';
@@ -29,7 +29,7 @@ export function Credits({ invoice, actions }: { invoice: Invoice; actions: Invoi
                     icon={FileMinus}
                     tone="info"
                     title={credit.number}
-                    note={formatDate(credit.at)}
+                    note={formatFullDate(credit.at)}
                     value={money(credit.amount)}
                     onPress={() => openRecord('invoice', credit.invoiceId)}
                   />

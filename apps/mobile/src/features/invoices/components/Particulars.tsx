@@ -3,7 +3,7 @@ import ClipboardList from 'lucide-react-native/icons/clipboard-list';
 import { View } from 'react-native';
 import { Card, Pair, Row, Section } from '@/components';
 import { useMe } from '@/data';
-import { formatAmount, formatDate, formatQty } from '@/format';
+import { formatAmount, formatFullDate, formatQty } from '@/format';
 import { openRecord } from '@/navigation';
 import { space } from '@/theme';
 import { timingOf } from '../invoiceLook';
@@ -19,10 +19,10 @@ export function Particulars({ invoice }: { invoice: Invoice }) {
       <Card variant="rows">
         <View style={{ gap: space.sm, padding: space.lg }}>
           <Pair label="Number" value={number || 'Not entered'} />
-          <Pair label="Issued" value={issueDate && formatDate(issueDate)} />
+          <Pair label="Issued" value={issueDate && formatFullDate(issueDate)} />
           <Pair
             label="Due"
-            value={dueDate && [formatDate(dueDate), timing.tone && timing.text].filter(Boolean).join('\n')}
+            value={dueDate && [formatFullDate(dueDate), timing.tone && timing.text].filter(Boolean).join('\n')}
             tone={timing.tone}
           />
           {currency !== baseCurrency && !!fxRate && (

@@ -2,7 +2,7 @@ import type { Invoice } from '@payables/domain';
 import { Card, Copy, Row, Section } from '@/components';
 import { itemsOf } from '@/data';
 import { useInvoicesInfiniteQuery } from '@/data/endpoints/invoices';
-import { formatAmount, formatDate } from '@/format';
+import { formatAmount, formatFullDate } from '@/format';
 import { openRecord } from '@/navigation';
 import { iconOf, kindName, statusLook } from '../invoiceLook';
 
@@ -29,7 +29,7 @@ export function VendorHistory({ invoice, vendorId }: { invoice: Invoice; vendorI
               icon={iconOf(other)}
               tone={statusLook[other.status].tone}
               title={other.number || kindName(other)}
-              note={[statusLook[other.status].label, other.issueDate && formatDate(other.issueDate)]
+              note={[statusLook[other.status].label, other.issueDate && formatFullDate(other.issueDate)]
                 .filter(Boolean)
                 .join(' · ')}
               value={formatAmount(other.total, other.currency)}

@@ -1,7 +1,7 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { creditBody, type Invoice } from '@payables/domain';
 import { useForm, useWatch } from 'react-hook-form';
-import { toast } from '@/components';
+import { flash } from '@/components';
 import { itemsOf, showFailure } from '@/data';
 import { useApplyCreditMutation, useInvoicesInfiniteQuery } from '@/data/endpoints/invoices';
 
@@ -25,7 +25,7 @@ export function useCreditForm(invoice: Invoice, onApplied: () => void) {
     apply: handleSubmit(async (credit) => {
       const { error } = await applyCredit({ id: invoice.id, ...credit });
       if (error) return showFailure(error, setError);
-      toast.success('Credit applied');
+      flash.success('Credit applied');
       onApplied();
     }),
   };

@@ -1,7 +1,7 @@
 import type { MatchException } from '@payables/domain';
 import { router } from 'expo-router';
 import { useState } from 'react';
-import { toast } from '@/components';
+import { flash } from '@/components';
 import { showFailure, useOnline } from '@/data';
 import { useRecallItemMutation } from '@/data/endpoints/approvals';
 import {
@@ -26,13 +26,13 @@ export function useInvoiceActions(id: string) {
   const [busy, setBusy] = useState(false);
 
   async function run(send: () => Promise<{ error?: unknown }>, done: string, then?: () => void) {
-    if (!online) return toast.error("You're offline");
+    if (!online) return flash.error("You're offline");
     setBusy(true);
     const { error } = await send();
     setBusy(false);
     if (error) return showFailure(error);
     setSheet(undefined);
-    toast.success(done);
+    flash.success(done);
     then?.();
   }
 

@@ -1,6 +1,6 @@
 import { useLocalSearchParams } from 'expo-router';
 import CheckCheck from 'lucide-react-native/icons/check-check';
-import { Page, PagedList, TotalBar } from '@/components';
+import { PageFrame, PagedList, TotalBar } from '@/components';
 import { useInvoicesInfiniteQuery, type InvoiceFilters } from '@/data/endpoints/invoices';
 import { formatCount } from '@/format';
 import { InvoiceCard } from '../components/InvoiceCard';
@@ -11,7 +11,7 @@ export function FilteredInvoicesScreen() {
   const query = useInvoicesInfiniteQuery(filters);
   const totals = query.data?.pages[0]?.totals;
   return (
-    <Page
+    <PageFrame
       title={title}
       scroll={false}
       header={
@@ -29,6 +29,6 @@ export function FilteredInvoicesScreen() {
           message: 'None fall under this heading now. The Invoices tab lists them all.',
         }}
       />
-    </Page>
+    </PageFrame>
   );
 }

@@ -1,7 +1,7 @@
 import type { Invoice } from '@payables/domain';
 import { useLocalSearchParams } from 'expo-router';
 import Pencil from 'lucide-react-native/icons/pencil';
-import { Button, Loaded, Notice, Page, RecordHead, RoundButton, Section } from '@/components';
+import { Button, Loaded, Notice, PageFrame, RecordHead, RoundButton, Section } from '@/components';
 import { useInvoiceQuery } from '@/data/endpoints/invoices';
 import {
   ActivitySection,
@@ -28,7 +28,7 @@ export function InvoiceScreen() {
   const { currentData: invoice, error, refetch } = useInvoiceQuery(id);
   const actions = useInvoiceActions(id);
   return (
-    <Page
+    <PageFrame
       key={id}
       title={invoice ? [kindName(invoice), invoice.number].filter(Boolean).join(' ') : 'Invoice'}
       onRefresh={refetch}
@@ -38,7 +38,7 @@ export function InvoiceScreen() {
       <Loaded query={{ data: invoice, error, refetch }}>
         {(loaded) => <InvoiceDetail invoice={loaded} actions={actions} />}
       </Loaded>
-    </Page>
+    </PageFrame>
   );
 }
 

@@ -4,7 +4,7 @@ import CheckCheck from 'lucide-react-native/icons/check-check';
 import FileText from 'lucide-react-native/icons/file-text';
 import Keyboard from 'lucide-react-native/icons/keyboard';
 import SearchX from 'lucide-react-native/icons/search-x';
-import { Chips, Copy, Fab, Page, PagedList, RoundButton, SearchField, type EmptyProps } from '@/components';
+import { Chips, Copy, Fab, PageFrame, PagedList, RoundButton, SearchBox, type EmptyProps } from '@/components';
 import { FileDrop, queueFiles } from '@/features/capture';
 import { ToReviewLink } from '@/features/intake';
 import { usePendingCards } from '@/features/outbox';
@@ -37,7 +37,7 @@ export function InvoicesScreen() {
   const pending = usePendingCards(['capture', 'invoice']);
   return (
     <>
-      <Page
+      <PageFrame
         nav="tab"
         title="Invoices"
         scroll={false}
@@ -46,7 +46,7 @@ export function InvoicesScreen() {
         }
         header={
           <>
-            <SearchField label="Search by vendor or number" value={browser.search} onChange={browser.setSearch} />
+            <SearchBox label="Search by vendor or number" value={browser.search} onChange={browser.setSearch} />
             <Chips label="Status" options={browser.shelves} value={browser.shelf} onChange={browser.setShelf} />
             {browser.shelf === 'Exceptions' && (
               <Copy variant="caption" muted>
@@ -65,7 +65,7 @@ export function InvoicesScreen() {
           renderItem={(invoice) => <InvoiceCard invoice={invoice} />}
           empty={emptyState(browser)}
         />
-      </Page>
+      </PageFrame>
       <FileDrop onDrop={takeDropped} />
     </>
   );

@@ -1,11 +1,11 @@
 import { View } from 'react-native';
-import { Card, Page, Pill, Row } from '@/components';
+import { Card, PageFrame, Pill, Row } from '@/components';
 import { useModules } from '../hooks/useModules';
 
 export function ModulesScreen() {
   const { modules, isNew, open } = useModules();
   return (
-    <Page title="Modules">
+    <PageFrame title="Modules">
       <Card variant="rows">
         {modules.map((module) => (
           <Row
@@ -24,6 +24,6 @@ export function ModulesScreen() {
           />
         ))}
       </Card>
-    </Page>
+    </PageFrame>
   );
 }

@@ -1,5 +1,5 @@
 import { StyleSheet, View } from 'react-native';
-import { Card, Copy, Disc, Page, Section } from '@/components';
+import { Card, Copy, Disc, PageFrame, Section } from '@/components';
 import { space } from '@/theme';
 import { MODULES } from '../catalogue';
 
@@ -7,7 +7,7 @@ const releases = [...new Set(MODULES.map(({ releasedIn }) => releasedIn))];
 
 export function WhatsNewScreen() {
   return (
-    <Page title="What’s new">
+    <PageFrame title="What’s new">
       {releases.map((release) => (
         <Section key={release} title={`Version ${release}`}>
           {MODULES.filter(({ releasedIn }) => releasedIn === release).map(({ key, title, notes, icon }) => (
@@ -23,7 +23,7 @@ export function WhatsNewScreen() {
           ))}
         </Section>
       ))}
-    </Page>
+    </PageFrame>
   );
 }
 

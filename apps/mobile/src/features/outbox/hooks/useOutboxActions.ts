@@ -1,6 +1,6 @@
 import { router, type Href } from 'expo-router';
 import { useState } from 'react';
-import { toast } from '@/components';
+import { flash } from '@/components';
 import { discardForm, discardItem, holdItem, OFFLINE, retryItem, sendOutbox, showFailure, useOnline } from '@/data';
 import type { OutboxItem } from '@/data';
 
@@ -21,7 +21,7 @@ export function useOutboxActions() {
     },
     edit: ({ id }: OutboxItem) =>
       holdItem(id).then((item) => {
-        if (!item?.form) return toast.error('It is already on its way. Edit it once it has arrived.');
+        if (!item?.form) return flash.error('It is already on its way. Edit it once it has arrived.');
         router.push({ pathname: item.form.pathname, params: { ...item.form.params, queued: id } } as Href);
       }, showFailure),
     askToDiscard: (item: OutboxItem) =>

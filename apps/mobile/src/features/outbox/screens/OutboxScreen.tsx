@@ -1,7 +1,7 @@
 import { router, type Href } from 'expo-router';
 import CloudCheck from 'lucide-react-native/icons/cloud-check';
 import PencilLine from 'lucide-react-native/icons/pencil-line';
-import { Button, Card, ConfirmSheet, Notice, Page, PagedList, Pill } from '@/components';
+import { Button, Card, ConfirmSheet, Notice, PageFrame, PagedList, Pill } from '@/components';
 import { useOnline, useOutbox, type OutboxItem } from '@/data';
 import { CardButtons, CardHead, OutboxCard } from '../components/OutboxCard';
 import { useOutboxActions } from '../hooks/useOutboxActions';
@@ -41,7 +41,7 @@ export function OutboxScreen() {
   ) : null;
 
   return (
-    <Page title="Outbox" scroll={false}>
+    <PageFrame title="Outbox" scroll={false}>
       <PagedList<OutboxItem>
         query={{ data: [...items.filter(({ parked }) => parked), ...waiting], refetch: actions.sendNow }}
         header={waiting.length > 0 ? holdUp : null}
@@ -59,6 +59,6 @@ export function OutboxScreen() {
         onConfirm={actions.discard}
         onClose={actions.keep}
       />
-    </Page>
+    </PageFrame>
   );
 }

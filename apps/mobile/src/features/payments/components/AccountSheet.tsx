@@ -1,7 +1,7 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { RAILS, type SourceAccount, sourceAccountBody, type SourceAccountBody } from '@payables/domain';
 import { useForm, useWatch } from 'react-hook-form';
-import { Button, NumberField, PickField, Sheet, TextField, toast } from '@/components';
+import { Button, NumberField, PickField, Sheet, TextField, flash } from '@/components';
 import { serverAddress, showFailure, useMe } from '@/data';
 import { useServerInfoQuery } from '@/data/endpoints/account';
 import { useAddSourceAccountMutation, useEditSourceAccountMutation } from '@/data/endpoints/payments';
@@ -41,7 +41,7 @@ export function AccountSheet({ visible, stored, onClose, onSaved = onClose }: Pr
       ? editAccount({ id: stored.id, ...details })
       : addAccount({ ...opening, ...details }));
     if (error) return showFailure(error, setError);
-    toast.success(stored ? 'Account saved' : 'Account added');
+    flash.success(stored ? 'Account saved' : 'Account added');
     reset();
     onSaved();
   });

@@ -1,6 +1,6 @@
 import type { Payment } from '@payables/domain';
 import { useState } from 'react';
-import { Button, ReasonSheet, Sheet, toast } from '@/components';
+import { Button, ReasonSheet, Sheet, flash } from '@/components';
 import { showFailure } from '@/data';
 import {
   useCancelPaymentMutation,
@@ -23,7 +23,7 @@ export function PaymentActions({ payment }: { payment: Payment }) {
   const finish = async (call: Promise<{ error?: unknown }>, done: string) => {
     const { error } = await call;
     if (error) return error;
-    toast.success(done);
+    flash.success(done);
     close();
   };
   const confirmCancel = async (reason: string) => {

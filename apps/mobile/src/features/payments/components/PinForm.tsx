@@ -2,7 +2,7 @@ import { zodResolver } from '@hookform/resolvers/zod';
 import { pinBody } from '@payables/domain';
 import { useForm } from 'react-hook-form';
 import * as z from 'zod';
-import { Button, Card, Copy, TextField, toast } from '@/components';
+import { Button, Card, Copy, TextField, flash } from '@/components';
 import { showFailure } from '@/data';
 import { useSetPinMutation } from '@/data/endpoints/payments';
 import { PIN_LENGTH } from '../hooks/usePinEntry';
@@ -26,7 +26,7 @@ export function PinForm({ isSet, onSaved }: { isSet: boolean; onSaved?: () => vo
   const save = handleSubmit(async ({ password, pin }) => {
     const { error } = await setPin({ password, pin });
     if (error) return showFailure(error, setError);
-    toast.success('PIN saved');
+    flash.success('PIN saved');
     onSaved?.();
   });
   return (

@@ -1,5 +1,5 @@
 import { useState } from 'react';
-import { ReasonSheet, toast } from '@/components';
+import { ReasonSheet, flash } from '@/components';
 import { PinPad } from './PinPad';
 
 export type Outcome = 'paid' | 'failed';
@@ -24,7 +24,7 @@ export function ResolveSheet({ title, outcome, what, resolve, onClose }: Props) 
   const confirm = async (pin: string) => {
     const { error } = await resolve({ outcome, note, pin });
     if (error) return error;
-    toast.success(`Marked as ${outcome}`);
+    flash.success(`Marked as ${outcome}`);
     onClose();
   };
   return (

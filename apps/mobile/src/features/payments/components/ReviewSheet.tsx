@@ -3,14 +3,14 @@ import { Button, Card, Copy, Notice, Pair, Row, Sheet, TotalBar, useFirstFew } f
 import { formatAmount, formatCount, formatDay } from '@/format';
 import type { PinAction } from '../hooks/usePinEntry';
 import type { Review } from '../hooks/useRunReview';
-import type { PlannedPayment } from '../runPlan';
+import type { PaymentInRun } from '../runPlan';
 import { wayOf } from '../wording';
 import { PinPad } from './PinPad';
 
 /** Drawing a run of 500 in one go would hold the sheet up. */
 const LISTED_AT_ONCE = 50;
 
-function describe({ order, payable }: PlannedPayment) {
+function describe({ order, payable }: PaymentInRun) {
   const count = order.sourceIds.length;
   return [
     order.method === 'transfer' ? payable.payeeAccount : wayOf(order),

@@ -4,7 +4,7 @@ import Banknote from 'lucide-react-native/icons/banknote';
 import { Button, Card, Row, Section } from '@/components';
 import { itemsOf, useMe } from '@/data';
 import { usePaymentsInfiniteQuery } from '@/data/endpoints/payments';
-import { formatAmount, formatDate } from '@/format';
+import { formatAmount, formatFullDate } from '@/format';
 import { openRecord } from '@/navigation';
 import { pollWhile, useMoneyRefresh } from '../hooks/useLivePayment';
 import { isLive, STATUS_PILLS, wayOf } from '../wording';
@@ -37,7 +37,7 @@ export function SourcePayments({ sourceId, owed }: { sourceId: string; owed: num
               icon={Banknote}
               tone={STATUS_PILLS[status].tone}
               title={`Payment ${status}`}
-              note={`${wayOf(way)} · ${formatDate(paidOn ?? payDate)}`}
+              note={`${wayOf(way)} · ${formatFullDate(paidOn ?? payDate)}`}
               value={formatAmount(share, currency)}
               onPress={() => openRecord('payment', id)}
             />

@@ -1,6 +1,6 @@
 import type { StaffBank } from '@payables/domain';
 import { useState } from 'react';
-import { Button, Notice, ReasonSheet, toast } from '@/components';
+import { Button, Notice, ReasonSheet, flash } from '@/components';
 import { showFailure } from '@/data';
 import { useSettleStaffBankMutation } from '@/data/endpoints/payments';
 
@@ -19,7 +19,7 @@ export function StaffBankChange({ bank, change, isMine }: Props) {
     if (!asked) return;
     const { error } = await settle({ id: bank.userId, note, ...asked });
     if (error) return showFailure(error);
-    toast.success(asked.decision === 'confirm' ? 'Bank details confirmed' : 'Change dropped');
+    flash.success(asked.decision === 'confirm' ? 'Bank details confirmed' : 'Change dropped');
     setAsked(undefined);
   };
   const sheet = { loading: isLoading, onConfirm: decide, onClose: () => setAsked(undefined) };

@@ -1,6 +1,6 @@
 import { addAmounts, addDays, BANK_NOTICE_DAYS, type BankFile, type SourceAccount } from '@payables/domain';
 import { useState } from 'react';
-import { toast } from '@/components';
+import { flash } from '@/components';
 import { useMe } from '@/data';
 import { useBankFilePreviewQuery, useExportBankFileMutation } from '@/data/endpoints/payments';
 import { formatAmount, formatCount } from '@/format';
@@ -53,7 +53,7 @@ export function useNextFile({ id: sourceAccountId, currency }: SourceAccount, on
       const { data, error } = await exportFile({ sourceAccountId, through: asked?.through, pin });
       if (!data) return error;
       setAsked(undefined);
-      toast.success('File made. Upload it to your bank.');
+      flash.success('File made. Upload it to your bank.');
       onMade(data);
     },
   };

@@ -1,16 +1,16 @@
 import type { PaymentRun, SourceAccount } from '@payables/domain';
 import { router } from 'expo-router';
 import { useState } from 'react';
-import { toast } from '@/components';
+import { flash } from '@/components';
 import { toFailure } from '@/data';
 import { usePayRunMutation } from '@/data/endpoints/payments';
 import { formatCount } from '@/format';
 import { replaceWithRecord } from '@/navigation';
 import { haptics } from '@/platform/haptics';
-import type { PlannedPayment } from '../runPlan';
+import type { PaymentInRun } from '../runPlan';
 
 export interface Review {
-  payments: PlannedPayment[];
+  payments: PaymentInRun[];
   credits: PaymentRun['credits'];
   account: SourceAccount;
   total: number;
@@ -41,7 +41,7 @@ export function useRunReview(onPaid: () => void) {
     setReview(undefined);
     onPaid();
     const [first, second] = data.payments;
-    toast.success(first ? `${formatCount(data.payments.length, 'payment')} confirmed` : 'Credits applied');
+    flash.success(first ? `${formatCount(data.payments.length, 'payment')} confirmed` : 'Credits applied');
     const needsFile = data.payments.some(({ attention }) => attention?.code === 'needs_bank_file');
     if (second) router.replace(needsFile ? '/bank-files' : '/payments');
     else if (first) replaceWithRecord('payment', first.id);

@@ -1,6 +1,6 @@
-import { addAmounts, foldText, groupBy, isWeekend, MAX_RUN, type Payable } from '@payables/domain';
+import { addAmounts, foldText, gatherBy, isWeekend, MAX_RUN, type Payable } from '@payables/domain';
 import { useState } from 'react';
-import { toast } from '@/components';
+import { flash } from '@/components';
 import { useMe } from '@/data';
 import { describeLeftOut } from '../billNotes';
 import { openingOf, type RunLink } from '../runLink';
@@ -68,12 +68,12 @@ export function useScheduler({ payables, accounts, link }: RunStart) {
   // What a link asked for comes first, and what cannot be paid last.
   const rank = (group: typeof rows) =>
     (group.some(({ payable }) => asked.has(payable.id)) ? 0 : 2) + Number(group.every(({ obstacle }) => obstacle));
-  const groups = [...groupBy(shown, ({ payable }) => payable.payeeId).values()].sort((a, b) => rank(a) - rank(b));
+  const groups = [...gatherBy(shown, ({ payable }) => payable.payeeId).values()].sort((a, b) => rank(a) - rank(b));
 
   function openReview() {
     const tooMany = payments.length > MAX_RUN && `A run holds up to ${MAX_RUN} payments. Untick some.`;
     const problem = setup.checkDates() ?? tooMany;
-    if (problem) return toast.error(problem);
+    if (problem) return flash.error(problem);
     showReview({
       payments,
       credits,

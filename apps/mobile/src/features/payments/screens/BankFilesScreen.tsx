@@ -1,7 +1,7 @@
 import type { BankFile } from '@payables/domain';
 import { router } from 'expo-router';
 import FileText from 'lucide-react-native/icons/file-text';
-import { Button, Copy, Notice, Page, PagedList } from '@/components';
+import { Button, Copy, Notice, PageFrame, PagedList } from '@/components';
 import { itemsOf } from '@/data';
 import { BankFileCard } from '../components/BankFileCard';
 import { ExportCard } from '../components/ExportCard';
@@ -33,7 +33,7 @@ export function BankFilesScreen() {
     </>
   );
   return (
-    <Page
+    <PageFrame
       title="Bank files"
       scroll={false}
       footer={<Button label="Import a bank report" variant="outlined" loading={importing} onPress={importReport} />}
@@ -50,6 +50,6 @@ export function BankFilesScreen() {
         }}
       />
       {report && <ReportSheet report={report} onClose={closeReport} />}
-    </Page>
+    </PageFrame>
   );
 }

@@ -1,10 +1,10 @@
 import { can, type Payment } from '@payables/domain';
 import { useLocalSearchParams } from 'expo-router';
 import Banknote from 'lucide-react-native/icons/banknote';
-import { Card, Loaded, Page, Pair, RecordHead, Row, Section, Timeline } from '@/components';
+import { Card, Loaded, PageFrame, Pair, RecordHead, Row, Section, Timeline } from '@/components';
 import { useMe } from '@/data';
 import { useSourceAccountsQuery } from '@/data/endpoints/payments';
-import { formatAmount, formatDate } from '@/format';
+import { formatAmount, formatFullDate } from '@/format';
 import { openRecord } from '@/navigation';
 import { PaymentActions } from '../components/PaymentActions';
 import { PaymentNotices } from '../components/PaymentNotices';
@@ -16,9 +16,9 @@ export function PaymentScreen() {
   const { id } = useLocalSearchParams<{ id: string }>();
   const query = useLivePayment(id);
   return (
-    <Page key={id} title="Payment" onRefresh={query.refetch}>
+    <PageFrame key={id} title="Payment" onRefresh={query.refetch}>
       <Loaded query={query}>{(payment) => <PaymentDetail payment={payment} />}</Loaded>
-    </Page>
+    </PageFrame>
   );
 }
 
@@ -64,8 +64,8 @@ function PaymentDetail({ payment }: { payment: Payment }) {
         <Pair label="Method" value={METHOD_NAMES[payment.method]} />
         <Pair label="From" value={account?.name} />
         <Pair label="To account" value={payment.payeeAccount} />
-        <Pair label="Pay date" value={payment.paidOn ? null : formatDate(payment.payDate)} />
-        <Pair label="Paid on" value={payment.paidOn && formatDate(payment.paidOn)} />
+        <Pair label="Pay date" value={payment.paidOn ? null : formatFullDate(payment.payDate)} />
+        <Pair label="Paid on" value={payment.paidOn && formatFullDate(payment.paidOn)} />
         <Pair label="Cheque number" value={payment.chequeNumber} />
         <Pair label="Bank reference" value={payment.providerRef} />
       </Card>

@@ -3,8 +3,8 @@ import { router } from 'expo-router';
 import Banknote from 'lucide-react-native/icons/banknote';
 import FileText from 'lucide-react-native/icons/file-text';
 import Send from 'lucide-react-native/icons/send';
-import { Chips, Fab, Page, PagedList, RecordCard, RoundButton, SearchField, TotalBar } from '@/components';
-import { formatAmount, formatCount, formatDate } from '@/format';
+import { Chips, Fab, PageFrame, PagedList, RecordCard, RoundButton, SearchBox, TotalBar } from '@/components';
+import { formatAmount, formatCount, formatFullDate } from '@/format';
 import { openRecord } from '@/navigation';
 import { AttentionCard } from '../components/AttentionCard';
 import { usePaymentList } from '../hooks/usePaymentList';
@@ -21,13 +21,13 @@ export function PaymentsScreen() {
   const isFiltered = chosen !== all || !!search;
   const totals = list.query.data?.pages[0]?.totals;
   return (
-    <Page
+    <PageFrame
       title={list.title}
       scroll={false}
       actions={pays && <RoundButton icon={FileText} label="Bank files" onPress={() => router.push('/bank-files')} />}
       header={
         <>
-          <SearchField label="Search payees" value={search} onChange={list.setSearch} />
+          <SearchBox label="Search payees" value={search} onChange={list.setSearch} />
           <Chips
             label="Status"
             options={[all, ...(pressing ? [pressing] : []), ...STATUSES]}
@@ -50,7 +50,7 @@ export function PaymentsScreen() {
             icon={Banknote}
             tone={STATUS_PILLS[payment.status].tone}
             amount={formatAmount(payment.amount, payment.currency)}
-            date={formatDate(payment.paidOn ?? payment.payDate)}
+            date={formatFullDate(payment.paidOn ?? payment.payDate)}
             onPress={() => openRecord('payment', payment.id)}
           />
         )}
@@ -65,6 +65,6 @@ export function PaymentsScreen() {
           action: pays && !isFiltered ? { label: 'Choose what to pay', onPress: () => router.push('/pay') } : undefined,
         }}
       />
-    </Page>
+    </PageFrame>
   );
 }

@@ -1,4 +1,4 @@
-import { Loaded, Page } from '@/components';
+import { Loaded, PageFrame } from '@/components';
 import { usePinStateQuery } from '@/data/endpoints/payments';
 import { goBack } from '@/navigation';
 import { PinForm } from '../components/PinForm';
@@ -6,8 +6,8 @@ import { PinForm } from '../components/PinForm';
 export function PinScreen() {
   const query = usePinStateQuery();
   return (
-    <Page title="Payment PIN">
+    <PageFrame title="Payment PIN">
       <Loaded query={query}>{({ isSet }) => <PinForm isSet={isSet} onSaved={goBack} />}</Loaded>
-    </Page>
+    </PageFrame>
   );
 }

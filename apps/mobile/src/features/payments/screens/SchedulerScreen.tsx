@@ -4,7 +4,7 @@ import Landmark from 'lucide-react-native/icons/landmark';
 import ListX from 'lucide-react-native/icons/list-x';
 import SearchX from 'lucide-react-native/icons/search-x';
 import { useState } from 'react';
-import { Button, Copy, Empty, Loaded, Notice, Page, PagedList, RoundButton, SearchField } from '@/components';
+import { Button, Copy, Empty, Loaded, Notice, PageFrame, PagedList, RoundButton, SearchBox } from '@/components';
 import { usePayablesQuery, useSourceAccountsQuery } from '@/data/endpoints/payments';
 import { formatAmount, formatBrief, formatCount, formatDay } from '@/format';
 import { AmountSheet } from '../components/AmountSheet';
@@ -36,7 +36,7 @@ export function SchedulerScreen() {
     );
   }
   return (
-    <Page title={TITLE}>
+    <PageFrame title={TITLE}>
       <Loaded query={payables}>
         {() => (
           <Loaded query={accounts}>
@@ -51,7 +51,7 @@ export function SchedulerScreen() {
           </Loaded>
         )}
       </Loaded>
-    </Page>
+    </PageFrame>
   );
 }
 
@@ -87,7 +87,7 @@ function Run({ refetch, ...start }: RunStart & { refetch: () => unknown }) {
     </>
   );
   return (
-    <Page
+    <PageFrame
       title={TITLE}
       scroll={false}
       actions={
@@ -95,7 +95,7 @@ function Run({ refetch, ...start }: RunStart & { refetch: () => unknown }) {
       }
       header={
         (start.payables.length >= SEARCH_FROM || !!run.search) && (
-          <SearchField label="Search payees and numbers" value={run.search} onChange={run.setSearch} />
+          <SearchBox label="Search payees and numbers" value={run.search} onChange={run.setSearch} />
         )
       }
       footer={hasPayables && footer}
@@ -130,6 +130,6 @@ function Run({ refetch, ...start }: RunStart & { refetch: () => unknown }) {
         />
       )}
       {review && <ReviewSheet review={review} onPin={(pin) => run.confirm(review, pin)} onClose={run.closeReview} />}
-    </Page>
+    </PageFrame>
   );
 }

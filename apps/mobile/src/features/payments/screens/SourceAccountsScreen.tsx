@@ -2,10 +2,10 @@ import type { SourceAccount } from '@payables/domain';
 import { useLocalSearchParams } from 'expo-router';
 import Landmark from 'lucide-react-native/icons/landmark';
 import { useState } from 'react';
-import { Fab, Page, PagedList } from '@/components';
+import { Fab, PageFrame, PagedList } from '@/components';
 import { useSourceAccountsQuery } from '@/data/endpoints/payments';
 import { goBack } from '@/navigation';
-import { AccountCard } from '../components/AccountCard';
+import { SourceAccountCard } from '../components/SourceAccountCard';
 import { AccountSheet } from '../components/AccountSheet';
 
 export function SourceAccountsScreen() {
@@ -20,10 +20,10 @@ export function SourceAccountsScreen() {
     if (isErrand) goBack();
   };
   return (
-    <Page title="Bank accounts" scroll={false} fab={<Fab label="New account" onPress={() => setAdding(true)} />}>
+    <PageFrame title="Bank accounts" scroll={false} fab={<Fab label="New account" onPress={() => setAdding(true)} />}>
       <PagedList<SourceAccount>
         query={query}
-        renderItem={(account) => <AccountCard account={account} hasRivals={hasRivals(account)} />}
+        renderItem={(account) => <SourceAccountCard account={account} hasRivals={hasRivals(account)} />}
         empty={{
           icon: Landmark,
           title: 'No accounts yet',
@@ -32,6 +32,6 @@ export function SourceAccountsScreen() {
         }}
       />
       <AccountSheet visible={adding} onClose={() => setAdding(false)} onSaved={saved} />
-    </Page>
+    </PageFrame>
   );
 }

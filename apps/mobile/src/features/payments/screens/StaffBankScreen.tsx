@@ -2,7 +2,7 @@ import { zodResolver } from '@hookform/resolvers/zod';
 import { staffBankBody } from '@payables/domain';
 import { useLocalSearchParams } from 'expo-router';
 import { useForm } from 'react-hook-form';
-import { Button, Card, Copy, Loaded, Page, Pair, TextField, toast } from '@/components';
+import { Button, Card, Copy, Loaded, PageFrame, Pair, TextField, flash } from '@/components';
 import { showFailure, useMe } from '@/data';
 import { useSetMyBankMutation, useStaffBankQuery } from '@/data/endpoints/payments';
 import { BankHistory } from '@/features/vendors';
@@ -14,7 +14,7 @@ export function StaffBankScreen() {
   const isMine = !id || id === user.id;
   const query = useStaffBankQuery(isMine ? undefined : id);
   return (
-    <Page title="Reimbursement account" onRefresh={query.refetch}>
+    <PageFrame title="Reimbursement account" onRefresh={query.refetch}>
       <Loaded query={{ ...query, data: query.currentData }}>
         {(bank) => (
           <>
@@ -34,7 +34,7 @@ export function StaffBankScreen() {
           </>
         )}
       </Loaded>
-    </Page>
+    </PageFrame>
   );
 }
 
@@ -47,7 +47,7 @@ function MyBankForm() {
   const save = handleSubmit(async (values) => {
     const { error } = await setMyBank({ ...values, bankCode: values.bankCode || null });
     if (error) return showFailure(error, setError);
-    toast.success('Bank details saved');
+    flash.success('Bank details saved');
     reset();
   });
   return (

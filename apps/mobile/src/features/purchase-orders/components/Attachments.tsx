@@ -7,7 +7,7 @@ import { Card, Copy, Row, Section, Tap } from '@/components';
 import { showFailure } from '@/data';
 import { useShareAttachmentMutation } from '@/data/endpoints/orders';
 import { useReceiptQuery } from '@/data/endpoints/receipts';
-import { formatDate } from '@/format';
+import { formatFullDate } from '@/format';
 import { openRecord } from '@/navigation';
 import { size, space, usePalette } from '@/theme';
 
@@ -28,7 +28,7 @@ function Attachment({ id, order }: { id: string; order: PurchaseOrder }) {
         icon={Paperclip}
         tone="neutral"
         title={title}
-        note={receipt && formatDate(receipt.date ?? receipt.createdAt)}
+        note={receipt && formatFullDate(receipt.date ?? receipt.createdAt)}
         onPress={() => openRecord('receipt', id)}
       />
       <Tap

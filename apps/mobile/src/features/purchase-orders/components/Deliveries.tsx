@@ -7,7 +7,7 @@ import { itemsOf } from '@/data';
 import { useGoodsReceiptsInfiniteQuery } from '@/data/endpoints/orders';
 import { DocumentView } from '@/features/capture';
 import { usePendingCards } from '@/features/outbox';
-import { formatDate, formatDateTime, formatQty } from '@/format';
+import { formatFullDate, formatDateTime, formatQty } from '@/format';
 
 const isReturn = ({ lines }: GoodsReceipt) => lines.some(({ qty }) => qty < 0);
 
@@ -35,7 +35,7 @@ export function Deliveries({ order }: { order: PurchaseOrder }) {
                   key={entry.id}
                   icon={isReturn(entry) ? Undo2 : PackageCheck}
                   tone={isReturn(entry) ? 'waiting' : 'good'}
-                  title={`${isReturn(entry) ? 'Returned' : 'Received'} ${formatDate(entry.receivedAt)}`}
+                  title={`${isReturn(entry) ? 'Returned' : 'Received'} ${formatFullDate(entry.receivedAt)}`}
                   note={goodsOf(entry, order)
                     .map(({ qty, desc }) => `${formatQty(Math.abs(qty))} × ${desc}`)
                     .join(', ')}

@@ -2,7 +2,7 @@ import type { PurchaseOrder } from '@payables/domain';
 import FileText from 'lucide-react-native/icons/file-text';
 import Repeat from 'lucide-react-native/icons/repeat';
 import { Card, Copy, Pair, Row } from '@/components';
-import { formatDate } from '@/format';
+import { formatFullDate } from '@/format';
 import type { OrderPage } from '../hooks/useOrder';
 
 export function Particulars({ order, page }: { order: PurchaseOrder; page: OrderPage }) {
@@ -11,8 +11,8 @@ export function Particulars({ order, page }: { order: PurchaseOrder; page: Order
   return (
     <>
       <Card>
-        <Pair label="Raised" value={formatDate(order.createdAt)} />
-        <Pair label="Delivery date" value={formatDate(order.deliveryDate)} />
+        <Pair label="Raised" value={formatFullDate(order.createdAt)} />
+        <Pair label="Delivery date" value={formatFullDate(order.deliveryDate)} />
         <Pair label="Deliver to" value={order.deliveryAddress} />
         {!!rate && <Pair label="Exchange rate" value={`1 ${order.currency} = ${rate} ${baseCurrency}`} />}
         {!!order.vendorNote && (

@@ -8,7 +8,7 @@ import { Button, Card, ConfirmSheet, Copy, LinkCard, MailRow, Row, Section, type
 import { serverAddress } from '@/data';
 import { useServerInfoQuery } from '@/data/endpoints/account';
 import { useVendorQuery } from '@/data/endpoints/vendors';
-import { formatDate, formatDateTime } from '@/format';
+import { formatFullDate, formatDateTime } from '@/format';
 import { openRecord } from '@/navigation';
 import { space } from '@/theme';
 import { useSending } from '../hooks/useSending';
@@ -33,7 +33,7 @@ function WithoutLink({ order }: { order: PurchaseOrder }) {
     : sending.link === 'expired'
       ? `The link expired on ${formatDateTime(sending.expiresAt)}.`
       : isLive
-        ? `The link works until ${formatDate(sending.expiresAt)}. It is shown once you are online.`
+        ? `The link works until ${formatFullDate(sending.expiresAt)}. It is shown once you are online.`
         : 'The link no longer works.';
   return (
     <Card variant="rows">
@@ -77,7 +77,7 @@ export function Sending({ order }: { order: PurchaseOrder }) {
                   icon={Link}
                   tone="info"
                   title="Share, resend or revoke the link"
-                  note={`It works until ${formatDate(sending.expiresAt)}`}
+                  note={`It works until ${formatFullDate(sending.expiresAt)}`}
                   onPress={() => setUnfolded(true)}
                 />
               )}

@@ -3,7 +3,7 @@ import Plus from 'lucide-react-native/icons/plus';
 import { useWatch, type Control } from 'react-hook-form';
 import { Card, Row, Section } from '@/components';
 import { useOrderSuggestionsQuery } from '@/data/endpoints/orders';
-import { formatDate, formatPrice, formatQty } from '@/format';
+import { formatFullDate, formatPrice, formatQty } from '@/format';
 import { usePalette } from '@/theme';
 
 const MOST_SHOWN = 4;
@@ -32,7 +32,7 @@ export function Suggestions({ control, onPick }: Props) {
           <Row
             key={line.desc}
             title={line.desc}
-            note={`${formatQty(line.qty)} × ${formatPrice(line.unitPrice, currency)} · ${formatDate(line.orderedAt)}`}
+            note={`${formatQty(line.qty)} × ${formatPrice(line.unitPrice, currency)} · ${formatFullDate(line.orderedAt)}`}
             right={<Plus size={20} color={palette.accent} />}
             onPress={() => onPick(line)}
           />

@@ -2,7 +2,7 @@ import type { PurchaseOrder } from '@payables/domain';
 import CalendarClock from 'lucide-react-native/icons/calendar-clock';
 import { StyleSheet, View } from 'react-native';
 import { Button, Notice } from '@/components';
-import { formatDate, formatDateTime, formatDay } from '@/format';
+import { formatFullDate, formatDateTime, formatDay } from '@/format';
 import { space } from '@/theme';
 import { useProposal } from '../hooks/useProposal';
 import { openProposal } from '../orderLook';
@@ -17,8 +17,8 @@ export function VendorAnswer({ order }: { order: PurchaseOrder }) {
         <Notice
           tone="waiting"
           icon={CalendarClock}
-          title={`${vendorName} proposes ${formatDate(proposal.date)}`}
-          message={proposal.comment || `Instead of ${formatDate(deliveryDate)}.`}
+          title={`${vendorName} proposes ${formatFullDate(proposal.date)}`}
+          message={proposal.comment || `Instead of ${formatFullDate(deliveryDate)}.`}
         >
           <View style={styles.answers}>
             <Button

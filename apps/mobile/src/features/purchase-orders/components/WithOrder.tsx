@@ -1,6 +1,6 @@
 import type { PurchaseOrder } from '@payables/domain';
 import type { ReactNode } from 'react';
-import { Loaded, Page } from '@/components';
+import { Loaded, PageFrame } from '@/components';
 import { useSettled } from '@/data';
 import { useOrderQuery } from '@/data/endpoints/orders';
 
@@ -15,8 +15,8 @@ export function WithOrder({ id, title, children }: Props) {
   const query = useOrderQuery(id);
   if (useSettled(query) && query.currentData) return children(query.currentData);
   return (
-    <Page title={title} nav="close">
+    <PageFrame title={title} nav="close">
       <Loaded query={{ ...query, data: undefined }}>{() => null}</Loaded>
-    </Page>
+    </PageFrame>
   );
 }

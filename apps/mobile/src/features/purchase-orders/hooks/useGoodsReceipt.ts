@@ -1,7 +1,7 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { outstandingQty, type OrderLine, type PurchaseOrder } from '@payables/domain';
 import { useFieldArray, useForm, useWatch } from 'react-hook-form';
-import { toast } from '@/components';
+import { flash } from '@/components';
 import { showFailure, useKeptForm, useQueued } from '@/data';
 import { useLeaving } from '@/navigation/useLeaving';
 import { blankLines, goodsFormSchema, toGoodsReceiptBody, type Direction, type GoodsForm } from '../goodsForm';
@@ -40,14 +40,14 @@ export function useGoodsReceipt(order: PurchaseOrder) {
         })
         .then(
           (recorded) => {
-            if (recorded) toast.success(isReturn ? 'Return recorded' : 'Delivery recorded');
+            if (recorded) flash.success(isReturn ? 'Return recorded' : 'Delivery recorded');
             leave();
           },
           (error: unknown) => showFailure(error, setError),
         ),
     ({ lines }) => {
       const aboutAll = lines?.root?.message ?? lines?.message;
-      if (aboutAll) toast.error(aboutAll);
+      if (aboutAll) flash.error(aboutAll);
     },
   );
 

@@ -1,7 +1,7 @@
 import { can, isFulfilled, type Action } from '@payables/domain';
 import { router, useLocalSearchParams } from 'expo-router';
 import { useState } from 'react';
-import { toast } from '@/components';
+import { flash } from '@/components';
 import { hasReason, shareDownload, showFailure, useMe } from '@/data';
 import { useEndOrderMutation, useOrderQuery } from '@/data/endpoints/orders';
 
@@ -22,7 +22,7 @@ export function useOrder() {
     if (error && hasReason(error, 'has_activity')) setAsking('close');
     if (!data) return showFailure(error);
     setAsking(undefined);
-    toast.success(`${data.number} ${data.status}`);
+    flash.success(`${data.number} ${data.status}`);
   };
 
   return {

@@ -1,14 +1,14 @@
-import { toast } from '@/components';
+import { flash } from '@/components';
 import { showFailure } from '@/data';
 import { useAnswerProposalMutation } from '@/data/endpoints/orders';
-import { formatDate } from '@/format';
+import { formatFullDate } from '@/format';
 
 export function useProposal(id: string) {
   const [send, { isLoading, originalArgs }] = useAnswerProposalMutation();
   const answer = async (date: string, accept: boolean) => {
     const { data, error } = await send({ id, date, accept });
     if (!data) return showFailure(error);
-    toast.success(`Delivery ${accept ? 'moved to' : 'stays on'} ${formatDate(data.deliveryDate)}`);
+    flash.success(`Delivery ${accept ? 'moved to' : 'stays on'} ${formatFullDate(data.deliveryDate)}`);
   };
   return { running: isLoading && (originalArgs?.accept ? 'accept' : 'keep'), answer };
 }

@@ -1,6 +1,6 @@
 import type { PurchaseOrder } from '@payables/domain';
 import { useState } from 'react';
-import { toast } from '@/components';
+import { flash } from '@/components';
 import { showFailure } from '@/data';
 import { useChangePortalLinkMutation, useOrderQuery } from '@/data/endpoints/orders';
 
@@ -21,8 +21,8 @@ export function useSending({ id, sending }: PurchaseOrder) {
     if (!data) return showFailure(error);
     setAsking(undefined);
     const mail = data.sending?.mail;
-    if (step === 'revoke-link') toast.success('Link revoked');
-    else toast.success(mail ? `Sending to ${mail.to}` : 'Link ready');
+    if (step === 'revoke-link') flash.success('Link revoked');
+    else flash.success(mail ? `Sending to ${mail.to}` : 'Link ready');
   };
   return { busy, asking, setAsking, send: () => take('send'), revoke: () => take('revoke-link') };
 }

@@ -11,7 +11,7 @@ import {
   LeaveGuard,
   Notice,
   NumberField,
-  Page,
+  PageFrame,
   Pair,
   Segments,
   TextField,
@@ -47,14 +47,14 @@ export function GoodsReceiptScreen() {
 
 function NotOpen({ order }: { order: PurchaseOrder }) {
   return (
-    <Page title={TITLE} nav="close">
+    <PageFrame title={TITLE} nav="close">
       <Empty
         icon={PackageX}
         title={`${order.number} is not open`}
         message="Goods can be received once a PO is approved, and until it is closed or cancelled."
         action={{ label: 'Open the PO', onPress: () => replaceWithRecord('purchase_order', order.id) }}
       />
-    </Page>
+    </PageFrame>
   );
 }
 
@@ -62,7 +62,7 @@ function GoodsReceiptForm({ order }: { order: PurchaseOrder }) {
   const { control, isReturn, ...form } = useGoodsReceipt(order);
   const saveLabel = isReturn ? 'Record return' : 'Record delivery';
   return (
-    <Page
+    <PageFrame
       title={TITLE}
       nav="close"
       footer={<Button label={saveLabel} size="footer" loading={form.saving} onPress={form.save} />}
@@ -134,7 +134,7 @@ function GoodsReceiptForm({ order }: { order: PurchaseOrder }) {
         />
       </Card>
       <LeaveGuard when={form.unsaved} />
-    </Page>
+    </PageFrame>
   );
 }
 

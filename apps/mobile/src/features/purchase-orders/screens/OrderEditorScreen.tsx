@@ -12,7 +12,7 @@ import {
   LeaveGuard,
   Notice,
   NumberField,
-  Page,
+  PageFrame,
   PickField,
   TextField,
   TotalBar,
@@ -53,7 +53,7 @@ function OrderEditor({ order, repeated }: { order?: PurchaseOrder; repeated?: Pu
     </>
   );
   return (
-    <Page title={editor.title} nav="close" footer={footer}>
+    <PageFrame title={editor.title} nav="close" footer={footer}>
       {isRevision && (
         <Notice
           title="A revision needs approval again"
@@ -106,7 +106,7 @@ function OrderEditor({ order, repeated }: { order?: PurchaseOrder; repeated?: Pu
         </Copy>
       )}
       <LeaveGuard when={editor.unsaved} />
-    </Page>
+    </PageFrame>
   );
 }
 

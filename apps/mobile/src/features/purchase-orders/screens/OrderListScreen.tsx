@@ -3,7 +3,7 @@ import { router } from 'expo-router';
 import ClipboardList from 'lucide-react-native/icons/clipboard-list';
 import SearchX from 'lucide-react-native/icons/search-x';
 import Store from 'lucide-react-native/icons/store';
-import { Chips, Fab, Page, PagedList, RoundButton, SearchField, type EmptyProps } from '@/components';
+import { Chips, Fab, PageFrame, PagedList, RoundButton, SearchBox, type EmptyProps } from '@/components';
 import { usePendingCards } from '@/features/outbox';
 import { OrderCard } from '../components/OrderCard';
 import { useOrderBrowser } from '../hooks/useOrderBrowser';
@@ -31,14 +31,14 @@ export function OrderListScreen() {
   const browser = useOrderBrowser();
   const pending = usePendingCards(['order', 'goodsReceipt']);
   return (
-    <Page
+    <PageFrame
       nav="tab"
       title="Purchase orders"
       scroll={false}
       actions={browser.canRaise && <RoundButton icon={Store} label="Vendors" onPress={() => router.push('/vendors')} />}
       header={
         <>
-          <SearchField label="Search by vendor or PO number" value={browser.search} onChange={browser.setSearch} />
+          <SearchBox label="Search by vendor or PO number" value={browser.search} onChange={browser.setSearch} />
           <Chips label="Status" options={browser.filters} value={browser.status} onChange={browser.setStatus} />
         </>
       }
@@ -51,6 +51,6 @@ export function OrderListScreen() {
         renderItem={(order) => <OrderCard order={order} today={browser.today} />}
         empty={emptyState(browser)}
       />
-    </Page>
+    </PageFrame>
   );
 }

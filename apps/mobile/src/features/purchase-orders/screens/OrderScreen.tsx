@@ -1,7 +1,7 @@
 import { isOpenOrder, type PurchaseOrder } from '@payables/domain';
 import ClipboardList from 'lucide-react-native/icons/clipboard-list';
 import Pencil from 'lucide-react-native/icons/pencil';
-import { Button, Loaded, Notice, Page, RecordHead, RoundButton } from '@/components';
+import { Button, Loaded, Notice, PageFrame, RecordHead, RoundButton } from '@/components';
 import {
   ActivitySection,
   ApprovalActions,
@@ -47,14 +47,14 @@ export function OrderScreen() {
   const order = page.query.data;
   const editLabel = order && isOpenOrder(order.status) ? 'Revise' : 'Edit';
   return (
-    <Page
+    <PageFrame
       title={order?.number ?? 'Purchase order'}
       onRefresh={page.query.refetch}
       actions={page.may('edit') && <RoundButton icon={Pencil} label={editLabel} onPress={page.edit} />}
       footer={order && footerOf(order, page)}
     >
       <Loaded query={page.query}>{(loaded) => <OrderView order={loaded} page={page} />}</Loaded>
-    </Page>
+    </PageFrame>
   );
 }
 

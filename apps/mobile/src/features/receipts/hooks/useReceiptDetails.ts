@@ -4,7 +4,7 @@ import { router } from 'expo-router';
 import { useState } from 'react';
 import { useForm, useFormState, useWatch } from 'react-hook-form';
 
-import { toast } from '@/components';
+import { flash } from '@/components';
 import { showFailure, useMe } from '@/data';
 import { useDeleteReceiptMutation, useUpdateReceiptMutation } from '@/data/endpoints/receipts';
 import { useLeaving } from '@/navigation/useLeaving';
@@ -36,7 +36,7 @@ export function useReceiptDetails({ id, merchant, amount, currency, date, paidBy
         amount: details.amount ?? null,
       });
       if (error) return showFailure(error, setError);
-      toast.success('Receipt saved');
+      flash.success('Receipt saved');
       leave(go);
     });
   const openExpense = () => router.replace({ pathname: '/expense/edit', params: { receiptId: id } });
@@ -54,7 +54,7 @@ export function useReceiptDetails({ id, merchant, amount, currency, date, paidBy
       const { error } = await remove(id);
       setConfirming(false);
       if (error) return showFailure(error);
-      toast.success('Receipt deleted');
+      flash.success('Receipt deleted');
       leave();
     },
   };

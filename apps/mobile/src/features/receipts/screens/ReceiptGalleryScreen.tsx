@@ -5,7 +5,7 @@ import ReceiptIcon from 'lucide-react-native/icons/receipt';
 import { useState } from 'react';
 import { useWindowDimensions } from 'react-native';
 
-import { Chips, Empty, Fab, Loaded, Page, Spinner, usePull } from '@/components';
+import { Chips, Empty, Fab, Loaded, PageFrame, Spinner, usePull } from '@/components';
 import type { ReceiptFilter } from '@/data/endpoints/receipts';
 import { size, space } from '@/theme';
 
@@ -33,7 +33,7 @@ export function ReceiptGalleryScreen() {
   const pull = usePull(query.refetch);
   const columns = Math.max(2, Math.floor(Math.min(useWindowDimensions().width, size.column) / TILE_WIDTH));
   return (
-    <Page
+    <PageFrame
       title="Receipts"
       nav="tab"
       shows={query.data}
@@ -64,6 +64,6 @@ export function ReceiptGalleryScreen() {
         ListFooterComponent={query.isFetchingNextPage ? <Spinner /> : null}
         onEndReached={() => query.hasNextPage && !query.isFetching && query.fetchNextPage()}
       />
-    </Page>
+    </PageFrame>
   );
 }

@@ -11,7 +11,7 @@ import {
   DateField,
   LeaveGuard,
   Loaded,
-  Page,
+  PageFrame,
   RoundButton,
   Row,
   SwitchField,
@@ -34,9 +34,9 @@ export function ReceiptScreen() {
   if (query.data?.userId === user.id) return <ReceiptDetails receipt={query.data} />;
   // A colleague's attachment can be looked at, but only they change it.
   return (
-    <Page title="Receipt">
+    <PageFrame title="Receipt">
       <Loaded query={query}>{({ fileKey }) => <DocumentView fileKeys={[fileKey]} />}</Loaded>
-    </Page>
+    </PageFrame>
   );
 }
 
@@ -44,7 +44,7 @@ function ReceiptDetails({ receipt }: { receipt: Receipt }) {
   const { control, ...details } = useReceiptDetails(receipt);
   const { linkedTo } = receipt;
   return (
-    <Page
+    <PageFrame
       title="Receipt"
       shows={receipt}
       actions={<RoundButton icon={Trash2} label="Delete receipt" onPress={() => details.setConfirming(true)} />}
@@ -86,6 +86,6 @@ function ReceiptDetails({ receipt }: { receipt: Receipt }) {
         onClose={() => details.setConfirming(false)}
       />
       <LeaveGuard when={details.hasUnsavedWork} />
-    </Page>
+    </PageFrame>
   );
 }

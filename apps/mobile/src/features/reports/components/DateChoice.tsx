@@ -6,7 +6,7 @@ import { useForm } from 'react-hook-form';
 import * as z from 'zod';
 import { Button, Copy, DateField, Segments, Sheet } from '@/components';
 import { useMe } from '@/data';
-import { formatDate, formatDay, formatMonth } from '@/format';
+import { formatFullDate, formatDay, formatMonth } from '@/format';
 import { describePeriod, periodsUpTo, type Period } from '../periods';
 
 type Dates = Record<string, string>;
@@ -56,7 +56,7 @@ function DateChoice({ dates, usual, caption }: { dates: Dates; usual: Record<str
 export function AsOfChoice({ asOf }: { asOf: string }) {
   const { today } = useMe().company;
   const usual = { Today: { asOf: today }, [formatDay(lastMonthEnd(today))]: { asOf: lastMonthEnd(today) } };
-  return <DateChoice dates={{ asOf }} usual={usual} caption={`As of ${formatDate(asOf)}`} />;
+  return <DateChoice dates={{ asOf }} usual={usual} caption={`As of ${formatFullDate(asOf)}`} />;
 }
 
 export function PeriodChoice({ period }: { period: Period }) {

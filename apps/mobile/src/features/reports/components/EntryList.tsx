@@ -5,7 +5,7 @@ import FileText from 'lucide-react-native/icons/file-text';
 import type { ReactElement } from 'react';
 import { PagedList, RecordCard, type PagedQuery } from '@/components';
 import { useMe } from '@/data';
-import { formatAmount, formatDate } from '@/format';
+import { formatAmount, formatFullDate } from '@/format';
 import { openRecord } from '@/navigation';
 import { billedAs } from '../wording';
 
@@ -30,7 +30,7 @@ export function EntryList({ query, header, isOfVendor }: Props) {
           icon={entry.paymentId ? Banknote : FileText}
           tone={entry.amount < 0 ? 'good' : 'neutral'}
           amount={formatAmount(entry.baseAmount, baseCurrency)}
-          date={`Recorded ${formatDate(entry.day)}`}
+          date={`Recorded ${formatFullDate(entry.day)}`}
           onPress={() =>
             entry.paymentId ? openRecord('payment', entry.paymentId) : openRecord('invoice', entry.invoiceId)
           }

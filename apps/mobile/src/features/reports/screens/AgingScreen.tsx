@@ -1,7 +1,7 @@
 import { AGE_LABELS, AGES, type Aging, type OpenItemsFilter } from '@payables/domain';
 import { router } from 'expo-router';
 import CheckCheck from 'lucide-react-native/icons/check-check';
-import { Page, PagedList } from '@/components';
+import { PageFrame, PagedList } from '@/components';
 import { useMe } from '@/data';
 import { useAgingQuery } from '@/data/endpoints/reports';
 import { AsOfChoice } from '../components/DateChoice';
@@ -22,7 +22,7 @@ export function AgingScreen() {
   const opening = (title: string, filter: OpenItemsFilter) => () =>
     router.push({ pathname: '/report/open-items', params: { title, asOf, ...filter } });
   return (
-    <Page
+    <PageFrame
       title="Aged payables"
       scroll={false}
       header={<AsOfChoice asOf={asOf} />}
@@ -59,6 +59,6 @@ export function AgingScreen() {
           message: 'An invoice counts from the day it is submitted until the day it is paid.',
         }}
       />
-    </Page>
+    </PageFrame>
   );
 }

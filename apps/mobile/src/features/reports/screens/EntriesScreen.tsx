@@ -1,6 +1,6 @@
 import type { EntriesFilter } from '@payables/domain';
 import { useLocalSearchParams } from 'expo-router';
-import { Copy, Page } from '@/components';
+import { Copy, PageFrame } from '@/components';
 import { useEntriesInfiniteQuery } from '@/data/endpoints/reports';
 import { EntryList } from '../components/EntryList';
 import { ExportButton } from '../components/ExportButton';
@@ -14,7 +14,7 @@ export function EntriesScreen() {
   const filter = { ...usePeriod(), vendorId, movement };
   const query = useEntriesInfiniteQuery(filter);
   return (
-    <Page
+    <PageFrame
       title={title}
       scroll={false}
       actions={<ExportButton name="entries" filter={filter} />}
@@ -28,6 +28,6 @@ export function EntriesScreen() {
       }
     >
       <EntryList isOfVendor={!!vendorId} query={query} />
-    </Page>
+    </PageFrame>
   );
 }

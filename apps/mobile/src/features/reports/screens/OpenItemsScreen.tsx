@@ -2,10 +2,10 @@ import { AGE_LABELS, type OpenItemsFilter } from '@payables/domain';
 import { useLocalSearchParams } from 'expo-router';
 import CheckCheck from 'lucide-react-native/icons/check-check';
 import FileText from 'lucide-react-native/icons/file-text';
-import { Page, PagedList, RecordCard } from '@/components';
+import { PageFrame, PagedList, RecordCard } from '@/components';
 import { useMe } from '@/data';
 import { useOpenItemsInfiniteQuery } from '@/data/endpoints/reports';
-import { formatAmount, formatDate, formatDay } from '@/format';
+import { formatAmount, formatFullDate, formatDay } from '@/format';
 import { openRecord } from '@/navigation';
 import { ExportButton } from '../components/ExportButton';
 import { FigureBar } from '../components/FigureBar';
@@ -19,7 +19,7 @@ export function OpenItemsScreen() {
   const { baseCurrency } = useMe().company;
   const query = useOpenItemsInfiniteQuery(filter);
   return (
-    <Page
+    <PageFrame
       title={title}
       scroll={false}
       header={<FigureBar label={formatDay(filter.asOf)} of={query.data?.pages[0]} />}
@@ -39,12 +39,12 @@ export function OpenItemsScreen() {
             icon={FileText}
             tone={AGE_TONES[item.age]}
             amount={formatAmount(item.baseAmount, baseCurrency)}
-            date={item.age === 'credit' ? formatDate(item.issueDate) : `Due ${formatDate(item.dueDate)}`}
+            date={item.age === 'credit' ? formatFullDate(item.issueDate) : `Due ${formatFullDate(item.dueDate)}`}
             onPress={() => openRecord('invoice', item.invoiceId)}
           />
         )}
         empty={{ icon: CheckCheck, title: 'Nothing open here', message: 'Go back and choose another line or date.' }}
       />
-    </Page>
+    </PageFrame>
   );
 }

@@ -6,7 +6,7 @@ import Hourglass from 'lucide-react-native/icons/hourglass';
 import List from 'lucide-react-native/icons/list';
 import PackageCheck from 'lucide-react-native/icons/package-check';
 import Store from 'lucide-react-native/icons/store';
-import { Card, Page, Row, Section } from '@/components';
+import { Card, PageFrame, Row, Section } from '@/components';
 import { PeriodChoice } from '../components/DateChoice';
 import { ExportButton } from '../components/ExportButton';
 import { usePeriod } from '../hooks/useReportDates';
@@ -32,7 +32,7 @@ const REPORTS = [
 export function ReportsScreen() {
   const period = usePeriod();
   return (
-    <Page title="Month end">
+    <PageFrame title="Month end">
       <Card variant="rows">
         {REPORTS.map(({ href, ...report }) => (
           <Row key={href} {...report} onPress={() => router.push(href)} />
@@ -55,6 +55,6 @@ export function ReportsScreen() {
           />
         </Card>
       </Section>
-    </Page>
+    </PageFrame>
   );
 }

@@ -1,4 +1,4 @@
-import { Copy, Loaded, Page } from '@/components';
+import { Copy, Loaded, PageFrame } from '@/components';
 import { useRollForwardQuery } from '@/data/endpoints/reports';
 import { PeriodChoice } from '../components/DateChoice';
 import { ExportButton } from '../components/ExportButton';
@@ -9,7 +9,7 @@ export function RollForwardScreen() {
   const period = usePeriod();
   const { currentData: data, error, refetch } = useRollForwardQuery(period);
   return (
-    <Page
+    <PageFrame
       title="Roll-forward"
       header={<PeriodChoice period={period} />}
       actions={<ExportButton name="roll-forward" filter={period} />}
@@ -20,6 +20,6 @@ export function RollForwardScreen() {
         Everything counts on the day it was recorded, so a period that has ended never changes. A void or a returned
         payment shows in the period when it happened.
       </Copy>
-    </Page>
+    </PageFrame>
   );
 }

@@ -1,7 +1,7 @@
-import type { PeriodFilter, Spend } from '@payables/domain';
+import type { ReportPeriodFilter, Spend } from '@payables/domain';
 import { router } from 'expo-router';
 import ChartBar from 'lucide-react-native/icons/chart-bar';
-import { Page, PagedList } from '@/components';
+import { PageFrame, PagedList } from '@/components';
 import { useMe } from '@/data';
 import { useSpendQuery } from '@/data/endpoints/reports';
 import { formatMonth } from '@/format';
@@ -20,10 +20,10 @@ export function SpendScreen() {
   const period = usePeriod('year');
   const { baseCurrency } = useMe().company;
   const { currentData: spend, error, refetch } = useSpendQuery(period);
-  const opening = (title: string, filter: PeriodFilter) => () =>
+  const opening = (title: string, filter: ReportPeriodFilter) => () =>
     router.push({ pathname: '/report/entries', params: { title, movement: 'spend', ...period, ...filter } });
   return (
-    <Page
+    <PageFrame
       title="Spend"
       scroll={false}
       header={<PeriodChoice period={period} />}
@@ -57,6 +57,6 @@ export function SpendScreen() {
         )}
         empty={{ icon: ChartBar, title: 'No spend in these dates', message: 'Invoices count by their issue date.' }}
       />
-    </Page>
+    </PageFrame>
   );
 }

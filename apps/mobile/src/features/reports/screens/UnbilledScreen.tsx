@@ -1,6 +1,6 @@
 import CheckCheck from 'lucide-react-native/icons/check-check';
 import PackageCheck from 'lucide-react-native/icons/package-check';
-import { Page, PagedList, RecordCard } from '@/components';
+import { PageFrame, PagedList, RecordCard } from '@/components';
 import { useMe } from '@/data';
 import { useUnbilledInfiniteQuery } from '@/data/endpoints/reports';
 import { formatAmount, formatQty } from '@/format';
@@ -16,7 +16,7 @@ export function UnbilledScreen() {
   const { baseCurrency } = useMe().company;
   const query = useUnbilledInfiniteQuery({ asOf });
   return (
-    <Page
+    <PageFrame
       title="Received, not invoiced"
       scroll={false}
       header={<AsOfChoice asOf={asOf} />}
@@ -43,6 +43,6 @@ export function UnbilledScreen() {
           message: 'Goods show here from the day they are received until their invoice is submitted.',
         }}
       />
-    </Page>
+    </PageFrame>
   );
 }

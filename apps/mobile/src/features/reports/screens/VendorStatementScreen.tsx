@@ -1,7 +1,7 @@
 import { router, useLocalSearchParams } from 'expo-router';
 import Store from 'lucide-react-native/icons/store';
 import { useForm } from 'react-hook-form';
-import { Empty, Page } from '@/components';
+import { Empty, PageFrame } from '@/components';
 import { useEntriesInfiniteQuery, useRollForwardQuery } from '@/data/endpoints/reports';
 import { VendorField } from '@/features/vendors';
 import { PeriodChoice } from '../components/DateChoice';
@@ -18,7 +18,7 @@ export function VendorStatementScreen() {
   const { currentData: report } = useRollForwardQuery(filter, when);
   const entries = useEntriesInfiniteQuery(filter, when);
   return (
-    <Page
+    <PageFrame
       title="Vendor statement"
       scroll={false}
       actions={!!vendorId && <ExportButton name="entries" filter={filter} />}
@@ -38,6 +38,6 @@ export function VendorStatementScreen() {
       ) : (
         <Empty icon={Store} title="Choose a vendor" message="Then set their own statement beside this one." />
       )}
-    </Page>
+    </PageFrame>
   );
 }

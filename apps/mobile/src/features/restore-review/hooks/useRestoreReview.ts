@@ -1,6 +1,6 @@
 import { can } from '@payables/domain';
 import { useState } from 'react';
-import { toast } from '@/components';
+import { flash } from '@/components';
 import { useMe } from '@/data';
 import {
   usePaymentsInFlightInfiniteQuery,
@@ -18,7 +18,7 @@ export function useRestoreReview() {
     const { error } = await resumeSending({ pin });
     if (error) return error;
     setAsksPin(false);
-    toast.success('Sending has resumed.');
+    flash.success('Sending has resumed.');
   }
   const mayResume = pays && !!review.data?.restoredFrom && !!payments.data;
   return { review, payments, mayResume, asksPin, setAsksPin, resume };

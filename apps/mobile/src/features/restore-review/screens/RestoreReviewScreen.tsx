@@ -2,9 +2,9 @@ import type { Payment } from '@payables/domain';
 import Banknote from 'lucide-react-native/icons/banknote';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import { StyleSheet, View } from 'react-native';
-import { Button, Card, Copy, Empty, Loaded, Page, PagedList, RecordCard, Sheet } from '@/components';
+import { Button, Card, Copy, Empty, Loaded, PageFrame, PagedList, RecordCard, Sheet } from '@/components';
 import { PinPad } from '@/features/payments';
-import { formatAmount, formatDate, formatDateTime } from '@/format';
+import { formatAmount, formatFullDate, formatDateTime } from '@/format';
 import { openRecord } from '@/navigation';
 import { space } from '@/theme';
 import { useRestoreReview } from '../hooks/useRestoreReview';
@@ -43,7 +43,7 @@ const paymentCard = ({ id, payeeName, payeeAccount, providerRef, amount, currenc
     icon={Banknote}
     tone={providerRef ? 'info' : 'waiting'}
     amount={formatAmount(amount, currency)}
-    date={formatDate(payDate)}
+    date={formatFullDate(payDate)}
     onPress={() => openRecord('payment', id)}
   />
 );
@@ -51,7 +51,7 @@ const paymentCard = ({ id, payeeName, payeeAccount, providerRef, amount, currenc
 export function RestoreReviewScreen() {
   const { review, payments, mayResume, asksPin, setAsksPin, resume } = useRestoreReview();
   return (
-    <Page
+    <PageFrame
       title="Payments in flight"
       scroll={false}
       footer={mayResume && <Button label="Resume sending" size="footer" onPress={() => setAsksPin(true)} />}
@@ -80,7 +80,7 @@ export function RestoreReviewScreen() {
           onPin={resume}
         />
       </Sheet>
-    </Page>
+    </PageFrame>
   );
 }
 

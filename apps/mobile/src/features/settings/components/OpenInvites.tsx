@@ -2,7 +2,7 @@ import type { OpenInvite } from '@payables/domain';
 import { router } from 'expo-router';
 import MailPlus from 'lucide-react-native/icons/mail-plus';
 import { useState } from 'react';
-import { Button, Card, Copy, MailRow, Row, Section, Sheet, toast } from '@/components';
+import { Button, Card, Copy, MailRow, Row, Section, Sheet, flash } from '@/components';
 import { showFailure, useMe } from '@/data';
 import { useOpenInvitesQuery, useRevokeInviteMutation } from '@/data/endpoints/company';
 import { formatDay } from '@/format';
@@ -21,7 +21,7 @@ export function OpenInvites() {
   const revoke = async ({ id }: OpenInvite) => {
     await revokeInvite({ companyId, id })
       .unwrap()
-      .then(() => toast.success('Invite revoked'), showFailure);
+      .then(() => flash.success('Invite revoked'), showFailure);
     close();
   };
   const inviteAgain = ({ email, role, approvalLimit }: OpenInvite) => {

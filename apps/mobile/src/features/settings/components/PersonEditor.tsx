@@ -8,7 +8,7 @@ import {
   LinkCard,
   Notice,
   NumberField,
-  Page,
+  PageFrame,
   Pair,
   PickField,
   Section,
@@ -19,7 +19,7 @@ import { ROLE_CHOICES } from '../people';
 export function PersonEditor({ person }: { person: User }) {
   const page = usePerson(person);
   return (
-    <Page
+    <PageFrame
       title={person.name}
       footer={<Button label="Save changes" size="footer" loading={page.saving} onPress={page.save} />}
     >
@@ -60,6 +60,6 @@ export function PersonEditor({ person }: { person: User }) {
         onClose={() => page.setConfirming(false)}
       />
       <LeaveGuard when={page.unsaved} />
-    </Page>
+    </PageFrame>
   );
 }

@@ -3,7 +3,7 @@ import { amountFigure, MAX_TOTAL, percentFigure, type Company } from '@payables/
 import { useState } from 'react';
 import { useForm, useWatch } from 'react-hook-form';
 import * as z from 'zod';
-import { toast } from '@/components';
+import { flash } from '@/components';
 import { showFailure, useMe } from '@/data';
 import { useMembersQuery, useUpdateCompanyMutation } from '@/data/endpoints/company';
 import { parseTypedNumber } from '@/format';
@@ -71,7 +71,7 @@ export function useApprovalRules() {
       const { data, error } = await updateCompany({ id: company.id, ...rules });
       if (!data) return showFailure(error, setError);
       reset(rulesOf(data));
-      toast.success('Rules saved');
+      flash.success('Rules saved');
     }),
   };
 }

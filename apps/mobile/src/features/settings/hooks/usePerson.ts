@@ -2,7 +2,7 @@ import { zodResolver } from '@hookform/resolvers/zod';
 import { inviteBody, type User } from '@payables/domain';
 import { useState } from 'react';
 import { useForm, useWatch } from 'react-hook-form';
-import { toast } from '@/components';
+import { flash } from '@/components';
 import { showFailure } from '@/data';
 import { useCreateResetLinkMutation, useUpdateMemberMutation } from '@/data/endpoints/company';
 import { useLeaving } from '@/navigation/useLeaving';
@@ -33,7 +33,7 @@ export function usePerson(person: User) {
       const approvalLimit = limitField ? (values.approvalLimit ?? null) : null;
       const { error } = await updateMember({ id: person.id, role: values.role, approvalLimit });
       if (error) return showFailure(error, setError);
-      toast.success('Changes saved');
+      flash.success('Changes saved');
       leave();
     }),
     confirming,
@@ -42,7 +42,7 @@ export function usePerson(person: User) {
       const { error } = await updateMember({ id: person.id, active });
       if (error) return showFailure(error);
       setConfirming(false);
-      toast.success(active ? `${person.name} can sign in again` : `${person.name} is deactivated`);
+      flash.success(active ? `${person.name} can sign in again` : `${person.name} is deactivated`);
     },
     link: resetLink.data,
     creatingLink: resetLink.isLoading,

@@ -1,7 +1,7 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { changePasswordBody, profileBody } from '@payables/domain';
 import { useForm } from 'react-hook-form';
-import { toast } from '@/components';
+import { flash } from '@/components';
 import { showFailure, useMe } from '@/data';
 import { useChangePasswordMutation, useUpdateProfileMutation } from '@/data/endpoints/account';
 
@@ -17,7 +17,7 @@ export function useNameForm() {
   const save = handleSubmit(async (values) => {
     const { error } = await updateProfile(values);
     if (error) return showFailure(error, setError);
-    toast.success('Name saved');
+    flash.success('Name saved');
   });
   return { control, email: user.email, saving: isLoading, save };
 }
@@ -32,7 +32,7 @@ export function usePasswordForm() {
     const { error } = await changePassword(values);
     if (error) return showFailure(error, setError);
     reset();
-    toast.success('Password changed');
+    flash.success('Password changed');
   });
   return { control, saving: isLoading, save };
 }

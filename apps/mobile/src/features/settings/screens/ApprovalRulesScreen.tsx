@@ -1,4 +1,4 @@
-import { Button, Card, Copy, Input, LeaveGuard, Loaded, NumberField, Page, Section } from '@/components';
+import { Button, Card, Copy, Input, LeaveGuard, Loaded, NumberField, PageFrame, Section } from '@/components';
 import { forRole } from '../components/forRole';
 import { RouteSteps } from '../components/RouteSteps';
 import { useApprovalRules } from '../hooks/useApprovalRules';
@@ -7,7 +7,10 @@ function ApprovalRulesPage() {
   const { control, currency, members, sample, setSample, sampleError, steps, unsaved, saving, save } =
     useApprovalRules();
   return (
-    <Page title="Approval rules" footer={<Button label="Save rules" size="footer" loading={saving} onPress={save} />}>
+    <PageFrame
+      title="Approval rules"
+      footer={<Button label="Save rules" size="footer" loading={saving} onPress={save} />}
+    >
       <Section title={`Limits by role (${currency})`}>
         <Card variant="form">
           <Copy variant="small" muted>
@@ -56,7 +59,7 @@ function ApprovalRulesPage() {
         </Card>
       </Section>
       <LeaveGuard when={unsaved} />
-    </Page>
+    </PageFrame>
   );
 }
 

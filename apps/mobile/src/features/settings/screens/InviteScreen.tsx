@@ -1,4 +1,4 @@
-import { Button, Card, LinkCard, Notice, NumberField, Page, PickField, TextField } from '@/components';
+import { Button, Card, LinkCard, Notice, NumberField, PageFrame, PickField, TextField } from '@/components';
 import { forRole } from '../components/forRole';
 import { useInvite } from '../hooks/useInvite';
 
@@ -6,15 +6,15 @@ function InvitePage() {
   const { control, sendsMail, roles, roleHint, limitField, link, recipient, saving, save, startOver } = useInvite();
   if (link) {
     return (
-      <Page title="Invite ready">
+      <PageFrame title="Invite ready">
         {sendsMail && <Notice tone="good" message={`An email with this link is on its way to ${recipient}.`} />}
         <LinkCard label="Invite link" recipient={recipient} link={link} />
         <Button label="Invite someone else" variant="text" onPress={startOver} />
-      </Page>
+      </PageFrame>
     );
   }
   return (
-    <Page
+    <PageFrame
       title="Invite someone"
       footer={
         <Button
@@ -38,7 +38,7 @@ function InvitePage() {
         <PickField control={control} name="role" label="Role" hint={roleHint} options={roles} />
         {limitField && <NumberField control={control} name="approvalLimit" {...limitField} />}
       </Card>
-    </Page>
+    </PageFrame>
   );
 }
 

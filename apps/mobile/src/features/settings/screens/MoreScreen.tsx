@@ -1,14 +1,14 @@
 import { router } from 'expo-router';
 import LogOut from 'lucide-react-native/icons/log-out';
 import { View } from 'react-native';
-import { Card, Copy, Page, Row, Section } from '@/components';
+import { Card, Copy, PageFrame, Row, Section } from '@/components';
 import { SignOutButton } from '@/features/outbox';
 import { useMoreMenu } from '../hooks/useMoreMenu';
 
 export function MoreScreen() {
   const { name, standing, groups } = useMoreMenu();
   return (
-    <Page title="More" nav="tab">
+    <PageFrame title="More" nav="tab">
       <View>
         <Copy variant="strong">{name}</Copy>
         <Copy variant="small" muted>
@@ -25,6 +25,6 @@ export function MoreScreen() {
         </Section>
       ))}
       <SignOutButton label="Sign out" icon={LogOut} variant="outlined" />
-    </Page>
+    </PageFrame>
   );
 }

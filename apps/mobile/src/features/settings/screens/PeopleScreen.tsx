@@ -2,7 +2,7 @@ import UserPlus from 'lucide-react-native/icons/user-plus';
 import UserRound from 'lucide-react-native/icons/user-round';
 import Users from 'lucide-react-native/icons/users';
 import { View } from 'react-native';
-import { Button, Card, Page, PagedList, Pill, Row, SearchField } from '@/components';
+import { Button, Card, PageFrame, PagedList, Pill, Row, SearchBox } from '@/components';
 import { forRole } from '../components/forRole';
 import { OpenInvites } from '../components/OpenInvites';
 import { usePeople } from '../hooks/usePeople';
@@ -10,10 +10,10 @@ import { usePeople } from '../hooks/usePeople';
 function PeoplePage() {
   const { list, search, setSearch, invite } = usePeople();
   return (
-    <Page
+    <PageFrame
       title="People"
       scroll={false}
-      header={<SearchField label="Search people" value={search} onChange={setSearch} />}
+      header={<SearchBox label="Search people" value={search} onChange={setSearch} />}
       footer={<Button label="Invite someone" icon={UserPlus} size="footer" onPress={invite} />}
     >
       <PagedList
@@ -38,7 +38,7 @@ function PeoplePage() {
           </Card>
         )}
       />
-    </Page>
+    </PageFrame>
   );
 }
 

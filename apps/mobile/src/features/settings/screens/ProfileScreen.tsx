@@ -1,11 +1,11 @@
-import { Button, Card, Page, Pair, Section, TextField } from '@/components';
+import { Button, Card, PageFrame, Pair, Section, TextField } from '@/components';
 import { useNameForm, usePasswordForm } from '../hooks/useProfile';
 
 export function ProfileScreen() {
   const name = useNameForm();
   const password = usePasswordForm();
   return (
-    <Page title="Profile">
+    <PageFrame title="Profile">
       <Card variant="form">
         <Pair label="Email" value={name.email} />
         <TextField control={name.control} name="name" label="Your name" autoComplete="name" autoCapitalize="words" />
@@ -33,6 +33,6 @@ export function ProfileScreen() {
           <Button label="Change password" variant="outlined" loading={password.saving} onPress={password.save} />
         </Card>
       </Section>
-    </Page>
+    </PageFrame>
   );
 }

@@ -3,7 +3,7 @@ import * as SplashScreen from 'expo-splash-screen';
 import { useEffect } from 'react';
 import { ToastHost } from '@/components';
 import { DataProvider, useSessionState } from '@/data';
-import { LockScreen, useAppLock } from '@/features/app-lock';
+import { LockScreen, useDeviceLock } from '@/features/app-lock';
 import { OutboxStrip } from '@/features/outbox';
 import { MemberWork } from '../components/MemberWork';
 import { Themed } from '../components/Themed';
@@ -28,7 +28,7 @@ export function RootLayout() {
 
 function GuardedStack() {
   const session = useSessionState();
-  const lock = useAppLock();
+  const lock = useDeviceLock();
   const ready = useFontsReady() && session !== 'loading' && lock.loaded;
   usePageLink(session);
   useEffect(() => {

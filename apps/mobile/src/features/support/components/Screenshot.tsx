@@ -1,7 +1,7 @@
 import { Image } from 'expo-image';
 import { useState } from 'react';
 import { Modal, StyleSheet } from 'react-native';
-import { Button, Page, Tap } from '@/components';
+import { Button, PageFrame, Tap } from '@/components';
 import { useFileSource } from '@/data/media';
 import { radius } from '@/theme';
 
@@ -21,9 +21,9 @@ export function Screenshot({ ticketId, fileKey }: { ticketId: string; fileKey: s
       </Tap>
       {open && (
         <Modal statusBarTranslucent navigationBarTranslucent aria-label="Screenshot" onRequestClose={close}>
-          <Page title="Screenshot" nav="close" onBack={close} scroll={false}>
+          <PageFrame title="Screenshot" nav="close" onBack={close} scroll={false}>
             <Image source={source} alt="Screenshot" contentFit="contain" style={styles.whole} />
-          </Page>
+          </PageFrame>
         </Modal>
       )}
     </>

@@ -2,7 +2,7 @@ import { zodResolver } from '@hookform/resolvers/zod';
 import { ticketBody, type TicketBody } from '@payables/domain';
 import { useState } from 'react';
 import { useForm } from 'react-hook-form';
-import { toast } from '@/components';
+import { flash } from '@/components';
 import { showFailure, useKeptForm } from '@/data';
 import { useOpenTicketMutation } from '@/data/endpoints/tickets';
 import { useLeaving } from '@/navigation/useLeaving';
@@ -19,10 +19,10 @@ export function useNewTicket() {
   useKeptForm(form, { pathname: '/ticket/new', title: 'New ticket', unsaved });
 
   const send = form.handleSubmit(async (values) => {
-    if (awaitsScreenshot) return toast.error('The screenshot has not gone up yet.');
+    if (awaitsScreenshot) return flash.error('The screenshot has not gone up yet.');
     const { error } = await openTicket(values);
     if (error) return showFailure(error, form.setError);
-    toast.success('Ticket sent');
+    flash.success('Ticket sent');
     leave();
   });
 

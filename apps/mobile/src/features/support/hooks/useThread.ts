@@ -1,7 +1,7 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { ticketReplyBody, type TicketReplyBody } from '@payables/domain';
 import { useForm } from 'react-hook-form';
-import { toast } from '@/components';
+import { flash } from '@/components';
 import { showFailure, useMe } from '@/data';
 import { useReplyToTicketMutation, useResolveTicketMutation, useTicketQuery } from '@/data/endpoints/tickets';
 import { deskPolling } from './useTickets';
@@ -22,7 +22,7 @@ export function useThread(id: string) {
   const resolve = async () => {
     const { error } = await resolveTicket(id);
     if (error) showFailure(error);
-    else toast.success('Ticket resolved');
+    else flash.success('Ticket resolved');
   };
 
   return {

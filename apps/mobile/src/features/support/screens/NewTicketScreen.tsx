@@ -1,11 +1,11 @@
-import { Button, Card, Copy, LeaveGuard, Page, TextField } from '@/components';
+import { Button, Card, Copy, LeaveGuard, PageFrame, TextField } from '@/components';
 import { PhotoField } from '@/features/capture';
 import { useNewTicket } from '../hooks/useNewTicket';
 
 export function NewTicketScreen() {
   const { control, unsaved, sending, send, setAwaitsScreenshot } = useNewTicket();
   return (
-    <Page
+    <PageFrame
       title="New ticket"
       nav="close"
       footer={<Button label="Send ticket" size="footer" loading={sending} onPress={send} />}
@@ -24,6 +24,6 @@ export function NewTicketScreen() {
         Support sees this ticket, your name and your company’s name, but none of your records.
       </Copy>
       <LeaveGuard when={unsaved} />
-    </Page>
+    </PageFrame>
   );
 }

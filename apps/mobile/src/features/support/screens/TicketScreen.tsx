@@ -1,6 +1,6 @@
 import { useLocalSearchParams } from 'expo-router';
 import { StyleSheet, View } from 'react-native';
-import { Button, Card, Copy, LeaveGuard, Loaded, Page, Pill, TextField } from '@/components';
+import { Button, Card, Copy, LeaveGuard, Loaded, PageFrame, Pill, TextField } from '@/components';
 import { space } from '@/theme';
 import { Message } from '../components/Message';
 import { useThread } from '../hooks/useThread';
@@ -10,7 +10,7 @@ export function TicketScreen() {
   const { id } = useLocalSearchParams<{ id: string }>();
   const { isOperator, query, control, ...thread } = useThread(id);
   return (
-    <Page title="Ticket" onRefresh={query.refetch}>
+    <PageFrame title="Ticket" onRefresh={query.refetch}>
       <Loaded query={query}>
         {(ticket) => (
           <>
@@ -39,7 +39,7 @@ export function TicketScreen() {
         )}
       </Loaded>
       <LeaveGuard when={thread.unsent} />
-    </Page>
+    </PageFrame>
   );
 }
 

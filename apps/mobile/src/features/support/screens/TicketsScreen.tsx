@@ -1,7 +1,7 @@
 import type { Ticket, TicketStatus } from '@payables/domain';
 import { router } from 'expo-router';
 import LifeBuoy from 'lucide-react-native/icons/life-buoy';
-import { Chips, Fab, Page, PagedList } from '@/components';
+import { Chips, Fab, PageFrame, PagedList } from '@/components';
 import { TicketCard } from '../components/TicketCard';
 import { useTickets } from '../hooks/useTickets';
 import { statusPill } from '../ticketLook';
@@ -14,7 +14,7 @@ const noneRaised = { title: 'No tickets yet', message: 'Tap + to ask a question 
 export function TicketsScreen() {
   const { isOperator, status, setStatus, query } = useTickets();
   return (
-    <Page
+    <PageFrame
       title={isOperator ? 'Support desk' : 'Support'}
       scroll={false}
       header={isOperator ? <Chips label="Status" options={filters} value={status} onChange={setStatus} /> : undefined}
@@ -25,6 +25,6 @@ export function TicketsScreen() {
         renderItem={(ticket) => <TicketCard ticket={ticket} isOperator={isOperator} />}
         empty={{ icon: LifeBuoy, ...(isOperator ? emptyDesk : noneRaised) }}
       />
-    </Page>
+    </PageFrame>
   );
 }

@@ -4,7 +4,7 @@ import Plus from 'lucide-react-native/icons/plus';
 import { useState } from 'react';
 import { useController, type FieldValues } from 'react-hook-form';
 import { View } from 'react-native';
-import { Button, Card, Copy, Loaded, PickBox, Row, SearchField, Sheet, type FormField } from '@/components';
+import { Button, Card, Copy, Loaded, PickBox, Row, SearchBox, Sheet, type FormField } from '@/components';
 import { useVendorQuery } from '@/data/endpoints/vendors';
 import { usePalette } from '@/theme';
 import { useVendorChoice } from '../hooks/useVendorChoice';
@@ -70,7 +70,7 @@ function VendorSheet({ chosenId, onClose, ...options }: SheetProps) {
       visible
       title="Choose a vendor"
       onClose={onClose}
-      header={<SearchField label="Search or add a vendor" value={search} onChange={setSearch} />}
+      header={<SearchBox label="Search or add a vendor" value={search} onChange={setSearch} />}
     >
       {!!newName && vendors.length === 0 && <TwinNotice name={newName} onChoose={setSearch} />}
       {!!newName && <Button label={`Add “${newName}”`} icon={Plus} variant="outlined" loading={adding} onPress={add} />}

@@ -1,6 +1,6 @@
 import { can, type Vendor } from '@payables/domain';
 import { useState } from 'react';
-import { toast } from '@/components';
+import { flash } from '@/components';
 import { showFailure, useMe } from '@/data';
 import { useMembersQuery } from '@/data/endpoints/company';
 import { useSettleBankChangeMutation } from '@/data/endpoints/vendors';
@@ -19,7 +19,7 @@ export function useBankChange({ id, bankChange }: Vendor) {
     const { error } = await settle({ id, note, ...asked });
     if (error) return showFailure(error);
     setAsked(undefined);
-    toast.success(asked.decision === 'confirm' ? 'Bank details confirmed' : 'Change declined');
+    flash.success(asked.decision === 'confirm' ? 'Bank details confirmed' : 'Change declined');
   };
   return {
     author: isMine ? 'you' : (members?.find((member) => member.id === bankChange?.requestedBy)?.name ?? 'a colleague'),

@@ -1,6 +1,6 @@
 import type { Vendor } from '@payables/domain';
 import { useState } from 'react';
-import { toast } from '@/components';
+import { flash } from '@/components';
 import { showFailure } from '@/data';
 import { useUpdateVendorMutation } from '@/data/endpoints/vendors';
 
@@ -11,7 +11,7 @@ export function useBankRemoval({ id }: Vendor) {
     const { error } = await updateVendor({ id, bankCode: null, accountNumber: null });
     if (error) return showFailure(error);
     setVisible(false);
-    toast.success('Bank details removed');
+    flash.success('Bank details removed');
   };
   return { visible, loading: isLoading, ask: () => setVisible(true), onConfirm, onClose: () => setVisible(false) };
 }

@@ -1,7 +1,7 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import type { Vendor } from '@payables/domain';
 import { useForm, useWatch } from 'react-hook-form';
-import { toast } from '@/components';
+import { flash } from '@/components';
 import { showFailure, useMe } from '@/data';
 import { useCreateVendorMutation, useUpdateVendorMutation } from '@/data/endpoints/vendors';
 import { useLeaving } from '@/navigation/useLeaving';
@@ -22,7 +22,7 @@ export function useVendorEditor(vendor: Vendor | undefined) {
     try {
       const saved = await (vendor ? updateVendor({ id: vendor.id, ...body }) : createVendor(body)).unwrap();
       const waits = saved.bankChange && body.accountNumber;
-      toast.success(waits ? 'Saved. The bank details wait for a second person.' : 'Vendor saved');
+      flash.success(waits ? 'Saved. The bank details wait for a second person.' : 'Vendor saved');
       leave();
     } catch (error) {
       showFailure(error, setError);

@@ -1,4 +1,4 @@
-import { toast } from '@/components';
+import { flash } from '@/components';
 import { showFailure, toFailure } from '@/data';
 import { useSendVendorListMutation } from '@/data/endpoints/vendors';
 import { formatCount } from '@/format';
@@ -23,7 +23,7 @@ export function useVendorImport() {
       if (!file) return;
       const { data, error } = await save({ step: 'import', file });
       if (error) return showFailure(error);
-      toast.success(`${formatCount(data.imported, 'vendor')} imported`);
+      flash.success(`${formatCount(data.imported, 'vendor')} imported`);
       goBack();
     },
   };

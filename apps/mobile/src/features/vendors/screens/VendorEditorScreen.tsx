@@ -7,7 +7,7 @@ import {
   LeaveGuard,
   Loaded,
   NumberField,
-  Page,
+  PageFrame,
   PickField,
   Section,
   SwitchField,
@@ -30,16 +30,16 @@ export function VendorEditorScreen() {
   const settled = useSettled(query);
   if (!id || (settled && query.currentData)) return <VendorEditor key={id} vendor={query.currentData} />;
   return (
-    <Page title="Vendor" nav="close">
+    <PageFrame title="Vendor" nav="close">
       <Loaded query={{ ...query, data: undefined }}>{() => null}</Loaded>
-    </Page>
+    </PageFrame>
   );
 }
 
 function VendorEditor({ vendor }: { vendor?: Vendor }) {
   const { control, typed, unsaved, save, saving } = useVendorEditor(vendor);
   return (
-    <Page
+    <PageFrame
       title={vendor?.name ?? 'New vendor'}
       nav="close"
       footer={<Button label="Save vendor" size="footer" loading={saving} onPress={save} />}
@@ -87,7 +87,7 @@ function VendorEditor({ vendor }: { vendor?: Vendor }) {
       </Section>
       <BankSection vendor={vendor} control={control} />
       <LeaveGuard when={unsaved} />
-    </Page>
+    </PageFrame>
   );
 }
 

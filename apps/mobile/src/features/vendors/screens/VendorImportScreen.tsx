@@ -1,12 +1,12 @@
 import { DEFAULT_TERMS } from '@payables/domain';
-import { Button, Card, Copy, ImportSummary, Notice, Page, Row } from '@/components';
+import { Button, Card, Copy, ImportSummary, Notice, PageFrame, Row } from '@/components';
 import { useVendorImport } from '../hooks/useVendorImport';
 import { describeTerms } from '../vendorForm';
 
 export function VendorImportScreen() {
   const { fileName, result, problem, reading, saving, chooseFile, confirm } = useVendorImport();
   return (
-    <Page
+    <PageFrame
       title="Import vendors"
       nav="close"
       footer={!!result?.imported && <Button label="Import" size="footer" loading={saving} onPress={confirm} />}
@@ -40,6 +40,6 @@ export function VendorImportScreen() {
           </Card>
         </ImportSummary>
       )}
-    </Page>
+    </PageFrame>
   );
 }

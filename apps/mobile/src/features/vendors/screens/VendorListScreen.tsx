@@ -3,7 +3,7 @@ import { router } from 'expo-router';
 import FileUp from 'lucide-react-native/icons/file-up';
 import ShieldAlert from 'lucide-react-native/icons/shield-alert';
 import Store from 'lucide-react-native/icons/store';
-import { Card, Fab, Page, PagedList, RoundButton, Row, SearchField } from '@/components';
+import { Card, Fab, PageFrame, PagedList, RoundButton, Row, SearchBox } from '@/components';
 import { useVendorSearch } from '../hooks/useVendorSearch';
 import { describeTerms } from '../vendorForm';
 
@@ -27,11 +27,11 @@ function VendorRow({ vendor }: { vendor: Vendor }) {
 export function VendorListScreen() {
   const { search, setSearch, query } = useVendorSearch();
   return (
-    <Page
+    <PageFrame
       title="Vendors"
       scroll={false}
       actions={<RoundButton icon={FileUp} label="Import vendors" onPress={() => router.push('/vendor/import')} />}
-      header={<SearchField label="Search vendors" value={search} onChange={setSearch} />}
+      header={<SearchBox label="Search vendors" value={search} onChange={setSearch} />}
       fab={<Fab label="New vendor" onPress={addVendor} />}
     >
       <PagedList<Vendor>
@@ -44,6 +44,6 @@ export function VendorListScreen() {
           action: { label: 'Add a vendor', onPress: addVendor },
         }}
       />
-    </Page>
+    </PageFrame>
   );
 }

@@ -1,13 +1,13 @@
 import { beforeAll, expect, test } from 'vitest';
 import { firstAccountLink } from '#features/accounts';
-import { PASSWORD, Person, signUp, useServer } from '#testing';
+import { PASSWORD, Colleague, signUp, useServer } from '#testing';
 
 const server = useServer({ OPEN_SIGN_UP: 'false' });
 let founder;
 let firstToken;
 let invitesPath;
 
-const attempt = (path, body) => new Person(server.url).try('POST', path, body);
+const attempt = (path, body) => new Colleague(server.url).try('POST', path, body);
 const join = (email, inviteToken, password = PASSWORD) =>
   attempt('/auth/sign-up', { email, password, name: 'Noor', inviteToken });
 const invite = async (email, fields = {}) =>

@@ -2,7 +2,7 @@
 import { once } from 'node:events';
 import { request } from 'node:http';
 import { expect, test, vi } from 'vitest';
-import { Firm, PASSWORD, Person, PIN, useServer } from '#testing';
+import { Firm, PASSWORD, Colleague, PIN, useServer } from '#testing';
 
 const server = useServer({}, { alone: true });
 
@@ -52,7 +52,8 @@ test('a session that has ended changes no profile', async () => {
 
 test('no sign-in with the old password outlives a change of it', async () => {
   const { clerk } = await Firm.open(server.url);
-  const signIn = () => new Person(server.url).try('POST', '/auth/sign-in', { email: clerk.email, password: PASSWORD });
+  const signIn = () =>
+    new Colleague(server.url).try('POST', '/auth/sign-in', { email: clerk.email, password: PASSWORD });
   const sessions = [];
   const keepSigningIn = async () => {
     for (let answer; (answer = await signIn()).status === 200;) sessions.push(answer.body);
@@ -60,7 +61,7 @@ test('no sign-in with the old password outlives a change of it', async () => {
   const signingIn = Promise.all([keepSigningIn(), keepSigningIn(), keepSigningIn()]);
   await clerk.put('/me/password', { currentPassword: PASSWORD, password: 'slate-harbour-window-19' });
   await signingIn;
-  for (const session of sessions) expect((await new Person(server.url, session).try('GET', '/me')).status).toBe(401);
+  for (const session of sessions) expect((await new Colleague(server.url, session).try('GET', '/me')).status).toBe(401);
 });
 
 test("the reset links that were made under an admin's old password end with it", async () => {

@@ -1,13 +1,13 @@
 import { describe, expect, test } from 'vitest';
-import { PASSWORD, Person, signUp, useServer } from '#testing';
+import { PASSWORD, Colleague, signUp, useServer } from '#testing';
 
 const server = useServer();
 const MINUTE = 60_000;
 
-const attempt = (path, body) => new Person(server.url).try('POST', path, body);
+const attempt = (path, body) => new Colleague(server.url).try('POST', path, body);
 const signIn = (email, password = PASSWORD) => attempt('/auth/sign-in', { email, password });
 const refresh = ({ refreshToken }, attemptId?) => attempt('/auth/refresh', { refreshToken, attemptId });
-const isSignedIn = async (session) => (await new Person(server.url, session).try('GET', '/me')).status === 200;
+const isSignedIn = async (session) => (await new Colleague(server.url, session).try('GET', '/me')).status === 200;
 
 describe('signing in', () => {
   test('takes the email in any case, and shows no hash', async () => {

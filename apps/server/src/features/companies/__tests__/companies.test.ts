@@ -1,5 +1,5 @@
 import { beforeEach, describe, expect, test } from 'vitest';
-import { daysAfter, Firm, Person, signUp, useServer } from '#testing';
+import { daysAfter, Firm, Colleague, signUp, useServer } from '#testing';
 
 const server = useServer();
 let firm;
@@ -89,7 +89,7 @@ describe('people', () => {
   test('an invite ends with the role of whoever made it', async () => {
     const { token } = await firm.payer.post(`${companyPath}/invites`, { email: 'a@b.test', role: 'clerk' });
     await firm.admin.patch(`/users/${firm.payer.id}`, { role: 'employee' });
-    expect(await refusal(new Person(server.url), 'POST', '/auth/invite', { token })).toBe('422 invalid_link');
+    expect(await refusal(new Colleague(server.url), 'POST', '/auth/invite', { token })).toBe('422 invalid_link');
   });
 
   test('a newcomer with a fitting limit is given what waits', async () => {

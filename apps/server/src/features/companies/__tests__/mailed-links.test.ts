@@ -1,5 +1,5 @@
 import { afterAll, expect, test } from 'vitest';
-import { Firm, openMailbox, Person, signUp, useServer } from '#testing';
+import { Firm, openMailbox, Colleague, signUp, useServer } from '#testing';
 
 const mailbox = await openMailbox();
 const server = useServer({ SMTP_URL: mailbox.url });
@@ -26,7 +26,7 @@ test('an invite is emailed, unless it is replaced or revoked first', async () =>
 
 test('a forgotten password is reset by email, once in a while, and never for someone deactivated', async () => {
   const firm = await Firm.open(server.url);
-  const stranger = new Person(server.url);
+  const stranger = new Colleague(server.url);
   await firm.admin.patch(`/users/${firm.payer.id}`, { active: false });
   for (const email of [firm.clerk.email, firm.clerk.email, firm.payer.email, 'nobody@example.test'])
     expect(await stranger.post('/auth/forgot-password', { email })).toEqual({});

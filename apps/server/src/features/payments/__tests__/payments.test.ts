@@ -1,5 +1,5 @@
 import { beforeEach, expect, test } from 'vitest';
-import { daysAfter, Firm, PASSWORD, Person, PIN, useServer } from '#testing';
+import { daysAfter, Firm, PASSWORD, Colleague, PIN, useServer } from '#testing';
 
 const BANK = { bankCode: '021000021', accountNumber: '55501234' };
 const server = useServer();
@@ -48,9 +48,9 @@ test('five wrong PINs lock paying, also in parallel, and alert the admins', asyn
 
 test('a password reset by link clears the PIN and blocks paying', async () => {
   const { token } = await firm.admin.post(`/users/${firm.payer.id}/reset-link`);
-  firm.payer = new Person(
+  firm.payer = new Colleague(
     server.url,
-    await new Person(server.url).post('/auth/reset-password', { token, password: PASSWORD }),
+    await new Colleague(server.url).post('/auth/reset-password', { token, password: PASSWORD }),
   );
   expect((await pay(1)).codes).toEqual(['pin_not_set']);
   await firm.payer.put('/me/pin', { password: PASSWORD, pin: PIN });

@@ -1,4 +1,4 @@
-import type { Money, StatementChoices } from '@payables/domain';
+import type { MinorUnits, StatementChoices } from '@payables/domain';
 import type { Json } from '../json.ts';
 
 export interface CardTransactionRow {
@@ -6,7 +6,7 @@ export interface CardTransactionRow {
   cardLast4: string;
   date: string;
   merchant: string;
-  amount: Money;
+  amount: MinorUnits;
   currency: string;
   receiptId: string | null;
 }

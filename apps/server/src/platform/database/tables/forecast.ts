@@ -1,11 +1,11 @@
-import type { Money, Repeat } from '@payables/domain';
+import type { MinorUnits, Repeat } from '@payables/domain';
 
 export interface InflowRow {
   id: string;
   name: string;
   sourceAccountId: string;
   /** In the account's currency. */
-  amount: Money;
+  amount: MinorUnits;
   firstDate: string;
   repeat: Repeat;
   lastDate: string | null;
@@ -15,7 +15,7 @@ export interface InflowRow {
 /** Keyed by a source account's id, or by the company's for all accounts together. */
 export interface CashMinimumRow {
   id: string;
-  minimum: Money;
+  minimum: MinorUnits;
   /** The first day under it, as of the last sweep. */
   alertedDay: string | null;
 }

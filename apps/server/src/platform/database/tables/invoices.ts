@@ -5,7 +5,7 @@ import type {
   ItemKind,
   MatchResult,
   MatchStatus,
-  Money,
+  MinorUnits,
   Override,
   TrailEntry,
   Warning,
@@ -25,7 +25,7 @@ export interface InvoiceRow extends ItemRow<InvoiceStatus> {
   issueDate: string | null;
   dueDate: string | null;
   lines: Json<BilledLine[]>;
-  tax: Money;
+  tax: MinorUnits;
   poId: string | null;
   imageId: string | null;
   imageHash: string | null;
@@ -37,10 +37,10 @@ export interface InvoiceRow extends ItemRow<InvoiceStatus> {
   /** Money at stake in base currency, negated so that the largest and oldest sort first together. */
   stakeOrder: number;
   override: Json<Override>;
-  balance: Money;
-  baseBalance: Money;
+  balance: MinorUnits;
+  baseBalance: MinorUnits;
   /** The part of the balance that is in payments not yet made. */
-  reserved: Money;
+  reserved: MinorUnits;
   /** One of its payments was reported paid after it had failed. */
   disputed: Flag;
   /** A live invoice, not a credit note, with a balance. */
@@ -51,7 +51,7 @@ export interface CreditRow {
   id: string;
   invoiceId: string;
   creditNoteId: string;
-  amount: Money;
+  amount: MinorUnits;
   at: string;
   /** Set once it is taken back. It counts from `at` until then. */
   undoneAt: string | null;
@@ -65,7 +65,7 @@ export interface ApprovalRow {
   trail: Json<TrailEntry[]>;
   approvedBy: Json<string[]>;
   assignedTo: Json<string[]>;
-  baseAmount: Money;
+  baseAmount: MinorUnits;
   title: string;
   /** As they stood at submit. */
   warnings: Json<Warning[]>;
@@ -86,5 +86,5 @@ export interface AssignmentRow {
   userId: string;
   itemId: string;
   since: string;
-  baseAmount: Money;
+  baseAmount: MinorUnits;
 }

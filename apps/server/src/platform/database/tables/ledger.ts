@@ -1,4 +1,4 @@
-import type { Day, EntryType, Money, PricedLine } from '@payables/domain';
+import type { Day, EntryType, MinorUnits, PricedLine } from '@payables/domain';
 import type { Json } from '../json.ts';
 
 /** A figure that holds at the end of each day from `day` up to, but not including, `standsUntil`. */
@@ -19,11 +19,11 @@ export interface LedgerRow extends Standing {
   type: EntryType;
   /** The document itself, the payment or the credit. */
   causeId: string;
-  amount: Money;
-  baseAmount: Money;
+  amount: MinorUnits;
+  baseAmount: MinorUnits;
   /** The document's, after this entry. */
-  balance: Money;
-  baseBalance: Money;
+  balance: MinorUnits;
+  baseBalance: MinorUnits;
 }
 
 /** What one PO had received and not been invoiced for. */
@@ -34,8 +34,8 @@ export interface AccrualRow extends Standing {
   number: string;
   currency: string;
   lines: Json<(PricedLine & { desc: string })[]>;
-  amount: Money;
-  baseAmount: Money;
+  amount: MinorUnits;
+  baseAmount: MinorUnits;
 }
 
 /** A record that is older than the ledger, until a sweep has brought it in. */

@@ -1,4 +1,12 @@
-import type { ExpenseStatus, GoodsReceipt, Money, OrderedLine, OrderStatus, Quantities, Terms } from '@payables/domain';
+import type {
+  ExpenseStatus,
+  GoodsReceipt,
+  MinorUnits,
+  OrderedLine,
+  OrderStatus,
+  Quantities,
+  Terms,
+} from '@payables/domain';
 import type { Flag, Json } from '../json.ts';
 
 export interface StoredBank {
@@ -34,7 +42,7 @@ export interface ItemRow<Status extends string> {
   version: number;
   currency: string;
   fxRate: number | null;
-  total: Money;
+  total: MinorUnits;
   /** Null for an invoice that arrived by itself. */
   createdBy: string | null;
   createdAt: string;

@@ -1,4 +1,4 @@
-import type { Money, PaymentEvent, PaymentStatus, Rail, StandInOutcome } from '@payables/domain';
+import type { MinorUnits, PaymentEvent, PaymentStatus, Rail, StandInOutcome } from '@payables/domain';
 import type { Flag, Json } from '../json.ts';
 import type { StoredBank } from './ordering.ts';
 
@@ -24,7 +24,7 @@ export interface SourceAccountRow {
   rail: Rail;
   bank: Json<StoredBank> | null;
   originatorId: string | null;
-  balance: Money;
+  balance: MinorUnits;
   balanceAt: string;
   /** Chosen as its currency's main account. Where none is, the first one stands in. */
   isMain: Flag;
@@ -37,8 +37,8 @@ export interface PaymentRow {
   payeeName: string;
   /** The payee's account as the payer confirmed it. Null for a manual payment. */
   bank: Json<StoredBank> | null;
-  amount: Money;
-  baseAmount: Money;
+  amount: MinorUnits;
+  baseAmount: MinorUnits;
   currency: string;
   method: 'transfer' | 'manual';
   payDate: string;
@@ -70,8 +70,8 @@ export interface AllocationRow {
   sourceId: string;
   sourceType: 'invoice' | 'expense';
   label: string;
-  amount: Money;
-  discount: Money;
+  amount: MinorUnits;
+  discount: MinorUnits;
   /** The last day on which the money may leave and still earn the discount. */
   discountUntil: string | null;
 }
@@ -82,7 +82,7 @@ export interface BankFileRow {
   messageId: string;
   fileName: string;
   paymentIds: Json<string[]>;
-  total: Money;
+  total: MinorUnits;
   currency: string;
   sealedContent: string;
   createdAt: string;

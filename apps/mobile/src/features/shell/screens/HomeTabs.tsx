@@ -3,7 +3,7 @@ import { Tabs } from 'expo-router/js-tabs';
 import { useMe } from '@/data';
 import { TabBar, TABS } from '../components/TabBar';
 
-export function TabsLayout() {
+export function HomeTabs() {
   const { user } = useMe();
   return (
     <Tabs screenOptions={{ headerShown: false }} tabBar={(props) => <TabBar {...props} />}>

@@ -7,7 +7,7 @@ import { space } from '@/theme';
 
 const OPENABLE = ['invoice', 'purchase_order', 'expense'];
 
-export function AuditEntry({ entry }: { entry: Activity }) {
+export function ChangeCard({ entry }: { entry: Activity }) {
   const { refType, refId, action, summary, userName, at, changes } = entry;
   return (
     <Card onPress={OPENABLE.includes(refType) ? () => openRecord(refType, refId) : undefined}>

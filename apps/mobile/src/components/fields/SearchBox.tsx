@@ -15,7 +15,7 @@ interface Props {
   autoFocus?: boolean;
 }
 
-export function SearchField({ label, value, onChange, autoFocus }: Props) {
+export function SearchBox({ label, value, onChange, autoFocus }: Props) {
   const palette = usePalette();
   const [focused, setFocused] = useState(false);
   const box = useFieldBox(undefined, focused);

@@ -4,7 +4,7 @@ import { LinkGate } from '../components/LinkGate';
 import { WelcomePage } from '../components/WelcomePage';
 import { usePasswordReset } from '../hooks/usePasswordReset';
 
-export function ResetPasswordScreen() {
+export function NewPasswordScreen() {
   return (
     <LinkGate>
       <ResetPasswordForm />

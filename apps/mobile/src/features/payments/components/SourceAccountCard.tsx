@@ -13,7 +13,7 @@ import { AccountSheet } from './AccountSheet';
 import { AmountSheet } from './AmountSheet';
 
 /** `hasRivals`: other accounts share its currency, so one of them is the main one. */
-export function AccountCard({ account, hasRivals }: { account: SourceAccount; hasRivals: boolean }) {
+export function SourceAccountCard({ account, hasRivals }: { account: SourceAccount; hasRivals: boolean }) {
   const { id, name, rail, currency, balance, projectedBalance, isMain } = account;
   const [editing, setEditing] = useState<'balance' | 'details'>();
   const [editAccount] = useEditSourceAccountMutation();

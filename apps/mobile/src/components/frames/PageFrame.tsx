@@ -10,7 +10,7 @@ import { RoundButton } from '../basics/RoundButton';
 import { AgeReports, DataAge, useOldestAge } from './DataAge';
 import { usePull } from './usePull';
 
-export interface PageProps {
+export interface PageFrameProps {
   /** Without a title there is no top bar. */
   title?: string;
   /** `tab` is a tab's own page: title at left, no back button. */
@@ -30,7 +30,7 @@ export interface PageProps {
   children: ReactNode;
 }
 
-export function Page({
+export function PageFrame({
   title,
   nav = 'back',
   onBack = goBack,
@@ -42,7 +42,7 @@ export function Page({
   onRefresh,
   shows,
   children,
-}: PageProps) {
+}: PageFrameProps) {
   const palette = usePalette();
   const insets = useSafeAreaInsets();
   // KeyboardAvoidingView knows only its place in its parent, which the offline strip pushes down.
