@@ -67,21 +67,23 @@ function Week({ week, forecast: { weeks, currency, minimum, balanceDate }, isOpe
   const left = balanceDate ? `, ${formatAmount(week.closing, currency)} left${isUnder ? ', too little' : ''}` : '';
   return (
     <View>
-      <Tap aria-label={`${period}: ${out} out${left}`} aria-expanded={isOpen} onPress={onToggle} style={styles.week}>
-        <Copy variant="small" style={styles.date}>
-          {formatDay(week.from)}
-        </Copy>
-        <View style={styles.bar}>
-          <SplitBar shares={shares} outOf={Math.max(...weeks.map(({ outflow }) => outflow.amount))} />
-        </View>
-        <Copy variant="smallStrong" style={styles.figure}>
-          {week.outflow.count > 0 ? formatShort(week.outflow.amount) : '–'}
-        </Copy>
-        {!!balanceDate && (
-          <Copy variant="small" muted tone={isUnder ? 'bad' : undefined} style={styles.figure}>
-            {`${isUnder ? '! ' : ''}${formatShort(week.closing)}`}
+      <Tap aria-expanded={isOpen} onPress={onToggle}>
+        <View role="img" aria-label={`${period}: ${out} out${left}`} style={styles.week}>
+          <Copy variant="small" style={styles.date}>
+            {formatDay(week.from)}
           </Copy>
-        )}
+          <View style={styles.bar}>
+            <SplitBar shares={shares} outOf={Math.max(...weeks.map(({ outflow }) => outflow.amount))} />
+          </View>
+          <Copy variant="smallStrong" style={styles.figure}>
+            {week.outflow.count > 0 ? formatShort(week.outflow.amount) : '–'}
+          </Copy>
+          {!!balanceDate && (
+            <Copy variant="small" muted tone={isUnder ? 'bad' : undefined} style={styles.figure}>
+              {`${isUnder ? '! ' : ''}${formatShort(week.closing)}`}
+            </Copy>
+          )}
+        </View>
       </Tap>
       {isOpen && (
         <>
