@@ -22,13 +22,14 @@ export async function startServer(mode: 'start' | 'demo', settings = {}) {
     stdio: ['ignore', 'ignore', 'inherit'],
   });
   const url = `http://127.0.0.1:${PORT}`;
-  await expect(() => fetch(`${url}/api/health`)).toPass({ timeout: 90_000 });
-  return {
-    url,
-    async stop() {
-      server.kill();
-      await once(server, 'exit');
-      await rm(DATA_DIR, { recursive: true });
-    },
-  };
+  const exited = once(server, 'exit');
+  async function stop() {
+    server.kill();
+    await exited;
+    await rm(DATA_DIR, { recursive: true });
+  }
+  await expect(() => fetch(`${url}/api/health`))
+    .toPass({ timeout: 90_000 })
+    .catch((error) => stop().then(() => Promise.reject(error)));
+  return { url, stop };
 }

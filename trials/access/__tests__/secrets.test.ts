@@ -55,4 +55,4 @@ test('no password, PIN, token, link or account number is logged, audited or stor
   expect(answers.length).toBeGreaterThan(50);
   expect(foundIn(answers.join(), typed)).toEqual([]);
   expect(foundIn(JSON.stringify([tables.auditLog, tables.idempotencyKeys, tables.notifications]), [IBAN])).toEqual([]);
-}, 300_000);
+});

@@ -12,7 +12,7 @@ test('months of a company hold every invariant, and every common move takes effe
   expect(days).toBeGreaterThan(30);
   const common = Object.keys(WEIGHTS).filter((name) => WEIGHTS[name] > 2 && name !== 'releasePayment');
   expect(Object.keys(tally)).toEqual(expect.arrayContaining([...common, 'doubled', 'retried']));
-}, 180_000);
+});
 
 test('a seed replays the same steps with the same answers', async () => {
   const plan = { seed: 2, steps: 200, fullCheckEvery: 200 };

@@ -4,7 +4,7 @@ import { expect, it, onTestFinished } from 'vitest';
 import { createReader } from '../index.ts';
 import { cii, context, ubl } from './documents.ts';
 
-it('fails only the file in hand when its process dies, and starts another', { timeout: 120_000 }, async () => {
+it('fails only the file in hand when its process dies, and starts another', async () => {
   const started: ChildProcess[] = [];
   subscribe('child_process', (message) => started.push((message as { process: ChildProcess }).process));
   const reader = createReader({ timeLimitMs: 120_000 });

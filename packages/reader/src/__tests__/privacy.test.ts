@@ -10,7 +10,7 @@ it('loads no OCR runtime into the process that imports it', () => {
   expect(sharedObjects.filter((path) => path.includes('onnxruntime'))).toEqual([]);
 });
 
-it('opens no connection while it reads', { timeout: 120_000 }, async () => {
+it('opens no connection while it reads', async () => {
   const folder = await mkdtemp(join(tmpdir(), 'payables-reader-'));
   const log = join(folder, 'connections');
   vi.stubEnv('CONNECTION_LOG', log);

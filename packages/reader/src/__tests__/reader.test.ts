@@ -12,7 +12,7 @@ const white = (width: number, height: number) =>
     .png({ compressionLevel: 1 })
     .toBuffer();
 
-describe('printed invoices', { timeout: 120_000 }, () => {
+describe('printed invoices', () => {
   it('reads a text PDF', async () => {
     expect(await read(await makePdf(drawInvoice))).toMatchObject({ ...INVOICE_FIELDS, pageCount: 1 });
   });
@@ -36,7 +36,7 @@ describe('printed invoices', { timeout: 120_000 }, () => {
   });
 });
 
-describe('e-invoices', { timeout: 60_000 }, () => {
+describe('e-invoices', () => {
   const lines = [
     { desc: 'Screws', qty: 200, unitPrice: 0.25 },
     { desc: 'Freight', qty: 1, unitPrice: 10 },
@@ -88,7 +88,7 @@ describe('e-invoices', { timeout: 60_000 }, () => {
   });
 });
 
-describe('files that cannot be read', { timeout: 60_000 }, () => {
+describe('files that cannot be read', () => {
   it.each<[string, string, () => Promise<Buffer>]>([
     ['a cut PDF', 'damaged', async () => (await makePdf(drawInvoice)).subarray(0, 200)],
     ['a cut picture', 'damaged', async () => (await white(400, 400)).subarray(0, 90)],

@@ -56,7 +56,7 @@ it('keeps a proven total over a part payment, and doubts an account that differs
   });
 });
 
-it('finds the code on an invoice', { timeout: 60_000 }, async () => {
+it('finds the code on an invoice', async () => {
   const binary = await readFile(createRequire(import.meta.url).resolve('zxing-wasm/writer/zxing_writer.wasm'));
   prepareZXingModule({ overrides: { wasmBinary: new Uint8Array(binary).buffer } });
   const { image } = await writeBarcode(epc, { format: 'QRCode', scale: 6 });

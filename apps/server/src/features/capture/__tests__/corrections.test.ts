@@ -32,7 +32,7 @@ async function submit(reading: object, corrections: object) {
   await firm.clerk.post(`/invoices/${draft.id}/submit`);
 }
 
-describe('corrections', { timeout: 60_000 }, () => {
+describe('corrections', () => {
   it("reads a vendor's second invoice as the first was corrected, and is sure of none of it", async () => {
     const { name } = await firm.vendor({ name: 'Godwit Gears Ltd' });
     const first = await read(misleading({ name }));

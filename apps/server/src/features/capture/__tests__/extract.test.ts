@@ -31,7 +31,7 @@ const TIMBER = [
 const extract = async (rows: string[][]) =>
   firm.clerk.post('/invoices/extract', { fileKey: await firm.clerk.upload(await print(rows)) });
 
-describe('reading an invoice', { timeout: 60_000 }, () => {
+describe('reading an invoice', () => {
   it('gives a reading that matches its PO with nothing retyped', async () => {
     const vendor = await firm.vendor({ name: 'Kestrel Lumber' });
     await firm.order(vendor, [[1, 300, 'Band saw']]);
@@ -141,7 +141,7 @@ describe('reading an invoice', { timeout: 60_000 }, () => {
   });
 });
 
-describe('receipts and pages', { timeout: 60_000 }, () => {
+describe('receipts and pages', () => {
   it('lets an employee read a receipt, but not an invoice', async () => {
     const employee = await firm.hire('employee');
     const rows = [

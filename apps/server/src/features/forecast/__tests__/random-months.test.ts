@@ -177,4 +177,4 @@ test('over random months, every figure equals its list and the forecast counts e
       expect([tile.list, rows.length, sum]).toEqual([tile.list, tile.count, cents(tile.amount ?? 0)]);
     }
   }
-}, 120_000);
+});

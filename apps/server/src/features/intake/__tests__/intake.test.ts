@@ -14,7 +14,7 @@ async function arrive(bytes?: Buffer) {
   return { firm, vendor, fileKey, draft };
 }
 
-describe('arrived drafts', { timeout: 60_000 }, () => {
+describe('arrived drafts', () => {
   it('are read after a restart, keep their evidence and never submit themselves', async () => {
     const { firm, vendor, fileKey, draft } = await arrive();
     expect(draft).toMatchObject({ createdBy: null, arrival: { state: 'waiting', sender: 'Cleo Clerk' } });

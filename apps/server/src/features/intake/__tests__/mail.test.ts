@@ -14,7 +14,7 @@ const picture = (width: number, height: number) =>
     .png()
     .toBuffer();
 
-describe.skipIf(!imap)('invoices by mail', { timeout: 60_000 }, () => {
+describe.skipIf(!imap)('invoices by mail', () => {
   let firm: Firm;
   let to: string;
   const report = vi.fn();

@@ -23,7 +23,7 @@ test('a file is known by its bytes, and limited to 10 MB', async () => {
   await expect(clerk.upload(padded(10 * 1024 * 1024))).resolves.toBeTypeOf('string');
 });
 
-test('the pages of a PDF are counted, and those of a damaged one are unknown', { timeout: 60_000 }, async () => {
+test('the pages of a PDF are counted, and those of a damaged one are unknown', async () => {
   const { clerk } = await Firm.open(server.url);
   const pdf = new PDFDocument().addPage().addPage();
   pdf.end();

@@ -131,4 +131,4 @@ test('over random months, figures equal their lists, the past stays put and the 
     }
   });
   await fc.assert(property, { seed: 2027, numRuns: 3, endOnFailure: true });
-}, 120_000);
+});
