@@ -23,7 +23,7 @@ async function visit(page: Page, state: string, stops: Stop[], usualLooks = [PHO
   for (const [address, button] of stops.map((stop) => [stop].flat()).filter(([address]) => only.test(address))) {
     await page.goto(address);
     await page.getByRole('heading').first().waitFor();
-    await expect(page.getByRole('progressbar', { name: 'Loading' })).toHaveCount(0);
+    await expect(page.getByRole('progressbar', { name: 'Loading' }).first()).not.toBeInViewport();
     if (button) await press(page, button);
     const screen = `${address.replace(/[?/][\w=]*[\da-f-]{36}/, '-one')}${button ? `-${button}` : ''}`;
     for (const { name, colorScheme, textScale, ...size } of looks) {

@@ -1,5 +1,5 @@
 // Lets the web app open with no network. It keeps the build's own files and nothing else: never /api or /portal.
-/* global BUILD, caches */
+/* global BUILD */
 
 const CACHE = `payables-${BUILD.id}`;
 const PAGE = '/index.html';

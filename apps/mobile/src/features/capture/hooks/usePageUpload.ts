@@ -1,7 +1,16 @@
 import { useEffect, useRef, useState } from 'react';
 
-import { discardItem, enqueue, enqueueForEditor, isOnline, OFFLINE, sendOutbox, showFailure } from '@/data';
-import { useOnline, useOutbox } from '@/data';
+import {
+  discardItem,
+  enqueue,
+  enqueueForEditor,
+  isOnline,
+  OFFLINE,
+  sendOutbox,
+  showFailure,
+  useOnline,
+  useOutbox,
+} from '@/data';
 import { keepPages } from '@/features/outbox';
 import type { LocalFile } from '@/platform/localFile';
 
