@@ -94,7 +94,7 @@ export class Phone {
         return () => {};
       },
     }));
-    jest.doMock('@/platform/notices', () => ({ toast: { error: (words: string) => this.toasts.push(words) } }));
+    jest.doMock('@/platform/notices', () => ({ flash: { error: (words: string) => this.toasts.push(words) } }));
 
     const app = {
       ...jest.requireActual<typeof import('@/data/session')>('@/data/session'),

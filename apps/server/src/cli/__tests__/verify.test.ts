@@ -134,7 +134,7 @@ test('the chain survives a backup and restore', async () => {
 
 test('entries from before the chain are chained on upgrade, and stay so on PostgreSQL', async () => {
   const settings = await emptyPlace();
-  await extract({ file: fileURLToPath(new URL('fixtures/1.0.0.tar.gz', import.meta.url)), cwd: settings.dataDir });
+  await extract({ file: fileURLToPath(new URL('fixtures/schema-005.tar.gz', import.meta.url)), cwd: settings.dataDir });
   const { emails } = JSON.parse(readFileSync(join(settings.dataDir, 'facts.json'), 'utf8'));
   const running = await serve({ ...settings, databaseUrl: undefined, s3: undefined });
   await (await signIn(running.url, emails.payer)).post('/vendors', { name: 'After', currency: 'USD' });
