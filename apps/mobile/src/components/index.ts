@@ -35,6 +35,7 @@ export { PickField } from './fields/PickField';
 export { SearchBox } from './fields/SearchBox';
 export { SwitchField, SwitchRow } from './fields/SwitchField';
 export { TextField } from './fields/TextField';
+export { useAtPause, useSearch } from './fields/useSearch';
 export { Empty, type EmptyProps } from './frames/Empty';
 export { ImportSummary } from './frames/ImportSummary';
 export { Loaded, LoadFailure, Spinner, type QueryState } from './frames/Loaded';

@@ -1,10 +1,9 @@
 import { skipToken } from '@reduxjs/toolkit/query';
 import { invoiceCheckBody, type InvoiceBody, type InvoiceCheck, type Reason } from '@payables/domain';
-import { useEffect, useMemo, useState } from 'react';
+import { useMemo } from 'react';
 
+import { useAtPause } from '@/components';
 import { useCheckInvoiceQuery } from '@/data/endpoints/invoices';
-
-const TYPING_PAUSE_MS = 300;
 
 /** What submitting would find, asked whenever typing pauses. `blockersOf` answers only for the very values asked about. */
 export function useLiveCheck(
@@ -12,12 +11,7 @@ export function useLiveCheck(
   id?: string,
 ): { check?: InvoiceCheck; blockersOf: (sent: InvoiceBody) => Reason[] } {
   const textOf = (values: InvoiceBody) => JSON.stringify({ ...values, id });
-  const text = textOf(body);
-  const [settled, setSettled] = useState(text);
-  useEffect(() => {
-    const timer = setTimeout(() => setSettled(text), TYPING_PAUSE_MS);
-    return () => clearTimeout(timer);
-  }, [text]);
+  const settled = useAtPause(textOf(body));
 
   const asked = useMemo(() => invoiceCheckBody.safeParse(JSON.parse(settled)).data, [settled]);
   const { data, currentData, isError } = useCheckInvoiceQuery(asked?.vendorId ? asked : skipToken);

@@ -1,4 +1,5 @@
-import { useEffect, useState } from 'react';
+import { useState } from 'react';
+import { useSearch } from '@/components';
 import { itemsOf } from '@/data';
 import { useInvoicesInfiniteQuery, type InvoiceFilters } from '@/data/endpoints/invoices';
 
@@ -16,19 +17,11 @@ const SHELVES = {
 type Shelf = keyof typeof SHELVES;
 
 const SHELF_CHOICES = (Object.keys(SHELVES) as Shelf[]).map((value) => ({ value, label: value }));
-const TYPING_PAUSE_MS = 200;
 
 export function useInvoiceBrowser() {
   const [shelf, setShelf] = useState<Shelf>('All');
-  const [search, setSearch] = useState('');
-  const [q, setQ] = useState('');
-
-  useEffect(() => {
-    const timer = setTimeout(() => setQ(search.trim()), TYPING_PAUSE_MS);
-    return () => clearTimeout(timer);
-  }, [search]);
-
-  const query = useInvoicesInfiniteQuery({ ...SHELVES[shelf], q: q || undefined });
+  const { search, setSearch, q } = useSearch();
+  const query = useInvoicesInfiniteQuery({ ...SHELVES[shelf], q });
   return {
     query,
     shelf,
@@ -36,8 +29,8 @@ export function useInvoiceBrowser() {
     setShelf,
     search,
     setSearch,
-    searching: q !== '',
-    hasNoInvoices: shelf === 'All' && q === '' && query.isSuccess && itemsOf(query.data).length === 0,
+    searching: !!q,
+    hasNoInvoices: shelf === 'All' && !q && query.isSuccess && itemsOf(query.data).length === 0,
     showAll: () => {
       setShelf('All');
       setSearch('');

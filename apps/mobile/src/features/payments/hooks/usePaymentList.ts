@@ -1,6 +1,7 @@
 import { can, PAYMENT_ATTENTIONS, PAYMENT_STATUSES } from '@payables/domain';
 import { router, useLocalSearchParams } from 'expo-router';
-import { useDeferredValue, useState } from 'react';
+import { useState } from 'react';
+import { useSearch } from '@/components';
 import { useMe } from '@/data';
 import { type PaymentFilters, usePaymentAttentionQuery, usePaymentsInfiniteQuery } from '@/data/endpoints/payments';
 
@@ -8,8 +9,7 @@ const POLLING = { pollingInterval: 5_000, skipPollingIfUnfocused: true };
 
 export function usePaymentList() {
   const params = useLocalSearchParams<{ status?: string; attention?: string; bankFileId?: string }>();
-  const [search, setSearch] = useState('');
-  const q = useDeferredValue(search).trim() || undefined;
+  const { search, setSearch, q } = useSearch();
   const attention = PAYMENT_ATTENTIONS.find((known) => known === params.attention);
   // An alert about many payments names either a plight or a status.
   const named = attention ? params.status : (params.status ?? params.attention);

@@ -1,5 +1,6 @@
 import { can } from '@payables/domain';
 import { useState } from 'react';
+import { useSearch } from '@/components';
 import { useMe } from '@/data';
 import { useOrdersInfiniteQuery } from '@/data/endpoints/orders';
 
@@ -17,12 +18,11 @@ const FILTERS = [
 
 export function useOrderBrowser() {
   const { user, company } = useMe();
-  const [search, setSearch] = useState('');
+  const { search, setSearch, q } = useSearch();
   const [status, setStatus] = useState('');
-  const q = search.trim();
   const filter =
     status === 'awaited' || status === 'late' ? ({ delivery: status } as const) : { status: status || undefined };
-  const query = useOrdersInfiniteQuery({ q: q || undefined, ...filter });
+  const query = useOrdersInfiniteQuery({ q, ...filter });
   const canRaise = can(user.role, 'books');
   return {
     query,

@@ -1,8 +1,8 @@
-import { useState } from 'react';
+import { useSearch } from '@/components';
 import { useVendorsInfiniteQuery } from '@/data/endpoints/vendors';
 
 export function useVendorSearch() {
-  const [search, setSearch] = useState('');
-  const query = useVendorsInfiniteQuery({ q: search.trim() || undefined });
+  const { search, setSearch, q } = useSearch();
+  const query = useVendorsInfiniteQuery({ q });
   return { search, setSearch, query };
 }
