@@ -96,4 +96,3 @@ export type BulkResult = z.infer<typeof bulkResultSchema>;
 
 /** GET /approvals/route?amount=: who would get an item of that amount in base currency. */
 export const routePreviewSchema = z.object({ holders: z.array(personSchema), approversNeeded: z.number() });
-export type RoutePreview = z.infer<typeof routePreviewSchema>;

@@ -21,7 +21,6 @@ const evidence = z.record(
     box: z.object({ x: z.number(), y: z.number(), width: z.number(), height: z.number() }).optional(),
   }),
 );
-export type Evidence = z.infer<typeof evidence>;
 
 export const invoiceReadingSchema = z
   .object({

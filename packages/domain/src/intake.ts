@@ -11,7 +11,6 @@ export const intakeBody = z.object({
   fileKeys: z.array(idText).min(1, 'Add a file.').max(MAX_FILES),
   fileName: shortText.optional(),
 });
-export type IntakeBody = z.infer<typeof intakeBody>;
 
 export const arrivalSchema = z.object({
   source: z.enum(ARRIVAL_SOURCES),

@@ -21,7 +21,6 @@ export const typedInvoiceForm = z.object({
   tax: amountFigure,
   qty: z.record(z.string(), signedQty.nonnegative('Enter 0 or more.')),
 });
-export type TypedInvoice = z.infer<typeof typedInvoiceForm>;
 
 /** POST /purchase-orders/:id/proposal. `date` is the one that the buyer saw, in case the vendor has changed it. */
 export const proposalAnswerBody = z.object({ date: dayText, accept: z.boolean() });
