@@ -1,6 +1,5 @@
 import { can, PAYMENT_ATTENTIONS, PAYMENT_STATUSES } from '@payables/domain';
 import { router, useLocalSearchParams } from 'expo-router';
-import { useState } from 'react';
 import { useSearch } from '@/components';
 import { useMe } from '@/data';
 import { type PaymentFilters, usePaymentAttentionQuery, usePaymentsInfiniteQuery } from '@/data/endpoints/payments';
