@@ -57,11 +57,13 @@ const mendZeros = (text: string) =>
 const mendDollars = (text: string) => text.replace(/^(US)?S(?=\d[\d,]*\.\d\d$)/, '$1$$');
 
 /** In line heights. Letter-spaced headings leave wider gaps than the numbers of neighbouring columns may. */
-function widestSpace(phrase: Word[], next: Word): number {
+function widestSpace(phrase: Word[], next: Word, usualHeight: number): number {
   const [earlier = '', before = '', after = ''] = [phrase.at(-2), phrase.at(-1), next].map((word) => word?.text);
   const isYear = /^20\d\d$/.test(after) && isPartOfDate(`${earlier} ${before}`);
   if (isYear || isPartOfDate(`${before} ${after}`)) return 1.5;
-  return /\d/.test(before + after) ? 0.7 : 1;
+  if (/\d/.test(before + after)) return 0.7;
+  // Large print is a name or a title and never a table, and its bold letters look further apart to OCR.
+  return next.box.height > 1.3 * usualHeight ? 1.3 : 1;
 }
 
 /** Where two strips of a picture overlap, OCR reads the letter that they share twice. */
@@ -88,13 +90,14 @@ function groupPhrases(page: WordPage): Word[][] {
     ),
   }));
   const printed = words.filter((word) => word.text && !(page.source === 'ocr' && isEcho(word, words)));
+  const usualHeight = printed.map(({ box }) => box.height).sort((a, b) => a - b)[printed.length >> 1] ?? 0;
   for (const word of printed.sort((a, b) => a.box.x - b.box.x)) {
     const phrase = phrases.find((candidate) => {
       const last = candidate.at(-1);
       if (!last || drift(last.box, word.box) > 0.4) return false;
       const height = Math.max(last.box.height, word.box.height);
       const gap = word.box.x - right(last.box);
-      return gap < widestSpace(candidate, word) * height && gap > -height;
+      return gap < widestSpace(candidate, word, usualHeight) * height && gap > -height;
     });
     if (phrase) phrase.push(word);
     else phrases.push([word]);
